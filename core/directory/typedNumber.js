@@ -1,0 +1,31 @@
+import { parsePhoneNumberFromString } from "libphonenumber-js/max";
+
+import { dialledNumber } from "./phone.js";
+
+const PHONE_CHARACTERS = /^[\d\s+().\-‐-―/]+$/;
+const SHORT_NUMBER = /^[1-9]\d{1,3}$|^11\d{4}$/;
+// One national plan, but several calling codes: 0262… written in Paris is +262 262….
+const FRENCH_PLAN = ["FR", "RE", "GP", "MQ", "GF"];
+
+/**
+ * Reads a number as people type it and as spreadsheets spoil it (no leading zero, no plus).
+ * Returns its international form, a short number as it is, or null when it can ring nowhere.
+ */
+export function readTypedNumber(typed, country) {
+  // Numbers copied from a contacts app carry invisible direction marks.
+  const text = typed.replace(/[\u200b-\u200f\u202a-\u202e]/g, "");
+  if (!PHONE_CHARACTERS.test(text)) return null;
+  const number = dialledNumber(text);
+  if (SHORT_NUMBER.test(number)) return number;
+
+  const countries = FRENCH_PLAN.includes(country) ? FRENCH_PLAN : [country];
+  // With fewer digits, a national number with a typo could pass for a foreign one.
+  const lostItsPlus = /^[1-9]\d{10,}$/.test(number);
+  const readings = countries.map((where) => [number, where]);
+  if (lostItsPlus) readings.push([`+${number}`]);
+  for (const [digits, where] of readings) {
+    const parsed = parsePhoneNumberFromString(digits, where);
+    if (parsed?.isValid()) return parsed.number;
+  }
+  return null;
+}
