@@ -1,0 +1,57 @@
+const time = { type: "string", format: "date-time" };
+const number = { type: "number" };
+const text = { type: "string" };
+const orNull = (schema) => ({ ...schema, type: [schema.type, "null"] });
+const record = (properties) => ({
+  type: "object",
+  required: Object.keys(properties),
+  properties,
+});
+
+const point = {
+  lat: { type: "number", minimum: -90, maximum: 90 },
+  lon: { type: "number", minimum: -180, maximum: 180 },
+};
+
+export const weatherQuerySchema = record(point);
+
+export const snapshotSchema = record({
+  ...point,
+  fetchedAt: time,
+  modelRunAt: time,
+  source: { type: "string", enum: ["global", "us"] },
+  steps: {
+    type: "array",
+    items: record({
+      time,
+      windKn: number,
+      gustKn: number,
+      windDirDeg: {
+        ...number,
+        description: "Where the wind comes from, in degrees true",
+      },
+      waveM: {
+        ...orNull(number),
+        description: "Significant height; null over land or ice",
+      },
+      pressureHpa: number,
+    }),
+  },
+  alertsStatus: {
+    type: "string",
+    enum: ["known", "unavailable", "not_covered"],
+    description:
+      "An empty list of alerts means that there is none only when this is `known`",
+  },
+  alerts: {
+    type: "array",
+    items: record({
+      title: text,
+      severity: text,
+      onset: orNull(time),
+      expires: time,
+      area: orNull(text),
+      description: orNull(text),
+    }),
+  },
+});

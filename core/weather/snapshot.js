@@ -1,0 +1,67 @@
+import { distanceM, METRES_PER_NM } from "../geo.js";
+import { beaufortForce } from "./beaufort.js";
+
+const HOUR_MS = 3_600_000;
+const STEP_MS = 3 * HOUR_MS;
+const HORIZON_MS = 48 * HOUR_MS;
+const FRESH_FOR_MS = 3 * HOUR_MS;
+const REACH_M = 20 * METRES_PER_NM;
+const KEPT_SNAPSHOTS = 8;
+const NEAR_GALE = 7;
+// The agency's alerts for gale-force wind and worse; not thunderstorms, winter storms or storm surge.
+const GALE_TITLE =
+  /^(gale|storm|tropical storm|hurricane|hurricane force wind|typhoon|extreme wind|high wind) (warning|watch)$/i;
+
+/** Whether a step belongs in the table: from the one under way to 48 hours ahead. Times are milliseconds. */
+export const isInTable = (time, now) =>
+  time + STEP_MS > now && time <= now + HORIZON_MS;
+
+/** Whether an alert has yet to end. */
+export const isUnexpired = (alert, now) => Date.parse(alert.expires) > now;
+
+/** The snapshot without its past steps and expired alerts. */
+export const currentPart = (snapshot, now) => ({
+  ...snapshot,
+  steps: snapshot.steps.filter((step) => Date.parse(step.time) + STEP_MS > now),
+  alerts: snapshot.alerts.filter((alert) => isUnexpired(alert, now)),
+});
+
+/** Whether a snapshot is three hours old. One from the future, after a change of clock, has no known age and counts as old. */
+export function isOld(snapshot, now) {
+  const age = now - Date.parse(snapshot.fetchedAt);
+  return !(age > -60_000 && age < FRESH_FOR_MS);
+}
+
+/** Whether a snapshot was made for somewhere within 20 NM of `point`. */
+export const isNear = (snapshot, point) =>
+  distanceM(snapshot, point) <= REACH_M;
+
+/** Whether a snapshot can be shown for `point` without asking the server. */
+export const isFresh = (snapshot, point, now) =>
+  isNear(snapshot, point) && !isOld(snapshot, now);
+
+/** From a cache kept newest first: the newest snapshot near `point`, else the nearest, else null. */
+export function snapshotFor(cache, point) {
+  const byDistance = (a, b) => distanceM(a, point) - distanceM(b, point);
+  return (
+    cache.find((snapshot) => isNear(snapshot, point)) ??
+    [...cache].sort(byDistance)[0] ??
+    null
+  );
+}
+
+/** The cache with `snapshot` first, in place of those that it supersedes. */
+export const withSnapshot = (cache, snapshot) =>
+  [snapshot, ...cache.filter((other) => !isNear(other, snapshot))].slice(
+    0,
+    KEPT_SNAPSHOTS,
+  );
+
+/** The first step of force 7 or more, if any. */
+export const firstGaleStep = ({ steps }) =>
+  steps.find((step) => beaufortForce(step.windKn) >= NEAR_GALE);
+
+/** Whether the forecast or an alert calls for the gale advice. */
+export const callsForGaleAdvice = (snapshot) =>
+  firstGaleStep(snapshot) !== undefined ||
+  snapshot.alerts.some((alert) => GALE_TITLE.test(alert.title));

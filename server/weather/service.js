@@ -1,0 +1,75 @@
+import { destination, METRES_PER_NM } from "../../core/geo.js";
+import { isUnexpired } from "../../core/weather/snapshot.js";
+import { createAlertSource, mayBeUsWaters } from "./alerts.js";
+import { createCycleKeeper } from "./cycleKeeper.js";
+import { stepsAt, watersAround } from "./forecast.js";
+
+const NOT_COVERED = { status: "not_covered", alerts: [] };
+const REASONS = {
+  downloading:
+    "NOAA's forecast is being downloaded. Try again in a few minutes.",
+  absent: "NOAA has not published a complete forecast.",
+  limited: "NOAA is limiting this server's requests.",
+  unreachable: "NOAA's server cannot be reached.",
+  bad: "NOAA's latest forecast could not be read or stored.",
+};
+
+/** There is no forecast to give. `reason` is a key of `REASONS`. */
+export class NoForecastError extends Error {
+  constructor(reason) {
+    super(`No forecast is available: ${REASONS[reason]}`);
+    this.reason = reason;
+  }
+}
+
+// A berth often counts as land, where the agency lists no marine alert: ask for the water too.
+function alertPoints(cycle, point) {
+  const { open, nearest } = watersAround(cycle, point);
+  if (open) return [point];
+  if (nearest) return [point, nearest];
+  // The wave model leaves out lakes and narrow sounds.
+  const around = [0, 90, 180, 270].map((bearing) =>
+    destination(point, 2 * METRES_PER_NM, bearing),
+  );
+  return [point, ...around];
+}
+
+/**
+ * The weather module, which needs no database and no web framework: it keeps NOAA's forecast
+ * in `folder` and answers from that copy. It calls NOAA only after `start` or a first `snapshot`.
+ */
+export function createWeather({ folder, source, log, now = Date.now }) {
+  const keeper = createCycleKeeper({ folder, source, log, now });
+  const alertsAt = createAlertSource(source);
+
+  async function snapshot(point) {
+    keeper.start();
+    const time = now();
+    const { cycle, fault } = keeper.state();
+    const steps = cycle ? stepsAt(cycle, point, time) : [];
+    if (steps.length === 0)
+      throw new NoForecastError(fault?.reason ?? "downloading");
+
+    const { status, alerts, error } = mayBeUsWaters(point)
+      ? await alertsAt(alertPoints(cycle, point))
+      : NOT_COVERED;
+    if (error) log.warn(`Weather alerts are unavailable: ${error.message}`);
+    return {
+      lat: point.lat,
+      lon: point.lon,
+      fetchedAt: new Date(time).toISOString(),
+      modelRunAt: new Date(cycle.runAt).toISOString(),
+      source: status === "not_covered" ? "global" : "us",
+      steps,
+      alertsStatus: status,
+      alerts: alerts.filter((alert) => isUnexpired(alert, time)),
+    };
+  }
+
+  return {
+    snapshot,
+    start: keeper.start,
+    refresh: keeper.refresh,
+    close: keeper.close,
+  };
+}
