@@ -1,0 +1,1 @@
+export default { name: "audit", strings: { en: {}, fr: {} }, pages: [] };

@@ -1,0 +1,1 @@
+export default { name: "customers", strings: { en: {}, fr: {} }, pages: [] };

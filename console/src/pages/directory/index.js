@@ -1,0 +1,1 @@
+export default { name: "directory", strings: { en: {}, fr: {} }, pages: [] };

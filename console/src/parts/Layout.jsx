@@ -1,0 +1,33 @@
+/** A page: its heading, its main `actions`, then its content. */
+export const Page = ({ title, actions, children }) => (
+  <div className="page stack">
+    <div className="heading">
+      <h1>{title}</h1>
+      <div className="row">{actions}</div>
+    </div>
+    {children}
+  </div>
+);
+
+/** A bordered block with a heading. */
+export const Panel = ({ title, actions, children }) => (
+  <section className="panel stack">
+    <div className="heading">
+      <h2>{title}</h2>
+      {actions && <div className="row">{actions}</div>}
+    </div>
+    {children}
+  </section>
+);
+
+/** Labelled values, from `[label, value]` pairs. An unknown value shows as a dash. */
+export const Facts = ({ items }) => (
+  <dl className="facts">
+    {items.filter(Boolean).map(([label, value]) => (
+      <div key={label}>
+        <dt>{label}</dt>
+        <dd>{value === 0 ? value : value || "—"}</dd>
+      </div>
+    ))}
+  </dl>
+);

@@ -1,0 +1,10 @@
+export { AuditList } from "./AuditList.jsx";
+export { Button, Icon } from "./Button.jsx";
+export { Chip, Tabs } from "./Chip.jsx";
+export { Dialog } from "./Dialog.jsx";
+export { Checkbox, Field, SearchField } from "./Field.jsx";
+export { Facts, Page, Panel } from "./Layout.jsx";
+export { Loaded, MoreButton } from "./Loaded.jsx";
+export { Banner, Empty, ErrorNotice, Notice } from "./Notice.jsx";
+export { Table } from "./Table.jsx";
+export { Time } from "./Time.jsx";

@@ -1,0 +1,39 @@
+import { mdiLifebuoy, mdiWeatherNight, mdiWhiteBalanceSunny } from "@mdi/js";
+import { useTranslation } from "react-i18next";
+
+import { Button, Icon } from "../parts/index.js";
+import { usePreferences } from "../preferences.js";
+
+const OTHER_LANGUAGE = { en: ["fr", "Français"], fr: ["en", "English"] };
+
+export function Header({ children }) {
+  const { t } = useTranslation();
+  const { language, dark } = usePreferences();
+  const [other, otherName] = OTHER_LANGUAGE[language];
+  return (
+    <header className="header">
+      <a className="skip-link" href="#main">
+        {t("skip")}
+      </a>
+      <p className="brand">
+        <Icon path={mdiLifebuoy} />
+        <strong>Marine Assistance</strong>
+        <span>{t("console")}</span>
+      </p>
+      <Button
+        variant="quiet"
+        lang={other}
+        onClick={() => usePreferences.setState({ language: other })}
+      >
+        {otherName}
+      </Button>
+      <Button
+        variant="quiet"
+        icon={dark ? mdiWhiteBalanceSunny : mdiWeatherNight}
+        label={t(dark ? "theme.light" : "theme.dark")}
+        onClick={() => usePreferences.setState({ dark: !dark })}
+      />
+      {children}
+    </header>
+  );
+}

@@ -1,0 +1,137 @@
+.shell {
+  display: grid;
+  grid-template:
+    "header header" auto
+    "banners banners" auto
+    "navigation main" minmax(0, 1fr) / auto minmax(0, 1fr);
+  height: 100dvh;
+  main {
+    position: relative;
+    grid-area: main;
+    overflow: auto;
+  }
+}
+
+.header {
+  --focus: var(--on-header);
+  grid-area: header;
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0.25rem 0.5rem;
+  padding: 0.4rem 0.75rem 0.4rem 1rem;
+  color: var(--on-header);
+  background: var(--header);
+  .button {
+    color: inherit;
+  }
+}
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 0.6rem;
+  margin-right: auto;
+  strong,
+  .icon {
+    font-size: 1.0625rem;
+  }
+}
+.skip-link {
+  position: absolute;
+  top: -10rem;
+  padding: 0.5rem;
+  background: var(--surface);
+  &:focus {
+    top: 0.4rem;
+  }
+}
+.connection {
+  display: flex;
+  align-items: center;
+  gap: 0.4rem;
+  margin-inline: 0.5rem;
+  font-weight: 600;
+  &::before {
+    content: "";
+    width: 0.6rem;
+    height: 0.6rem;
+    border: 2px solid;
+    border-radius: 50%;
+  }
+  &[data-state="live"]::before {
+    color: var(--live);
+    background: currentColor;
+  }
+}
+
+.banners {
+  grid-area: banners;
+  display: grid;
+  gap: 1px;
+}
+
+.navigation {
+  grid-area: navigation;
+  display: flex;
+  flex-direction: column;
+  gap: 2px;
+  width: 12.5rem;
+  padding: 0.5rem;
+  overflow: auto;
+  background: var(--surface);
+  border-right: 1px solid var(--line);
+  a {
+    display: flex;
+    align-items: center;
+    gap: 0.6rem;
+    padding: 0.5rem 0.6rem;
+    font-weight: 600;
+    color: var(--muted);
+    text-decoration: none;
+    border-radius: var(--radius);
+    outline-offset: -2px;
+  }
+  a:hover {
+    background: var(--hover);
+  }
+  a[aria-current] {
+    color: var(--primary);
+    background: var(--primary-soft);
+  }
+  .chip {
+    margin-left: auto;
+  }
+}
+
+.sign-in .panel {
+  width: min(26rem, 100% - 2rem);
+  margin: 12vh auto 1rem;
+  padding: 1.5rem;
+}
+
+@media (width < 64rem) {
+  .shell {
+    grid-template: "header" auto "banners" auto "navigation" auto "main" 1fr / minmax(
+        0,
+        1fr
+      );
+    height: auto;
+    min-height: 100dvh;
+  }
+  .banners {
+    position: sticky;
+    top: 0;
+    z-index: 1;
+  }
+  .navigation {
+    flex-direction: row;
+    width: auto;
+    white-space: nowrap;
+    border-right: 0;
+    border-bottom: 1px solid var(--line);
+  }
+  .brand span,
+  .header-operator {
+    display: none;
+  }
+}
