@@ -1,0 +1,139 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import {
+  addSighting,
+  advance,
+  followedMark,
+  pressAgain,
+  steerTo,
+  takeFix,
+  wake,
+} from "./event.js";
+import { bestFix, markDoubt } from "./marks.js";
+import {
+  SPLASH,
+  START,
+  at,
+  east,
+  eventAt,
+  fixAt,
+  seenAt,
+  tapAt,
+} from "./testing.js";
+
+const fixArrives = (event, seconds, values) =>
+  takeFix(advance(event, at(seconds)), fixAt(seconds, values));
+const pressedAt = (event, seconds, values) =>
+  pressAgain(
+    advance(event, at(seconds)),
+    tapAt(seconds, fixAt(seconds, values)),
+  );
+
+test("an event keeps its position as numbers, with the fix's age and accuracy", () => {
+  const event = eventAt(
+    fixAt(-2, { lat: 60.2345, lon: 14.1234, accuracyM: 8 }),
+  );
+  const { lat, lon, startedAt, endedAt, status } = JSON.parse(
+    JSON.stringify(event),
+  );
+  assert.deepEqual(
+    { lat, lon, startedAt, endedAt, status },
+    {
+      lat: 60.2345,
+      lon: 14.1234,
+      startedAt: "2027-01-06T14:03:22.000Z",
+      endedAt: null,
+      status: "active",
+    },
+  );
+  assert.equal(event.marks[0].fixAgeMs, 2000);
+  assert.equal(event.marks[0].accuracyM, 8);
+  assert.equal(markDoubt(event.marks[0]), null);
+});
+
+test("a good fix beats a coarse one that came after it, until it is too old", () => {
+  const coarse = fixAt(0, { accuracyM: 400 });
+  assert.equal(bestFix([coarse, fixAt(-20)], 0).accuracyM, 5);
+  assert.equal(bestFix([coarse, fixAt(-300)], 0), coarse);
+  assert.equal(bestFix([null, null], 0), null);
+});
+
+test("a fix is old after 10 s, and no fix at all after 10 min", () => {
+  assert.equal(markDoubt(eventAt(fixAt(-10)).marks[0]), null);
+  assert.equal(markDoubt(eventAt(fixAt(-11)).marks[0]), "old");
+  assert.equal(markDoubt(eventAt(fixAt(-601)).marks[0]), "waiting");
+});
+
+test("with no fix the time is kept, and the first live fix is taken and labelled late", () => {
+  let event = eventAt(null);
+  event = takeFix(advance(event, at(1)), fixAt(-3600, east(9000)));
+  assert.equal(event.lat, null);
+
+  event = fixArrives(fixArrives(event, 8), 9, east(50));
+  assert.deepEqual({ lat: event.lat, lon: event.lon }, SPLASH);
+  assert.equal(Date.parse(event.startedAt), START);
+  assert.equal(markDoubt(event.marks[0]), "late");
+  assert.equal(event.marks[0].lateMs, 8000);
+  assert.equal(event.marks.length, 1);
+});
+
+test("a much better fix is offered once beside a doubtful mark, which stays", () => {
+  for (const doubtful of [fixAt(-60), fixAt(0, { accuracyM: 800 })]) {
+    const event = fixArrives(
+      fixArrives(eventAt(doubtful), 2, east(200)),
+      3,
+      east(203),
+    );
+    assert.deepEqual(
+      event.marks.map(({ lon }) => lon),
+      [SPLASH.lon, east(200).lon],
+    );
+    assert.equal(event.offeredId, event.marks[1].id);
+    assert.equal(followedMark(event), event.marks[0]);
+  }
+});
+
+test("guidance leaves a mark made from a fix minutes old for the first fresh one", () => {
+  const event = fixArrives(eventAt(fixAt(-400)), 2, east(1200));
+  assert.equal(event.lon, SPLASH.lon);
+  assert.equal(followedMark(event).lon, east(1200).lon);
+});
+
+test("a fix long after the press is no better than an old mark", () => {
+  assert.equal(fixArrives(eventAt(fixAt(-60)), 90, east(400)).marks.length, 1);
+});
+
+test("frantic tapping makes one mark, and a later press a further one on offer", () => {
+  let event = [0.3, 1.5, 3, 4.5].reduce(
+    (next, seconds) => pressedAt(next, seconds),
+    eventAt(),
+  );
+  assert.equal(event.marks.length, 1);
+
+  event = pressedAt(event, 30, east(90));
+  assert.equal(event.lon, SPLASH.lon);
+  assert.equal(event.marks[1].at, "2027-01-06T14:03:52.000Z");
+  assert.equal(event.offeredId, "tap-30");
+  assert.equal(followedMark(event).id, "tap-0");
+
+  event = steerTo(event, { markId: "tap-30", kind: "mark" });
+  assert.equal(followedMark(event).lon, east(90).lon);
+  assert.equal(event.offeredId, null);
+});
+
+test("elapsed time ignores the phone's clock within a run, and never goes back across a restart", () => {
+  const event = advance(eventAt(), { wall: START - 3600_000, steady: 40_000 });
+  assert.equal(event.elapsedMs, 40_000);
+  assert.equal(
+    wake(event, { wall: START - 3590_000, steady: 0 }).elapsedMs,
+    50_000,
+  );
+  assert.equal(wake(event, { wall: 0, steady: 0 }).elapsedMs, 40_000);
+});
+
+test("a sighting needs a live fix, and a double tap makes one", () => {
+  const event = advance(eventAt(), at(60));
+  assert.equal(addSighting(event, tapAt(60, fixAt(40))), event);
+  assert.equal(addSighting(event, tapAt(60, null)), event);
+  assert.equal(seenAt(seenAt(event, 60), 61).sightings.length, 1);
+});
