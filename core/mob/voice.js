@@ -1,3 +1,6 @@
+/** The alarm is short, so that the crew can hear each other; the voice follows it. */
+export const ALARM_MS = 4500;
+
 const INTERVALS = [
   { withinM: 100, everyMs: 7000 },
   { withinM: 300, everyMs: 10_000 },
