@@ -1,0 +1,33 @@
+import { pageQuery, paginate } from "../web/paging.js";
+import { toAuditEntry } from "./trail.js";
+
+export default async function auditRoutes(app) {
+  app.get(
+    "/operator/audit",
+    {
+      config: { access: "operator" },
+      schema: {
+        tags: ["Operators"],
+        summary: "The audit trail, newest first",
+        querystring: {
+          type: "object",
+          properties: {
+            ...pageQuery,
+            subject: { type: "string", maxLength: 300 },
+          },
+        },
+      },
+    },
+    async ({ query: { subject, cursor, limit } }) => {
+      let entries = app.db.selectFrom("auditTrail").selectAll();
+      if (subject) entries = entries.where("subject", "=", subject);
+      const { items, next } = await paginate(entries, {
+        by: ["id"],
+        direction: "desc",
+        cursor,
+        limit,
+      });
+      return { items: items.map(toAuditEntry), next };
+    },
+  );
+}

@@ -1,0 +1,41 @@
+import { randomBytes } from "node:crypto";
+
+let lastTick = 0;
+
+/** Ids sort by time, and within one millisecond by the order in which this server wrote them. */
+function nextId(now) {
+  lastTick = Math.max(lastTick + 1, now * 1000);
+  return `${String(lastTick).padStart(16, "0")}${randomBytes(4).toString("hex")}`;
+}
+
+/** Notes who did what to `subject` ("claim:<id>"). Pass the transaction that makes the change. */
+export async function recordAudit(db, { actor, action, subject, detail }) {
+  const now = new Date();
+  await db
+    .insertInto("auditTrail")
+    .values({
+      id: nextId(now.getTime()),
+      at: now.toISOString(),
+      actor,
+      action,
+      subject,
+      detail: detail == null ? null : JSON.stringify(detail),
+    })
+    .execute();
+}
+
+export const toAuditEntry = (row) => ({
+  ...row,
+  detail: JSON.parse(row.detail),
+});
+
+/** Everything done to one subject, oldest first. */
+export async function auditTrail(db, subject) {
+  const rows = await db
+    .selectFrom("auditTrail")
+    .selectAll()
+    .where("subject", "=", subject)
+    .orderBy("id")
+    .execute();
+  return rows.map(toAuditEntry);
+}

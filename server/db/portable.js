@@ -1,0 +1,29 @@
+import { PostgresAdapter } from "kysely";
+
+/** Whether this connection or transaction is on PostgreSQL. */
+export const isPostgres = (db) =>
+  db.getExecutor().adapter instanceof PostgresAdapter;
+
+/**
+ * A query compiler whose parameters both engines accept:
+ * SQLite refuses booleans, and PostgreSQL refuses the NUL character.
+ */
+export const withPortableParameters = (Compiler) =>
+  class extends Compiler {
+    addParameter(value) {
+      if (typeof value === "boolean") super.addParameter(Number(value));
+      else if (typeof value === "string")
+        super.addParameter(value.replaceAll("\0", ""));
+      else super.addParameter(value);
+    }
+  };
+
+const UNAVAILABLE_CODE =
+  /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)|ECONN|ETIMEDOUT|EPIPE|E(HOST|NET)UNREACH|ENOSPC|08|53|57|58|25006|40P01)/;
+// The pg driver gives these failures no code.
+const UNAVAILABLE_MESSAGE =
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
+/** Whether an error means "the database is down, busy or full", which passes, and not a fault of ours. */
+export const isUnavailable = (error) =>
+  UNAVAILABLE_CODE.test(error.code) || UNAVAILABLE_MESSAGE.test(error.message);

@@ -1,0 +1,86 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { PostgresDialect, PostgresQueryCompiler } from "kysely";
+import pg from "pg";
+import { withPortableParameters } from "./portable.js";
+
+const Compiler = withPortableParameters(PostgresQueryCompiler);
+// Well inside the 15 s after which a phone turns to SMS.
+const CONNECT_TIMEOUT_MS = 5000;
+const PROBE_INTERVAL_MS = 5000;
+const RECONNECT_DELAY_MS = 500;
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+// A lost connection also fails the query in hand, which is where it is dealt with.
+const ignore = () => {};
+
+/** Holds one LISTEN connection until it fails or `signal` aborts. */
+async function listenOnce(options, channel, { onMessage, onState }, signal) {
+  const client = new pg.Client({
+    ...options,
+    query_timeout: CONNECT_TIMEOUT_MS,
+  });
+  const over = new AbortController();
+  const end = () => over.abort();
+  signal.addEventListener("abort", end);
+  client
+    .on("error", end)
+    .on("notification", ({ payload }) => onMessage(payload));
+  try {
+    await client.connect();
+    await client.query(`listen ${channel}`);
+    onState(true);
+    // A connection that died in silence shows only when something is sent on it.
+    for (;;) {
+      await sleep(PROBE_INTERVAL_MS, null, { signal: over.signal });
+      await client.query("select 1");
+    }
+  } catch {
+    onState(false);
+  } finally {
+    signal.removeEventListener("abort", end);
+    await client.end();
+  }
+}
+
+/** The PostgreSQL engine. Its connections come back by themselves after an outage. */
+export function postgres(connectionString) {
+  const options = {
+    connectionString,
+    types,
+    application_name: "marine-assistance",
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_INTERVAL_MS,
+  };
+  const pool = new pg.Pool({ ...options, max: 10 });
+  pool
+    .on("error", ignore)
+    .on("connect", (client) => client.on("error", ignore));
+
+  return {
+    dialect: Object.assign(new PostgresDialect({ pool }), {
+      createQueryCompiler: () => new Compiler(),
+    }),
+    /** Resolves, with a function that stops it, once the first attempt is settled. */
+    listen: (channel, { onMessage, onState }) =>
+      new Promise((resolve) => {
+        const stopper = new AbortController();
+        const { signal } = stopper;
+        const handlers = {
+          onMessage,
+          onState(connected) {
+            if (!signal.aborted) onState(connected);
+            resolve(() => (stopper.abort(), running));
+          },
+        };
+        const running = (async () => {
+          while (!signal.aborted) {
+            await listenOnce(options, channel, handlers, signal);
+            await sleep(RECONNECT_DELAY_MS, null, { signal }).catch(ignore);
+          }
+        })();
+      }),
+  };
+}

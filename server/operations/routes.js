@@ -1,0 +1,34 @@
+import { httpError } from "../web/errors.js";
+
+export default async function healthRoutes(app) {
+  let probe;
+  // A write, because a full disk or a read-only replica still answers reads.
+  const write = () => {
+    const value = new Date().toISOString();
+    return app.db
+      .insertInto("facts")
+      .values({ name: "healthCheckedAt", value })
+      .onConflict((conflict) => conflict.column("name").doUpdateSet({ value }))
+      .execute();
+  };
+
+  app.get(
+    "/health",
+    {
+      config: { access: "public", budget: "bulk" },
+      schema: {
+        tags: ["Service"],
+        summary: "200 while the server can store a request, else 503",
+      },
+    },
+    async (_request, reply) => {
+      if (!app.bus.connected)
+        throw httpError(503, "The database is unavailable.", {
+          code: "unavailable",
+        });
+      await (probe ??= write().finally(() => (probe = undefined)));
+      reply.header("cache-control", "no-store");
+      return { status: "ok", demo: app.config.demo };
+    },
+  );
+}

@@ -1,0 +1,47 @@
+import { sql } from "kysely";
+
+const CHANNEL = "marine_assistance";
+// PostgreSQL's limit, held on SQLite too so that nothing works on one engine alone.
+const MAX_EVENT_BYTES = 7999;
+
+/** The topic on which this server hears that it may have missed events. */
+export const BUS_LOST = "bus.lost";
+
+/** Tells every server on this database, this one included, of a change once it is committed. */
+export async function startBus({ db, listen }, log) {
+  const subscribers = new Map();
+  const emit = (topic, payload) => {
+    for (const subscriber of subscribers.get(topic) ?? [])
+      (async () => subscriber(payload))().catch((err) =>
+        log.error({ err, topic }, "subscriber failed"),
+      );
+  };
+
+  const bus = {
+    connected: false,
+
+    subscribe(topic, subscriber) {
+      subscribers.set(topic, [...(subscribers.get(topic) ?? []), subscriber]);
+    },
+
+    /** With a transaction, the event is heard only if it commits. */
+    async publish(topic, payload, trx = db) {
+      const text = JSON.stringify([topic, payload]);
+      if (Buffer.byteLength(text) > MAX_EVENT_BYTES)
+        throw new Error(`The ${topic} event is too large: send an id`);
+      await sql`select pg_notify(${CHANNEL}, ${text})`.execute(trx);
+    },
+  };
+
+  bus.stop = await listen(CHANNEL, {
+    onMessage: (text) => emit(...JSON.parse(text)),
+    onState(connected) {
+      const lost = bus.connected && !connected;
+      bus.connected = connected;
+      if (!lost) return;
+      log.error("lost the database; reconnecting");
+      emit(BUS_LOST);
+    },
+  });
+  return bus;
+}

@@ -1,0 +1,88 @@
+import { requireInstallation } from "../auth/access.js";
+import { idOfSecret } from "../auth/secrets.js";
+import {
+  accountOf,
+  addressOf,
+  BATCH_SIZE,
+  messagesAfter,
+  PUSH_TOPIC,
+} from "./messages.js";
+import { closeFor, socketRoute } from "./sockets.js";
+
+// Often enough for proxies and mobile carriers to keep the connection.
+const PING_MS = 25_000;
+
+/**
+ * The phones' socket. An event only wakes a phone's reader, which sends whatever the database
+ * holds past its cursor, so live delivery and catching up are the same thing.
+ */
+export function servePhones(app) {
+  const readers = new Map();
+
+  function follow(reader, addresses) {
+    for (const address of reader.addresses) {
+      readers.get(address).delete(reader);
+      if (readers.get(address).size === 0) readers.delete(address);
+    }
+    reader.addresses =
+      reader.socket.readyState === reader.socket.OPEN ? addresses : [];
+    for (const address of reader.addresses)
+      readers.set(address, (readers.get(address) ?? new Set()).add(reader));
+  }
+
+  async function sendNew(reader) {
+    const { socket, installationId, cursor } = reader;
+    // Asked each time, so that nothing reaches a phone whose user has signed out.
+    const account = await accountOf(app.db, installationId);
+    follow(
+      reader,
+      [{ installationId }, account].filter(Boolean).map(addressOf),
+    );
+    const items = await messagesAfter(app.db, {
+      installationId,
+      account,
+      cursor,
+    });
+    if (items.length === 0) return;
+    reader.cursor = items.at(-1).id;
+    reader.behind ||= items.length === BATCH_SIZE;
+    socket.send(JSON.stringify({ type: "messages", items }));
+  }
+
+  async function wake(reader) {
+    reader.behind = true;
+    if (reader.reading) return;
+    reader.reading = true;
+    try {
+      while (reader.behind) {
+        reader.behind = false;
+        await sendNew(reader);
+      }
+    } catch (error) {
+      closeFor(reader.socket, error);
+    }
+    reader.reading = false;
+  }
+
+  app.bus.subscribe(PUSH_TOPIC, (address) =>
+    [...(readers.get(address) ?? [])].forEach(wake),
+  );
+
+  socketRoute(app, "/push/socket", {
+    pingMs: PING_MS,
+    async greet(socket, { installation, cursor }) {
+      const installationId = idOfSecret(installation);
+      requireInstallation(installationId);
+      const reader = {
+        socket,
+        installationId,
+        cursor: Number.isSafeInteger(cursor) ? cursor : 0,
+        addresses: [],
+      };
+      socket.on("close", () => follow(reader, []));
+      follow(reader, [addressOf(reader)]);
+      await wake(reader);
+      socket.send(JSON.stringify({ type: "ready" }));
+    },
+  });
+}

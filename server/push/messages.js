@@ -1,0 +1,86 @@
+import { sql } from "kysely";
+import { isPostgres } from "../db/portable.js";
+
+export const PUSH_TOPIC = "push";
+export const BATCH_SIZE = 100;
+const ORDERING_LOCK = 1_852_196;
+
+export const addressOf = ({ installationId, userId }) =>
+  installationId ? `installation:${installationId}` : `user:${userId}`;
+
+async function store(trx, { installationId = null, userId = null }, message) {
+  // Ids must become visible in order, or a phone's cursor could pass one that is yet to commit.
+  if (isPostgres(trx))
+    await sql`select pg_advisory_xact_lock(${ORDERING_LOCK})`.execute(trx);
+  const { last } = await trx
+    .selectFrom("pushMessages")
+    .select(trx.fn.max("id").as("last"))
+    .executeTakeFirst();
+  const now = new Date();
+  await trx
+    .insertInto("pushMessages")
+    .values({
+      // Following the clock keeps phones' cursors valid after a purge, a restore or a copy.
+      id: Math.max(now.getTime(), last + 1),
+      installationId,
+      userId,
+      message: JSON.stringify(message),
+      sentAt: now.toISOString(),
+    })
+    .execute();
+}
+
+/** `app.push`: stores a message for `{ installationId }` or `{ userId }` and wakes their phones. */
+export const createPush = (db, bus) => ({
+  async send(recipient, message, trx = db) {
+    // A request that came by SMS has no phone to tell.
+    if (!recipient.installationId && !recipient.userId) return;
+    const deliver = async (within) => {
+      await store(within, recipient, message);
+      await bus.publish(PUSH_TOPIC, addressOf(recipient), within);
+    };
+    await (trx.isTransaction
+      ? deliver(trx)
+      : trx.transaction().execute(deliver));
+  },
+});
+
+export const toMessage = ({ id, sentAt, message }) => ({
+  ...JSON.parse(message),
+  id,
+  sentAt,
+});
+
+/** The account that a phone is signed in to, `{ userId, since }`, or undefined. */
+export const accountOf = (db, installationId) =>
+  db
+    .selectFrom("devices")
+    .innerJoin("sessions", "sessions.id", "devices.sessionId")
+    .select(["sessions.userId", "sessions.createdAt as since"])
+    .where("devices.id", "=", installationId)
+    .where("sessions.expiresAt", ">", new Date().toISOString())
+    .executeTakeFirst();
+
+/** A phone's next messages after `cursor`: its own, and its user's since they signed in on it. */
+export async function messagesAfter(db, { installationId, account, cursor }) {
+  const rows = await db
+    .selectFrom("pushMessages")
+    .select(["id", "sentAt", "message"])
+    .where("id", ">", cursor)
+    .where((eb) => {
+      const own = eb("installationId", "=", installationId);
+      return account
+        ? own.or(
+            eb("userId", "=", account.userId).and(
+              "sentAt",
+              ">=",
+              account.since,
+            ),
+          )
+        : own;
+    })
+    .orderBy("id")
+    .limit(BATCH_SIZE)
+    .execute();
+  return rows.map(toMessage);
+}
