@@ -1,0 +1,10 @@
+/** Text as it is compared: lower case, no accents, one space between words. */
+export const fold = (text) =>
+  text
+    .normalize("NFD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/œ/g, "oe")
+    .replace(/æ/g, "ae")
+    .replace(/[^a-z\d\u00c0-\u1fff\u3040-\uffff]+/g, " ")
+    .trim();

@@ -1,0 +1,167 @@
+import { openingState, openingsOn } from "./opening.js";
+import {
+  ALL_DAY,
+  MINUTES_A_DAY,
+  WEEKDAYS,
+  dateOfDay,
+  weekdayOfDay,
+} from "./schedule.js";
+import { isTimeZone, toWall } from "./wallClock.js";
+
+// In core, so that the console's preview says exactly what phones say.
+const WORDS = {
+  en: {
+    days: "Monday Tuesday Wednesday Thursday Friday Saturday Sunday",
+    months:
+      "January February March April May June July August September October November December",
+    first: "1",
+    open: (when) => `Open until ${when}`,
+    closed: (when) => `Closed, opens ${when}`,
+    alwaysOpen: "Open 24 hours",
+    shut: "Closed",
+    at: (time, open) => (open ? time : `at ${time}`),
+    on: (day, time) => `${day} ${time}`,
+    date: (day, month) => `${day} ${month}`,
+    zone: (city) => `${city} time`,
+    own: (when) => `${when} your time`,
+    allDay: "24 hours",
+    holiday: "public holiday",
+    closure: "special closure",
+    everyDay: "Every day",
+    range: (from, to) => `${from} to ${to}`,
+    and: " and ",
+    next: "; ",
+    exceptHolidays: "except public holidays",
+  },
+  fr: {
+    days: "lundi mardi mercredi jeudi vendredi samedi dimanche",
+    months:
+      "janvier février mars avril mai juin juillet août septembre octobre novembre décembre",
+    first: "1er",
+    open: (when) =>
+      `Ouvert ${/^le /.test(when) ? `jusqu’au ${when.slice(3)}` : `jusqu’à ${when}`}`,
+    closed: (when) => `Fermé, ouvre ${when}`,
+    alwaysOpen: "Ouvert 24 h/24",
+    shut: "Fermé",
+    at: (time, open) => (open ? time : `à ${time}`),
+    on: (day, time) => `${day} à ${time}`,
+    date: (day, month) => `le ${day} ${month}`,
+    zone: (city) => `heure ${/^[AEIOU]/.test(city) ? "d’" : "de "}${city}`,
+    own: (when) => `${when} à votre heure`,
+    allDay: "24 h/24",
+    holiday: "jour férié",
+    closure: "fermeture exceptionnelle",
+    everyDay: "Tous les jours",
+    range: (from, to) => `du ${from} au ${to}`,
+    and: " et ",
+    next: " ; ",
+    exceptHolidays: "sauf jours fériés",
+  },
+};
+
+const capital = (text) => text[0].toUpperCase() + text.slice(1);
+const dayOf = (wall) => Math.floor(wall / MINUTES_A_DAY);
+const timeOf = (wall) => new Date(wall * 60_000).toISOString().slice(11, 16);
+const dayName = (weekday, words) =>
+  words.days.split(" ")[WEEKDAYS.indexOf(weekday)];
+
+/** A day of the week ("mon"), as a heading. */
+export const weekdayName = (weekday, language) =>
+  capital(dayName(weekday, WORDS[language]));
+
+function momentText(wall, today, words) {
+  const day = dayOf(wall);
+  if (day - today < 7) {
+    return words.on(dayName(weekdayOfDay(day), words), timeOf(wall));
+  }
+  const [year, month, date] = dateOfDay(day).split("-").map(Number);
+  const name = words.months.split(" ")[month - 1];
+  const text = words.date(date === 1 ? words.first : date, name);
+  return words.on(day - today > 300 ? `${text} ${year}` : text, timeOf(wall));
+}
+
+/** "Paris time", or null when the device's clock shows the same time at that instant. */
+export function zoneNote(instant, { timeZone, language }) {
+  if (toWall(instant, timeZone) === toWall(instant)) return null;
+  return WORDS[language].zone(timeZone.split("/").pop().replace(/_/g, " "));
+}
+
+/**
+ * A contact's state in words: `{ open, text, ownTime }`, such as "Closed, opens Monday 09:00".
+ * `ownTime` gives that moment on the device's clock when it differs. Null without a schedule.
+ */
+export function describeOpening(schedule, { now, timeZone, language }) {
+  const state = openingState(schedule, now, timeZone);
+  if (!state) return null;
+  const { open, until } = state;
+  const words = WORDS[language];
+  if (until === null) {
+    return { open, text: open ? words.alwaysOpen : words.shut, ownTime: null };
+  }
+
+  const say = open ? words.open : words.closed;
+  const wall = toWall(until, timeZone);
+  const today = dayOf(toWall(now, timeZone));
+  const when = momentText(wall, today, words);
+  const zone = zoneNote(until, { timeZone, language });
+  if (zone) {
+    const own = momentText(toWall(until), dayOf(toWall(now)), words);
+    return {
+      open,
+      text: `${say(when)} (${zone})`,
+      ownTime: capital(words.own(own)),
+    };
+  }
+  const soon = dayOf(wall) === today;
+  const text = say(soon ? words.at(timeOf(wall), open) : when);
+  return { open, text, ownTime: null };
+}
+
+function spanText([start, end], words) {
+  const midnight = end % MINUTES_A_DAY === 0;
+  if (midnight && end - start === MINUTES_A_DAY) return words.allDay;
+  return `${timeOf(start)}–${midnight ? "24:00" : timeOf(end)}`;
+}
+
+/**
+ * The seven days from today as they will really be, holidays and closures included:
+ * `[{ day, periods, note }]`, all text.
+ */
+export function describeComingWeek(schedule, { now, timeZone, language }) {
+  if (!isTimeZone(timeZone)) return [];
+  const words = WORDS[language];
+  const today = dayOf(toWall(now, timeZone));
+  return WEEKDAYS.map((_, index) => {
+    const { spans, reason } = openingsOn(schedule, today + index);
+    const periods = spans.map((span) => spanText(span, words));
+    return {
+      day: weekdayName(weekdayOfDay(today + index), language),
+      periods: periods.length > 0 ? periods : [words.shut],
+      note: reason && words[reason],
+    };
+  });
+}
+
+/** A usual week in one sentence, which an editor can take as a contact's `hoursText`. */
+export function summariseSchedule({ week, holidays }, language) {
+  const words = WORDS[language];
+  const runs = [];
+  for (const day of WEEKDAYS) {
+    const hours = week[day]
+      .map((period) => (period === ALL_DAY ? words.allDay : period))
+      .join(words.and)
+      .replace(/-/g, "–");
+    if (runs.at(-1)?.hours === hours) runs.at(-1).days.push(day);
+    else runs.push({ hours, days: [day] });
+  }
+  const parts = runs
+    .filter(({ hours }) => hours)
+    .map(({ hours, days }) => {
+      const [from, to] = [days[0], days.at(-1)].map((d) => dayName(d, words));
+      const some = from === to ? from : words.range(from, to);
+      return `${days.length === 7 ? words.everyDay : some}, ${hours}`;
+    });
+  if (parts.length === 0) return words.shut;
+  if (holidays) parts.push(words.exceptHolidays);
+  return capital(parts.join(words.next));
+}

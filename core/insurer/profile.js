@@ -1,0 +1,93 @@
+import { isSupportedCountry } from "libphonenumber-js/max";
+
+import {
+  cleanContact,
+  cleanNumber,
+  directoryProblems,
+} from "../directory/checks.js";
+import { inDisplayOrder } from "../directory/contacts.js";
+import { schemaProblem } from "../directory/problems.js";
+import { isTimeZone } from "../directory/wallClock.js";
+import { findProblems } from "../validation.js";
+
+const workingDays = { type: "integer", minimum: 1, maximum: 365 };
+
+const profileSchema = {
+  type: "object",
+  required: [
+    "name",
+    "country",
+    "timeZone",
+    "smsNumber",
+    "claimDeadline",
+    "contacts",
+  ],
+  additionalProperties: false,
+  properties: {
+    demo: { type: "boolean" },
+    name: { type: "string", minLength: 1, maxLength: 80 },
+    country: { type: "string" },
+    timeZone: { type: "string", minLength: 1 },
+    smsNumber: { type: "string" },
+    claimDeadline: {
+      type: "object",
+      required: ["workingDays", "theftWorkingDays"],
+      additionalProperties: false,
+      properties: { workingDays, theftWorkingDays: workingDays },
+    },
+    contactsVersion: { type: "string", format: "date-time" },
+    contacts: { type: "array", items: { type: "object" } },
+  },
+};
+
+function refuse(field, reason) {
+  throw new Error(`Insurer profile${field ? `, ${field}` : ""}: ${reason}`);
+}
+
+function refuseAny(problems, within = "") {
+  if (problems.length === 0) return;
+  const [{ index, field, message }] = problems;
+  refuse(
+    [within, index, field].filter((part) => part || part === 0).join("."),
+    message.en,
+  );
+}
+
+/**
+ * Returns a profile as the app and the server use it, or throws an error that names the wrong
+ * field. Unless `allowDemo`, it refuses the demo profile and anything left over from it.
+ */
+export function checkProfile(input, { allowDemo = false } = {}) {
+  refuseAny(findProblems(profileSchema, input).map(schemaProblem));
+  const { demo = false, country, timeZone, contactsVersion = 0 } = input;
+  if (demo && !allowDemo) {
+    refuse(
+      "demo",
+      "This is the demo profile, whose numbers ring nowhere. Set INSURER_FILE to the insurer's own.",
+    );
+  }
+  if (!isSupportedCountry(country)) {
+    refuse("country", "Give a two-letter country code, such as FR.");
+  }
+  if (!isTimeZone(timeZone)) {
+    refuse(
+      "timeZone",
+      "Give a time zone by its IANA name, such as Europe/Paris.",
+    );
+  }
+
+  const rules = { country, allowDemo };
+  const profile = {
+    ...input,
+    demo,
+    contactsVersion: new Date(contactsVersion).toISOString(),
+  };
+  refuseAny(cleanNumber(profile, "smsNumber", rules));
+  const contacts = input.contacts.map((given, index) => {
+    const { contact, problems } = cleanContact(given, rules);
+    refuseAny(problems, `contacts.${index}`);
+    return contact;
+  });
+  refuseAny(directoryProblems(contacts), "contacts");
+  return { ...profile, contacts: inDisplayOrder(contacts) };
+}
