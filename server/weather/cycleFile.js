@@ -80,12 +80,12 @@ function write(path, { runAt, hours, columns, rows }, valuesOf) {
 export function writeStep(path, runAt, forecastHour, { grid, fields }) {
   write(path, { runAt, hours: [forecastHour], ...grid }, (first, count) => {
     const stored = new Int16Array(count * FIELDS.length);
-    FIELDS.forEach(({ origin, unit }, field) => {
+    FIELDS.forEach(({ origin, quantum }, field) => {
       for (let point = 0; point < count; point++) {
         const value = fields[field][first + point];
         stored[point * FIELDS.length + field] = Number.isNaN(value)
           ? MASKED
-          : Math.round((value - origin) / unit);
+          : Math.round((value - origin) / quantum);
       }
     });
     return stored;

@@ -66,7 +66,7 @@ function interpolate(nodes, step, field) {
     weights += weight;
   }
   if (weights === 0) return null;
-  return FIELDS[field].origin + (sum / weights) * FIELDS[field].unit;
+  return FIELDS[field].origin + (sum / weights) * FIELDS[field].quantum;
 }
 
 /** The next 48 hours at `point`, or as many of them as the cycle still holds. */

@@ -10,47 +10,52 @@ export const FORECAST_HOURS = Array.from({ length: 25 }, (_, step) => step * 3);
 
 /**
  * The fields, in their stored order. `entry` is the variable and level in NOAA's index.
- * Each is stored in 16 bits as `(value - origin) / unit`; a value outside `range` is a fault.
+ * Each is stored in 16 bits as `(value - origin) / quantum`; a value outside `range` is a fault.
  */
 export const FIELDS = [
   {
     product: "atmos",
     entry: "UGRD:10 m above ground",
     parameter: "0.2.2",
+    symbol: "m/s",
     origin: 0,
-    unit: 0.01,
+    quantum: 0.01,
     range: [-150, 150],
   },
   {
     product: "atmos",
     entry: "VGRD:10 m above ground",
     parameter: "0.2.3",
+    symbol: "m/s",
     origin: 0,
-    unit: 0.01,
+    quantum: 0.01,
     range: [-150, 150],
   },
   {
     product: "atmos",
     entry: "GUST:surface",
     parameter: "0.2.22",
+    symbol: "m/s",
     origin: 0,
-    unit: 0.01,
+    quantum: 0.01,
     range: [-1, 200],
   },
   {
     product: "atmos",
     entry: "PRMSL:mean sea level",
     parameter: "0.3.1",
+    symbol: "Pa",
     origin: 100_000,
-    unit: 1,
+    quantum: 1,
     range: [80_000, 115_000],
   },
   {
     product: "wave",
     entry: "HTSGW:surface",
     parameter: "10.0.3",
+    symbol: "m",
     origin: 0,
-    unit: 0.01,
+    quantum: 0.01,
     range: [-1, 50],
     masked: true,
   },
