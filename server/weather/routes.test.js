@@ -6,6 +6,7 @@ import { snapshotSchema } from "../../core/weather/schemas.js";
 import { runCli } from "../testing/processes.js";
 import { startTestApp } from "../testing/testApp.js";
 import { alertReply, startNoaa } from "./testing/noaa.js";
+import { syntheticWeather } from "./testing/syntheticCycle.js";
 
 async function standIn(t, options) {
   const noaa = await startNoaa({ columns: 36, rows: 19, ...options });
@@ -14,7 +15,12 @@ async function standIn(t, options) {
 }
 
 test("GET /weather refuses with the reason until the first cycle is in, then answers anyone", async (t) => {
-  const noaa = await standIn(t);
+  const noaa = await standIn(t, {
+    weatherAt: (point) => ({
+      ...syntheticWeather(point),
+      waveM: point.lat > 0 ? null : 1,
+    }),
+  });
   const { call } = await startTestApp(t, { env: noaa.env });
   assert.equal(noaa.requests.length, 0);
 
@@ -27,10 +33,7 @@ test("GET /weather refuses with the reason until the first cycle is in, then ans
   }
   assert.deepEqual(findProblems(snapshotSchema, reply.body), []);
   assert.equal(reply.body.steps.length, 17);
-  assert.equal(
-    (await call("GET", "/weather?lat=89&lon=0")).body.steps[0].waveM,
-    null,
-  );
+  assert.equal(reply.body.steps[0].waveM, null);
 });
 
 test("GET /weather names the field that is wrong", async (t) => {

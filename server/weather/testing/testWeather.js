@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { readConfig } from "../../config.js";
 import { HOUR_MS, recentCycles } from "../gfs.js";
 import { createWeather } from "../service.js";
 import { noaaSource } from "../source.js";
@@ -10,15 +11,9 @@ import { startNoaa } from "./noaa.js";
 export const RUN_AT = Date.parse("2027-01-06T00:00:00Z");
 
 /** The module's settings for a stand-in. */
-export const sourceFor = ({ env }, changes) => ({
-  ...noaaSource({
-    noaaGfsUrl: env.NOAA_GFS_URL,
-    noaaAlertsUrl: env.NOAA_ALERTS_URL,
-    noaaRequestsPerMinute:
-      env.NOAA_REQUESTS_PER_MINUTE && Number(env.NOAA_REQUESTS_PER_MINUTE),
-  }),
+export const sourceFor = ({ env }) => ({
+  ...noaaSource(readConfig(env)),
   retryDelayMs: 0,
-  ...changes,
 });
 
 /** A stand-in for NOAA, an empty folder and a clock. `open()` starts the module on them, as a restart would. */
