@@ -3,7 +3,7 @@ import { Command } from "commander";
 import manifest from "../package.json" with { type: "json" };
 import operatorCommands from "./auth/commands.js";
 import { readConfig, SETTINGS } from "./config.js";
-import { openDatabase } from "./db/connect.js";
+import { withDatabase } from "./db/connect.js";
 import directoryCommands from "./directory/commands.js";
 import operationsCommands from "./operations/commands.js";
 import policyCommands from "./policies/commands.js";
@@ -26,12 +26,9 @@ const context = {
 
   async withDatabase(use) {
     const config = context.config();
-    const { db } = await openDatabase(config);
-    try {
-      return await use({ db, config, insurer: config.insurer });
-    } finally {
-      await db.destroy();
-    }
+    return withDatabase(config, (db) =>
+      use({ db, config, insurer: config.insurer }),
+    );
   },
 };
 

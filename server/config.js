@@ -4,8 +4,8 @@ import { resolve } from "node:path";
 import demoProfile from "../core/insurer/demo.json" with { type: "json" };
 
 import { isEmail } from "../core/auth/schemas.js";
+import { checkProfile } from "../core/insurer/profile.js";
 
-const checkProfile = (profile) => profile;
 const text = (value) => value;
 
 const wholeNumber = (min, max) => (value) => {

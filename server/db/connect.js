@@ -33,3 +33,13 @@ export async function openDatabase(config) {
     );
   }
 }
+
+/** Opens the database for the length of `use(db)`. */
+export async function withDatabase(config, use) {
+  const { db } = await openDatabase(config);
+  try {
+    return await use(db);
+  } finally {
+    await db.destroy();
+  }
+}
