@@ -1,0 +1,20 @@
+import { claimProblems, tidyClaim } from "./rules.js";
+import { parseCoordinate } from "./typedCoordinate.js";
+
+/** The claim that a draft would submit. A draft keeps its position as typed. */
+export const claimFromDraft = (draft) =>
+  tidyClaim({
+    id: draft.id,
+    policyId: draft.policyId ?? undefined,
+    occurredAt: draft.occurredAt,
+    type: draft.type ?? undefined,
+    lat: parseCoordinate(draft.lat, "lat"),
+    lon: parseCoordinate(draft.lon, "lon"),
+    description: draft.description,
+    thirdParty: draft.thirdParty,
+    thirdPartyInfo: draft.thirdPartyInfo,
+  });
+
+/** What the customer must still correct in a draft. */
+export const draftProblems = (draft, now) =>
+  claimProblems(claimFromDraft(draft), now);
