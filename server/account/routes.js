@@ -1,1 +1,27 @@
-export default async function accountRoutes() {}
+import { recordAudit } from "../audit/trail.js";
+
+export default async function accountRoutes(app) {
+  app.delete(
+    "/account",
+    {
+      config: { access: "user" },
+      schema: {
+        summary:
+          "Delete my account, its sessions, pushes and policy links; the insurer keeps submitted claims",
+        tags: ["account"],
+      },
+    },
+    async ({ user }) => {
+      await app.db.transaction().execute(async (trx) => {
+        await trx.deleteFrom("users").where("id", "=", user.id).execute();
+        await recordAudit(trx, {
+          actor: "customer",
+          action: "account.deleted",
+          subject: `user:${user.id}`,
+        });
+        await app.live.send({ type: "policy.changed" }, trx);
+      });
+      return {};
+    },
+  );
+}

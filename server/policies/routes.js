@@ -1,1 +1,77 @@
-export default async function policiesRoutes() {}
+import { policyLinkSchema } from "../../core/claims/schemas.js";
+import { spendAttempt } from "../auth/limits.js";
+import { seedOnce } from "../db/seedOnce.js";
+import { httpError } from "../web/errors.js";
+import { announceNewMatches } from "./decisions.js";
+import { withKeys } from "./matching.js";
+import operatorRoutes from "./operatorRoutes.js";
+import { linkPolicy, policiesOf, verifyMatchingLinks } from "./queries.js";
+import {
+  addEntries,
+  describeRegister,
+  eraseOldEditions,
+  publishEdition,
+  startEdition,
+} from "./register.js";
+
+const LINK_TRIES = { max: 10, windowMs: 3_600_000 };
+const DEMO_ENTRY = {
+  ...withKeys({ policyNumber: "DEMO-0001", boatName: "Morgane" }),
+  holderEmail: "skipper@example.com",
+};
+
+const route = (summary, schema) => ({
+  config: { access: "user" },
+  schema: { summary, tags: ["policies"], ...schema },
+});
+
+async function seedDemoRegister(trx) {
+  if (await describeRegister(trx)) return;
+  const editionId = await startEdition(trx, "demo");
+  await addEntries(trx, editionId, [DEMO_ENTRY]);
+  await publishEdition(trx, editionId, 1);
+}
+
+export default async function policyRoutes(app) {
+  const { db } = app;
+  if (app.config.demo) await seedOnce(db, "demo-register", seedDemoRegister);
+  app.housekeeping.add("register", async (now) => {
+    await eraseOldEditions(db, now);
+    await announceNewMatches(app);
+  });
+  await app.register(operatorRoutes);
+
+  app.get("/policies", route("My linked policies"), async ({ user }) => {
+    // The command that imports a register cannot tell a running server.
+    await verifyMatchingLinks(db, user.id);
+    return { items: await policiesOf(db, user.id) };
+  });
+
+  app.post(
+    "/policies/link",
+    route("Link a policy; an unknown number is answered like any other", {
+      body: policyLinkSchema,
+    }),
+    async ({ user, body }) => {
+      await spendAttempt(db, `link:${user.id}`, LINK_TRIES);
+      const policy = await linkPolicy(db, user.id, body);
+      await app.live.send({ type: "policy.changed", id: policy.id });
+      return policy;
+    },
+  );
+
+  app.delete(
+    "/policies/:id",
+    route("Remove one of my links"),
+    async ({ user, params: { id } }) => {
+      const { numDeletedRows } = await db
+        .deleteFrom("policies")
+        .where("id", "=", id)
+        .where("userId", "=", user.id)
+        .executeTakeFirst();
+      if (!numDeletedRows) throw httpError(404, "No such policy");
+      await app.live.send({ type: "policy.changed", id });
+      return {};
+    },
+  );
+}

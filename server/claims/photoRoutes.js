@@ -1,0 +1,106 @@
+import { createHash } from "node:crypto";
+import multipart from "@fastify/multipart";
+import { PHOTO_LIMITS, photoIdSchema } from "../../core/claims/schemas.js";
+import { httpError } from "../web/errors.js";
+import { preparePhoto } from "./image.js";
+import { getClaim, reviseClaim } from "./queries.js";
+
+const refusal = (status, code, message) =>
+  httpError(status, message, { code, field: "photo" });
+
+async function readUpload(request) {
+  let bytes;
+  try {
+    const part = request.isMultipart() ? await request.file() : undefined;
+    if (part?.fieldname === "photo") bytes = await part.toBuffer();
+  } catch (error) {
+    throw error.code === "FST_REQ_FILE_TOO_LARGE"
+      ? refusal(413, "photo_too_large", "photo must be at most 10 MB")
+      : refusal(400, "upload_cut_off", "photo was cut off: send it again");
+  }
+  if (bytes) return bytes;
+  throw refusal(400, "invalid", "photo is required, as a multipart file");
+}
+
+const storePhoto = (app, claimId, id, files) =>
+  app.db.transaction().execute(async (trx) => {
+    await reviseClaim(trx, claimId).execute();
+    const { photoIds } = await getClaim(trx, claimId);
+    if (photoIds.includes(id)) return;
+    if (photoIds.length >= PHOTO_LIMITS.count) {
+      throw refusal(
+        409,
+        "too_many_photos",
+        `A claim holds at most ${PHOTO_LIMITS.count} photos`,
+      );
+    }
+    await trx
+      .insertInto("claimPhotos")
+      .values({ claimId, id, rank: photoIds.length, ...files })
+      .execute();
+    await app.live.send({ type: "claim.changed", id: claimId }, trx);
+  });
+
+const digest = (bytes) =>
+  createHash("sha256").update(bytes).digest("hex").slice(0, 32);
+
+export default async function photoRoutes(app) {
+  await app.register(multipart, {
+    limits: { fileSize: PHOTO_LIMITS.bytes, fieldSize: 1024, parts: 10 },
+  });
+
+  app.post(
+    "/claims/:id/photos",
+    {
+      config: { access: "user" },
+      schema: {
+        summary: "Add a photo to my claim (multipart, field `photo`)",
+        description:
+          "A repeat stores nothing new. It is recognised by `photoId`, or else by the file's content.",
+        tags: ["claims"],
+        querystring: { type: "object", properties: { photoId: photoIdSchema } },
+      },
+    },
+    async (request) => {
+      const claim = await getClaim(app.db, request.params.id, request.user.id);
+      const bytes = await readUpload(request);
+      const id = request.query.photoId ?? digest(bytes);
+      if (!claim.photoIds.includes(id)) {
+        await storePhoto(app, claim.id, id, await preparePhoto(bytes));
+      }
+      return {
+        id,
+        claimId: claim.id,
+        remoteUrl: `/claims/${claim.id}/photos/${id}`,
+        uploadState: "done",
+      };
+    },
+  );
+
+  app.get(
+    "/claims/:id/photos/:photoId",
+    {
+      config: { access: "user", budget: "bulk" },
+      schema: {
+        summary: "A claim's photo, for its owner and for operators",
+        tags: ["claims"],
+        querystring: {
+          type: "object",
+          properties: { size: { enum: ["image", "thumbnail"] } },
+        },
+      },
+    },
+    async ({ params, query, user }, reply) => {
+      const { jpeg } = await app.db
+        .selectFrom("claimPhotos")
+        .innerJoin("claims", "claims.id", "claimPhotos.claimId")
+        .select(`${query.size ?? "image"} as jpeg`)
+        .where("claimId", "=", params.id)
+        .where("claimPhotos.id", "=", params.photoId)
+        .$if(!user.operator, (select) => select.where("userId", "=", user.id))
+        .executeTakeFirstOrThrow(() => httpError(404, "No such photo"));
+      reply.type("image/jpeg").header("cache-control", "private, no-store");
+      return jpeg;
+    },
+  );
+}
