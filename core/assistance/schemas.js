@@ -1,4 +1,4 @@
-// What a phone sends to the desk. Forms and server validate with these same schemas.
+// What phones and operators send to the desk. Forms and server validate with these same schemas.
 
 export const REASONS = ["breakdown", "grounding", "towing", "medical", "other"];
 export const BOAT_TYPES = ["sail", "multihull", "motor", "inflatable", "other"];
@@ -27,6 +27,8 @@ const boat = {
   mmsi: { type: "string", pattern: "^ *(?:\\d *){9}$" },
   callSign: { type: "string", pattern: "^ *(?:[A-Za-z0-9][ -]*){3,10}$" },
 };
+
+export const BOAT_FIELDS = Object.keys(boat);
 
 const lat = between(-90, 90);
 const lon = between(-180, 180);
@@ -98,4 +100,21 @@ export const positionUpdateSchema = {
   type: "object",
   required: ["lat", "lon", "fixAt"],
   properties: { lat, lon, ...fixDetails, fixAt: time },
+};
+
+/** The address of one request or call. */
+export const idParams = { type: "object", properties: { id: idSchema } };
+
+/** A note of an operator's. */
+export const operatorNoteSchema = {
+  type: "object",
+  required: ["note"],
+  properties: { note: { ...text(4000), pattern: "\\S" } },
+};
+
+/** An SMS as an operator pastes it, with its sender's number if known. */
+export const pastedSmsSchema = {
+  type: "object",
+  required: ["text"],
+  properties: { text: text(4000), from: callbackNumber },
 };
