@@ -146,12 +146,13 @@ export function directoryProblems(contacts) {
   return problems;
 }
 
-/** As `cleanContact`, for an operator's correction of a rescue centre: `{ correction, problems }`. */
-export function cleanCorrection(input, country) {
+/** As `cleanContact`, for an operator's correction of the `original` centre: `{ correction, problems }`. */
+export function cleanCorrection(input, original) {
   const correction = tidied(input);
+  // A rescue centre's number is real even in a demo.
+  const rules = { country: original.country, allowDemo: false };
   const problems = [
-    // A rescue centre's number is real even in a demo.
-    ...cleanNumber(correction, "phone", { country, allowDemo: false }),
+    ...cleanNumber(correction, "phone", rules),
     ...findProblems(centreCorrectionSchema, correction).map(schemaProblem),
   ];
   // A short number would ring whichever centre the phone's network picks.

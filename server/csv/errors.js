@@ -24,7 +24,7 @@ export class ImportError extends Error {
       [...shown.map(lineOf), ...(more ? [`And ${more} more.`] : [])].join("\n"),
     );
     this.problems = shown;
-    this.more = more;
+    this.details = { code: this.code, problems: shown, more };
   }
 }
 

@@ -1,0 +1,102 @@
+import { GROUPS, SITUATIONS } from "../../core/directory/contacts.js";
+import { weekdayName } from "../../core/directory/openingText.js";
+import { shownNumber } from "../../core/directory/phone.js";
+import { WEEKDAYS } from "../../core/directory/schedule.js";
+import {
+  CellError,
+  readCalendar,
+  readChoice,
+  readChoices,
+  readClosures,
+  readNumber,
+  readPeriods,
+} from "./cellValues.js";
+
+const LANGUAGES = { fr: ["fr", "français", "french"], en: ["en", "anglais", "english"] };
+
+const translated = (name, field, ...others) =>
+  Object.entries(LANGUAGES).map(([language, suffixes]) => ({
+    name: `${name}_${language}`,
+    field: `${field}.${language}`,
+    aliases: [name, ...others].flatMap((stem) => suffixes.map((suffix) => `${stem} ${suffix}`)),
+  }));
+
+// With spaces, a spreadsheet keeps a number as text.
+const number = { read: readNumber, write: shownNumber };
+const id = { read: (text) => text.toLowerCase() };
+
+// Always a range: a spreadsheet would rewrite a lone date in its own order.
+const closureText = ({ from, to }) => `${from} to ${to}`.replaceAll("T", " ");
+
+/**
+ * The file's columns, in order. Each holds one `field` of a contact; `read(text, country)` and
+ * `write(value, country)` convert it when it is more than text.
+ */
+export const COLUMNS = [
+  { name: "id", field: "id", aliases: ["identifiant"], required: true, ...id },
+  { name: "group", field: "group", aliases: ["groupe"], read: (text) => text && readChoice(text, GROUPS) },
+  ...translated("label", "title", "libellé", "name", "nom"),
+  ...translated("purpose", "purpose", "objet", "description"),
+  { name: "phone", field: "phone", aliases: ["téléphone", "tél", "phone number", "numéro"], ...number },
+  { name: "second_phone", field: "secondPhone", aliases: ["phone 2", "téléphone 2", "second numéro"], ...number },
+  { name: "email", field: "email", aliases: ["courriel", "mail", "adresse e-mail", "email address"] },
+  ...translated("hours", "hoursText", "horaires"),
+  ...WEEKDAYS.map((day) => ({
+    name: weekdayName(day, "en").toLowerCase(),
+    field: `schedule.week.${day}`,
+    aliases: [day, weekdayName(day, "fr")],
+    read: readPeriods,
+    write: (periods) => periods.join(", ") || "closed",
+  })),
+  { name: "closed_on_holidays", field: "schedule.holidays", aliases: ["holidays", "jours fériés"], read: readCalendar },
+  {
+    name: "closures",
+    field: "schedule.closures",
+    aliases: ["fermetures"],
+    read: readClosures,
+    write: (closures) => closures.map(closureText).join(", "),
+  },
+  { name: "alternative", field: "alternativeId", aliases: ["alternative id", "hors horaires"], ...id },
+  {
+    name: "situations",
+    field: "situations",
+    read: (text) => readChoices(text, SITUATIONS),
+    write: (situations) => situations.join(", "),
+  },
+  ...translated("have_ready", "haveReady", "à préparer"),
+];
+
+/** The name of the column that holds a field, such as `label_fr` for `title.fr`. */
+export const columnOf = (field) =>
+  COLUMNS.find((column) => `${field}.`.startsWith(`${column.field}.`))?.name;
+
+/** A contact as text, by column name. */
+export function toCells(contact, country) {
+  const cells = COLUMNS.map(({ name, field, write = String }) => {
+    const value = field.split(".").reduce((part, key) => part?.[key], contact);
+    return [name, value == null ? "" : write(value, country)];
+  });
+  return Object.fromEntries(cells);
+}
+
+/** The reverse: `{ input, problems }`, with a `{ column, message }` for each cell that cannot be read. */
+export function fromCells(cells, country) {
+  const input = {};
+  const problems = [];
+  let scheduled = false;
+  for (const { name, field, read = String } of COLUMNS) {
+    const text = cells[name] ?? "";
+    const path = field.split(".");
+    const owner = path.slice(0, -1).reduce((part, key) => (part[key] ??= {}), input);
+    try {
+      owner[path.at(-1)] = read(text, country);
+    } catch (error) {
+      if (!(error instanceof CellError)) throw error;
+ problems.push({ column: name, message: error.text });
+    }
+    if (path[1] === "week" && text) scheduled = true;
+  }
+  // With all seven days blank, the contact has no schedule: that is not the same as never open.
+  if (!scheduled) input.schedule = null;
+  return { input, problems };
+}
