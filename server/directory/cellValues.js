@@ -13,18 +13,28 @@ export class CellError extends Error {
 
 const pad = (number) => String(number).padStart(2, "0");
 const squeezed = (text) => fold(text).replaceAll(" ", "");
-const listIn = (text) => text.split(/[,;|\n]/).map((item) => item.trim()).filter(Boolean);
+const listIn = (text) =>
+  text
+    .split(/[,;|\n]/)
+    .map((item) => item.trim())
+    .filter(Boolean);
 
 /** A key of `choices`, given as itself or by its name in either language, singular or plural. */
 export function readChoice(text, choices) {
   const stem = (name) => squeezed(name).replace(/s$/, "");
   const keys = Object.keys(choices);
   const key = keys.find((candidate) =>
-    [candidate, ...Object.values(choices[candidate])].map(stem).includes(stem(text)),
+    [candidate, ...Object.values(choices[candidate])]
+      .map(stem)
+      .includes(stem(text)),
   );
   if (key) return key;
   const list = keys.join(", ");
-  throw new CellError(text, `write one of ${list}.`, `écrivez l’un de ces mots : ${list}.`);
+  throw new CellError(
+    text,
+    `write one of ${list}.`,
+    `écrivez l’un de ces mots : ${list}.`,
+  );
 }
 
 /** Several such keys. */
@@ -62,10 +72,17 @@ export function readPeriods(text) {
     .toLowerCase()
     .replace(/\s+/g, " ")
     .replace(PERIOD, (_, ...parts) => {
-      const [from, to] = [parts.slice(0, 3), parts.slice(3, 6)].map((part) => timeOf(...part));
+      const [from, to] = [parts.slice(0, 3), parts.slice(3, 6)].map((part) =>
+        timeOf(...part),
+      );
       // "9-5" and "2-6pm" mean afternoons; a night is written 22:00-06:00.
       const morning = (time) => time > "00:00" && time < "12:00";
-      ambiguous ||= parts[5] ? !parts[2] : from < "13:00" && morning(to) && to < from && !parts[3].startsWith("0");
+      ambiguous ||= parts[5]
+        ? !parts[2]
+        : from < "13:00" &&
+          morning(to) &&
+          to < from &&
+          !parts[3].startsWith("0");
       periods.push(`${from}-${to}`);
       return "";
     });
@@ -83,14 +100,26 @@ export function readPeriods(text) {
 export function readCalendar(text, country) {
   if (/^(no|non|none|aucun|open|ouvert|)$/.test(squeezed(text))) return null;
   const closed = /^(yes|oui|closed|ferme)$/.test(squeezed(text));
-  const calendars = Object.fromEntries(HOLIDAY_CALENDARS.map((code) => [code, {}]));
+  const calendars = Object.fromEntries(
+    HOLIDAY_CALENDARS.map((code) => [code, {}]),
+  );
   return readChoice(closed ? country : text, calendars);
 }
 
 const MOMENT =
   /(?:(\d{4})[-/](\d\d?)[-/](\d\d?)|(\d\d?)[-/.](\d\d?)[-/.](\d{4}))(?:[t ](\d\d?)[:h](\d\d)?)?/g;
 
-function momentOf([text, isoYear, isoMonth, isoDay, first, second, year, hour, minute]) {
+function momentOf([
+  text,
+  isoYear,
+  isoMonth,
+  isoDay,
+  first,
+  second,
+  year,
+  hour,
+  minute,
+]) {
   if (first <= 12 && second <= 12 && Number(first) !== Number(second)) {
     throw new CellError(
       text,
@@ -98,7 +127,9 @@ function momentOf([text, isoYear, isoMonth, isoDay, first, second, year, hour, m
       "le jour et le mois peuvent être confondus. Écrivez l’année d’abord : 2027-12-24.",
     );
   }
-  const [month, day] = year ? [first, second].sort((a, b) => a - b) : [isoMonth, isoDay];
+  const [month, day] = year
+    ? [first, second].sort((a, b) => a - b)
+    : [isoMonth, isoDay];
   const date = `${year ?? isoYear}-${pad(month)}-${pad(day)}`;
   return hour ? `${date}T${timeOf(hour, minute)}` : date;
 }
@@ -108,7 +139,11 @@ export const readClosures = (text) =>
   listIn(text.toLowerCase()).map((item) => {
     const moments = [...item.matchAll(MOMENT)].map(momentOf);
     const rest = squeezed(item.replace(MOMENT, ""));
-    if (moments.length === 0 || moments.length > 2 || !/^(from|du|le)?(to|au)?$/.test(rest)) {
+    if (
+      moments.length === 0 ||
+      moments.length > 2 ||
+      !/^(from|du|le)?(to|au)?$/.test(rest)
+    ) {
       throw new CellError(
         item,
         "write closures as 2027-08-16, 2027-12-24 12:00 to 2027-12-26.",

@@ -8,10 +8,15 @@ import {
   findUnchanged,
   listReader,
   refuseProblems,
+  seedList,
   withRevision,
 } from "./lists.js";
 
 const LIST = "centreCorrections";
+
+/** A new database starts with no corrections. */
+export const seedCentres = (db) =>
+  seedList(db, LIST, { version: bundled.version, content: {} });
 
 const corrected = (corrections) =>
   bundled.items.map((centre) => ({ ...centre, ...corrections[centre.id] }));
@@ -35,13 +40,26 @@ export async function correctCentre(editor, id, { revision, ...input }) {
   const original = findRecord(bundled.items, id);
   const { correction, problems } = cleanCorrection(input, original);
   refuseProblems(problems);
-  const differences = changedFields(original, correction).map(({ field, to }) => [field, to]);
+  const differences = changedFields(original, correction).map(
+    ({ field, to }) => [field, to],
+  );
 
   await changeList(editor, LIST, ({ content }) => {
-    const fields = changedFields(findUnchanged(corrected(content), id, revision), correction);
-    const own = differences.length > 0 ? Object.fromEntries(differences) : undefined;
-    const entry = { action: "centre.corrected", subject: `centre:${id}`, detail: { fields } };
-    return { content: { ...content, [id]: own }, audit: fields.length > 0 ? [entry] : [] };
+    const fields = changedFields(
+      findUnchanged(corrected(content), id, revision),
+      correction,
+    );
+    const own =
+      differences.length > 0 ? Object.fromEntries(differences) : undefined;
+    const entry = {
+      action: "centre.corrected",
+      subject: `centre:${id}`,
+      detail: { fields },
+    };
+    return {
+      content: { ...content, [id]: own },
+      audit: fields.length > 0 ? [entry] : [],
+    };
   });
   return withRevision({ ...original, ...correction });
 }

@@ -22,7 +22,8 @@ export function compareContacts(before, after) {
       }))
       .filter(({ fields }) => fields.length > 0),
     reordered: settled.some(
-      ({ id }, index) => index > 0 && place.get(id) < place.get(settled[index - 1].id),
+      ({ id }, index) =>
+        index > 0 && place.get(id) < place.get(settled[index - 1].id),
     ),
   };
 }

@@ -12,13 +12,18 @@ import {
   readPeriods,
 } from "./cellValues.js";
 
-const LANGUAGES = { fr: ["fr", "français", "french"], en: ["en", "anglais", "english"] };
+const LANGUAGES = {
+  fr: ["fr", "français", "french"],
+  en: ["en", "anglais", "english"],
+};
 
 const translated = (name, field, ...others) =>
   Object.entries(LANGUAGES).map(([language, suffixes]) => ({
     name: `${name}_${language}`,
     field: `${field}.${language}`,
-    aliases: [name, ...others].flatMap((stem) => suffixes.map((suffix) => `${stem} ${suffix}`)),
+    aliases: [name, ...others].flatMap((stem) =>
+      suffixes.map((suffix) => `${stem} ${suffix}`),
+    ),
   }));
 
 // With spaces, a spreadsheet keeps a number as text.
@@ -34,12 +39,31 @@ const closureText = ({ from, to }) => `${from} to ${to}`.replaceAll("T", " ");
  */
 export const COLUMNS = [
   { name: "id", field: "id", aliases: ["identifiant"], required: true, ...id },
-  { name: "group", field: "group", aliases: ["groupe"], read: (text) => text && readChoice(text, GROUPS) },
+  {
+    name: "group",
+    field: "group",
+    aliases: ["groupe"],
+    read: (text) => text && readChoice(text, GROUPS),
+  },
   ...translated("label", "title", "libellé", "name", "nom"),
   ...translated("purpose", "purpose", "objet", "description"),
-  { name: "phone", field: "phone", aliases: ["téléphone", "tél", "phone number", "numéro"], ...number },
-  { name: "second_phone", field: "secondPhone", aliases: ["phone 2", "téléphone 2", "second numéro"], ...number },
-  { name: "email", field: "email", aliases: ["courriel", "mail", "adresse e-mail", "email address"] },
+  {
+    name: "phone",
+    field: "phone",
+    aliases: ["téléphone", "tél", "phone number", "numéro"],
+    ...number,
+  },
+  {
+    name: "second_phone",
+    field: "secondPhone",
+    aliases: ["phone 2", "téléphone 2", "second numéro"],
+    ...number,
+  },
+  {
+    name: "email",
+    field: "email",
+    aliases: ["courriel", "mail", "adresse e-mail", "email address"],
+  },
   ...translated("hours", "hoursText", "horaires"),
   ...WEEKDAYS.map((day) => ({
     name: weekdayName(day, "en").toLowerCase(),
@@ -48,7 +72,12 @@ export const COLUMNS = [
     read: readPeriods,
     write: (periods) => periods.join(", ") || "closed",
   })),
-  { name: "closed_on_holidays", field: "schedule.holidays", aliases: ["holidays", "jours fériés"], read: readCalendar },
+  {
+    name: "closed_on_holidays",
+    field: "schedule.holidays",
+    aliases: ["holidays", "jours fériés"],
+    read: readCalendar,
+  },
   {
     name: "closures",
     field: "schedule.closures",
@@ -56,7 +85,12 @@ export const COLUMNS = [
     read: readClosures,
     write: (closures) => closures.map(closureText).join(", "),
   },
-  { name: "alternative", field: "alternativeId", aliases: ["alternative id", "hors horaires"], ...id },
+  {
+    name: "alternative",
+    field: "alternativeId",
+    aliases: ["alternative id", "hors horaires"],
+    ...id,
+  },
   {
     name: "situations",
     field: "situations",
@@ -87,12 +121,14 @@ export function fromCells(cells, country) {
   for (const { name, field, read = String } of COLUMNS) {
     const text = cells[name] ?? "";
     const path = field.split(".");
-    const owner = path.slice(0, -1).reduce((part, key) => (part[key] ??= {}), input);
+    const owner = path
+      .slice(0, -1)
+      .reduce((part, key) => (part[key] ??= {}), input);
     try {
       owner[path.at(-1)] = read(text, country);
     } catch (error) {
       if (!(error instanceof CellError)) throw error;
- problems.push({ column: name, message: error.text });
+      problems.push({ column: name, message: error.text });
     }
     if (path[1] === "week" && text) scheduled = true;
   }

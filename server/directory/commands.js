@@ -4,14 +4,22 @@ import { Option } from "commander";
 
 import { guardAgainstMixing } from "../db/demoGuard.js";
 import { readContacts, seedContacts } from "./contacts.js";
-import { MAX_FILE_BYTES, applyImport, exportContacts, planImport } from "./spreadsheet.js";
+import {
+  MAX_FILE_BYTES,
+  applyImport,
+  exportContacts,
+  planImport,
+} from "./spreadsheet.js";
 
 const quoted = (text) => JSON.stringify(text);
 
 const planLines = ({ added, changed, removed, reordered }) => [
   ...added.map(({ id, title }) => `Add ${id}: ${quoted(title.en)}`),
   ...changed.flatMap(({ id, cells }) =>
-    cells.map(({ column, from, to }) => `Change ${id}, ${column}: ${quoted(from)} -> ${quoted(to)}`),
+    cells.map(
+      ({ column, from, to }) =>
+        `Change ${id}, ${column}: ${quoted(from)} -> ${quoted(to)}`,
+    ),
   ),
   ...removed.map(({ id, title }) => `Remove ${id}: ${quoted(title.en)}`),
   ...(reordered ? ["Reorder the contacts"] : []),
@@ -30,15 +38,23 @@ export default function directoryCommands(program, { withDatabase, print }) {
       await seedContacts(context.db, context.insurer);
       return use({ ...context, actor: "command line" });
     });
-  const contacts = program.command("contacts").description("export and import the insurer's directory");
+  const contacts = program
+    .command("contacts")
+    .description("export and import the insurer's directory");
 
   contacts
     .command("export")
     .description("write the directory as CSV")
     .argument("[file]", "where to write it; standard output if left out")
-    .addOption(new Option("--separator <mark>", "between cells").choices([";", ","]).default(";"))
+    .addOption(
+      new Option("--separator <mark>", "between cells")
+        .choices([";", ","])
+        .default(";"),
+    )
     .action(async (file, { separator }) => {
-      const csv = await withDirectory((context) => exportContacts(context, separator));
+      const csv = await withDirectory((context) =>
+        exportContacts(context, separator),
+      );
       if (file) await writeFile(file, csv);
       print(file ? `Wrote ${file}.` : csv.replace(/\n$/, ""));
     });
@@ -46,7 +62,10 @@ export default function directoryCommands(program, { withDatabase, print }) {
   contacts
     .command("import")
     .description("show what replacing the directory by a CSV file would change")
-    .argument("<file>", "the whole directory: contacts that it lacks are removed")
+    .argument(
+      "<file>",
+      "the whole directory: contacts that it lacks are removed",
+    )
     .option("--apply", "make the changes, all or none")
     .action(async (file, { apply }) => {
       if ((await stat(file)).size > MAX_FILE_BYTES) {
@@ -54,9 +73,11 @@ export default function directoryCommands(program, { withDatabase, print }) {
       }
       await withDirectory(async (editor) => {
         const plan = await planImport(editor, await readFile(file));
-        for (const name of plan.ignoredColumns) print(`Ignore the unknown column ${quoted(name)}`);
+        for (const name of plan.ignoredColumns)
+          print(`Ignore the unknown column ${quoted(name)}`);
         const lines = planLines(plan);
-        if (lines.length === 0) return print("The directory already matches this file.");
+        if (lines.length === 0)
+          return print("The directory already matches this file.");
         print(lines.join("\n"));
         if (apply) await applyImport(editor, plan);
         print(apply ? "Done." : "Nothing was changed. Add --apply to do this.");
@@ -65,14 +86,20 @@ export default function directoryCommands(program, { withDatabase, print }) {
 
   contacts
     .command("write-profile")
-    .description("write the directory into the insurer's profile, for the next app build")
+    .description(
+      "write the directory into the insurer's profile, for the next app build",
+    )
     .argument("[file]", "where to write the profile; INSURER_FILE if left out")
     .action((given) =>
       withDirectory(async ({ db, config, insurer }) => {
         const file = given ?? config.insurerFile;
         if (!file) throw new Error("Name a file, or set INSURER_FILE.");
         const { version, items } = await readContacts(db);
-        const profile = { ...insurer, contactsVersion: version, contacts: items };
+        const profile = {
+          ...insurer,
+          contactsVersion: version,
+          contacts: items,
+        };
         await replaceFile(file, `${JSON.stringify(profile, null, 2)}\n`);
         print(`Wrote ${items.length} contacts to ${file}.`);
       }),

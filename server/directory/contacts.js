@@ -1,8 +1,10 @@
 // Each change takes an `editor`: { db, insurer, actor, live }, with no `live` in a command.
-import { cleanContact, directoryProblems } from "../../core/directory/checks.js";
+import {
+  cleanContact,
+  directoryProblems,
+} from "../../core/directory/checks.js";
 import { DESK_ID, inDisplayOrder } from "../../core/directory/contacts.js";
 import { fold } from "../../core/directory/fold.js";
-import { seedOnce } from "../db/seedOnce.js";
 import { httpError } from "../web/errors.js";
 import { auditEntries, compareContacts } from "./changes.js";
 import {
@@ -11,23 +13,25 @@ import {
   findUnchanged,
   listReader,
   refuseProblems,
+  seedList,
   versionAfter,
   withRevision,
 } from "./lists.js";
 
 const LIST = "contacts";
 
-/** Copies the profile's contacts into a new database. From then on the database is the master. */
-export const seedContacts = (db, { contacts, contactsVersion = new Date(0).toISOString() }) =>
-  seedOnce(db, LIST, (trx) =>
-    trx
-      .insertInto("directoryLists")
-      .values({ name: LIST, version: versionAfter(contactsVersion), content: JSON.stringify(contacts) })
-      .execute(),
-  );
+/** Copies the profile's contacts into a new database, and never again. */
+export const seedContacts = (db, { contacts, contactsVersion }) =>
+  seedList(db, LIST, {
+    version: versionAfter(contactsVersion),
+    content: contacts,
+  });
 
 /** `{ version, items }` as they are stored. */
-export const readContacts = listReader(LIST, ({ version, content }) => ({ version, items: content }));
+export const readContacts = listReader(LIST, ({ version, content }) => ({
+  version,
+  items: content,
+}));
 
 /** `{ version, items }` for phones, with the plain `label` and `hours` in English. */
 export const publishedContacts = listReader(LIST, ({ version, content }) => ({
@@ -44,7 +48,9 @@ export const rulesOf = ({ country, demo }) => ({ country, allowDemo: demo });
 
 /** An id made from a label, which `taken` (a Set) lacks. */
 export function newId(label, taken) {
-  const words = fold(label).slice(0, 50).match(/[a-z\d]+/g);
+  const words = fold(label)
+    .slice(0, 50)
+    .match(/[a-z\d]+/g);
   const stem = words?.join("-") ?? "contact";
   let id = stem;
   for (let number = 2; taken.has(id); number += 1) id = `${stem}-${number}`;
@@ -57,7 +63,11 @@ export async function editContacts(editor, edit, movedId) {
     const contacts = inDisplayOrder(edit(content, version));
     refuseProblems(directoryProblems(contacts));
     const changes = compareContacts(content, contacts);
-    return { content: contacts, changes, audit: auditEntries(changes, movedId) };
+    return {
+      content: contacts,
+      changes,
+      audit: auditEntries(changes, movedId),
+    };
   });
   return changes;
 }
@@ -71,7 +81,9 @@ function cleaned(input, { insurer }) {
 /** Adds a contact at the end of its group. With no id, it gets one from its English label. */
 export async function addContact(editor, input) {
   const { added } = await editContacts(editor, (contacts) => {
-    const id = input.id ?? newId(input.title.en, new Set(contacts.map((contact) => contact.id)));
+    const id =
+      input.id ??
+      newId(input.title.en, new Set(contacts.map((contact) => contact.id)));
     return [...contacts, cleaned({ ...input, id }, editor)];
   });
   return withRevision(added[0]);
@@ -93,7 +105,9 @@ export const removeContact = (editor, id, revision) =>
     const old = findUnchanged(contacts, id, revision);
     return contacts
       .filter((other) => other !== old)
-      .map((other) => (other.alternativeId === id ? { ...other, alternativeId: null } : other));
+      .map((other) =>
+        other.alternativeId === id ? { ...other, alternativeId: null } : other,
+      );
   });
 
 /** Moves a contact one place "up" or "down" its group. */
@@ -104,8 +118,13 @@ export const moveContact = (editor, id, direction) =>
       const from = contacts.indexOf(findRecord(contacts, id));
       const to = from + (direction === "up" ? -1 : 1);
       const [moved, neighbour] = [contacts[from], contacts[to]];
-      if (neighbour?.group !== moved.group || [id, neighbour.id].includes(DESK_ID)) {
-        throw httpError(409, `This contact cannot move further ${direction}.`, { code: "cannot_move" });
+      if (
+        neighbour?.group !== moved.group ||
+        [id, neighbour.id].includes(DESK_ID)
+      ) {
+        throw httpError(409, `This contact cannot move further ${direction}.`, {
+          code: "cannot_move",
+        });
       }
       return contacts.with(from, neighbour).with(to, moved);
     },

@@ -2,11 +2,21 @@ import { hash } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 
 import { recordAudit } from "../audit/trail.js";
+import { seedOnce } from "../db/seedOnce.js";
 import { httpError } from "../web/errors.js";
 
 /** A version for a change made now. It grows even when the clock goes back. */
 export const versionAfter = (version) =>
   new Date(Math.max(Date.now(), Date.parse(version) + 1)).toISOString();
+
+/** Creates a list in a new database. From then on the database is the master. */
+export const seedList = (db, name, { version, content }) =>
+  seedOnce(db, name, (trx) =>
+    trx
+      .insertInto("directoryLists")
+      .values({ name, version, content: JSON.stringify(content) })
+      .execute(),
+  );
 
 /**
  * Returns `read(db)`, which gives `shape({ version, content })` of a list: the same object until
@@ -15,12 +25,19 @@ export const versionAfter = (version) =>
 export function listReader(name, shape) {
   const cached = new WeakMap();
   const select = (db, columns) =>
-    db.selectFrom("directoryLists").select(columns).where("name", "=", name).executeTakeFirstOrThrow();
+    db
+      .selectFrom("directoryLists")
+      .select(columns)
+      .where("name", "=", name)
+      .executeTakeFirstOrThrow();
   return async (db) => {
     const latest = await select(db, ["version"]);
     if (cached.get(db)?.version !== latest.version) {
       const { version, content } = await select(db, ["version", "content"]);
-      cached.set(db, { version, value: shape({ version, content: JSON.parse(content) }) });
+      cached.set(db, {
+        version,
+        value: shape({ version, content: JSON.parse(content) }),
+      });
     }
     return cached.get(db).value;
   };
@@ -42,9 +59,13 @@ export function changeList({ db, actor, live }, name, edit) {
     if (outcome.audit.length === 0) return outcome;
 
     await row
-      .set({ version: versionAfter(version), content: JSON.stringify(outcome.content) })
+      .set({
+        version: versionAfter(version),
+        content: JSON.stringify(outcome.content),
+      })
       .execute();
-    for (const entry of outcome.audit) await recordAudit(trx, { actor, ...entry });
+    for (const entry of outcome.audit)
+      await recordAudit(trx, { actor, ...entry });
     await live?.send({ type: "directory.changed" }, trx);
     return outcome;
   });
@@ -61,10 +82,14 @@ export function findUnchanged(records, id, revision) {
   const record = findRecord(records, id);
   const current = withRevision(record);
   if (current.revision === revision) return record;
-  throw httpError(409, "Someone else changed this record after you opened it.", {
-    code: "changed_meanwhile",
-    current,
-  });
+  throw httpError(
+    409,
+    "Someone else changed this record after you opened it.",
+    {
+      code: "changed_meanwhile",
+      current,
+    },
+  );
 }
 
 /** The record with this id, or a 404. */

@@ -1,5 +1,5 @@
 import { sendWithEtag } from "../web/etag.js";
-import { listCentres } from "./centres.js";
+import { listCentres, seedCentres } from "./centres.js";
 import { publishedContacts, seedContacts } from "./contacts.js";
 import editingRoutes from "./editingRoutes.js";
 
@@ -8,6 +8,7 @@ const DESCRIPTION =
 
 export default async function directoryRoutes(app) {
   await seedContacts(app.db, app.insurer);
+  await seedCentres(app.db);
 
   for (const [path, summary, read] of [
     ["/contacts", "The insurer's contacts", publishedContacts],

@@ -23,7 +23,9 @@ async function start(t, options) {
   const as = await server.signInOperator();
   const edit = (method, url, body) => server.call(method, url, { as, body });
   const find = async (list, id) =>
-    (await edit("GET", `/operator/${list}`)).body.items.find((item) => item.id === id);
+    (await edit("GET", `/operator/${list}`)).body.items.find(
+      (item) => item.id === id,
+    );
   const published = async () => (await server.call("GET", "/contacts")).body;
   return { ...server, edit, find, published };
 }
@@ -44,7 +46,10 @@ test("anyone reads the contacts, and gets 304 until they change", async (t) => {
       hours: "24 hours a day, every day",
     },
   );
-  const again = () => call("GET", "/contacts", { headers: { "if-none-match": first.headers.etag } });
+  const again = () =>
+    call("GET", "/contacts", {
+      headers: { "if-none-match": first.headers.etag },
+    });
   const desk = await find("contacts", id);
   await edit("PUT", DESK, desk);
   assert.equal((await again()).status, 304, "saving no change is no change");
@@ -55,36 +60,65 @@ test("anyone reads the contacts, and gets 304 until they change", async (t) => {
   const { status, body } = await again();
   assert.equal(status, 200);
   assert.equal(body.items[0].phone, "+33199007777");
-  assert.ok(body.version > first.body.version, "the version grows though the clock went back");
+  assert.ok(
+    body.version > first.body.version,
+    "the version grows though the clock went back",
+  );
 
   const [entry, ...others] = await auditTrail(db, "contact:assistance-desk");
   assert.deepEqual(others, []);
   assert.equal(entry.actor, "operator@example.com");
-  assert.deepEqual(entry.detail.fields, [{ field: "phone", from: "+33199001234", to: "+33199007777" }]);
-  await eventually(() => events.some(({ type }) => type === "directory.changed"));
+  assert.deepEqual(entry.detail.fields, [
+    { field: "phone", from: "+33199001234", to: "+33199007777" },
+  ]);
+  await eventually(() =>
+    events.some(({ type }) => type === "directory.changed"),
+  );
 });
 
 test("contacts are added, moved and removed", async (t) => {
   const { edit, find, published } = await start(t);
   const ids = async () =>
-    (await published()).items.filter(({ group }) => group === "subscriptions").map(({ id }) => id);
-  const move = (id, direction) => edit("POST", `/operator/contacts/${id}/move`, { direction });
+    (await published()).items
+      .filter(({ group }) => group === "subscriptions")
+      .map(({ id }) => id);
+  const move = (id, direction) =>
+    edit("POST", `/operator/contacts/${id}/move`, { direction });
 
   const added = await edit("POST", "/operator/contacts", AGENCY);
   assert.equal(added.status, 201);
   assert.equal(added.body.phone, "+33465710001");
   assert.equal(added.body.title.en, "Sète agency");
-  assert.equal((await edit("POST", "/operator/contacts", AGENCY)).body.id, "sete-agency-2");
+  assert.equal(
+    (await edit("POST", "/operator/contacts", AGENCY)).body.id,
+    "sete-agency-2",
+  );
   await move("sete-agency", "up");
-  assert.deepEqual(await ids(), ["policy-service", "sete-agency", "certificates", "sete-agency-2"]);
+  assert.deepEqual(await ids(), [
+    "policy-service",
+    "sete-agency",
+    "certificates",
+    "sete-agency-2",
+  ]);
   assert.equal((await move("policy-service", "up")).status, 409);
-  assert.equal((await move("crew-repatriation", "up")).status, 409, "the desk stays on top");
+  assert.equal(
+    (await move("crew-repatriation", "up")).status,
+    409,
+    "the desk stays on top",
+  );
   assert.equal((await move("nobody", "up")).status, 404);
 
   const { revision } = await find("contacts", "certificates");
-  const removed = await edit("DELETE", `/operator/contacts/certificates?revision=${revision}`);
+  const removed = await edit(
+    "DELETE",
+    `/operator/contacts/certificates?revision=${revision}`,
+  );
   assert.equal(removed.status, 204);
-  assert.deepEqual(await ids(), ["policy-service", "sete-agency", "sete-agency-2"]);
+  assert.deepEqual(await ids(), [
+    "policy-service",
+    "sete-agency",
+    "sete-agency-2",
+  ]);
   assert.equal((await find("contacts", "policy-service")).alternativeId, null);
 });
 
@@ -95,14 +129,23 @@ test("of two editors of one contact only one wins; editors of different ones bot
   const [one, two, other] = await Promise.all([
     edit("PUT", DESK, { ...desk, phone: "+33199000001" }),
     edit("PUT", DESK, { ...desk, phone: "+33199000002" }),
-    edit("PUT", "/operator/contacts/theft-line", { ...theft, phone: "+33199000003" }),
+    edit("PUT", "/operator/contacts/theft-line", {
+      ...theft,
+      phone: "+33199000003",
+    }),
   ]);
   const [winner, loser] = one.status === 200 ? [one, two] : [two, one];
-  assert.deepEqual([winner.status, loser.status, other.status], [200, 409, 200]);
+  assert.deepEqual(
+    [winner.status, loser.status, other.status],
+    [200, 409, 200],
+  );
   assert.deepEqual(loser.body.current, winner.body);
   assert.deepEqual(await find("contacts", desk.id), winner.body);
   assert.equal((await find("contacts", theft.id)).phone, "+33199000003");
-  const stale = await edit("DELETE", `/operator/contacts/theft-line?revision=${theft.revision}`);
+  const stale = await edit(
+    "DELETE",
+    `/operator/contacts/theft-line?revision=${theft.revision}`,
+  );
   assert.equal(stale.status, 409);
 });
 
@@ -126,7 +169,10 @@ test("bad input names its field and changes nothing, and the desk keeps a number
   }
   const removal = await edit("DELETE", `${DESK}?revision=${desk.revision}`);
   assert.match(removal.body.message, /desk .* cannot be left out/);
-  const twin = await edit("POST", "/operator/contacts", { ...AGENCY, id: desk.id });
+  const twin = await edit("POST", "/operator/contacts", {
+    ...AGENCY,
+    id: desk.id,
+  });
   assert.equal(twin.status, 400);
   assert.deepEqual(await published(), before);
 });
@@ -137,7 +183,10 @@ test("an insurer's server refuses a fiction number, and a restart keeps its edit
   await writeFile(env.INSURER_FILE, JSON.stringify(realProfile()));
   const first = await start(t, { env });
   const desk = await first.find("contacts", "assistance-desk");
-  const fiction = await first.edit("PUT", DESK, { ...desk, phone: "+33199001234" });
+  const fiction = await first.edit("PUT", DESK, {
+    ...desk,
+    phone: "+33199001234",
+  });
   assert.match(fiction.body.message, /fiction/);
   await first.edit("PUT", DESK, { ...desk, phone: "+33199017777" });
   const edited = await first.published();
@@ -154,16 +203,37 @@ test("a rescue centre is corrected, and put back", async (t) => {
   const list = async () => (await call("GET", "/rescue-centres")).body;
   assert.deepEqual(await list(), bundled);
   const correct = (centre, change) => {
-    const { name, phone, lat, lon, coverageNote, coverageNoteFr, revision } = centre;
-    const body = { name, phone, lat, lon, coverageNote, coverageNoteFr, revision, ...change };
+    const { name, phone, lat, lon, coverageNote, coverageNoteFr, revision } =
+      centre;
+    const body = {
+      name,
+      phone,
+      lat,
+      lon,
+      coverageNote,
+      coverageNoteFr,
+      revision,
+      ...change,
+    };
     return edit("PUT", `/operator/rescue-centres/${centre.id}`, body);
   };
 
   const corsen = await find("rescue-centres", "fr-corsen");
-  for (const change of [{ phone: "196" }, { phone: "+33199001234" }, { lat: 91 }, { name: " " }]) {
-    assert.equal((await correct(corsen, change)).body.field, Object.keys(change)[0]);
+  for (const change of [
+    { phone: "196" },
+    { phone: "+33199001234" },
+    { lat: 91 },
+    { name: " " },
+  ]) {
+    assert.equal(
+      (await correct(corsen, change)).body.field,
+      Object.keys(change)[0],
+    );
   }
-  assert.equal((await correct(corsen, { phone: "01 99 01 00 00" })).status, 200);
+  assert.equal(
+    (await correct(corsen, { phone: "01 99 01 00 00" })).status,
+    200,
+  );
   const { version, items } = await list();
   assert.ok(version >= bundled.version);
   assert.equal(items.find(({ id }) => id === corsen.id).phone, "+33199010000");
@@ -192,6 +262,10 @@ test("only operators reach the editing routes", async (t) => {
     ["PUT", "rescue-centres/fr-corsen"],
   ]) {
     assert.equal((await call(method, `/operator/${path}`)).status, 401, path);
-    assert.equal((await call(method, `/operator/${path}`, { as: boater })).status, 403, path);
+    assert.equal(
+      (await call(method, `/operator/${path}`, { as: boater })).status,
+      403,
+      path,
+    );
   }
 });

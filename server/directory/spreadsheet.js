@@ -1,6 +1,9 @@
 import { setImmediate } from "node:timers/promises";
 
-import { cleanContact, directoryProblems } from "../../core/directory/checks.js";
+import {
+  cleanContact,
+  directoryProblems,
+} from "../../core/directory/checks.js";
 import { inDisplayOrder } from "../../core/directory/contacts.js";
 import { MAX_CONTACTS } from "../../core/directory/schemas.js";
 import { ImportError } from "../csv/errors.js";
@@ -15,12 +18,16 @@ export const MAX_FILE_BYTES = 4 * 1024 * 1024;
 const ROWS_BETWEEN_PAUSES = 25;
 
 const NAMES = COLUMNS.map(({ name }) => name);
-const columns = Object.fromEntries(COLUMNS.map((column) => [column.name, column]));
+const columns = Object.fromEntries(
+  COLUMNS.map((column) => [column.name, column]),
+);
 
 /** The directory as a CSV file, which imports back unchanged. */
 export async function exportContacts({ db, insurer }, separator) {
   const { items } = await readContacts(db);
-  const rows = items.map((contact) => Object.values(toCells(contact, insurer.country)));
+  const rows = items.map((contact) =>
+    Object.values(toCells(contact, insurer.country)),
+  );
   return writeCsv(NAMES, rows, { separator });
 }
 
@@ -38,7 +45,13 @@ function rowReader(rows, current, insurer) {
     const others = problems
       .map(({ field, message }) => ({ column: columnOf(field), message }))
       .filter(({ column }) => !unread.has(column));
-    return { contact, problems: [...read.problems, ...others].map((found) => ({ row, ...found })) };
+    return {
+      contact,
+      problems: [...read.problems, ...others].map((found) => ({
+        row,
+        ...found,
+      })),
+    };
   };
 }
 
@@ -51,11 +64,13 @@ function inColumns(changed, before, after, country) {
   const [oldCells, newCells] = [before, after].map(cellsBy);
   return changed.map(({ id, title }) => {
     const [from, to] = [oldCells(id), newCells(id)];
-    const cells = NAMES.filter((name) => from[name] !== to[name]).map((column) => ({
-      column,
-      from: from[column],
-      to: to[column],
-    }));
+    const cells = NAMES.filter((name) => from[name] !== to[name]).map(
+      (column) => ({
+        column,
+        from: from[column],
+        to: to[column],
+      }),
+    );
     return { id, title, cells };
   });
 }
@@ -69,12 +84,18 @@ export async function planImport({ db, insurer }, bytes) {
   let ignoredColumns;
   const onIgnored = (names) => (ignoredColumns = names);
   const rows = [];
-  for await (const row of readCsv(bytes, { columns, maxRows: MAX_CONTACTS, onIgnored })) rows.push(row);
+  for await (const row of readCsv(bytes, {
+    columns,
+    maxRows: MAX_CONTACTS,
+    onIgnored,
+  }))
+    rows.push(row);
 
   const readRow = rowReader(rows, current, insurer);
   const results = [];
   for (const row of rows) {
-    if (results.push(readRow(row)) % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
+    if (results.push(readRow(row)) % ROWS_BETWEEN_PAUSES === 0)
+      await setImmediate();
   }
   const listed = results.map(({ contact }) => contact);
   const problems = [
@@ -91,17 +112,34 @@ export async function planImport({ db, insurer }, bytes) {
 
   const contacts = inDisplayOrder(listed);
   const changes = compareContacts(current, contacts);
-  const changed = inColumns(changes.changed, current, contacts, insurer.country);
+  const changed = inColumns(
+    changes.changed,
+    current,
+    contacts,
+    insurer.country,
+  );
   return { contacts, version, ...changes, changed, ignoredColumns };
 }
 
 /** Applies a plan whole, unless the directory changed since it was made. Returns the counts. */
 export async function applyImport(editor, { contacts, version }) {
-  const { added, changed, removed, reordered } = await editContacts(editor, (_, latest) => {
-    if (latest === version) return contacts;
-    throw httpError(409, "The directory changed after the preview. Look at it again.", {
-      code: "changed_since_preview",
-    });
-  });
-  return { added: added.length, changed: changed.length, removed: removed.length, reordered };
+  const { added, changed, removed, reordered } = await editContacts(
+    editor,
+    (_, latest) => {
+      if (latest === version) return contacts;
+      throw httpError(
+        409,
+        "The directory changed after the preview. Look at it again.",
+        {
+          code: "changed_since_preview",
+        },
+      );
+    },
+  );
+  return {
+    added: added.length,
+    changed: changed.length,
+    removed: removed.length,
+    reordered,
+  };
 }

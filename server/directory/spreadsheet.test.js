@@ -11,7 +11,12 @@ import demo from "../../core/insurer/demo.json" with { type: "json" };
 import { checkProfile } from "../../core/insurer/profile.js";
 import { runCli } from "../testing/processes.js";
 import { startTestApp } from "../testing/testApp.js";
-import { readCalendar, readClosures, readNumber, readPeriods } from "./cellValues.js";
+import {
+  readCalendar,
+  readClosures,
+  readNumber,
+  readPeriods,
+} from "./cellValues.js";
 import { editContacts } from "./contacts.js";
 import { exportContacts, planImport } from "./spreadsheet.js";
 
@@ -19,8 +24,10 @@ async function start(t) {
   const server = await startTestApp(t);
   const as = await server.signInOperator();
   const headers = { "content-type": "text/csv" };
-  const send = (path, body) => server.call("POST", `/operator/contacts/${path}`, { as, headers, body });
-  const exported = (await server.call("GET", "/operator/contacts.csv", { as })).body;
+  const send = (path, body) =>
+    server.call("POST", `/operator/contacts/${path}`, { as, headers, body });
+  const exported = (await server.call("GET", "/operator/contacts.csv", { as }))
+    .body;
   const published = async () => (await server.call("GET", "/contacts")).body;
   return { ...server, send, exported, published };
 }
@@ -28,18 +35,37 @@ async function start(t) {
 test("an import is previewed, then applied whole, once", async (t) => {
   const { send, exported, published } = await start(t);
   const before = await published();
-  const file = exported.replace("01 99 00 20 00", "199002001").replace(/theft-line;[^]*?\r\n/, "");
+  const file = exported
+    .replace("01 99 00 20 00", "199002001")
+    .replace(/theft-line;[^]*?\r\n/, "");
   const { body: preview } = await send("import/preview", file);
-  assert.deepEqual(preview.changed.map(({ id, cells }) => [id, cells]), [
-    ["claims-service", [{ column: "phone", from: "01 99 00 20 00", to: "01 99 00 20 01" }]],
-  ]);
-  assert.deepEqual(preview.removed.map(({ id }) => id), ["theft-line"]);
+  assert.deepEqual(
+    preview.changed.map(({ id, cells }) => [id, cells]),
+    [
+      [
+        "claims-service",
+        [{ column: "phone", from: "01 99 00 20 00", to: "01 99 00 20 01" }],
+      ],
+    ],
+  );
+  assert.deepEqual(
+    preview.removed.map(({ id }) => id),
+    ["theft-line"],
+  );
   assert.deepEqual(await published(), before);
 
   const applied = await send(`import?version=${preview.version}`, file);
-  assert.deepEqual(applied.body, { added: 0, changed: 1, removed: 1, reordered: false });
+  assert.deepEqual(applied.body, {
+    added: 0,
+    changed: 1,
+    removed: 1,
+    reordered: false,
+  });
   assert.equal((await published()).items[2].phone, "+33199002001");
-  assert.equal((await send(`import?version=${preview.version}`, exported)).status, 409);
+  assert.equal(
+    (await send(`import?version=${preview.version}`, exported)).status,
+    409,
+  );
 });
 
 test("a French Excel file is read, and columns that it lacks keep their values", async (t) => {
@@ -56,7 +82,10 @@ test("a French Excel file is read, and columns that it lacks keep their values",
     ].join("\r\n"),
     "latin1",
   );
-  const { contacts, ignoredColumns } = await planImport({ db, insurer: demo }, file);
+  const { contacts, ignoredColumns } = await planImport(
+    { db, insurer: demo },
+    file,
+  );
   assert.deepEqual(ignoredColumns, ["Notes"]);
   assert.deepEqual(contacts[0], {
     ...demo.contacts[0],
@@ -64,8 +93,14 @@ test("a French Excel file is read, and columns that it lacks keep their values",
     purpose: { fr: "Panne", en: "Breakdown" },
   });
   const { id, group, phone, schedule } = contacts[1];
-  assert.deepEqual([id, group, phone], ["reunion-office", "claims", "+262692123456"]);
-  assert.deepEqual([schedule.week.mon, schedule.week.tue], [["09:00-12:30", "14:00-18:00"], []]);
+  assert.deepEqual(
+    [id, group, phone],
+    ["reunion-office", "claims", "+262692123456"],
+  );
+  assert.deepEqual(
+    [schedule.week.mon, schedule.week.tue],
+    [["09:00-12:30", "14:00-18:00"], []],
+  );
 });
 
 test("every error is listed with its row and column, and nothing is applied", async (t) => {
@@ -84,9 +119,18 @@ test("every error is listed with its row and column, and nothing is applied", as
     body.problems.map(({ row, column }) => `${row} ${column}`),
     ["3 phone", "4 email", "5 monday", "7 label_fr", "9 group", "9 id"],
   );
-  assert.match(body.message, /^Row 3, column phone: “3,3199E\+10”: the spreadsheet rounded/);
-  assert.match((await send("import/preview", "id;phone\n")).body.message, /assistance-desk/);
-  assert.equal((await send("import/preview", "x".repeat(5_000_000))).status, 413);
+  assert.match(
+    body.message,
+    /^Row 3, column phone: “3,3199E\+10”: the spreadsheet rounded/,
+  );
+  assert.match(
+    (await send("import/preview", "id;phone\n")).body.message,
+    /assistance-desk/,
+  );
+  assert.equal(
+    (await send("import/preview", "x".repeat(5_000_000))).status,
+    413,
+  );
   assert.deepEqual(await published(), before);
 });
 
@@ -109,18 +153,42 @@ test("cells are read as people type them, and never guessed", () => {
   ]);
   assert.throws(() => readClosures("01/02/2027"), /either way round/);
   assert.throws(() => readClosures("Christmas"), /write closures as/);
-  assert.deepEqual(["Oui", "non", "fr alsace"].map((text) => readCalendar(text, "FR")), ["FR", null, "FR-ALSACE"]);
-  assert.deepEqual(["'0199001234", '="0199001234"', "199001234.0"].map(readNumber), ["0199001234", "0199001234", "199001234"]);
+  assert.deepEqual(
+    ["Oui", "non", "fr alsace"].map((text) => readCalendar(text, "FR")),
+    ["FR", null, "FR-ALSACE"],
+  );
+  assert.deepEqual(
+    ["'0199001234", '="0199001234"', "199001234.0"].map(readNumber),
+    ["0199001234", "0199001234", "199001234"],
+  );
 });
 
 test("any directory exports and imports back unchanged", async (t) => {
   const { db } = await start(t);
   const editor = { db, insurer: demo, actor: "test" };
-  const word = fc.string({ unit: fc.constantFrom(..."=+-@'\",;\n\t œé😀a"), minLength: 1 });
+  const word = fc.string({
+    unit: fc.constantFrom(..."=+-@'\",;\n\t œé😀a"),
+    minLength: 1,
+  });
   const text = fc.record({ fr: word, en: word }, { noNullPrototype: true });
-  const phone = fc.constantFrom("+33199001234", "+33800123456", "+442079460000", "+262692123456", "196", null);
-  const periods = fc.subarray(["00:00-06:00", "09:00-12:30", "12:45-13:00", "22:00-06:00"]);
-  const closure = fc.constantFrom({ from: "2027-02-01", to: "2027-02-01" }, { from: "2027-12-24T12:00", to: "2028-01-02" });
+  const phone = fc.constantFrom(
+    "+33199001234",
+    "+33800123456",
+    "+442079460000",
+    "+262692123456",
+    "196",
+    null,
+  );
+  const periods = fc.subarray([
+    "00:00-06:00",
+    "09:00-12:30",
+    "12:45-13:00",
+    "22:00-06:00",
+  ]);
+  const closure = fc.constantFrom(
+    { from: "2027-02-01", to: "2027-02-01" },
+    { from: "2027-12-24T12:00", to: "2028-01-02" },
+  );
   const plain = (value) => JSON.parse(JSON.stringify(value));
   const contact = fc
     .record({
@@ -140,33 +208,52 @@ test("any directory exports and imports back unchanged", async (t) => {
         }),
       ),
     })
-    .map((input) => cleanContact(plain(input), { country: "FR", allowDemo: true }))
+    .map((input) =>
+      cleanContact(plain(input), { country: "FR", allowDemo: true }),
+    )
     .filter(({ problems }) => problems.length === 0);
   await fc.assert(
-    fc.asyncProperty(contact, fc.constantFrom(";", ","), async (other, separator) => {
-      const contacts = [demo.contacts[0], other.contact];
-      await editContacts(editor, () => contacts);
-      const file = Buffer.from(await exportContacts(editor, separator));
-      assert.deepEqual((await planImport(editor, file)).contacts, contacts);
-    }),
+    fc.asyncProperty(
+      contact,
+      fc.constantFrom(";", ","),
+      async (other, separator) => {
+        const contacts = [demo.contacts[0], other.contact];
+        await editContacts(editor, () => contacts);
+        const file = Buffer.from(await exportContacts(editor, separator));
+        assert.deepEqual((await planImport(editor, file)).contacts, contacts);
+      },
+    ),
     { seed: 5, numRuns: 40 },
   );
 });
 
 test("the commands export, import and write the profile, beside a running server", async (t) => {
   const { env, published } = await start(t);
-  const [csv, profile] = ["contacts.csv", "insurer.json"].map((name) => join(env.DATA_DIR, name));
+  const [csv, profile] = ["contacts.csv", "insurer.json"].map((name) =>
+    join(env.DATA_DIR, name),
+  );
   const run = (...args) => runCli(["contacts", ...args], env);
-  await writeFile(csv, (await run("export")).stdout.replace("01 99 00 12 34", "01 99 00 55 55"));
+  await writeFile(
+    csv,
+    (await run("export")).stdout.replace("01 99 00 12 34", "01 99 00 55 55"),
+  );
 
   const preview = await run("import", csv);
-  assert.match(preview.stdout, /Change assistance-desk, phone: "01 99 00 12 34" -> "01 99 00 55 55"/);
+  assert.match(
+    preview.stdout,
+    /Change assistance-desk, phone: "01 99 00 12 34" -> "01 99 00 55 55"/,
+  );
   assert.equal((await published()).items[0].phone, "+33199001234");
   assert.equal((await run("import", csv, "--apply")).code, 0);
   const { version, items } = await published();
   assert.equal(items[0].phone, "+33199005555");
 
   await run("write-profile", profile);
-  const written = checkProfile(JSON.parse(await readFile(profile)), { allowDemo: true });
-  assert.deepEqual([written.contactsVersion, written.contacts[0].phone], [version, "+33199005555"]);
+  const written = checkProfile(JSON.parse(await readFile(profile)), {
+    allowDemo: true,
+  });
+  assert.deepEqual(
+    [written.contactsVersion, written.contacts[0].phone],
+    [version, "+33199005555"],
+  );
 });

@@ -6,12 +6,4 @@ export async function up(db) {
     .addColumn("version", "text", (column) => column.notNull())
     .addColumn("content", "text", (column) => column.notNull())
     .execute();
-  await db
-    .insertInto("directoryLists")
-    .values({
-      name: "centreCorrections",
-      version: new Date(0).toISOString(),
-      content: "{}",
-    })
-    .execute();
 }
