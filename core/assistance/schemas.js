@@ -4,6 +4,7 @@ export const REASONS = ["breakdown", "grounding", "towing", "medical", "other"];
 export const BOAT_TYPES = ["sail", "multihull", "motor", "inflatable", "other"];
 export const MAX_PERSONS = 50;
 export const MAX_NOTE_LENGTH = 500;
+export const MAX_OPERATOR_TEXT = 4000;
 
 const text = (maxLength) => ({ type: "string", maxLength });
 const time = { type: "string", format: "date-time", maxLength: 40 };
@@ -109,12 +110,12 @@ export const idParams = { type: "object", properties: { id: idSchema } };
 export const operatorNoteSchema = {
   type: "object",
   required: ["note"],
-  properties: { note: { ...text(4000), pattern: "\\S" } },
+  properties: { note: { ...text(MAX_OPERATOR_TEXT), pattern: "\\S" } },
 };
 
 /** An SMS as an operator pastes it, with its sender's number if known. */
 export const pastedSmsSchema = {
   type: "object",
   required: ["text"],
-  properties: { text: text(4000), from: callbackNumber },
+  properties: { text: text(MAX_OPERATOR_TEXT), from: callbackNumber },
 };

@@ -45,7 +45,7 @@ export function queueEntry(row) {
     },
     ...sender,
     callbackNumber: sender.callbackNumber ?? row.smsFrom,
-    sms: row.smsId && { note: row.smsNote, from: row.smsFrom },
+    sms: row.smsId && { id: row.smsId, note: row.smsNote, from: row.smsFrom },
     createdAt: row.createdAt,
     receivedAt: row.receivedAt,
     late: row.delayS > LATE_AFTER_S,

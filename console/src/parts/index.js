@@ -1,4 +1,4 @@
-export { AuditList } from "./AuditList.jsx";
+export { AuditList, useAuditWords } from "./AuditList.jsx";
 export { Button, Icon } from "./Button.jsx";
 export { Chip, Tabs } from "./Chip.jsx";
 export { Dialog } from "./Dialog.jsx";

@@ -64,7 +64,11 @@ export function Desk({ token }) {
 
   return (
     <div className="shell">
-      <Header>
+      <Header
+        alarms={subjects.map(
+          ({ name, Watcher }) => Watcher && <Watcher key={name} />,
+        )}
+      >
         <span
           className="connection"
           data-state={connection}
@@ -82,7 +86,6 @@ export function Desk({ token }) {
       </Header>
       <section className="banners" aria-label={t("warnings")}>
         {connection === "lost" && <CutOffWarning cause="lost" />}
-        {subjects.map(({ name, Watcher }) => Watcher && <Watcher key={name} />)}
         <SoundWarning />
       </section>
       <Navigation />

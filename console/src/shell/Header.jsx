@@ -6,7 +6,7 @@ import { usePreferences } from "../preferences.js";
 
 const OTHER_LANGUAGE = { en: ["fr", "Français"], fr: ["en", "English"] };
 
-export function Header({ children }) {
+export function Header({ alarms, children }) {
   const { t } = useTranslation();
   const { language, dark } = usePreferences();
   const [other, otherName] = OTHER_LANGUAGE[language];
@@ -20,6 +20,7 @@ export function Header({ children }) {
         <strong>Marine Assistance</strong>
         <span>{t("console")}</span>
       </p>
+      <div className="header-alarms">{alarms}</div>
       <Button
         variant="quiet"
         lang={other}

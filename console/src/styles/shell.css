@@ -30,11 +30,15 @@
   display: flex;
   align-items: center;
   gap: 0.6rem;
-  margin-right: auto;
   strong,
   .icon {
     font-size: 1.0625rem;
   }
+}
+.header-alarms {
+  flex: 1;
+  display: flex;
+  justify-content: center;
 }
 .skip-link {
   position: absolute;

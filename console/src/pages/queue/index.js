@@ -1,14 +1,19 @@
+import "./queue.css";
+
 import { mdiLifebuoy } from "@mdi/js";
+
+import en from "./en.json";
+import { ENTRIES } from "./entries.js";
+import fr from "./fr.json";
+import { QueuePage } from "./QueuePage.jsx";
+import { UnseenAlarm } from "./UnseenAlarm.jsx";
 
 export default {
   name: "queue",
-  strings: { en: { title: "Assistance" }, fr: { title: "Assistance" } },
+  strings: { en, fr },
   pages: [
-    {
-      path: "/queue",
-      title: "title",
-      icon: mdiLifebuoy,
-      Component: () => null,
-    },
+    { path: "/queue", title: "title", icon: mdiLifebuoy, Component: QueuePage },
   ],
+  live: { "assistance.changed": [ENTRIES] },
+  Watcher: UnseenAlarm,
 };

@@ -1,0 +1,38 @@
+import { mdiCrosshairsGps } from "@mdi/js";
+import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../parts/index.js";
+import { createDriftMap } from "./leafletMap.js";
+
+/** The boat and the track of its drift. */
+export function DriftMap({ position, track, old }) {
+  const { t } = useTranslation("queue");
+  const element = useRef(null);
+  const map = useRef(null);
+
+  useEffect(() => {
+    map.current = createDriftMap(
+      element.current,
+      t("map", { returnObjects: true }),
+    );
+    return map.current.remove;
+  }, [t]);
+  useEffect(() => map.current.show(position, track), [t, position, track]);
+
+  return (
+    <div
+      className="drift-map"
+      data-old={old}
+      role="group"
+      aria-label={t("map.label")}
+    >
+      <div ref={element} data-testid="entry-map" />
+      <Button
+        icon={mdiCrosshairsGps}
+        label={t("map.recentre")}
+        onClick={() => map.current.recentre()}
+      />
+    </div>
+  );
+}

@@ -1,0 +1,68 @@
+import { mdiLifebuoy, mdiMessageTextOutline, mdiPhoneIncoming } from "@mdi/js";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { Link } from "wouter";
+
+import { formatPosition } from "#core/format/index.js";
+
+import { Icon } from "../../parts/index.js";
+import { Age } from "./Age.jsx";
+import { boatName, entryPath, isUnseen } from "./entries.js";
+import { EntryChips, summary } from "./EntryChips.jsx";
+
+const NEIGHBOUR = {
+  ArrowDown: "nextElementSibling",
+  ArrowUp: "previousElementSibling",
+};
+
+function moveFocus(event) {
+  if (!NEIGHBOUR[event.key]) return;
+  event.preventDefault();
+  event.target.closest("li")[NEIGHBOUR[event.key]]?.querySelector("a").focus();
+}
+
+function iconOf({ kind, channel }) {
+  if (kind === "call") return mdiPhoneIncoming;
+  return channel === "sms" ? mdiMessageTextOutline : mdiLifebuoy;
+}
+
+const Row = memo(function Row({ entry, open }) {
+  const { t, i18n } = useTranslation("queue");
+  return (
+    <li>
+      <Link
+        href={entryPath(entry)}
+        className="entry-row"
+        aria-current={open || undefined}
+        data-unseen={isUnseen(entry)}
+        data-testid="queue-entry"
+      >
+        <Icon path={iconOf(entry)} />
+        <strong>{boatName(entry) ?? t("unnamed")}</strong>
+        <span className="reference">{entry.reference}</span>
+        <span>{summary(entry, t)}</span>
+        <span className="muted">
+          <Age since={entry.receivedAt} />
+        </span>
+        <span className="whole muted">
+          {entry.position
+            ? formatPosition(entry.position, { language: i18n.language })
+            : t(entry.erasedAt ? "position.erased" : "position.none")}
+        </span>
+        <EntryChips entry={entry} className="whole" />
+      </Link>
+    </li>
+  );
+});
+
+export const EntryList = ({ entries, openId }) => (
+  <ul onKeyDown={moveFocus}>
+    {entries.map((entry) => (
+      <Row
+        key={entry.id}
+        entry={entry}
+        open={Boolean(openId) && [entry.id, entry.sms?.id].includes(openId)}
+      />
+    ))}
+  </ul>
+);

@@ -1,0 +1,71 @@
+.drift-map {
+  --boat: var(--primary);
+  position: relative;
+  /* Keeps Leaflet's layers under the console's own. */
+  isolation: isolate;
+  &[data-old="true"] {
+    --boat: var(--muted);
+  }
+  > .button {
+    position: absolute;
+    top: 10px;
+    right: 10px;
+    z-index: 1000;
+    padding-inline: 0.5rem;
+  }
+  .leaflet-container {
+    height: clamp(14rem, 34vh, 28rem);
+    font: inherit;
+    font-size: 0.6875rem;
+    background: var(--sea);
+    border: 1px solid var(--line);
+    border-radius: var(--radius);
+  }
+  .leaflet-bar a,
+  .leaflet-container .leaflet-control-attribution,
+  .leaflet-control-scale-line {
+    color: var(--text);
+    text-shadow: none;
+    background: var(--surface);
+    border-color: var(--outline);
+  }
+  .leaflet-container img.leaflet-tile {
+    mix-blend-mode: normal;
+  }
+}
+[data-theme="dark"] .map-chart {
+  filter: invert(1) hue-rotate(180deg) brightness(1.15);
+}
+.map-grid {
+  --rule:
+    color-mix(in srgb, var(--outline) 35%, transparent) 1px, transparent 0;
+  background: linear-gradient(var(--rule)), linear-gradient(90deg, var(--rule));
+  background-size: 64px 64px;
+}
+.map-track {
+  stroke: var(--boat);
+}
+.map-start {
+  fill: var(--surface);
+  fill-opacity: 1;
+  stroke: var(--boat);
+  stroke-width: 2;
+}
+.map-accuracy {
+  fill: var(--boat);
+  stroke: none;
+}
+.map-boat {
+  filter: drop-shadow(0 0 1px var(--surface))
+    drop-shadow(0 0 1px var(--surface));
+  > div {
+    height: 100%;
+    background: var(--boat);
+  }
+}
+.map-stopped {
+  clip-path: circle(33%);
+}
+.map-under-way {
+  clip-path: polygon(50% 0, 88% 100%, 50% 78%, 12% 100%);
+}
