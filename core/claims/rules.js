@@ -3,6 +3,8 @@ import { claimSchema } from "./schemas.js";
 
 const MAX_AGE_YEARS = 5;
 
+export const POLICY_STATUSES = ["pending", "verified", "refused"];
+
 /** A claim's statuses once the server holds it, in order. */
 export const CLAIM_STATUSES = ["submitted", "received", "in_review", "closed"];
 

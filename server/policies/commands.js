@@ -15,7 +15,7 @@ export default function policyCommands(program, context) {
       const { count, replaced } = await context.withDatabase(({ db }) =>
         importRegister(db, bytes, {
           actor: "command line",
-          onProgress: (read) => context.progress(`${read} policies read`),
+          onProgress: (count) => context.progress(`${count} policies stored`),
         }),
       );
       context.print(`Imported ${count} policies in place of ${replaced}.`);

@@ -1,3 +1,4 @@
+import { POLICY_STATUSES } from "../../core/claims/rules.js";
 import { acceptCsv } from "../csv/upload.js";
 import { httpError } from "../web/errors.js";
 import { pageQuery, paginate } from "../web/paging.js";
@@ -65,7 +66,7 @@ export default async function operatorRoutes(app) {
         type: "object",
         properties: {
           ...pageQuery,
-          status: { enum: ["pending", "verified", "refused"] },
+          status: { enum: POLICY_STATUSES },
           q: { type: "string", maxLength: 254 },
         },
       },

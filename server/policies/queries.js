@@ -43,33 +43,32 @@ export const currentEntries = (db) =>
  * Verifies the waiting links, of one user or of all, whose number, boat and
  * address are all in the register. Returns them.
  */
-export async function verifyMatchingLinks(db, userId) {
-  const matches = await currentEntries(db)
-    .innerJoin("policies", (join) =>
-      join
-        .onRef("policies.numberKey", "=", "entry.numberKey")
-        .onRef("policies.boatKey", "=", "entry.boatKey"),
-    )
-    .innerJoin("users", "users.id", "policies.userId")
-    .select(["policies.id", "entry.policyNumber", "entry.boatName"])
-    .whereRef("users.email", "=", "entry.holderEmail")
-    .where("policies.status", "=", "pending")
-    .$if(Boolean(userId), (query) => query.where("users.id", "=", userId))
+export function verifyMatchingLinks(db, userId) {
+  // Starting from the links keeps the cost apart from the register's size.
+  const registered = (column) =>
+    currentEntries(db)
+      .select(`entry.${column}`)
+      .whereRef("entry.numberKey", "=", "policies.numberKey")
+      .whereRef("entry.boatKey", "=", "policies.boatKey")
+      .where("entry.holderEmail", "=", (query) =>
+        query
+          .selectFrom("users")
+          .select("email")
+          .whereRef("users.id", "=", "policies.userId"),
+      )
+      .limit(1);
+  return db
+    .updateTable("policies")
+    .set({
+      status: "verified",
+      policyNumber: registered("policyNumber"),
+      boatName: registered("boatName"),
+    })
+    .where("status", "=", "pending")
+    .$if(Boolean(userId), (links) => links.where("userId", "=", userId))
+    .where(({ exists }) => exists(registered("numberKey")))
+    .returningAll()
     .execute();
-
-  const verified = [];
-  for (const { id, ...spelling } of matches) {
-    verified.push(
-      ...(await db
-        .updateTable("policies")
-        .set({ ...spelling, status: "verified" })
-        .where("id", "=", id)
-        .where("status", "=", "pending")
-        .returningAll()
-        .execute()),
-    );
-  }
-  return verified;
 }
 
 /** Links a policy, or finds the link again. It waits for an operator unless the register vouches for it. */

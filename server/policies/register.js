@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate as letOthersRun } from "node:timers/promises";
+import { Piscina } from "piscina";
 import { recordAudit } from "../audit/trail.js";
+import { ImportError } from "../csv/errors.js";
 import { httpError } from "../web/errors.js";
-import { readRegister } from "./registerFile.js";
 
-// Small enough that a request for assistance waits a few milliseconds at most behind one batch.
-const BATCH_SIZE = 250;
+const ERASED_AT_ONCE = 500;
 const ABANDONED_AFTER_MS = 24 * 3_600_000;
 
 /** When, by whom and with how many policies the register was last imported; null if never. */
@@ -53,7 +53,7 @@ async function eraseEdition(db, id) {
   const firstKeys = entries(db.selectFrom("registerEntries"))
     .select("numberKey")
     .orderBy("numberKey")
-    .limit(BATCH_SIZE * 4);
+    .limit(ERASED_AT_ONCE);
   const eraseSome = entries(db.deleteFrom("registerEntries")).where(
     "numberKey",
     "in",
@@ -81,16 +81,31 @@ export async function eraseOldEditions(db, now = new Date()) {
   for (const { id } of old) await eraseEdition(db, id);
 }
 
+async function readBatches(bytes) {
+  const worker = new Piscina({
+    filename: new URL("registerFile.js", import.meta.url).href,
+    maxThreads: 1,
+    minThreads: 1,
+  });
+  const { batches, problems } = await worker
+    .run(bytes)
+    .finally(() => worker.destroy());
+  if (problems) throw new ImportError(problems);
+  return batches;
+}
+
 /**
  * Replaces the register with a CSV file's policies, all or nothing, and returns
  * `{ count, replaced }`. Links that are already verified stay so.
  */
 export async function importRegister(db, bytes, { actor, onProgress }) {
+  const batches = await readBatches(bytes);
   const editionId = await startEdition(db, actor);
   let count = 0;
   let replaced;
   try {
-    for await (const entries of readRegister(bytes, BATCH_SIZE)) {
+    for (const batch of batches) {
+      const entries = JSON.parse(batch);
       await addEntries(db, editionId, entries);
       count += entries.length;
       onProgress?.(count);

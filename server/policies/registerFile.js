@@ -4,8 +4,10 @@ import { ImportError } from "../csv/errors.js";
 import { readCsv } from "../csv/read.js";
 import { withKeys } from "./matching.js";
 
-const MAX_ROWS = 2_000_000;
+const MAX_ROWS = 1_000_000;
 const MAX_PROBLEMS = 50;
+// Small enough that a request for assistance waits a few milliseconds at most behind one batch.
+const BATCH_SIZE = 250;
 
 const COLUMNS = {
   policyNumber: {
@@ -68,30 +70,39 @@ const NO_POLICY = {
 const explain = ({ field, keyword }) =>
   MESSAGES[keyword] ?? MESSAGES[field === "holderEmail" ? "email" : "empty"];
 
-/** Yields a register file's entries in batches. Throws an ImportError that lists its faulty rows. */
-export async function* readRegister(bytes, batchSize) {
+async function readEntries(bytes) {
   const problems = [];
-  let batch = [];
-  let count = 0;
-
+  const entries = [];
   const rows = readCsv(bytes, { columns: COLUMNS, maxRows: MAX_ROWS });
   for await (const { row, cells } of rows) {
-    count++;
     for (const problem of findProblems(rowSchema, cells)) {
       problems.push({ row, column: problem.field, message: explain(problem) });
     }
     if (problems.length >= MAX_PROBLEMS) break;
-    if (problems.length) continue;
-
     const holderEmail = cells.holderEmail.toLowerCase();
-    batch.push({ ...withKeys(cells), holderEmail });
-    if (batch.length === batchSize) {
-      yield batch;
-      batch = [];
-    }
+    entries.push({ ...withKeys(cells), holderEmail });
   }
-
-  if (!count) problems.push({ message: NO_POLICY });
+  if (!entries.length) problems.push({ message: NO_POLICY });
   if (problems.length) throw new ImportError(problems);
-  if (batch.length) yield batch;
+  return entries;
+}
+
+/**
+ * Runs in a worker thread. Returns a register file's `problems`, or its entries
+ * as `batches` of JSON, which cross to the main thread without stalling it.
+ */
+export default async function readRegister(bytes) {
+  try {
+    const entries = await readEntries(Buffer.from(bytes));
+    // In the index's order, a batch writes a few of its pages and not hundreds.
+    entries.sort((a, b) => (a.numberKey < b.numberKey ? -1 : 1));
+    const batches = [];
+    for (let start = 0; start < entries.length; start += BATCH_SIZE) {
+      batches.push(JSON.stringify(entries.slice(start, start + BATCH_SIZE)));
+    }
+    return { batches };
+  } catch (error) {
+    if (error instanceof ImportError) return { problems: error.problems };
+    throw error;
+  }
 }
