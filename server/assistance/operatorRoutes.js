@@ -10,7 +10,7 @@ import {
 import { dialledNumber } from "#core/directory/phone.js";
 import { rankCentres, shortlist } from "#core/rescue/ranking.js";
 
-import bundled from "#core/rescue/centres.json" with { type: "json" };
+import { listCentres } from "../directory/centres.js";
 import { httpError } from "../web/errors.js";
 import { pageQuery } from "../web/paging.js";
 import { addNote, OPERATOR_STATUSES, setStatus } from "./actions.js";
@@ -77,7 +77,7 @@ export function operatorRoutes(app) {
     async ({ params }) => {
       const row = await findEntry(app.db, params.id);
       const entry = queueEntry(row);
-      const { items: centres } = bundled;
+      const { items: centres } = await listCentres(app.db);
       return {
         ...entry,
         track: await trackOf(app.db, row),

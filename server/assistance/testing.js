@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { startTestApp } from "../testing/testApp.js";
+import { newRow, STAGE } from "./rows.js";
 
 export const secondsAgo = (seconds) =>
   new Date(Date.now() - seconds * 1000).toISOString();
@@ -16,6 +17,33 @@ export const aRequest = (changes) => ({
   createdAt: secondsAgo(0),
   ...changes,
 });
+
+/** Stores `count` requests made by `make(n)`, a minute apart, all but the last `open` closed. Returns their ids. */
+export async function storeRequests(db, count, make, open = 100) {
+  const rows = Array.from({ length: count }, (_, n) => {
+    const at = secondsAgo((count - n) * 60);
+    const closed = {
+      stage: STAGE.closed,
+      acknowledgedAt: at,
+      acknowledgedBy: "operator@example.com",
+      closedAt: at,
+    };
+    return {
+      ...newRow("request", make(n)),
+      receivedAt: at,
+      ...(n < count - open && closed),
+    };
+  });
+  await db.transaction().execute(async (trx) => {
+    for (let first = 0; first < count; first += 500) {
+      await trx
+        .insertInto("assistance")
+        .values(rows.slice(first, first + 500))
+        .execute();
+    }
+  });
+  return rows.map(({ id }) => id);
+}
 
 /** The test app with one operator and one phone, and what each does most. */
 export async function startDesk(t, options) {

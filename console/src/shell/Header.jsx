@@ -1,8 +1,9 @@
 import { mdiLifebuoy, mdiWeatherNight, mdiWhiteBalanceSunny } from "@mdi/js";
 import { useTranslation } from "react-i18next";
 
-import { Button, Icon } from "../parts/index.js";
+import { Button, Chip, Icon } from "../parts/index.js";
 import { usePreferences } from "../preferences.js";
+import { insurer } from "./insurer.js";
 
 const OTHER_LANGUAGE = { en: ["fr", "Français"], fr: ["en", "English"] };
 
@@ -19,6 +20,7 @@ export function Header({ alarms, children }) {
         <Icon path={mdiLifebuoy} />
         <strong>Marine Assistance</strong>
         <span>{t("console")}</span>
+        {insurer.demo && <Chip tone="warning">{t("demo")}</Chip>}
       </p>
       <div className="header-alarms">{alarms}</div>
       <Button

@@ -5,6 +5,7 @@ import { api, useAction } from "../api/index.js";
 import { startSession, useSession } from "../api/session.js";
 import { Button, ErrorNotice, Field, Notice } from "../parts/index.js";
 import { Header } from "./Header.jsx";
+import { insurer } from "./insurer.js";
 import { CutOffWarning } from "./Warnings.jsx";
 
 const submitting = (action) => (event) => {
@@ -43,7 +44,7 @@ function CodeStep({ email, onBack }) {
   const verify = useAction(
     ({ code }) =>
       api("POST", "/auth/verify", {
-        body: { email, code: code.replace(/\s/g, "") },
+        body: { email, code },
       }),
     { onSuccess: (answer) => answer.user.operator && startSession(answer) },
   );
@@ -90,6 +91,7 @@ export function SignIn() {
           ) : (
             <EmailStep onSent={setEmail} />
           )}
+          {insurer.demo && <Notice>{t("signIn.demo")}</Notice>}
         </div>
       </main>
     </div>

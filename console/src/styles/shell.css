@@ -134,8 +134,17 @@
     border-right: 0;
     border-bottom: 1px solid var(--line);
   }
-  .brand span,
+  .brand > span:not(.chip),
   .header-operator {
+    display: none;
+  }
+}
+
+@media (width < 32rem) {
+  .header {
+    column-gap: 0;
+  }
+  .brand strong {
     display: none;
   }
 }

@@ -21,7 +21,7 @@
   --error-soft: light-dark(#ffeadc, #40230f);
   --emergency: #c1121f;
   --on-emergency: #ffffff;
-  --emergency-soft: light-dark(#fdecec, #3a1519);
+  --emergency-soft: light-dark(#fdecec, #301a21);
   --live: #6ee7a0;
 
   --sea: light-dark(#d5e7f4, #10283c);

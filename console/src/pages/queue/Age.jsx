@@ -6,9 +6,12 @@ import { formatAge } from "#core/format/index.js";
 const useNow = create(() => Date.now());
 setInterval(() => useNow.setState(Date.now()), 1000);
 
-/** Whether `time` is over `ms` ago. It turns true by itself. */
-export const useIsOlderThan = (time, ms) =>
-  useNow((now) => now - Date.parse(time) > ms);
+// A running app reports several times in this long.
+const OLD_AFTER_MS = 120_000;
+
+/** Whether a position is too old to trust. It turns true by itself. */
+export const useIsOld = (position) =>
+  useNow((now) => now - Date.parse(position?.at) > OLD_AFTER_MS);
 
 /** "4 min ago", kept up to date. */
 export function Age({ since }) {

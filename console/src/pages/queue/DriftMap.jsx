@@ -7,7 +7,10 @@ import { createDriftMap } from "./leafletMap.js";
 
 /** The boat and the track of its drift. */
 export function DriftMap({ position, track, old }) {
-  const { t } = useTranslation("queue");
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation("queue");
   const element = useRef(null);
   const map = useRef(null);
 
@@ -15,10 +18,14 @@ export function DriftMap({ position, track, old }) {
     map.current = createDriftMap(
       element.current,
       t("map", { returnObjects: true }),
+      language,
     );
     return map.current.remove;
-  }, [t]);
-  useEffect(() => map.current.show(position, track), [t, position, track]);
+  }, [t, language]);
+  useEffect(
+    () => map.current.show(position, track),
+    [t, language, position, track],
+  );
 
   return (
     <div

@@ -64,12 +64,12 @@ function Entry({ entry, justMerged }) {
     <>
       <div className="entry-heading">
         <div>
-          <h2 ref={heading} tabIndex={-1}>
+          <h1 ref={heading} tabIndex={-1}>
             {boatName(entry) ?? t("unnamed")}{" "}
             <span className="reference" data-testid="entry-reference">
               {entry.reference}
             </span>
-          </h2>
+          </h1>
           <p className="row">
             <strong>{summary(entry, t)}</strong>
             <span className="muted">

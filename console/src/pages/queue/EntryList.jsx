@@ -1,4 +1,9 @@
-import { mdiLifebuoy, mdiMessageTextOutline, mdiPhoneIncoming } from "@mdi/js";
+import {
+  mdiLifebuoy,
+  mdiMedicalBag,
+  mdiMessageTextOutline,
+  mdiPhoneIncoming,
+} from "@mdi/js";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "wouter";
@@ -6,7 +11,7 @@ import { Link } from "wouter";
 import { formatPosition } from "#core/format/index.js";
 
 import { Icon } from "../../parts/index.js";
-import { Age } from "./Age.jsx";
+import { Age, useIsOld } from "./Age.jsx";
 import { boatName, entryPath, isUnseen } from "./entries.js";
 import { EntryChips, summary } from "./EntryChips.jsx";
 
@@ -21,13 +26,15 @@ function moveFocus(event) {
   event.target.closest("li")[NEIGHBOUR[event.key]]?.querySelector("a").focus();
 }
 
-function iconOf({ kind, channel }) {
+function iconOf({ kind, channel, reason }) {
+  if (reason === "medical") return mdiMedicalBag;
   if (kind === "call") return mdiPhoneIncoming;
   return channel === "sms" ? mdiMessageTextOutline : mdiLifebuoy;
 }
 
 const Row = memo(function Row({ entry, open }) {
   const { t, i18n } = useTranslation("queue");
+  const old = useIsOld(entry.position) && !entry.closedAt;
   return (
     <li>
       <Link
@@ -48,6 +55,11 @@ const Row = memo(function Row({ entry, open }) {
           {entry.position
             ? formatPosition(entry.position, { language: i18n.language })
             : t(entry.erasedAt ? "position.erased" : "position.none")}
+          {old && (
+            <span className="old-position">
+              {t("position.old")} · <Age since={entry.position.at} />
+            </span>
+          )}
         </span>
         <EntryChips entry={entry} className="whole" />
       </Link>

@@ -16,11 +16,9 @@ import {
 import { bearingDeg, distanceM } from "#core/geo.js";
 
 import { Button, Chip, Facts, Notice, Panel, Time } from "../../parts/index.js";
-import { Age, useIsOlderThan } from "./Age.jsx";
+import { Age, useIsOld } from "./Age.jsx";
 import { DriftMap } from "./DriftMap.jsx";
 
-// A running app reports several times in this long.
-const OLD_AFTER_MS = 120_000;
 // Less than this is the wandering of the GPS, not of the boat.
 const DRIFT_FROM_M = 30;
 
@@ -46,7 +44,7 @@ function CopyButton({ text }) {
 function Located({ entry: { position, track } }) {
   const { t, i18n } = useTranslation("queue");
   const options = { language: i18n.language };
-  const old = useIsOlderThan(position.at, OLD_AFTER_MS);
+  const old = useIsOld(position);
   const [start = position] = track;
   const drift = distanceM(start, position);
 

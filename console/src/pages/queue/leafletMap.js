@@ -3,12 +3,13 @@ import "./map.css";
 
 import L from "leaflet";
 
-import { validCourse } from "#core/format/index.js";
-import { wrap180 } from "#core/geo.js";
+import { formatDistance, validCourse } from "#core/format/index.js";
+import { METRES_PER_NM, wrap180 } from "#core/geo.js";
 
 const MAX_TILE_ZOOM = 14;
 // Wide enough to show the nearest coast; a longer track widens it.
 const OPENING_ZOOM = 11;
+const SCALE_PX = 130;
 
 // It lies under the chart, and shows wherever a tile is missing.
 const Grid = L.GridLayer.extend({
@@ -25,8 +26,27 @@ function boatIcon(position) {
   return L.divIcon({ html: shape, className: "map-boat", iconSize: [24, 24] });
 }
 
+/** Leaflet's own scale knows no nautical miles. */
+function addScale(map, language) {
+  const bar = L.DomUtil.create("div", "map-scale");
+  Object.assign(L.control({ position: "bottomright" }), {
+    onAdd: () => bar,
+  }).addTo(map);
+  map.on("moveend", () => {
+    const y = map.getSize().y / 2;
+    const [left, right] = [0, SCALE_PX].map((x) =>
+      map.containerPointToLatLng([x, y]),
+    );
+    const miles = map.distance(left, right) / METRES_PER_NM;
+    const power = 10 ** Math.floor(Math.log10(miles));
+    const round = power * [5, 2, 1].find((step) => step * power <= miles);
+    bar.style.width = `${(SCALE_PX * round) / miles}px`;
+    bar.textContent = formatDistance(round * METRES_PER_NM, { language });
+  });
+}
+
 /** A Leaflet map in `element`, which keeps the boat in view until the operator moves it. */
-export function createDriftMap(element, labels) {
+export function createDriftMap(element, labels, language) {
   const map = L.map(element, {
     zoomControl: false,
     scrollWheelZoom: false,
@@ -40,7 +60,7 @@ export function createDriftMap(element, labels) {
   L.control
     .zoom({ zoomInTitle: labels.zoomIn, zoomOutTitle: labels.zoomOut })
     .addTo(map);
-  L.control.scale({ imperial: false }).addTo(map);
+  addScale(map, language);
   new Grid().addTo(map);
   L.tileLayer("/tiles/{z}/{x}/{y}.png", {
     className: "map-chart",

@@ -23,9 +23,8 @@
   }
   .leaflet-bar a,
   .leaflet-container .leaflet-control-attribution,
-  .leaflet-control-scale-line {
+  .map-scale {
     color: var(--text);
-    text-shadow: none;
     background: var(--surface);
     border-color: var(--outline);
   }
@@ -41,6 +40,12 @@
     color-mix(in srgb, var(--outline) 35%, transparent) 1px, transparent 0;
   background: linear-gradient(var(--rule)), linear-gradient(90deg, var(--rule));
   background-size: 64px 64px;
+}
+.map-scale {
+  text-align: center;
+  white-space: nowrap;
+  border: 2px solid;
+  border-top: 0;
 }
 .map-track {
   stroke: var(--boat);

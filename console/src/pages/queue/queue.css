@@ -100,6 +100,11 @@
   }
 }
 
+.old-position {
+  display: block;
+  color: var(--warning);
+}
+
 .entry {
   container-type: inline-size;
   max-width: 80rem;
@@ -120,9 +125,6 @@
   gap: 0.75rem;
   > div {
     min-width: 0;
-  }
-  > div > h2 {
-    font-size: 1.375rem;
   }
   .reference {
     margin-left: 0.35rem;
