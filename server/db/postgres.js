@@ -1,3 +1,4 @@
+import { Socket } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import { PostgresDialect, PostgresQueryCompiler } from "kysely";
 import pg from "pg";
@@ -54,7 +55,13 @@ export function postgres(connectionString) {
     keepAlive: true,
     keepAliveInitialDelayMillis: PROBE_INTERVAL_MS,
   };
-  const pool = new pg.Pool({ ...options, max: 10 });
+  const sockets = new Set();
+  function stream() {
+    const socket = new Socket().on("close", () => sockets.delete(socket));
+    sockets.add(socket);
+    return socket;
+  }
+  const pool = new pg.Pool({ ...options, stream, max: 10 });
   pool
     .on("error", ignore)
     .on("connect", (client) => client.on("error", ignore));
@@ -68,10 +75,16 @@ export function postgres(connectionString) {
       new Promise((resolve) => {
         const stopper = new AbortController();
         const { signal } = stopper;
+        let listening = false;
         const handlers = {
           onMessage,
           onState(connected) {
-            if (!signal.aborted) onState(connected);
+            if (signal.aborted) return;
+            // After a silent failure the pool's queries would hang for many minutes.
+            if (listening && !connected)
+              for (const socket of sockets) socket.destroy();
+            listening = connected;
+            onState(connected);
             resolve(() => (stopper.abort(), running));
           },
         };

@@ -1,7 +1,11 @@
 import { httpError } from "../web/errors.js";
 
+// Anyone may ask, so asking must not keep the disk busy.
+const PROBE_INTERVAL_MS = 250;
+
 export default async function healthRoutes(app) {
   let probe;
+  let probedAt = -Infinity;
   // A write, because a full disk or a read-only replica still answers reads.
   const write = () => {
     const value = new Date().toISOString();
@@ -26,7 +30,9 @@ export default async function healthRoutes(app) {
         throw httpError(503, "The database is unavailable.", {
           code: "unavailable",
         });
-      await (probe ??= write().finally(() => (probe = undefined)));
+      if (performance.now() - probedAt > PROBE_INTERVAL_MS)
+        [probe, probedAt] = [write(), performance.now()];
+      await probe;
       reply.header("cache-control", "no-store");
       return { status: "ok", demo: app.config.demo };
     },

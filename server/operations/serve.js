@@ -4,11 +4,18 @@ import { buildApp } from "../app.js";
 
 // Under the 10 s after which container runtimes kill a process.
 const GRACE_MS = 8000;
+// Every phone reconnects after a restart; one that finds the queue full waits a second or more.
+const BACKLOG = 4096;
 
 async function listen(app, { host, port }) {
   await app.ready();
   try {
-    await app.listen({ host, port, listenTextResolver: () => "listening" });
+    await app.listen({
+      host,
+      port,
+      backlog: BACKLOG,
+      listenTextResolver: () => "listening",
+    });
   } catch (error) {
     const setting = ["EADDRINUSE", "EACCES"].includes(error.code)
       ? "PORT"
@@ -22,7 +29,10 @@ async function listen(app, { host, port }) {
 
 /** Runs the service until a signal, then finishes the requests in hand and closes the database. */
 export async function serve(config, print) {
+  // The log may be on the disk that fills up, and losing lines is better than stopping.
+  const logStream = process.stdout.on("error", () => {});
   const app = await buildApp(config, {
+    logStream,
     showMail: ({ to, subject }) =>
       config.demo && print(`Mail to ${to}: ${subject}`),
   });
@@ -36,6 +46,8 @@ export async function serve(config, print) {
   for (const signal of ["SIGINT", "SIGTERM"])
     process.on(signal, async () => {
       setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+      // A connection that was busy at the signal would otherwise stay open once it is answered.
+      setInterval(() => app.server.closeIdleConnections(), 50).unref();
       await app.close();
       process.exit();
     });
