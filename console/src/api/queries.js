@@ -21,14 +21,15 @@ export const queryClient = new QueryClient({
 });
 
 /** Fetches again everything on screen whose path starts with one of `paths`. */
-export const refresh = (paths, options) =>
-  queryClient.invalidateQueries(
-    {
-      predicate: ({ queryKey }) =>
-        paths.some((path) => queryKey[0].startsWith(path)),
-    },
-    options,
-  );
+export async function refresh(paths) {
+  const filter = {
+    predicate: ({ queryKey }) =>
+      paths.some((path) => queryKey[0].startsWith(path)),
+  };
+  // A first fetch still on its way may predate the change, and would otherwise be kept.
+  await queryClient.cancelQueries(filter);
+  await queryClient.invalidateQueries(filter);
+}
 
 /** One resource. */
 export const useResource = (path, query, options) =>

@@ -9,27 +9,31 @@ const staleAfter = Object.assign(
   ...subjects.map(({ live }) => live),
 );
 
+const PAUSE_MS = 700;
+const refreshing = new Set();
+const waiting = new Set();
+
+/**
+ * Refreshes `path` at once, then at a steady pace while events keep coming. Restarting
+ * at each one would show nothing during a rush, and use up the desk's rate limit.
+ */
+async function catchUp(path) {
+  waiting.add(path);
+  if (refreshing.has(path)) return;
+  refreshing.add(path);
+  while (waiting.delete(path)) {
+    await refresh([path]);
+    await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+  }
+  refreshing.delete(path);
+}
+
 /** Keeps what is on screen in step with the server for as long as `token` is signed in. */
 export function useLiveUpdates(token) {
   useEffect(() => {
-    const stale = new Set();
-    let refreshing = false;
-
-    // One round at a time: restarting at each event would show nothing during a rush.
-    async function catchUp() {
-      refreshing = true;
-      while (stale.size > 0) {
-        const paths = [...stale];
-        stale.clear();
-        await refresh(paths);
-      }
-      refreshing = false;
-    }
-
-    const disconnect = connectLive(token, ({ type }) => {
-      staleAfter[type]?.forEach((path) => stale.add(path));
-      if (!refreshing) catchUp();
-    });
+    const disconnect = connectLive(token, ({ type }) =>
+      staleAfter[type]?.forEach(catchUp),
+    );
     return () => {
       disconnect();
       queryClient.clear();

@@ -1,0 +1,327 @@
+import AxeBuilder from "@axe-core/playwright";
+import { expect, test as base } from "@playwright/test";
+
+import { assistText } from "#core/assistance/assistText.js";
+import { shortReference } from "#core/assistance/reference.js";
+
+import { aRequest, secondsAgo } from "../server/assistance/testing.js";
+import { startStandIn } from "../server/testing/standIn.js";
+import { openConsole } from "./support/console.js";
+
+const test = base.extend({
+  server: async ({}, use) => {
+    const s = await startStandIn();
+    await use(s);
+    await s.close();
+  },
+});
+
+test.use({ viewport: { width: 1366, height: 800 } });
+
+// The two alarms are told apart by the length of their loops.
+const [UNSEEN, CUT_OFF] = [3, 5];
+
+/** Returns a function that lists the loops now playing. */
+async function listen(page) {
+  await page.addInitScript(() => {
+    window.playing = new Set();
+    for (const [method, change] of [
+      ["start", "add"],
+      ["stop", "delete"],
+    ]) {
+      const real = AudioBufferSourceNode.prototype[method];
+      AudioBufferSourceNode.prototype[method] = function () {
+        window.playing[change](this);
+        real.call(this);
+      };
+    }
+  });
+  return () =>
+    page.evaluate(() =>
+      [...window.playing]
+        .filter(
+          ({ loop, context, buffer }) =>
+            loop &&
+            context.state === "running" &&
+            buffer.getChannelData(0).some(Boolean),
+        )
+        .map(({ buffer }) => buffer.duration),
+    );
+}
+
+async function send(server, changes, as) {
+  const body = aRequest(changes);
+  expect((await server.call("POST", "/assistance", { body, as })).status).toBe(
+    201,
+  );
+  return body;
+}
+
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual(
+    [],
+  );
+}
+
+test("an operator signs in by code, and a boater cannot", async ({
+  page,
+  server,
+}) => {
+  async function askForCode(email) {
+    await page.getByLabel("Email address").fill(email);
+    await button(page, "Send me a code").click();
+    await page.getByLabel("6-digit code").waitFor();
+    return server.codeFor(email);
+  }
+  async function answer(code) {
+    await page.getByLabel("6-digit code").fill(code);
+    await button(page, "Sign in").click();
+  }
+  await page.goto(`${server.url}/console/`);
+  await answer(await askForCode("skipper@example.com"));
+  await expect(page.getByText("not on the operators' list")).toBeVisible();
+
+  await button(page, "Get a new code or change address").click();
+  const code = await askForCode("operator@example.com");
+  await answer(code === "000000" ? "111111" : "000000");
+  await expect(page.getByText("This code is wrong")).toBeVisible();
+  await expectAccessible(page);
+  await answer(code);
+  await expect(page.getByText("Nobody is waiting")).toBeVisible();
+
+  await button(page, "Français").click();
+  await page.reload();
+  await expect(page.getByText("Personne n’attend")).toBeVisible();
+  await button(page, "Se déconnecter").click();
+  await expect(page.getByLabel("Adresse e-mail")).toBeVisible();
+  await expect(page.getByTestId("cut-off")).toBeHidden();
+  await expect
+    .poll(() => server.db.selectFrom("sessions").select("id").execute())
+    .toHaveLength(1);
+});
+
+test("a request rings on every page until acknowledged, and is worked by keyboard", async ({
+  page,
+  server,
+}) => {
+  const playing = await listen(page);
+  await openConsole(page, server, { path: "/audit" });
+  await page.keyboard.press("a");
+  const phone = server.newInstallation();
+  const { id } = await send(
+    server,
+    {
+      createdAt: secondsAgo(600),
+      boat: { name: "Morgane" },
+      callbackNumber: "+33 6 39 98 00 01",
+    },
+    phone,
+  );
+  await expect.poll(playing).toEqual([UNSEEN]);
+  await expect(page).toHaveTitle(/^1 unseen/);
+
+  await page.getByTestId("unseen-alarm").press("Enter");
+  const entry = page.getByTestId("entry");
+  await expect(
+    entry.getByRole("heading", { name: `Morgane ${shortReference(id)}` }),
+  ).toBeFocused();
+  await expect(entry).toContainText("Arrived 10 min after it was written");
+  await expect(page.getByTestId("entry-fix-age")).toContainText("Old position");
+  await expect(page.getByTestId("entry-centre")).toContainText("CROSS Corsen");
+  await expect(page.getByTestId("entry-call-back")).toHaveAttribute(
+    "href",
+    "tel:+33639980001",
+  );
+  await page.keyboard.press("Tab");
+  await page.keyboard.press("Enter");
+  await expect(entry).toContainText("With you");
+  await expect.poll(playing).toEqual([]);
+
+  await server.call("POST", `/assistance/${id}/positions`, {
+    as: phone,
+    body: { lat: 48.375, lon: -4.7875, fixAt: secondsAgo(0) },
+  });
+  await expect(page.getByTestId("entry-lat")).toHaveText("48° 22.500' N");
+  await expect(entry).toContainText("1.00 NM towards 000°");
+
+  await send(server, { boat: { name: "Albatros" } });
+  await expect(page.getByTestId("queue-entry")).toHaveText([
+    /Albatros/,
+    /Morgane/,
+  ]);
+  for (const key of ["Escape", "ArrowUp", "Enter"])
+    await page.keyboard.press(key);
+  await expect(entry.getByRole("heading", { name: "Albatros" })).toBeFocused();
+});
+
+test("notes, sea rescue, closing and search; markup stays text", async ({
+  page,
+  server,
+}) => {
+  const markup = `<img src=x onerror="document.title='run'"><b>{{count}} $t(title)</b>`;
+  const { id } = await send(server, {
+    note: markup,
+    boat: { name: markup, colour: "<i>red</i>" },
+    policyNumber: "<u>77</u>",
+  });
+  await openConsole(page, server, { path: `/queue/${id}` });
+  await expect(page.getByTestId("entry-note")).toHaveText(markup);
+
+  const note = page.getByLabel("New note");
+  server.fault({ method: "POST", path: /notes$/, status: 500, times: 1 });
+  await note.fill(markup);
+  await note.press("Control+Enter");
+  await expect(page.getByText("The server could not do this")).toBeVisible();
+  await button(page, "Add the note").click();
+  await expect(note).toHaveValue("");
+  await expect(page.locator(".timeline")).toContainText(markup);
+  await expect(page.locator("main").locator("img[src=x], b, i, u")).toHaveCount(
+    0,
+  );
+
+  await button(page, "Passed to sea rescue…").click();
+  await button(page, "Mark as passed").click();
+  await button(page, "Close…").click();
+  await page.getByLabel("Outcome").fill("Towed to Camaret");
+  page.once("dialog", (question) => question.dismiss());
+  await page.keyboard.press("Escape");
+  await button(page, "Close it").click();
+  await expect(page.getByText("Nobody is waiting")).toBeVisible();
+
+  await page.getByRole("searchbox").fill(shortReference(id));
+  await expect(page.getByTestId("queue-entry")).toContainText(
+    /Closed.*Sea rescue/,
+  );
+  await page.getByRole("link", { name: "Audit trail" }).click();
+  await expect(page.locator("tbody tr").nth(0)).toContainText(
+    "Towed to Camaret",
+  );
+  await expect(page.locator("tbody tr").nth(2)).toContainText(markup);
+});
+
+test("the slower of two operators is told who took it", async ({
+  page,
+  server,
+}) => {
+  const { id } = await send(server);
+  await openConsole(page, server, { path: `/queue/${id}` });
+  await page.route(`**/operator/assistance/${id}`, async (route) => {
+    if (route.request().method() === "PATCH") {
+      const as = await server.signInOperator("yann@example.com");
+      await server.call("PATCH", `/operator/assistance/${id}`, {
+        as,
+        body: { status: "acknowledged" },
+      });
+    }
+    await route.continue();
+  });
+  await button(page, "Acknowledge").click();
+  await expect(
+    page.getByText("yann@example.com has just taken this one."),
+  ).toBeVisible();
+  await expect(page.getByTestId("queue-entry")).toContainText("With yann");
+});
+
+test("a pasted SMS becomes its twin on screen, with the note being typed", async ({
+  page,
+  server,
+}) => {
+  const request = aRequest({ boat: { name: "Morgane" } });
+  await openConsole(page, server);
+  await button(page, "Paste an SMS").click();
+  const text = page.getByLabel("The text");
+  await text.fill(assistText(request).replace("POB 3", ""));
+  await expect(page.getByText("must be followed by POB")).toBeVisible();
+  await text.fill(`From: unknown\n${assistText(request)}`);
+  await page.getByLabel("Sender's number").fill("06 39 98 00 01");
+  await expect(page.getByRole("dialog")).toContainText(
+    "48° 21.500' N 004° 47.250' W",
+  );
+  await expectAccessible(page);
+  await button(page, "Add to the queue").click();
+  await page.getByLabel("New note").fill("Half a thought");
+
+  await send(server, request);
+  await expect(page.getByTestId("entry-reference")).toHaveText(
+    shortReference(request.id),
+  );
+  await expect(page.getByTestId("queue-entry")).toHaveText([/Morgane.*SMS/]);
+  await expect(page.getByLabel("New note")).toHaveValue("Half a thought");
+});
+
+test("a console that is cut off says so loudly, and catches up", async ({
+  page,
+  server,
+}) => {
+  const playing = await listen(page);
+  const operator = await openConsole(page, server);
+  await page.keyboard.press("a");
+  await server.stop();
+  await expect(page.getByTestId("cut-off")).toContainText("Disconnected");
+  await expect.poll(playing).toEqual([CUT_OFF]);
+
+  await send(server);
+  await server.restart();
+  await expect(page.getByTestId("queue-entry")).toHaveCount(1);
+  await expect.poll(playing).toEqual([UNSEEN]);
+
+  server.fault({ path: "/operator/assistance", status: 500 });
+  await send(server);
+  await expect(page.getByTestId("unseen-alarm")).toHaveText(
+    "The queue cannot be loaded",
+  );
+
+  await server.call("POST", "/auth/sign-out", { as: operator });
+  await expect(page.getByTestId("cut-off")).toContainText("Signed out");
+  await expect.poll(playing).toEqual([CUT_OFF]);
+});
+
+test("a link that dies without closing is noticed", async ({
+  page,
+  server,
+}) => {
+  let sockets = 0;
+  await page.routeWebSocket(/operator\/live/, (socket) => {
+    if (sockets++ === 0)
+      socket.onMessage(() => socket.send('{"type":"ready"}'));
+  });
+  await page.clock.install();
+  await openConsole(page, server);
+  await page.clock.fastForward(26_000);
+  await expect(page.getByTestId("cut-off")).toBeVisible();
+});
+
+for (const [language, dark, width] of [
+  ["en", false, 1366],
+  ["fr", true, 320],
+]) {
+  test(`the queue is accessible in ${language}, ${dark ? "dark" : "light"}, ${width} wide`, async ({
+    page,
+    server,
+  }) => {
+    await page.setViewportSize({ width, height: 700 });
+    server.fault({ path: /^\/tiles/, status: 500 });
+    const { id } = await send(server, {
+      reason: "medical",
+      note: "x".repeat(500),
+      createdAt: secondsAgo(600),
+    });
+    await openConsole(page, server, { language, dark });
+    await page.getByTestId("queue-entry").waitFor();
+    await expectAccessible(page);
+
+    await page.getByTestId("queue-entry").click();
+    await expect(page.getByTestId("entry-reference")).toHaveText(
+      shortReference(id),
+    );
+    await expect(page.locator(".map-grid").first()).toBeVisible();
+    await expect(page.locator(".map-boat")).toBeVisible();
+    await expectAccessible(page);
+    expect(
+      await page.evaluate(() => document.documentElement.scrollWidth),
+    ).toBe(width);
+  });
+}
