@@ -3,10 +3,11 @@ import "./map.css";
 
 import L from "leaflet";
 
-import { formatDistance, validCourse } from "#core/format/index.js";
-import { METRES_PER_NM, wrap180 } from "#core/geo.js";
+import { scaleBar } from "#core/chart/scale.js";
+import { MAX_TILE_ZOOM } from "#core/chart/tiles.js";
+import { validCourse } from "#core/format/index.js";
+import { wrap180 } from "#core/geo.js";
 
-const MAX_TILE_ZOOM = 14;
 // Wide enough to show the nearest coast; a longer track widens it.
 const OPENING_ZOOM = 11;
 const SCALE_PX = 130;
@@ -33,15 +34,10 @@ function addScale(map, language) {
     onAdd: () => bar,
   }).addTo(map);
   map.on("moveend", () => {
-    const y = map.getSize().y / 2;
-    const [left, right] = [0, SCALE_PX].map((x) =>
-      map.containerPointToLatLng([x, y]),
-    );
-    const miles = map.distance(left, right) / METRES_PER_NM;
-    const power = 10 ** Math.floor(Math.log10(miles));
-    const round = power * [5, 2, 1].find((step) => step * power <= miles);
-    bar.style.width = `${(SCALE_PX * round) / miles}px`;
-    bar.textContent = formatDistance(round * METRES_PER_NM, { language });
+    const view = { lat: map.getCenter().lat, zoom: map.getZoom() };
+    const { points, label } = scaleBar(view, SCALE_PX, { language });
+    bar.style.width = `${points}px`;
+    bar.textContent = label;
   });
 }
 
@@ -54,7 +50,7 @@ export function createDriftMap(element, labels, language) {
     zoomAnimation: false,
     fadeAnimation: false,
     minZoom: 2,
-    maxZoom: 16,
+    maxZoom: MAX_TILE_ZOOM + 3,
   });
   map.attributionControl.setPrefix(false);
   L.control
