@@ -21,7 +21,7 @@ import pushRoutes from "./push/routes.js";
 import tileRoutes from "./tiles/routes.js";
 import weatherRoutes from "./weather/routes.js";
 import { answerError, httpError, invalidInput } from "./web/errors.js";
-import { secureHeaders } from "./web/headers.js";
+import { forbidSniffing } from "./web/headers.js";
 import { loggingOptions } from "./web/logging.js";
 import { limitRates } from "./web/rateLimit.js";
 import { publishReference } from "./web/reference.js";
@@ -89,7 +89,7 @@ export async function buildApp(config, { showMail, logStream, sites }) {
     await app.register(websocket, {
       options: { maxPayload: 4096, closeTimeout: 2000 },
     });
-    await secureHeaders(app);
+    forbidSniffing(app);
     await limitRates(app);
     controlAccess(app);
     await publishReference(app);

@@ -3,8 +3,19 @@ import helmet from "@fastify/helmet";
 const SELF = "'self'";
 const LOCAL = [SELF, "data:", "blob:"];
 
-/** Security headers. Nothing here insists on TLS, which is the reverse proxy's job. */
-export async function secureHeaders(app) {
+/** Stops a browser from taking any answer, such as an uploaded photo, for a page. */
+export function forbidSniffing(app) {
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.header("x-content-type-options", "nosniff");
+    done();
+  });
+}
+
+/**
+ * Security headers for a plugin that serves pages; on the API they would only cost time and bytes.
+ * Nothing here insists on TLS, which is the reverse proxy's job.
+ */
+export async function securePages(app) {
   await app.register(helmet, {
     strictTransportSecurity: false,
     contentSecurityPolicy: {

@@ -1,6 +1,7 @@
 import swagger from "@fastify/swagger";
 import swaggerUi from "@fastify/swagger-ui";
 import manifest from "../../package.json" with { type: "json" };
+import { securePages } from "./headers.js";
 
 const SECURITY = {
   installation: [{ installation: [] }],
@@ -44,6 +45,7 @@ export async function publishReference(app) {
     docs.addHook("onRoute", (route) => {
       route.config = { ...route.config, access: "public", budget: "bulk" };
     });
+    await securePages(docs);
     await docs.register(swaggerUi, { routePrefix: "/docs" });
   });
 }

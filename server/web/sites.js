@@ -3,6 +3,7 @@ import { extname, join } from "node:path";
 import { fileURLToPath } from "node:url";
 import fastifyStatic from "@fastify/static";
 import { httpError } from "./errors.js";
+import { securePages } from "./headers.js";
 
 const built = (path) =>
   fileURLToPath(new URL(`../../${path}`, import.meta.url));
@@ -29,6 +30,7 @@ async function page(root, insurer) {
 
 /** Serves the web app and the console. A path that names no file is a screen, and gets the page. */
 export default async function siteRoutes(app, { sites = SITES }) {
+  await securePages(app);
   await app.register(fastifyStatic, {
     serve: false,
     preCompressed: true,

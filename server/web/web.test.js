@@ -148,6 +148,10 @@ test("any screen's path gets the page with the profile; built files come compres
   assert.equal((await call("GET", "/")).headers.location, "/app/");
   for (const path of ["/app/", "/app/help/request", "/app/index.html"]) {
     const { body, headers } = await call("GET", path);
+    assert.match(
+      headers["content-security-policy"],
+      /script-src 'self' 'unsafe-eval';/,
+    );
     const [, json] = /id="insurer">(.*?)<\/script><\/head>$/.exec(body);
     assert.deepEqual(
       [JSON.parse(json), headers["cache-control"]],
