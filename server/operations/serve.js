@@ -45,7 +45,8 @@ export async function serve(config, print) {
 
   for (const signal of ["SIGINT", "SIGTERM"])
     process.on(signal, async () => {
-      setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+      // Only what was stored has been answered, so giving up on the rest loses nothing.
+      setTimeout(() => process.exit(), GRACE_MS).unref();
       // A connection that was busy at the signal would otherwise stay open once it is answered.
       setInterval(() => app.server.closeIdleConnections(), 50).unref();
       await app.close();

@@ -30,7 +30,14 @@ export async function limitRates(app) {
     if (route.url.startsWith("/operator/"))
       route.config = { budget: "bulk", ...route.config };
   });
+  let warned = false;
   app.addHook("onRequest", async (request) => {
+    if (!warned && request.headers["x-forwarded-for"] && !request.ips?.[1]) {
+      warned = true;
+      request.log.warn(
+        "X-Forwarded-For is ignored. If a proxy sent it, name that proxy in TRUST_PROXY.",
+      );
+    }
     const { budget = "general" } = request.routeOptions.config;
     const { isExceeded, ttlInSeconds } = await limiters[budget](request);
     if (isExceeded) throw tooMany("rate_limited", ttlInSeconds);

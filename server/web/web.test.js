@@ -80,6 +80,12 @@ test("logs give route patterns, and no token, code, address or position", async 
     ),
   );
 
+  await call("GET", "/health", {
+    remoteAddress: "192.0.2.1",
+    headers: { "x-forwarded-for": "192.0.2.2" },
+  });
+
+  assert.match(log, /name that proxy in TRUST_PROXY/);
   assert.match(log, /"route":"\/auth\/verify","status":200/);
   const withoutClock = log.replace(/"time":\d+/g, "");
   for (const secret of [token, code, email, "48.35833", "4.7875", "/1417"])
