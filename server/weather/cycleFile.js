@@ -1,5 +1,5 @@
 import fs from "node:fs";
-import { FIELDS } from "./gfs.js";
+import { FIELDS, HOUR_MS } from "./gfs.js";
 
 // A cycle file is a JSON header, padded to a fixed length, then 16-bit values by point, step and
 // field. All that is known about one point is therefore one small read. While a cycle is being
@@ -31,8 +31,13 @@ export function openCycleFile(path) {
       hours,
       columns,
       rows,
-      /** The stored values of `count` consecutive points. */
-      read(point, count = 1) {
+      width,
+      // Spelling out a date costs more than all the arithmetic of a step.
+      times: hours
+        .map((hour) => runAt + hour * HOUR_MS)
+        .map((time) => ({ time, text: new Date(time).toISOString() })),
+      /** The stored values of `count` consecutive points, `width` for each. */
+      read(point, count) {
         const values = new Int16Array(count * width);
         const position = HEADER_BYTES + point * width * 2;
         if (

@@ -1,10 +1,10 @@
 import { distanceM, KNOTS_PER_MS, wrap180, wrap360 } from "../../core/geo.js";
 import { isInTable } from "../../core/weather/snapshot.js";
 import { MASKED } from "./cycleFile.js";
-import { EAST, FIELDS, GUST, HOUR_MS, NORTH, PRESSURE, WAVE } from "./gfs.js";
+import { EAST, FIELDS, GUST, NORTH, PRESSURE, WAVE } from "./gfs.js";
 
 const tenths = (value) => Math.round(value * 10) / 10;
-const isSea = (node) => node.values[WAVE] !== MASKED;
+const isSea = (node) => node.run[node.offset + WAVE] !== MASKED;
 
 function place({ columns, rows }, { lat, lon }) {
   const x = (wrap360(lon) / 360) * columns;
@@ -17,50 +17,51 @@ function place({ columns, rows }, { lat, lon }) {
   };
 }
 
-// Columns wrap at Greenwich, which crosses the Channel.
-const readNode = (cycle, row, column) =>
-  cycle.read(row * cycle.columns + ((column + cycle.columns) % cycle.columns));
-
-function cornersAround(cycle, point) {
+/** The square of `size` × `size` nodes whose middle cell holds `point`, with one read a row. */
+function nodesAround(cycle, point, size) {
+  const { columns, rows, width } = cycle;
   const { x, y, column, row } = place(cycle, point);
-  const corner = (r, c) => ({
-    values: readNode(cycle, r, c),
-    // Never quite nothing: on a land node itself, the sea corners still give a wave height.
-    weight: (1 - Math.abs(y - r)) * (1 - Math.abs(x - c)) + 1e-9,
-  });
-  return [
-    corner(row, column),
-    corner(row, column + 1),
-    corner(row + 1, column),
-    corner(row + 1, column + 1),
-  ];
-}
-
-/** The nearest of the sixteen nodes around `point` that the wave model counts as sea, or null. */
-function nearestSeaNode(cycle, point) {
-  const { column, row } = place(cycle, point);
-  let nearest = null;
-  for (let r = Math.max(row - 1, 0); r < Math.min(row + 3, cycle.rows); r++) {
-    for (let c = column - 1; c < column + 3; c++) {
-      const node = {
-        values: readNode(cycle, r, c),
-        weight: 1,
-        lat: 90 - (r * 180) / (cycle.rows - 1),
-        lon: wrap180((c * 360) / cycle.columns),
-      };
-      if (!isSea(node)) continue;
-      node.distance = distanceM(point, node);
-      if (!nearest || node.distance < nearest.distance) nearest = node;
+  const [west, north] = [column, row].map((first) => first + 1 - size / 2);
+  const nodes = [];
+  for (let r = Math.max(north, 0); r < Math.min(north + size, rows); r++) {
+    let run;
+    let offset;
+    for (let c = west; c < west + size; c++) {
+      // Columns wrap at Greenwich, which crosses the Channel.
+      const wrapped = (c + columns) % columns;
+      if (c === west || wrapped === 0) {
+        const count = Math.min(west + size - c, columns - wrapped);
+        run = cycle.read(r * columns + wrapped, count);
+        offset = 0;
+      }
+      nodes.push({
+        run,
+        offset,
+        lat: 90 - (r * 180) / (rows - 1),
+        lon: wrap180((c * 360) / columns),
+        // Never quite nothing: on a land node itself, the sea corners still give a wave height.
+        weight: (1 - Math.abs(y - r)) * (1 - Math.abs(x - c)) + 1e-9,
+      });
+      offset += width;
     }
   }
-  return nearest;
+  return nodes;
 }
+
+const cornersAround = (cycle, point) => nodesAround(cycle, point, 2);
+
+/** The nearest of the sixteen nodes around `point` that the wave model counts as sea, if any. */
+const nearestSeaNode = (cycle, point) =>
+  nodesAround(cycle, point, 4)
+    .filter(isSea)
+    .map((node) => ({ ...node, weight: 1, distance: distanceM(point, node) }))
+    .sort((a, b) => a.distance - b.distance)[0];
 
 function interpolate(nodes, step, field) {
   let sum = 0;
   let weights = 0;
-  for (const { values, weight } of nodes) {
-    const value = values[step * FIELDS.length + field];
+  for (const { run, offset, weight } of nodes) {
+    const value = run[offset + step * FIELDS.length + field];
     if (value === MASKED) continue;
     sum += value * weight;
     weights += weight;
@@ -76,8 +77,7 @@ export function stepsAt(cycle, point, now) {
     ? corners
     : [nearestSeaNode(cycle, point)].filter(Boolean);
   const steps = [];
-  cycle.hours.forEach((hour, step) => {
-    const time = cycle.runAt + hour * HOUR_MS;
+  cycle.times.forEach(({ time, text }, step) => {
     if (!isInTable(time, now)) return;
     // Components are interpolated, never angles: halfway from 350° to 010° is not south.
     const east = interpolate(corners, step, EAST);
@@ -85,7 +85,7 @@ export function stepsAt(cycle, point, now) {
     const wind = Math.hypot(east, north);
     const wave = interpolate(waveNodes, step, WAVE);
     steps.push({
-      time: new Date(time).toISOString(),
+      time: text,
       windKn: tenths(wind * KNOTS_PER_MS),
       gustKn: tenths(
         Math.max(wind, interpolate(corners, step, GUST)) * KNOTS_PER_MS,
@@ -104,5 +104,8 @@ export function stepsAt(cycle, point, now) {
 export function watersAround(cycle, point) {
   if (cornersAround(cycle, point).every(isSea)) return { open: true };
   const node = nearestSeaNode(cycle, point);
-  return { open: false, nearest: node && { lat: node.lat, lon: node.lon } };
+  return {
+    open: false,
+    nearest: node ? { lat: node.lat, lon: node.lon } : null,
+  };
 }
