@@ -1,0 +1,42 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { useEffect, useMemo } from "react";
+import { useColorScheme } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { ThemeProvider } from "react-native-paper";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+import linking from "~/navigation/linking";
+import { navigationRef, onNavigationReady } from "~/navigation/ref";
+import { useSettings } from "~/stores/settings";
+import makeTheme from "~/theme/makeTheme";
+import useSystemFontScale from "~/theme/useSystemFontScale";
+
+function useChosenTheme() {
+  const chosen = useSettings(({ night, theme }) => (night ? "night" : theme));
+  const system = useColorScheme() === "dark" ? "dark" : "day";
+  const name = chosen === "auto" ? system : chosen;
+  const fontScale = useSystemFontScale();
+  return useMemo(() => makeTheme(name, fontScale), [name, fontScale]);
+}
+
+export default function Providers({ children }) {
+  const theme = useChosenTheme();
+  const { background } = theme.colors;
+
+  useEffect(() => {
+    setBackgroundColorAsync(background).catch(() => {});
+  }, [background]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider theme={theme}>
+          <NavigationContainer ref={navigationRef} onReady={onNavigationReady} linking={linking} theme={theme}>
+            {children}
+          </NavigationContainer>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

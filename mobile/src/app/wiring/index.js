@@ -1,0 +1,25 @@
+import wireChart from "./chart";
+import wireCustomers from "./customers";
+import wireDirectory from "./directory";
+import wireHelp from "./help";
+import wireMob from "./mob";
+import wirePosition from "./position";
+import wirePush from "./push";
+import wireShare from "./share";
+import wireShell from "./shell";
+
+// Each joins the stores of one subject to the device, and returns the functions that undo it.
+const WIRES = [wireShell, wirePosition, wireMob, wireHelp, wireDirectory, wireChart, wireCustomers, wireShare, wirePush];
+
+/** Starts everything that runs without a screen. One subject's failure leaves the others running. */
+export default function startWiring() {
+  const stops = WIRES.flatMap((wire) => {
+    try {
+      return wire();
+    } catch (error) {
+      console.error(error);
+      return [];
+    }
+  });
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,69 @@
+import { simulatedReading } from "#core/position/voyage.js";
+import { onFrontChange, onReturn } from "~/device/appState";
+import { watchPosition } from "~/location/watch";
+import { useLastFix } from "~/stores/lastFix";
+import { checkLocationAccess } from "~/stores/locationAccess";
+import { receiveReading, receiveSimulatedReading, refreshAge, restoreFix, usePosition } from "~/stores/position";
+import whileState from "~/stores/whileState";
+
+const RECHECK_ACCESS_MS = 2000;
+const SAVE_FIX_MS = 30_000;
+
+function every(ms, action) {
+  const timer = setInterval(action, ms);
+  return () => clearInterval(timer);
+}
+
+function simulate() {
+  const step = () => receiveSimulatedReading(simulatedReading(Date.now()));
+  step();
+  return every(1000, step);
+}
+
+// Ticks just after each whole second of the fix's age, so the 10 s rule holds exactly.
+function keepAge() {
+  let timer;
+  const stop = usePosition.subscribe(({ ageMs }) => {
+    clearTimeout(timer);
+    if (ageMs != null) timer = setTimeout(refreshAge, 1010 - (ageMs % 1000));
+  });
+  return () => {
+    clearTimeout(timer);
+    stop();
+  };
+}
+
+function keepLastFix() {
+  let savedAt = -Infinity;
+  function save() {
+    refreshAge();
+    const { fix, ageMs, simulating, reading } = usePosition.getState();
+    if (reading && !simulating) useLastFix.setState({ saved: { fix, savedAt: Date.now() - ageMs } });
+  }
+  useLastFix.whenLoaded().then(() => {
+    const { saved } = useLastFix.getState();
+    if (saved) restoreFix(saved);
+  });
+  return [
+    usePosition.subscribe(({ fix, reading }) => {
+      if (!reading || fix.receivedAt - savedAt < SAVE_FIX_MS) return;
+      savedAt = fix.receivedAt;
+      save();
+    }),
+    onFrontChange((inFront) => inFront || save()),
+  ];
+}
+
+export default function wirePosition() {
+  checkLocationAccess();
+  return [
+    keepAge(),
+    ...keepLastFix(),
+    onReturn(refreshAge),
+    onReturn(checkLocationAccess),
+    ...["granted", "approximate"].map((allowed) => whileState(usePosition, ({ access }) => access === allowed, () => watchPosition(receiveReading))),
+    // Location can be switched on or off from the system's panel without the app leaving the front.
+    whileState(usePosition, ({ access, fix, stale }) => access !== "granted" || !fix || stale, () => every(RECHECK_ACCESS_MS, checkLocationAccess)),
+    whileState(usePosition, ({ simulating }) => simulating, simulate),
+  ];
+}

@@ -1,0 +1,38 @@
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
+
+import i18n, { deviceLanguage } from "~/i18n";
+import { navigate } from "~/navigation/ref";
+import { onLinkChange } from "~/network/connectivity";
+import { onChanceToSync } from "~/network/opportunities";
+import { onNotificationOpened } from "~/notifications/local";
+import { onWrite } from "~/storage/entries";
+import { useHealth } from "~/stores/health";
+import { useRescueCentres } from "~/stores/rescueCentres";
+import { useSettings } from "~/stores/settings";
+
+const LONGEST_SPLASH_MS = 700;
+
+function applyLanguage({ language }) {
+  const code = language === "auto" ? deviceLanguage() : language;
+  if (i18n.language !== code) i18n.changeLanguage(code);
+  globalThis.document?.documentElement.setAttribute("lang", code);
+}
+
+// The splash covers the moment before the stored theme is known: no white flash at night.
+function holdSplash() {
+  preventAutoHideAsync().catch(() => {});
+  const timer = setTimeout(hide, LONGEST_SPLASH_MS);
+  useSettings.whenLoaded().then(hide);
+  return () => clearTimeout(timer);
+}
+
+export default function wireShell() {
+  return [
+    holdSplash(),
+    useSettings.subscribe(applyLanguage),
+    onWrite((written) => useHealth.setState({ storageFailing: !written })),
+    onLinkChange((online) => useHealth.setState({ online })),
+    onChanceToSync(() => useRescueCentres.refresh()),
+    onNotificationOpened(({ name, params }) => navigate(name, params)),
+  ];
+}

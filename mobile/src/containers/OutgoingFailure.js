@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+
+import { shownNumber } from "#core/directory/phone.js";
+import Button from "~/components/Button";
+import Card from "~/components/Card";
+import Dialog from "~/components/Dialog";
+import Text from "~/components/Text";
+import { call, copy, dismissFailure, useOutgoing } from "~/stores/outgoing";
+
+/** When the phone will not open the dialer, the composer or the mail app: what to dial or type by hand. */
+export default function OutgoingFailure() {
+  const { t } = useTranslation("common", { keyPrefix: "outgoing" });
+  const failed = useOutgoing((state) => state.failed);
+  if (!failed) return null;
+
+  const { kind, to, body } = failed;
+  const email = kind === "email";
+  return (
+    <Dialog testID="outgoing-failure" title={t(`${kind}.title`)} message={t(`${kind}.message`)} onDismiss={dismissFailure}>
+      {to.map((address) => (
+        <Text key={address} testID="outgoing-address" selectable variant="title" size={email ? 18 : 28} maxScale={1.2}>
+          {email ? address : shownNumber(address)}
+        </Text>
+      ))}
+      <Button testID="outgoing-copy" outlined icon="content-copy" label={t(email ? "copyAddress" : "copyNumber")} onPress={() => copy(to.join(", "))} />
+      {body ? (
+        <Card>
+          <Text testID="outgoing-body" selectable>{body}</Text>
+          <Button testID="outgoing-copy-body" outlined icon="content-copy" label={t("copyText")} onPress={() => copy(body)} />
+        </Card>
+      ) : null}
+      {kind === "text" && <Button testID="outgoing-call" icon="phone" label={t("callInstead")} onPress={() => call(to[0])} />}
+      <Button testID="outgoing-close" outlined label={t("close")} onPress={dismissFailure} />
+    </Dialog>
+  );
+}

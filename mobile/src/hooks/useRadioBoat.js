@@ -1,0 +1,4 @@
+/** `{ name, callSign, mmsi, persons }` for the MAYDAY script; each may be missing. */
+export default function useRadioBoat() {
+  return {};
+}

@@ -1,0 +1,25 @@
+import { getLocales } from "expo-localization";
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+
+import en from "./locales/en";
+import fr from "./locales/fr";
+
+export const LANGUAGES = ["en", "fr"];
+
+/** The first of the phone's languages that the app speaks. */
+export const deviceLanguage = () => getLocales().map(({ languageCode }) => languageCode).find((code) => LANGUAGES.includes(code)) ?? "en";
+
+const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  resources: { en, fr },
+  lng: deviceLanguage(),
+  fallbackLng: "en",
+  defaultNS: "common",
+  initAsync: false,
+  // React shows text as text.
+  interpolation: { escapeValue: false },
+});
+
+export default i18n;

@@ -1,0 +1,20 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+
+import Screen from "~/containers/Screen";
+import MapScene from "~/scenes/Map";
+import Onboarding from "~/scenes/Onboarding";
+import { useSettings } from "~/stores/settings";
+
+/** The first screen: onboarding once, then the map. Under a deep link it waits to be seen. */
+export default function Home() {
+  const loaded = useSettings((state) => state.loaded);
+  const onboarded = useSettings((state) => state.onboarded);
+  const focused = useIsFocused();
+  const [seen, setSeen] = useState(focused);
+  if (focused && !seen) setSeen(true);
+
+  if (!seen) return null;
+  if (!loaded) return <Screen />;
+  return onboarded ? <MapScene /> : <Onboarding />;
+}

@@ -1,0 +1,31 @@
+import { useIsFocused } from "@react-navigation/native";
+import { ErrorBoundary } from "react-error-boundary";
+import { View } from "react-native";
+
+import MobBanner from "~/containers/MobBanner";
+import RequestBanner from "~/containers/RequestBanner";
+import SimulationBanner from "~/containers/SimulationBanner";
+import StorageBanner from "~/containers/StorageBanner";
+import Crash from "~/scenes/Crash";
+
+import Header from "./Header";
+
+const FILL = { flex: 1 };
+const BANNERS = [SimulationBanner, MobBanner, RequestBanner, StorageBanner];
+
+/** What surrounds every screen: header, banners, and a boundary that keeps its crash to itself. */
+export default function ScreenFrame({ route, options, children }) {
+  const focused = useIsFocused();
+  return (
+    <View role={focused ? "main" : undefined} style={FILL}>
+      <Header title={options.title} tone={options.tone} home={route.name === "Map"} />
+      {focused &&
+        BANNERS.map((Banner, index) => (
+          <ErrorBoundary key={index} fallback={null}>
+            <Banner />
+          </ErrorBoundary>
+        ))}
+      <ErrorBoundary FallbackComponent={Crash}>{children}</ErrorBoundary>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export default [
+  { name: "Help", path: "help", title: "common:help", load: () => require("~/scenes/Help") },
+];

@@ -1,0 +1,33 @@
+import createSignal from "~/device/createSignal";
+
+const taps = createSignal();
+// A page can only keep timers: what is scheduled goes with it.
+const withdrawals = new Map();
+
+export const askToNotify = async () => (await window.Notification?.requestPermission()) === "granted";
+
+function show({ id, title, body, route }) {
+  try {
+    const notification = new Notification(title, { body, tag: id });
+    notification.onclick = () => route && taps.emit(route);
+    withdrawals.set(id, () => notification.close());
+    return Notification.permission === "granted";
+  } catch {
+    return false;
+  }
+}
+
+export async function withdrawNotification(id) {
+  withdrawals.get(id)?.();
+  withdrawals.delete(id);
+}
+
+export async function notify({ at, ...content }) {
+  if (!at) return show(content);
+  withdrawNotification(content.id);
+  const timer = setTimeout(() => show(content), at - Date.now());
+  withdrawals.set(content.id, () => clearTimeout(timer));
+  return true;
+}
+
+export const onNotificationOpened = taps.listen;

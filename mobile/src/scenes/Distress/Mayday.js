@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { maydayScript } from "#core/rescue/mayday.js";
+import Card from "~/components/Card";
+import Choice from "~/components/Choice";
+import Section from "~/components/Section";
+import Text from "~/components/Text";
+import useCasualty from "~/hooks/useCasualty";
+import useRadioBoat from "~/hooks/useRadioBoat";
+import useWhileFocused from "~/hooks/useWhileFocused";
+import { usePosition } from "~/stores/position";
+
+const LANGUAGES = [{ value: "fr", label: "Français" }, { value: "en", label: "English" }];
+
+export default function Mayday() {
+  const { t, i18n } = useTranslation("distress");
+  const [language, setLanguage] = useState(i18n.language);
+  const fix = useWhileFocused(usePosition, (state) => state.fix);
+  const lines = maydayScript({ language, fix, boat: useRadioBoat(), casualty: useCasualty() });
+  return (
+    <Section title={t("mayday.title")}>
+      <Choice testID="distress-script" options={LANGUAGES} value={language} onChange={setLanguage} />
+      <Card testID="distress-mayday">
+        {lines.map((line, index) => (
+          <Text key={index} accessibilityLanguage={language} variant="strong" size={18}>{line}</Text>
+        ))}
+      </Card>
+      <Text variant="small" muted>{t("mayday.repeat")}</Text>
+    </Section>
+  );
+}

@@ -1,0 +1,5 @@
+import Screen from "~/containers/Screen";
+
+export default function Help() {
+  return <Screen />;
+}

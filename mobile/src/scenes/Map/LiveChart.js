@@ -1,0 +1,28 @@
+import { useMemo, useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+
+import useBoatOverlay from "~/hooks/useBoatOverlay";
+import useMobMarks from "~/hooks/useMobMarks";
+import useWhileFocused from "~/hooks/useWhileFocused";
+import Chart from "~/map/Chart";
+import { usePosition } from "~/stores/position";
+
+import PointDialog from "./PointDialog";
+
+export default function LiveChart() {
+  const boat = useBoatOverlay();
+  const track = useWhileFocused(usePosition, (state) => state.track);
+  const mobMarks = useMobMarks();
+  const [point, setPoint] = useState(null);
+  const overlays = useMemo(
+    () => ({ boat, track, marks: point ? [...mobMarks, { id: "point", kind: "point", ...point }] : mobMarks }),
+    [boat, track, mobMarks, point],
+  );
+  return (
+    // The figures matter more than the picture, and outlive it.
+    <ErrorBoundary fallback={null}>
+      <Chart overlays={overlays} onLongPress={setPoint} />
+      {point && <PointDialog point={point} boat={boat} onDismiss={() => setPoint(null)} />}
+    </ErrorBoundary>
+  );
+}

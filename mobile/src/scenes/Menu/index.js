@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+
+import Row from "~/components/Row";
+import Section from "~/components/Section";
+import Text from "~/components/Text";
+import DemoTag from "~/containers/DemoTag";
+import Screen from "~/containers/Screen";
+import { build } from "~/device/build";
+import useGoTo from "~/hooks/useGoTo";
+import { setSimulating, usePosition } from "~/stores/position";
+
+const GROUPS = {
+  insurer: { Contacts: "card-account-phone-outline", Claims: "file-document-outline", ClaimsService: "phone-outline", Advice: "lightbulb-on-outline" },
+  aboard: { BoatCard: "sail-boat", HelpLog: "phone-log-outline", MobDrill: "timer-outline", MobHistory: "history" },
+  app: { Account: "account-outline", Settings: "cog-outline" },
+};
+
+const kebab = (name) => name.replace(/\B[A-Z]/g, "-$&").toLowerCase();
+
+export default function Menu() {
+  const { t } = useTranslation("common", { keyPrefix: "menu" });
+  const goTo = useGoTo();
+  const simulating = usePosition((state) => state.simulating);
+
+  function startVoyage() {
+    setSimulating(true);
+    goTo("Map");
+  }
+
+  return (
+    <Screen>
+      {Object.entries(GROUPS).map(([group, screens]) => (
+        <Section key={group} title={t(group)}>
+          {Object.entries(screens).map(([name, icon]) => (
+            <Row key={name} testID={`menu-${kebab(name)}`} icon={icon} title={t(name)} onPress={() => goTo(name)} />
+          ))}
+        </Section>
+      ))}
+      {build.demo && !simulating && <Row testID="menu-simulation" icon="flask-outline" title={t("simulation")} onPress={startVoyage} />}
+      <DemoTag />
+      <Text variant="small" muted>{t("about", { insurer: build.insurer.name, version: build.version })}</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+/** Every key of AsyncStorage. A released key keeps its name for good. */
+export const STORAGE_KEYS = Object.fromEntries(
+  [
+    "settings", "lastFix", "rescueCentres", "directory", "advice",
+    "mob", "mobHistory", "mobSettings",
+    "requests", "calls", "boatCard",
+    "account", "claims", "claimDrafts",
+    "weather", "shareContacts", "liveShare",
+    "push", "tiles",
+  ].map((name) => [name, `marine-assistance/${name}`]),
+);

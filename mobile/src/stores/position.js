@@ -1,0 +1,57 @@
+import { Platform } from "react-native";
+import { create } from "zustand";
+
+import { acceptReading, fixAgeMs, isStale, NO_POSITION, reviveFix } from "#core/position/pipeline.js";
+import { extendTrack } from "#core/position/track.js";
+import { build } from "~/device/build";
+import { steadyNow } from "~/device/clock";
+
+const NOWHERE = { ...NO_POSITION, track: [], ageMs: null, stale: false };
+
+/**
+ * `fix` is the position to show, with its `ageMs` and whether it is `stale`.
+ * `access` is what the system allows (see permissions/location), null until read.
+ */
+export const usePosition = create(() => ({ ...NOWHERE, access: null, simulating: false }));
+
+const aged = (fix, steady) => ({ ageMs: fixAgeMs(fix, steady), stale: isStale(fix, steady) });
+
+function accept(reading) {
+  const state = usePosition.getState();
+  const now = { wall: Date.now(), steady: steadyNow(), platform: Platform.OS };
+  const next = acceptReading(state, reading, now);
+  if (next === state) return;
+  const track = next.fix === state.fix ? state.track : extendTrack(state.track, next.fix);
+  usePosition.setState({ ...next, ...aged(next.fix, now.steady), track });
+}
+
+/** Takes a reading from the phone's GPS, in the foreground or the background. */
+export function receiveReading(reading) {
+  if (!usePosition.getState().simulating) accept(reading);
+}
+
+export function receiveSimulatedReading(reading) {
+  if (usePosition.getState().simulating) accept(reading);
+}
+
+/** Brings `ageMs` and `stale` up to date. */
+export function refreshAge() {
+  const { fix } = usePosition.getState();
+  if (fix) usePosition.setState(aged(fix, steadyNow()));
+}
+
+/** Shows the fix of an earlier run, as old, unless this run has one already. */
+export function restoreFix(saved) {
+  const { fix, simulating } = usePosition.getState();
+  if (fix || simulating) return;
+  const steady = steadyNow();
+  const revived = reviveFix(saved, { wall: Date.now(), steady });
+  usePosition.setState({ fix: revived, ...aged(revived, steady) });
+}
+
+export const setAccess = (access) => usePosition.setState({ access });
+
+/** Starts or stops the simulated voyage, which only a demo has. Real and simulated fixes never mix. */
+export function setSimulating(simulating) {
+  if (build.demo) usePosition.setState({ ...NOWHERE, simulating });
+}

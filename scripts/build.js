@@ -1,0 +1,4 @@
+import { build } from "./support/setup.js";
+
+const parts = process.argv.slice(2);
+await build(parts.length ? parts : undefined);
