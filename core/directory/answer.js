@@ -1,0 +1,27 @@
+import { findProblems } from "../validation.js";
+import { findDesk } from "./contacts.js";
+import { contactSchema } from "./schemas.js";
+
+// An installed app must keep getting new numbers from a later server, with its new fields and choices.
+const lenient = JSON.parse(JSON.stringify(contactSchema), (key, value) =>
+  ["additionalProperties", "enum", "maxLength", "maxItems"].includes(key)
+    ? undefined
+    : value,
+);
+const number = {
+  type: ["string", "null"],
+  pattern: "^(\\+\\d{7,15}|\\d{2,6})$",
+};
+const listSchema = {
+  type: "array",
+  items: {
+    ...lenient,
+    properties: { ...lenient.properties, phone: number, secondPhone: number },
+  },
+};
+
+/** Whether what a server sent is a whole directory, fit to replace the one on a phone. */
+export const isUsableDirectory = (items) =>
+  findProblems(listSchema, items).length === 0 &&
+  new Set(items.map(({ id }) => id)).size === items.length &&
+  Boolean(findDesk(items)?.phone?.startsWith("+"));

@@ -1,0 +1,99 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import fc from "fast-check";
+import examples from "libphonenumber-js/mobile/examples";
+import { getExampleNumber } from "libphonenumber-js/max";
+
+import centres from "../rescue/centres.json" with { type: "json" };
+import { dialledNumber, isFictionNumber, shownNumber } from "./phone.js";
+import { readTypedNumber } from "./typedNumber.js";
+
+test("dials in international form, and short numbers as they are", () => {
+  for (const typed of [
+    "+33 (0)1 99 00 12 34",
+    "(+33) (0)1.99.00.12.34",
+    "0033 1 99-00-12-34",
+  ]) {
+    assert.equal(dialledNumber(typed), "+33199001234");
+  }
+  assert.equal(dialledNumber("196"), "196");
+  assert.equal(
+    dialledNumber("196;*21#"),
+    "19621",
+    "no dialer command gets through",
+  );
+});
+
+test("shows numbers in local style at home, and in full elsewhere", () => {
+  for (const [number, country, shown] of [
+    ["+33199001234", "FR", "01 99 00 12 34"],
+    ["+33199001234", undefined, "+33 1 99 00 12 34"],
+    ["+33800123456", "FR", "0800 12 34 56"],
+    ["+262262434343", "RE", "0262 43 43 43"],
+    ["+68940541616", "FR", "+689 40 54 16 16"],
+    ["+12025550123", "FR", "+1 202 555 0123"],
+    ["196", "FR", "196"],
+  ]) {
+    assert.equal(shownNumber(number, country), shown);
+  }
+});
+
+test("in every country, what is shown has the right calling code and reads back", () => {
+  for (const country of Object.keys(examples)) {
+    const { number, countryCallingCode } = getExampleNumber(country, examples);
+    assert.ok(
+      shownNumber(number).startsWith(`+${countryCallingCode} `),
+      country,
+    );
+    for (const home of [country, "FR"]) {
+      assert.equal(
+        readTypedNumber(shownNumber(number, home), home),
+        number,
+        country,
+      );
+    }
+  }
+});
+
+test("reads numbers as typed, and as a spreadsheet leaves them", () => {
+  for (const typed of [
+    "01 99 00 12 34",
+    "199001234",
+    "33199001234",
+    "+33 (0)1 99 00 12 34",
+    "\u202a01\u00a099\u00a000\u00a012\u00a034\u202c",
+  ]) {
+    assert.equal(readTypedNumber(typed, "FR"), "+33199001234");
+  }
+  assert.equal(readTypedNumber("442079460000", "FR"), "+442079460000");
+  assert.equal(readTypedNumber("0262 43 43 43", "FR"), "+262262434343");
+  assert.equal(readTypedNumber("39 19", "FR"), "3919");
+  for (const typed of [
+    "01 99 00 12 3",
+    "01 99 00 12 345",
+    "99001234",
+    "0199",
+    "01 99 00 12 34 poste 5",
+    "+",
+  ]) {
+    assert.equal(readTypedNumber(typed, "FR"), null, typed);
+  }
+});
+
+test("every bundled rescue number is valid, and none is fiction", () => {
+  for (const { phone, country } of centres.items.filter(
+    (centre) => centre.phone,
+  )) {
+    assert.equal(readTypedNumber(phone, country), phone);
+    assert.equal(isFictionNumber(phone), false);
+  }
+});
+
+test("showing a number never changes what it dials", () => {
+  const number = fc.stringMatching(/^\+[1-9]\d{6,14}$/);
+  fc.assert(
+    fc.property(number, (full) => dialledNumber(shownNumber(full)) === full),
+    { seed: 5 },
+  );
+});
