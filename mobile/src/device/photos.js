@@ -21,22 +21,18 @@ export async function pickPhotos(limit) {
  */
 export async function compressPhoto(uri) {
   const context = ImageManipulator.manipulate(uri);
-  let image;
+  const held = [context];
   try {
     // Loading turns the picture upright, and only then is its true width known.
-    image = await context.renderAsync();
-    if (image.width > PHOTO_LIMITS.widthPx) {
-      image.release();
-      image = null;
-      image = await context.resize({ width: PHOTO_LIMITS.widthPx }).renderAsync();
+    held.push(await context.renderAsync());
+    if (held.at(-1).width > PHOTO_LIMITS.widthPx) {
+      context.resize({ width: PHOTO_LIMITS.widthPx });
+      held.push(await context.renderAsync());
     }
-    return await image.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: JPEG_QUALITY,
-    });
+    const options = { format: SaveFormat.JPEG, compress: JPEG_QUALITY };
+    return await held.at(-1).saveAsync(options);
   } finally {
     // A decoded photo takes about 50 MB that JavaScript's collector does not see.
-    image?.release();
-    context.release();
+    for (const native of held) native.release();
   }
 }
