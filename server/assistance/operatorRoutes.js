@@ -14,7 +14,13 @@ import { listCentres } from "../directory/centres.js";
 import { httpError } from "../web/errors.js";
 import { pageQuery } from "../web/paging.js";
 import { addNote, OPERATOR_STATUSES, setStatus } from "./actions.js";
-import { findEntry, historyOf, listEntries, trackOf } from "./queries.js";
+import {
+  findEntry,
+  historyOf,
+  listEntries,
+  siblingsOf,
+  trackOf,
+} from "./queries.js";
 import { fileSms } from "./twins.js";
 import { queueEntry } from "./views.js";
 
@@ -80,6 +86,7 @@ export function operatorRoutes(app) {
       const { items: centres } = await listCentres(app.db);
       return {
         ...entry,
+        siblings: (await siblingsOf(app.db, row)).map(queueEntry),
         track: await trackOf(app.db, row),
         history: await historyOf(app.db, row),
         centres: entry.position

@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { shortReference } from "#core/assistance/reference.js";
 
-import { secondsAgo, startDesk } from "./testing.js";
+import { aRequest, secondsAgo, startDesk } from "./testing.js";
 
 const ids = (entries) => entries.map(({ id }) => id);
 
@@ -167,6 +167,19 @@ test("an entry names the nearest centre, and the one in charge when that differs
   assert.deepEqual(await centres(), ["CROSS Corsen"]);
   const offSaintMalo = await centres({ lat: 48.7, lon: -2.1 });
   assert.match(offSaintMalo.join(), /^.*Jersey.*,CROSS Corsen$/);
+});
+
+test("an entry points to what the same phone has open, and to nothing else", async (t) => {
+  const { send, call, mark, entry } = await startDesk(t);
+  await send({ id: "written" });
+  await send({ id: "earlier" });
+  await mark("earlier", "closed");
+  await send({ id: "called" }, "/calls");
+  for (const id of ["stranger", "another"])
+    await call("POST", "/assistance", { body: aRequest({ id }) });
+
+  assert.deepEqual(ids((await entry("called")).siblings), ["written"]);
+  assert.deepEqual((await entry("stranger")).siblings, []);
 });
 
 test("positions of calls and closed requests are erased in time, and no others", async (t) => {

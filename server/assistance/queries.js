@@ -64,6 +64,19 @@ export function listEntries(db, { view, q, cursor, limit }) {
   });
 }
 
+/** What else the same phone has open: boaters often write, then call. */
+export const siblingsOf = (db, { id, installationId }) =>
+  db
+    .selectFrom("assistance")
+    .selectAll()
+    .where("stage", ">", STAGE.closed)
+    .where("installationId", "=", installationId)
+    .where("id", "!=", id)
+    .orderBy("stage", "desc")
+    .orderBy("receivedAt", "desc")
+    .limit(5)
+    .execute();
+
 /** Where the boat has been since it asked for help, oldest first. */
 export async function trackOf(db, row) {
   const later = await db

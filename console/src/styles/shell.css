@@ -115,17 +115,10 @@
 
 @media (width < 64rem) {
   .shell {
-    grid-template: "header" auto "banners" auto "navigation" auto "main" 1fr / minmax(
+    grid-template: "header" auto "banners" auto "navigation" auto "main" minmax(
         0,
         1fr
-      );
-    height: auto;
-    min-height: 100dvh;
-  }
-  .banners {
-    position: sticky;
-    top: 0;
-    z-index: 1;
+      ) / minmax(0, 1fr);
   }
   .navigation {
     flex-direction: row;
@@ -142,9 +135,18 @@
 
 @media (width < 32rem) {
   .header {
-    column-gap: 0;
+    gap: 0;
+    padding-inline: 0.5rem;
   }
-  .brand strong {
+  .brand {
+    margin-right: auto;
+  }
+  .brand strong,
+  .brand:has(.chip) .icon {
     display: none;
+  }
+  .header-alarms {
+    flex-basis: 100%;
+    order: 1;
   }
 }

@@ -3,14 +3,13 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "wouter";
 
-import { formatAge } from "#core/format/index.js";
-
 import { useResource } from "../../api/index.js";
 import { Icon, Loaded, Notice, Time } from "../../parts/index.js";
 import { BoatPanel } from "./BoatPanel.jsx";
 import { boatName, ENTRIES } from "./entries.js";
 import { EntryActions } from "./EntryActions.jsx";
 import { EntryChips, summary } from "./EntryChips.jsx";
+import { EntryNotices } from "./EntryNotices.jsx";
 import { HistoryPanel } from "./HistoryPanel.jsx";
 import { PositionPanel } from "./PositionPanel.jsx";
 import { RescuePanel } from "./RescuePanel.jsx";
@@ -19,39 +18,6 @@ function backToList({ key, target }) {
   if (key !== "Escape" || target.closest("dialog")) return;
   const row = document.querySelector(".entry-row[aria-current]");
   (row ?? document.querySelector(".entry-row"))?.focus();
-}
-
-function Warnings({ entry }) {
-  const { t, i18n } = useTranslation("queue");
-  if (entry.closedAt) return null;
-  return (
-    <>
-      {entry.cancelledAt && (
-        <Notice tone="warning">
-          <strong>
-            {t("warnings.cancelled")} (<Time value={entry.cancelledAt} />
-            ).
-          </strong>{" "}
-          {t("warnings.cancelledAdvice")}
-        </Notice>
-      )}
-      {entry.reason === "medical" && !entry.passedToRescueAt && (
-        <Notice tone="emergency">{t("warnings.medical")}</Notice>
-      )}
-      {entry.late && (
-        <Notice tone="warning">
-          <strong>
-            {t("warnings.late", {
-              delay: formatAge(entry.delayS * 1000, {
-                language: i18n.language,
-              }),
-            })}
-          </strong>{" "}
-          {t("warnings.lateAdvice")}
-        </Notice>
-      )}
-    </>
-  );
 }
 
 function Entry({ entry, justMerged }) {
@@ -89,7 +55,7 @@ function Entry({ entry, justMerged }) {
           {t(entry.closedAt ? "paste.mergedClosed" : "paste.merged")}
         </Notice>
       )}
-      <Warnings entry={entry} />
+      <EntryNotices entry={entry} />
       {(entry.note || smsNote) && (
         <blockquote className="entry-note typed" data-testid="entry-note">
           {entry.note}

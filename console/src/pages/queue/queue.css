@@ -183,6 +183,7 @@
 @media (width < 64rem) {
   .queue {
     display: block;
+    height: auto;
   }
   .queue[data-open="true"] .queue-side,
   .queue[data-open="false"] .queue-main {
@@ -193,11 +194,5 @@
   }
   .entry-back {
     display: flex;
-  }
-  .unseen-alarm {
-    position: fixed;
-    right: 1rem;
-    bottom: 1rem;
-    z-index: 1;
   }
 }
