@@ -1,3 +1,6 @@
+import { onChanceToSync } from "~/network/opportunities";
+import { useDirectory } from "~/stores/directory";
+
 export default function wireDirectory() {
-  return [];
+  return [onChanceToSync(() => useDirectory.refresh())];
 }
