@@ -1,4 +1,12 @@
-const UNTRANSPILED = ["(jest-)?react-native", "@react-native", "expo", "@expo", "@react-navigation", "standard-navigation", "color"];
+const UNTRANSPILED = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "color",
+];
 
 const project = (platform) => ({
   displayName: platform,
@@ -14,4 +22,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: ["<rootDir>/testing/setup.js"],
 });
 
-module.exports = { projects: ["ios", "android"].map(project), testTimeout: 120_000 };
+module.exports = {
+  projects: ["ios", "android"].map(project),
+  testTimeout: 120_000,
+};

@@ -8,7 +8,10 @@ const EIGHTH = (Math.PI * RING_RADIUS) / 4;
 const ring = (colour, dashes = "") =>
   `<circle r="${RING_RADIUS}" fill="none" stroke="${colour}" stroke-width="140" ${dashes}/>`;
 const bands = (colour, length) =>
-  ring(colour, `stroke-dasharray="${length} ${2 * EIGHTH - length}" stroke-dashoffset="${length / 2 - EIGHTH}"`);
+  ring(
+    colour,
+    `stroke-dasharray="${length} ${2 * EIGHTH - length}" stroke-dashoffset="${length / 2 - EIGHTH}"`,
+  );
 const ARROW = `<path d="M0-158L108 118L0 62L-108 118Z" fill="#fff" stroke="#fff" stroke-width="16" stroke-linejoin="round"/>`;
 const BUOY = ring("#fff") + bands("#E8392F", EIGHTH * 0.85) + ARROW;
 // Android masks an adaptive icon down to its middle.
@@ -22,5 +25,7 @@ const PICTURES = {
 
 for (const [name, shapes] of Object.entries(PICTURES)) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="-512 -512 1024 1024">${shapes}</svg>`;
-  await sharp(Buffer.from(svg)).png({ palette: true }).toFile(`${ASSETS}${name}.png`);
+  await sharp(Buffer.from(svg))
+    .png({ palette: true })
+    .toFile(`${ASSETS}${name}.png`);
 }

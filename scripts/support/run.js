@@ -15,12 +15,19 @@ export async function run(command, args, { cwd = ".", env } = {}) {
     shell: process.platform === "win32" && command.startsWith("np"),
   });
   const [code] = await once(child, "exit");
-  if (code !== 0) throw new Error(`${command} ${args.slice(0, 3).join(" ")} failed.`);
+  if (code !== 0)
+    throw new Error(`${command} ${args.slice(0, 3).join(" ")} failed.`);
 }
 
 /** Runs Expo's command line on the demo app, with no call to Expo's servers. */
 export const expo = (args, env) =>
   run("npx", ["expo", ...args], {
     cwd: "mobile",
-    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", DEMO_BUILD: "1", INSURER_FILE: "", ...env },
+    env: {
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      DEMO_BUILD: "1",
+      INSURER_FILE: "",
+      ...env,
+    },
   });

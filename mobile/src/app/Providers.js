@@ -4,7 +4,10 @@ import { useEffect, useMemo } from "react";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ThemeProvider } from "react-native-paper";
-import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context";
 
 import linking from "~/navigation/linking";
 import { navigationRef, onNavigationReady } from "~/navigation/ref";
@@ -32,7 +35,12 @@ export default function Providers({ children }) {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider theme={theme}>
-          <NavigationContainer ref={navigationRef} onReady={onNavigationReady} linking={linking} theme={theme}>
+          <NavigationContainer
+            ref={navigationRef}
+            onReady={onNavigationReady}
+            linking={linking}
+            theme={theme}
+          >
             {children}
           </NavigationContainer>
         </ThemeProvider>

@@ -13,7 +13,10 @@ import Providers from "./Providers";
 function Frame() {
   const { name } = useAppTheme();
   return (
-    <KeyboardAvoidingView behavior={Platform.OS === "web" ? undefined : "padding"} style={styles.fill}>
+    <KeyboardAvoidingView
+      behavior={Platform.OS === "web" ? undefined : "padding"}
+      style={styles.fill}
+    >
       {/* The system draws the status bar in white, which night vision cannot afford. */}
       <StatusBar style="light" hidden={name === "night"} />
       <View style={styles.fill}>

@@ -7,21 +7,51 @@ import Text from "./Text";
 import Touchable from "./Touchable";
 
 /** A very large colour-coded action, with a line that says when to choose it. */
-export default function Action({ title, description, icon, tone = "primary", style, ...props }) {
+export default function Action({
+  title,
+  description,
+  icon,
+  tone = "primary",
+  style,
+  ...props
+}) {
   const { tones, largeText } = useAppTheme();
   const { fill, onFill, edge } = tones[tone];
   return (
-    <Touchable aria-label={title} accessibilityHint={description} style={[styles.action, { backgroundColor: fill, borderColor: edge }, style]} {...props}>
+    <Touchable
+      aria-label={title}
+      accessibilityHint={description}
+      style={[
+        styles.action,
+        { backgroundColor: fill, borderColor: edge },
+        style,
+      ]}
+      {...props}
+    >
       {!largeText && <Icon name={icon} size={36} color={onFill} />}
       <View style={styles.words}>
-        <Text variant="heading" size={20} maxScale={1.5} color={onFill}>{title}</Text>
-        {description ? <Text variant="small" color={onFill}>{description}</Text> : null}
+        <Text variant="heading" size={20} maxScale={1.5} color={onFill}>
+          {title}
+        </Text>
+        {description ? (
+          <Text variant="small" color={onFill}>
+            {description}
+          </Text>
+        ) : null}
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  action: { flexDirection: "row", alignItems: "center", gap: SPACE.m, minHeight: 80, padding: SPACE.m, borderRadius: RADIUS, borderWidth: 2 },
+  action: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.m,
+    minHeight: 80,
+    padding: SPACE.m,
+    borderRadius: RADIUS,
+    borderWidth: 2,
+  },
   words: { flex: 1, gap: 2 },
 });

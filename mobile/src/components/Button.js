@@ -16,15 +16,43 @@ const SIZES = {
 };
 
 /** `size` is `regular`, `large`, or for the bottom bar `bar` and `tab` (icon above the label). */
-export default function Button({ label, icon, tone = "primary", outlined, size = "regular", busy, disabled, style, ...props }) {
+export default function Button({
+  label,
+  icon,
+  tone = "primary",
+  outlined,
+  size = "regular",
+  busy,
+  disabled,
+  style,
+  ...props
+}) {
   const { colors, tones } = useAppTheme();
   const { fill, onFill, edge, text } = tones[tone];
   const color = outlined ? text : onFill;
-  const look = { backgroundColor: outlined ? colors.surface : fill, borderColor: outlined ? colors.outline : edge };
+  const look = {
+    backgroundColor: outlined ? colors.surface : fill,
+    borderColor: outlined ? colors.outline : edge,
+  };
   return (
-    <Touchable aria-label={label} aria-busy={busy} disabled={disabled || busy} style={[styles.button, styles[size], look, style]} {...props}>
-      {busy ? <ActivityIndicator aria-hidden size={SIZES[size].icon} color={color} /> : icon && <Icon name={icon} size={SIZES[size].icon} color={color} />}
-      <Text weight="bold" color={color} style={styles.label} {...SIZES[size].text}>
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={[styles.button, styles[size], look, style]}
+      {...props}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden size={SIZES[size].icon} color={color} />
+      ) : (
+        icon && <Icon name={icon} size={SIZES[size].icon} color={color} />
+      )}
+      <Text
+        weight="bold"
+        color={color}
+        style={styles.label}
+        {...SIZES[size].text}
+      >
         {label}
       </Text>
     </Touchable>
@@ -32,10 +60,24 @@ export default function Button({ label, icon, tone = "primary", outlined, size =
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACE.s, paddingHorizontal: SPACE.m, borderRadius: RADIUS, borderWidth: 1.5 },
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    borderRadius: RADIUS,
+    borderWidth: 1.5,
+  },
   regular: { minHeight: TOUCH, paddingVertical: SPACE.s },
   large: { minHeight: 64, paddingVertical: SPACE.s },
   bar: { flex: 1, height: BAR.buttonHeight, paddingHorizontal: SPACE.s },
-  tab: { flex: 1, height: BAR.buttonHeight, flexDirection: "column", gap: 2, paddingHorizontal: 0 },
+  tab: {
+    flex: 1,
+    height: BAR.buttonHeight,
+    flexDirection: "column",
+    gap: 2,
+    paddingHorizontal: 0,
+  },
   label: { flexShrink: 1, textAlign: "center" },
 });

@@ -9,9 +9,25 @@ export const CARD_INSET = 2 * (SPACE.m + 2);
 export default function Card({ tone, style, ...props }) {
   const styles = useStyles();
   const toned = useAppTheme().tones[tone];
-  return <View style={[styles.card, toned && { borderColor: toned.edge, borderWidth: 2 }, style]} {...props} />;
+  return (
+    <View
+      style={[
+        styles.card,
+        toned && { borderColor: toned.edge, borderWidth: 2 },
+        style,
+      ]}
+      {...props}
+    />
+  );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  card: { gap: SPACE.s, padding: SPACE.m, borderRadius: RADIUS, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  card: {
+    gap: SPACE.s,
+    padding: SPACE.m,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
 }));

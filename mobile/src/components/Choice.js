@@ -8,7 +8,15 @@ import Text from "./Text";
 import Touchable from "./Touchable";
 
 /** One of a few `options` (`{ value, label, icon }`). Each option's test id is `<testID>-<value>`. */
-export default function Choice({ label, hint, error, options, value, onChange, testID }) {
+export default function Choice({
+  label,
+  hint,
+  error,
+  options,
+  value,
+  onChange,
+  testID,
+}) {
   const { colors, tones } = useAppTheme();
   return (
     <FieldFrame label={label} hint={hint} error={error}>
@@ -17,11 +25,26 @@ export default function Choice({ label, hint, error, options, value, onChange, t
           const chosen = option.value === value;
           const color = chosen ? tones.primary.onFill : colors.text;
           const icon = chosen ? "check-bold" : option.icon;
-          const look = chosen ? { backgroundColor: tones.primary.fill, borderColor: tones.primary.text } : { backgroundColor: colors.surface, borderColor: colors.outline };
+          const look = chosen
+            ? {
+                backgroundColor: tones.primary.fill,
+                borderColor: tones.primary.text,
+              }
+            : { backgroundColor: colors.surface, borderColor: colors.outline };
           return (
-            <Touchable key={option.value} role="radio" aria-checked={chosen} aria-label={option.label} testID={testID && `${testID}-${option.value}`} onPress={() => onChange(option.value)} style={[styles.option, look]}>
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={chosen}
+              aria-label={option.label}
+              testID={testID && `${testID}-${option.value}`}
+              onPress={() => onChange(option.value)}
+              style={[styles.option, look]}
+            >
               {icon && <Icon name={icon} size={20} color={color} />}
-              <Text variant="strong" color={color} style={styles.label}>{option.label}</Text>
+              <Text variant="strong" color={color} style={styles.label}>
+                {option.label}
+              </Text>
             </Touchable>
           );
         })}
@@ -32,6 +55,18 @@ export default function Choice({ label, hint, error, options, value, onChange, t
 
 const styles = StyleSheet.create({
   options: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s },
-  option: { flexGrow: 1, maxWidth: "100%", flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6, minHeight: TOUCH, paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs, borderRadius: RADIUS, borderWidth: 1.5 },
+  option: {
+    flexGrow: 1,
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    minHeight: TOUCH,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS,
+    borderWidth: 1.5,
+  },
   label: { flexShrink: 1 },
 });

@@ -6,12 +6,24 @@ import Icon from "./Icon";
 import Text from "./Text";
 
 /** Says why there is nothing here; `children` are what to do next. */
-export default function EmptyState({ icon, title, message, children, ...props }) {
+export default function EmptyState({
+  icon,
+  title,
+  message,
+  children,
+  ...props
+}) {
   return (
     <View style={styles.empty} {...props}>
       <Icon name={icon} size={56} tone="primary" style={styles.icon} />
-      <Text variant="heading" style={styles.centred}>{title}</Text>
-      {message ? <Text muted style={styles.centred}>{message}</Text> : null}
+      <Text variant="heading" style={styles.centred}>
+        {title}
+      </Text>
+      {message ? (
+        <Text muted style={styles.centred}>
+          {message}
+        </Text>
+      ) : null}
       {children}
     </View>
   );

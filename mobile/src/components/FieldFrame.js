@@ -13,9 +13,13 @@ export default function FieldFrame({ label, hint, error, children, style }) {
       {label ? <Text variant="strong">{label}</Text> : null}
       {children}
       {error ? (
-        <Text variant="small" weight="semibold" tone="danger" role="alert">{error}</Text>
+        <Text variant="small" weight="semibold" tone="danger" role="alert">
+          {error}
+        </Text>
       ) : hint ? (
-        <Text variant="small" muted>{hint}</Text>
+        <Text variant="small" muted>
+          {hint}
+        </Text>
       ) : null}
     </View>
   );

@@ -8,7 +8,12 @@ export default function Icon({ name, size = 24, color, tone, style }) {
   const { colors, tones } = useAppTheme();
   return (
     <View aria-hidden style={[{ width: size, height: size }, style]}>
-      <MaterialCommunityIcons name={name} size={size} color={color ?? tones[tone]?.text ?? colors.text} style={{ lineHeight: size }} />
+      <MaterialCommunityIcons
+        name={name}
+        size={size}
+        color={color ?? tones[tone]?.text ?? colors.text}
+        style={{ lineHeight: size }}
+      />
     </View>
   );
 }

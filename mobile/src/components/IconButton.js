@@ -6,16 +6,37 @@ import Icon from "./Icon";
 import Touchable from "./Touchable";
 
 /** An icon alone, with a spoken `label`. With a `tone` it is filled. */
-export default function IconButton({ icon, label, tone, color, style, ...props }) {
+export default function IconButton({
+  icon,
+  label,
+  tone,
+  color,
+  style,
+  ...props
+}) {
   const filled = useAppTheme().tones[tone];
-  const look = filled && { backgroundColor: filled.fill, borderColor: filled.edge, borderWidth: 1.5 };
+  const look = filled && {
+    backgroundColor: filled.fill,
+    borderColor: filled.edge,
+    borderWidth: 1.5,
+  };
   return (
-    <Touchable aria-label={label} style={[styles.button, look, style]} {...props}>
+    <Touchable
+      aria-label={label}
+      style={[styles.button, look, style]}
+      {...props}
+    >
       <Icon name={icon} size={26} color={color ?? filled?.onFill} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: TOUCH, height: TOUCH, borderRadius: RADIUS, alignItems: "center", justifyContent: "center" },
+  button: {
+    width: TOUCH,
+    height: TOUCH,
+    borderRadius: RADIUS,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

@@ -17,16 +17,30 @@ const LINES = { gap: SPACE.xs };
  */
 export default function PositionReadout({ point, width, tone, muted, testID }) {
   const { language } = useTranslation().i18n;
-  const written = { lat: formatLat(point?.lat, { language }), lon: formatLon(point?.lon, { language }) };
+  const written = {
+    lat: formatLat(point?.lat, { language }),
+    lon: formatLon(point?.lon, { language }),
+  };
   const spoken = point?.lat != null && spokenPosition(point, language);
   return (
     <View style={LINES}>
       {["lat", "lon"].map((axis) => (
         <View key={axis}>
-          <Figure testID={`${testID}-${axis}`} size={SIZE} width={width} fit={written.lon} tone={tone} muted={muted}>
+          <Figure
+            testID={`${testID}-${axis}`}
+            size={SIZE}
+            width={width}
+            fit={written.lon}
+            tone={tone}
+            muted={muted}
+          >
             {written[axis]}
           </Figure>
-          {spoken && <Text testID={`${testID}-${axis}-spoken`} variant="small" muted>{spoken[axis]}</Text>}
+          {spoken && (
+            <Text testID={`${testID}-${axis}-spoken`} variant="small" muted>
+              {spoken[axis]}
+            </Text>
+          )}
         </View>
       ))}
     </View>

@@ -10,7 +10,9 @@ const SECTION = { gap: SPACE.s, marginTop: SPACE.xs };
 export default function Section({ title, children, ...props }) {
   return (
     <View style={SECTION} {...props}>
-      <Text variant="heading" role="heading" aria-level={2}>{title}</Text>
+      <Text variant="heading" role="heading" aria-level={2}>
+        {title}
+      </Text>
       {children}
     </View>
   );

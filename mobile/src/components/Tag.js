@@ -8,12 +8,24 @@ import Text from "./Text";
 export default function Tag({ label, tone = "neutral", style, ...props }) {
   const { soft, edge } = useAppTheme().tones[tone];
   return (
-    <View style={[styles.tag, { backgroundColor: soft, borderColor: edge }, style]} {...props}>
-      <Text variant="label" tone={tone}>{label}</Text>
+    <View
+      style={[styles.tag, { backgroundColor: soft, borderColor: edge }, style]}
+      {...props}
+    >
+      <Text variant="label" tone={tone}>
+        {label}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tag: { alignSelf: "flex-start", maxWidth: "100%", paddingHorizontal: SPACE.s, paddingVertical: 2, borderRadius: 6, borderWidth: 1 },
+  tag: {
+    alignSelf: "flex-start",
+    maxWidth: "100%",
+    paddingHorizontal: SPACE.s,
+    paddingVertical: 2,
+    borderRadius: 6,
+    borderWidth: 1,
+  },
 });

@@ -15,15 +15,28 @@ const VARIANTS = {
  * All text. It applies the system's text size itself, up to `maxScale`, so
  * that phones and the web lay out alike. `tone` names a colour of the theme.
  */
-export default function Text({ variant = "body", tone, muted, color, size, weight, maxScale, style, ...props }) {
+export default function Text({
+  variant = "body",
+  tone,
+  muted,
+  color,
+  size,
+  weight,
+  maxScale,
+  style,
+  ...props
+}) {
   const { colors, tones, fontScale } = useAppTheme();
   const base = VARIANTS[variant];
-  const fontSize = (size ?? base.size) * Math.min(fontScale, maxScale ?? base.maxScale ?? 2);
+  const fontSize =
+    (size ?? base.size) * Math.min(fontScale, maxScale ?? base.maxScale ?? 2);
   const look = {
     color: color ?? tones[tone]?.text ?? (muted ? colors.muted : colors.text),
     fontFamily: FONTS[weight ?? base.weight],
     fontSize,
     lineHeight: Math.ceil(fontSize * 1.36),
   };
-  return <NativeText allowFontScaling={false} style={[look, style]} {...props} />;
+  return (
+    <NativeText allowFontScaling={false} style={[look, style]} {...props} />
+  );
 }

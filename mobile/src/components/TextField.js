@@ -1,11 +1,26 @@
 import { TextInput } from "react-native";
 
-import { FONTS, RADIUS, SPACE, themedStyles, TOUCH, useAppTheme } from "~/theme";
+import {
+  FONTS,
+  RADIUS,
+  SPACE,
+  themedStyles,
+  TOUCH,
+  useAppTheme,
+} from "~/theme";
 
 import FieldFrame from "./FieldFrame";
 
 /** A labelled input with its error beside it. Other props go to the input. */
-export default function TextField({ label, hint, error, multiline, style, inputStyle, ...props }) {
+export default function TextField({
+  label,
+  hint,
+  error,
+  multiline,
+  style,
+  inputStyle,
+  ...props
+}) {
   const styles = useStyles();
   const { colors, tones, dark } = useAppTheme();
   return (
@@ -19,7 +34,12 @@ export default function TextField({ label, hint, error, multiline, style, inputS
         keyboardAppearance={dark ? "dark" : "light"}
         placeholderTextColor={colors.muted}
         cursorColor={tones.primary.text}
-        style={[styles.input, multiline && styles.multiline, error && styles.invalid, inputStyle]}
+        style={[
+          styles.input,
+          multiline && styles.multiline,
+          error && styles.invalid,
+          inputStyle,
+        ]}
         {...props}
       />
     </FieldFrame>
@@ -27,7 +47,22 @@ export default function TextField({ label, hint, error, multiline, style, inputS
 }
 
 const useStyles = themedStyles(({ colors, tones, fontScale }) => ({
-  input: { minHeight: TOUCH, paddingHorizontal: SPACE.m, paddingVertical: 10, borderRadius: RADIUS, borderWidth: 1.5, borderColor: colors.outline, outlineColor: tones.primary.text, backgroundColor: colors.surface, color: colors.text, fontFamily: FONTS.regular, fontSize: 17 * Math.min(fontScale, 2) },
-  multiline: { minHeight: 104 * Math.min(fontScale, 1.6), textAlignVertical: "top" },
+  input: {
+    minHeight: TOUCH,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: 10,
+    borderRadius: RADIUS,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    outlineColor: tones.primary.text,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontFamily: FONTS.regular,
+    fontSize: 17 * Math.min(fontScale, 2),
+  },
+  multiline: {
+    minHeight: 104 * Math.min(fontScale, 1.6),
+    textAlignVertical: "top",
+  },
   invalid: { borderColor: tones.danger.text, borderWidth: 2 },
 }));

@@ -1,6 +1,12 @@
 import { useTranslation } from "react-i18next";
 
-import { formatAccuracy, formatAge, formatCourse, formatSpeed, formatUtc } from "#core/format/index.js";
+import {
+  formatAccuracy,
+  formatAge,
+  formatCourse,
+  formatSpeed,
+  formatUtc,
+} from "#core/format/index.js";
 import Card, { CARD_INSET } from "~/components/Card";
 import PositionReadout from "~/components/PositionReadout";
 import Text from "~/components/Text";
@@ -16,13 +22,32 @@ export default function BoatPosition({ testID }) {
   const options = { language: i18n.language };
   return (
     <Card tone={stale ? "warning" : undefined}>
-      <Text testID={`${testID}-age`} variant="label" tone={stale ? "warning" : undefined} muted>
-        {stale ? t("readout.old", { age: formatAge(ageMs, options) }) : t("readout.live")}
+      <Text
+        testID={`${testID}-age`}
+        variant="label"
+        tone={stale ? "warning" : undefined}
+        muted
+      >
+        {stale
+          ? t("readout.old", { age: formatAge(ageMs, options) })
+          : t("readout.live")}
       </Text>
-      <PositionReadout testID={testID} point={fix} width={width} muted={stale} />
+      <PositionReadout
+        testID={testID}
+        point={fix}
+        width={width}
+        muted={stale}
+      />
       {fix && (
         <Text testID={`${testID}-details`} variant="small" weight="semibold">
-          {[formatUtc(fix.timestamp), formatAccuracy(fix.accuracyM, options), t("readout.motion", { speed: formatSpeed(fix.speedMs, options), course: formatCourse(fix) })].join(" · ")}
+          {[
+            formatUtc(fix.timestamp),
+            formatAccuracy(fix.accuracyM, options),
+            t("readout.motion", {
+              speed: formatSpeed(fix.speedMs, options),
+              course: formatCourse(fix),
+            }),
+          ].join(" · ")}
         </Text>
       )}
     </Card>

@@ -12,19 +12,41 @@ const CALL = { width: 56, height: 56 };
 
 /** A ranked rescue centre and its call button, which dials its short number when it has no other. */
 export default function CentreRow({ centre, testID }) {
-  const { t, i18n: { language } } = useTranslation("distress");
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation("distress");
   const { name, phone, shortNumber, distanceM, inCharge } = centre;
   const number = phone ?? shortNumber;
   return (
     <Row
       testID={testID}
       title={name}
-      trailing={number && <IconButton testID="centre-call" tone="danger" icon="phone" label={t("callCentre", { name })} style={CALL} onPress={() => call(number)} />}
+      trailing={
+        number && (
+          <IconButton
+            testID="centre-call"
+            tone="danger"
+            icon="phone"
+            label={t("callCentre", { name })}
+            style={CALL}
+            onPress={() => call(number)}
+          />
+        )
+      }
     >
-      {distanceM != null && <Text weight="bold">{formatDistance(distanceM, { language })}</Text>}
+      {distanceM != null && (
+        <Text weight="bold">{formatDistance(distanceM, { language })}</Text>
+      )}
       {inCharge && <Tag tone="danger" label={t("inCharge")} />}
-      <Text variant="small" muted>{(language === "fr" && centre.coverageNoteFr) || centre.coverageNote}</Text>
-      {number && <Text variant="small" selectable>{phone ? shownNumber(phone) : t("localOnly", { number })}</Text>}
+      <Text variant="small" muted>
+        {(language === "fr" && centre.coverageNoteFr) || centre.coverageNote}
+      </Text>
+      {number && (
+        <Text variant="small" selectable>
+          {phone ? shownNumber(phone) : t("localOnly", { number })}
+        </Text>
+      )}
     </Row>
   );
 }

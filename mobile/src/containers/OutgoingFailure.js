@@ -16,21 +16,59 @@ export default function OutgoingFailure() {
   const { kind, to, body } = failed;
   const email = kind === "email";
   return (
-    <Dialog testID="outgoing-failure" title={t(`${kind}.title`)} message={t(`${kind}.message`)} onDismiss={dismissFailure}>
+    <Dialog
+      testID="outgoing-failure"
+      title={t(`${kind}.title`)}
+      message={t(`${kind}.message`)}
+      onDismiss={dismissFailure}
+    >
       {to.map((address) => (
-        <Text key={address} testID="outgoing-address" selectable variant="title" size={email ? 18 : 28} maxScale={1.2}>
+        <Text
+          key={address}
+          testID="outgoing-address"
+          selectable
+          variant="title"
+          size={email ? 18 : 28}
+          maxScale={1.2}
+        >
           {email ? address : shownNumber(address)}
         </Text>
       ))}
-      <Button testID="outgoing-copy" outlined icon="content-copy" label={t(email ? "copyAddress" : "copyNumber")} onPress={() => copy(to.join(", "))} />
+      <Button
+        testID="outgoing-copy"
+        outlined
+        icon="content-copy"
+        label={t(email ? "copyAddress" : "copyNumber")}
+        onPress={() => copy(to.join(", "))}
+      />
       {body ? (
         <Card>
-          <Text testID="outgoing-body" selectable>{body}</Text>
-          <Button testID="outgoing-copy-body" outlined icon="content-copy" label={t("copyText")} onPress={() => copy(body)} />
+          <Text testID="outgoing-body" selectable>
+            {body}
+          </Text>
+          <Button
+            testID="outgoing-copy-body"
+            outlined
+            icon="content-copy"
+            label={t("copyText")}
+            onPress={() => copy(body)}
+          />
         </Card>
       ) : null}
-      {kind === "text" && <Button testID="outgoing-call" icon="phone" label={t("callInstead")} onPress={() => call(to[0])} />}
-      <Button testID="outgoing-close" outlined label={t("close")} onPress={dismissFailure} />
+      {kind === "text" && (
+        <Button
+          testID="outgoing-call"
+          icon="phone"
+          label={t("callInstead")}
+          onPress={() => call(to[0])}
+        />
+      )}
+      <Button
+        testID="outgoing-close"
+        outlined
+        label={t("close")}
+        onPress={dismissFailure}
+      />
     </Dialog>
   );
 }

@@ -16,11 +16,31 @@ function problemOf({ access, fix, stale, simulating }) {
 }
 
 const KINDS = {
-  unasked: { title: "unavailable", testID: "position-unavailable", button: "allow" },
-  refused: { title: "unavailable", testID: "position-unavailable", button: "openSettings" },
-  off: { title: "unavailable", testID: "position-unavailable", button: "openSettings" },
-  approximate: { title: "approximate", testID: "position-approximate", button: "openSettings" },
-  searching: { title: "searching", testID: "position-searching", tone: "neutral" },
+  unasked: {
+    title: "unavailable",
+    testID: "position-unavailable",
+    button: "allow",
+  },
+  refused: {
+    title: "unavailable",
+    testID: "position-unavailable",
+    button: "openSettings",
+  },
+  off: {
+    title: "unavailable",
+    testID: "position-unavailable",
+    button: "openSettings",
+  },
+  approximate: {
+    title: "approximate",
+    testID: "position-approximate",
+    button: "openSettings",
+  },
+  searching: {
+    title: "searching",
+    testID: "position-searching",
+    tone: "neutral",
+  },
   lost: { title: "lost", testID: "position-lost" },
 };
 
@@ -28,7 +48,12 @@ const KINDS = {
  * Says why there is no trustworthy position, and what to do; nothing when there is one.
  * `accessOnly` leaves out a lost or not yet found GPS. `offersVoyage` adds the demo's way out.
  */
-export default function PositionNotice({ flush, accessOnly, offersVoyage, lostTestID }) {
+export default function PositionNotice({
+  flush,
+  accessOnly,
+  offersVoyage,
+  lostTestID,
+}) {
   const { t } = useTranslation("map");
   const problem = usePosition(problemOf);
   const [noSettings, setNoSettings] = useState(false);
@@ -44,10 +69,27 @@ export default function PositionNotice({ flush, accessOnly, offersVoyage, lostTe
       tone={tone}
       icon={problem === "searching" ? "satellite-variant" : "crosshairs-off"}
       title={t(`position.${title}`)}
-      message={t(noSettings && button ? "position.why.browser" : `position.why.${problem}`)}
+      message={t(
+        noSettings && button
+          ? "position.why.browser"
+          : `position.why.${problem}`,
+      )}
     >
-      {button && <Button testID="position-enable" label={t(`position.${button}`)} onPress={async () => setNoSettings(!(await enableLocation()))} />}
-      {offersVoyage && build.demo && <Button testID="simulation-start" outlined label={t("simulation.start")} onPress={() => setSimulating(true)} />}
+      {button && (
+        <Button
+          testID="position-enable"
+          label={t(`position.${button}`)}
+          onPress={async () => setNoSettings(!(await enableLocation()))}
+        />
+      )}
+      {offersVoyage && build.demo && (
+        <Button
+          testID="simulation-start"
+          outlined
+          label={t("simulation.start")}
+          onPress={() => setSimulating(true)}
+        />
+      )}
     </Notice>
   );
 }

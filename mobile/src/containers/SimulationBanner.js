@@ -6,5 +6,14 @@ import { setSimulating, usePosition } from "~/stores/position";
 export default function SimulationBanner() {
   const { t } = useTranslation("map");
   if (!usePosition((state) => state.simulating)) return null;
-  return <Strip testID="simulation-banner" tone="warning" icon="flask" label={t("simulation.running")} action={t("simulation.stop")} onPress={() => setSimulating(false)} />;
+  return (
+    <Strip
+      testID="simulation-banner"
+      tone="warning"
+      icon="flask"
+      label={t("simulation.running")}
+      action={t("simulation.stop")}
+      onPress={() => setSimulating(false)}
+    />
+  );
 }

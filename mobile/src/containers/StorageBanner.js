@@ -6,5 +6,13 @@ import { useHealth } from "~/stores/health";
 export default function StorageBanner() {
   const { t } = useTranslation();
   if (!useHealth((state) => state.storageFailing)) return null;
-  return <Strip testID="storage-failing" role="alert" tone="warning" icon="content-save-alert" label={t("storageFailing")} />;
+  return (
+    <Strip
+      testID="storage-failing"
+      role="alert"
+      tone="warning"
+      icon="content-save-alert"
+      label={t("storageFailing")}
+    />
+  );
 }

@@ -23,12 +23,28 @@ export default function Toast() {
 
   if (!toast) return null;
   return (
-    <View testID="toast" role="status" style={[styles.toast, { bottom: bottom + BAR.height + SPACE.s }]}>
-      <Text variant="strong" color={tones.neutral.onFill}>{toast.message}</Text>
+    <View
+      testID="toast"
+      role="status"
+      style={[styles.toast, { bottom: bottom + BAR.height + SPACE.s }]}
+    >
+      <Text variant="strong" color={tones.neutral.onFill}>
+        {toast.message}
+      </Text>
     </View>
   );
 }
 
 const useStyles = themedStyles(({ tones }) => ({
-  toast: { position: "absolute", alignSelf: "center", maxWidth: "92%", padding: SPACE.m, borderRadius: RADIUS, borderWidth: 1, borderColor: tones.neutral.edge, backgroundColor: tones.neutral.fill, pointerEvents: "none" },
+  toast: {
+    position: "absolute",
+    alignSelf: "center",
+    maxWidth: "92%",
+    padding: SPACE.m,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: tones.neutral.edge,
+    backgroundColor: tones.neutral.fill,
+    pointerEvents: "none",
+  },
 }));

@@ -10,7 +10,11 @@ const dialling = createSignal();
 export const onDial = dialling.listen;
 
 /** Opens a link, and answers whether it opened. `canOpenURL` is never asked: Android's answer can be wrong. */
-export const openLink = (url) => openURL(url).then(() => true, () => false);
+export const openLink = (url) =>
+  openURL(url).then(
+    () => true,
+    () => false,
+  );
 
 export async function dial(number) {
   const opened = await openLink(`tel:${dialledNumber(number)}`);

@@ -4,4 +4,7 @@ import { dialledNumber } from "#core/directory/phone.js";
 
 /** Opens the composer. iOS answers `sent` or `cancelled`, Android always `unknown`; else `failed`. */
 export const composeSms = (numbers, body) =>
-  sendSMSAsync(numbers.map(dialledNumber), body).then(({ result }) => result, () => "failed");
+  sendSMSAsync(numbers.map(dialledNumber), body).then(
+    ({ result }) => result,
+    () => "failed",
+  );

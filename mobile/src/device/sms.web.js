@@ -3,6 +3,8 @@ import { dialledNumber } from "#core/directory/phone.js";
 import { openLink } from "./dialer";
 
 export async function composeSms(numbers, body) {
-  const opened = await openLink(`sms:${numbers.map(dialledNumber).join(",")}?body=${encodeURIComponent(body)}`);
+  const opened = await openLink(
+    `sms:${numbers.map(dialledNumber).join(",")}?body=${encodeURIComponent(body)}`,
+  );
   return opened ? "unknown" : "failed";
 }

@@ -9,5 +9,8 @@ import useWhileFocused from "./useWhileFocused";
 export default function useBoatOverlay() {
   const fix = useWhileFocused(usePosition, (state) => state.fix);
   const stale = useWhileFocused(usePosition, (state) => state.stale);
-  return useMemo(() => fix && { ...fix, courseDeg: validCourse(fix), stale }, [fix, stale]);
+  return useMemo(
+    () => fix && { ...fix, courseDeg: validCourse(fix), stale },
+    [fix, stale],
+  );
 }

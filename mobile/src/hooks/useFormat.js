@@ -8,5 +8,8 @@ export default function useFormat() {
   const { language } = useTranslation().i18n;
   const speedUnit = useSettings((state) => state.speedUnit);
   const coordFormat = useSettings((state) => state.coordFormat);
-  return useMemo(() => ({ language, speedUnit, coordFormat }), [language, speedUnit, coordFormat]);
+  return useMemo(
+    () => ({ language, speedUnit, coordFormat }),
+    [language, speedUnit, coordFormat],
+  );
 }

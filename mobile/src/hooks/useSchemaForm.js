@@ -11,15 +11,28 @@ const same = (values) => values;
  * error's text is `<errors>.<field>.<keyword>`, else `<errors>.<field>.invalid`,
  * else a common one; `errors` is a key such as "help:errors".
  */
-export default function useSchemaForm({ schema, toRecord = same, errors: prefix, ...options }) {
+export default function useSchemaForm({
+  schema,
+  toRecord = same,
+  errors: prefix,
+  ...options
+}) {
   const { t } = useTranslation();
 
   function resolver(values) {
     const record = toRecord(values);
     const errors = {};
     for (const { field, keyword, limit } of findProblems(schema, record)) {
-      const keys = [`${prefix}.${field}.${keyword}`, `${prefix}.${field}.invalid`, `common:errors.${keyword}`, "common:errors.invalid"];
-      errors[field.split(".")[0]] ??= { type: keyword, message: t(keys, { limit }) };
+      const keys = [
+        `${prefix}.${field}.${keyword}`,
+        `${prefix}.${field}.invalid`,
+        `common:errors.${keyword}`,
+        "common:errors.invalid",
+      ];
+      errors[field.split(".")[0]] ??= {
+        type: keyword,
+        message: t(keys, { limit }),
+      };
     }
     return { values: Object.keys(errors).length ? {} : record, errors };
   }

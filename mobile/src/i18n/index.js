@@ -8,7 +8,10 @@ import fr from "./locales/fr";
 export const LANGUAGES = ["en", "fr"];
 
 /** The first of the phone's languages that the app speaks. */
-export const deviceLanguage = () => getLocales().map(({ languageCode }) => languageCode).find((code) => LANGUAGES.includes(code)) ?? "en";
+export const deviceLanguage = () =>
+  getLocales()
+    .map(({ languageCode }) => languageCode)
+    .find((code) => LANGUAGES.includes(code)) ?? "en";
 
 const i18n = createInstance();
 

@@ -15,24 +15,67 @@ export default function Header({ title, tone, home }) {
   const { top, left, right } = useSafeAreaInsets();
   const color = tones[tone]?.onFill ?? colors.onHeader;
   const night = name === "night";
-  const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace("Map"));
+  const goBack = () =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.replace("Map");
 
   return (
-    <View style={{ backgroundColor: tones[tone]?.fill ?? colors.header, paddingTop: top, paddingLeft: left, paddingRight: right }}>
+    <View
+      style={{
+        backgroundColor: tones[tone]?.fill ?? colors.header,
+        paddingTop: top,
+        paddingLeft: left,
+        paddingRight: right,
+      }}
+    >
       <View style={[styles.bar, home && styles.home]}>
-        {!home && <IconButton testID="header-back" icon="arrow-left" label={t("back")} color={color} onPress={goBack} />}
-        <Text role="heading" aria-level={1} variant="heading" maxScale={1.15} numberOfLines={2} color={color} style={styles.title}>
+        {!home && (
+          <IconButton
+            testID="header-back"
+            icon="arrow-left"
+            label={t("back")}
+            color={color}
+            onPress={goBack}
+          />
+        )}
+        <Text
+          role="heading"
+          aria-level={1}
+          variant="heading"
+          maxScale={1.15}
+          numberOfLines={2}
+          color={color}
+          style={styles.title}
+        >
           {title}
         </Text>
-        <IconButton testID="header-night" icon={night ? "white-balance-sunny" : "weather-night"} label={t(night ? "leaveNight" : "enterNight")} color={color} onPress={toggleNight} />
-        {home && <IconButton testID="map-menu" icon="menu" label={t("menu.title")} color={color} onPress={() => navigation.navigate("Menu")} />}
+        <IconButton
+          testID="header-night"
+          icon={night ? "white-balance-sunny" : "weather-night"}
+          label={t(night ? "leaveNight" : "enterNight")}
+          color={color}
+          onPress={toggleNight}
+        />
+        {home && (
+          <IconButton
+            testID="map-menu"
+            icon="menu"
+            label={t("menu.title")}
+            color={color}
+            onPress={() => navigation.navigate("Menu")}
+          />
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", alignItems: "center", minHeight: 52, paddingHorizontal: SPACE.xs },
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: 52,
+    paddingHorizontal: SPACE.xs,
+  },
   home: { paddingLeft: SPACE.m },
   title: { flex: 1 },
 });

@@ -26,7 +26,12 @@ export default function RootStack() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={frame}>
       {ROUTES.map(({ name, title, options }) => (
-        <Stack.Screen key={name} name={name} component={SCENES[name]} options={{ title: t(title), ...options }} />
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={SCENES[name]}
+          options={{ title: t(title), ...options }}
+        />
       ))}
     </Stack.Navigator>
   );

@@ -18,7 +18,11 @@ export default function ScreenFrame({ route, options, children }) {
   const focused = useIsFocused();
   return (
     <View role={focused ? "main" : undefined} style={FILL}>
-      <Header title={options.title} tone={options.tone} home={route.name === "Map"} />
+      <Header
+        title={options.title}
+        tone={options.tone}
+        home={route.name === "Map"}
+      />
       {focused &&
         BANNERS.map((Banner, index) => (
           <ErrorBoundary key={index} fallback={null}>

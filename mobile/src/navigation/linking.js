@@ -10,6 +10,8 @@ export default {
   config: {
     path: BASE || undefined,
     initialRouteName: "Map",
-    screens: Object.fromEntries(ROUTES.map(({ name, path, parse }) => [name, { path, parse }])),
+    screens: Object.fromEntries(
+      ROUTES.map(({ name, path, parse }) => [name, { path, parse }]),
+    ),
   },
 };

@@ -6,7 +6,8 @@ let waiting = null;
 
 /** Opens a screen from outside the screens; before the navigator exists, the last call waits for it. */
 export function navigate(name, params) {
-  if (navigationRef.isReady()) navigationRef.navigate(name, params, { pop: true });
+  if (navigationRef.isReady())
+    navigationRef.navigate(name, params, { pop: true });
   else waiting = [name, params];
 }
 

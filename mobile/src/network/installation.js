@@ -4,7 +4,10 @@ import { readSecret, writeSecret } from "~/storage/secrets";
 
 const NAME = "installation";
 
-const makeSecret = () => Array.from(getRandomBytes(32), (byte) => byte.toString(16).padStart(2, "0")).join("");
+const makeSecret = () =>
+  Array.from(getRandomBytes(32), (byte) =>
+    byte.toString(16).padStart(2, "0"),
+  ).join("");
 
 async function load() {
   const stored = await readSecret(NAME);

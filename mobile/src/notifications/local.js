@@ -5,26 +5,46 @@ import i18n from "~/i18n";
 const CHANNEL = "default";
 
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
 });
 
 // Android shows no permission prompt, and no banner, without a channel.
 const openChannel = () =>
-  Notifications.setNotificationChannelAsync(CHANNEL, { name: i18n.t("common:appName"), importance: Notifications.AndroidImportance.HIGH });
+  Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: i18n.t("common:appName"),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
 
 /** Asks for permission if need be, and answers whether notifications can be shown. */
 export const askToNotify = () =>
-  openChannel().then(() => Notifications.requestPermissionsAsync()).then(({ granted }) => granted, () => false);
+  openChannel()
+    .then(() => Notifications.requestPermissionsAsync())
+    .then(
+      ({ granted }) => granted,
+      () => false,
+    );
 
 /**
  * Shows a notification now, or `at` a time in milliseconds; the same `id`
  * replaces it. A tap opens `route`, `{ name, params }`. It never rejects.
  */
 export async function notify({ id, title, body, route, at }) {
-  const when = at && { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at };
+  const when = at && {
+    type: Notifications.SchedulableTriggerInputTypes.DATE,
+    date: at,
+  };
   try {
     await openChannel();
-    await Notifications.scheduleNotificationAsync({ identifier: id, content: { title, body, data: { route } }, trigger: { channelId: CHANNEL, ...when } });
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data: { route } },
+      trigger: { channelId: CHANNEL, ...when },
+    });
     return true;
   } catch {
     return false;
@@ -33,7 +53,10 @@ export async function notify({ id, title, body, route, at }) {
 
 /** Removes a notification, shown or still to come. */
 export const withdrawNotification = (id) =>
-  Promise.allSettled([Notifications.cancelScheduledNotificationAsync(id), Notifications.dismissNotificationAsync(id)]);
+  Promise.allSettled([
+    Notifications.cancelScheduledNotificationAsync(id),
+    Notifications.dismissNotificationAsync(id),
+  ]);
 
 /** Calls back with the route of a tapped notification, also of the one that started the app. */
 export function onNotificationOpened(listener) {
@@ -44,6 +67,7 @@ export function onNotificationOpened(listener) {
     listener(route);
   };
   open(Notifications.getLastNotificationResponse());
-  const subscription = Notifications.addNotificationResponseReceivedListener(open);
+  const subscription =
+    Notifications.addNotificationResponseReceivedListener(open);
   return () => subscription.remove();
 }

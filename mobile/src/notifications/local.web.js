@@ -4,7 +4,8 @@ const taps = createSignal();
 // A page can only keep timers: what is scheduled goes with it.
 const withdrawals = new Map();
 
-export const askToNotify = async () => (await window.Notification?.requestPermission()) === "granted";
+export const askToNotify = async () =>
+  (await window.Notification?.requestPermission()) === "granted";
 
 function show({ id, title, body, route }) {
   try {

@@ -17,7 +17,10 @@ export function askLocationAccess() {
       resolve(allowed ? "granted" : "refused");
     };
     // Only the answer matters here, not the position.
-    navigator.geolocation.getCurrentPosition(settle, settle, { timeout: 1, maximumAge: Infinity });
+    navigator.geolocation.getCurrentPosition(settle, settle, {
+      timeout: 1,
+      maximumAge: Infinity,
+    });
   });
 }
 

@@ -17,14 +17,18 @@ export async function readEntry(key, decode) {
     text = await AsyncStorage.getItem(key);
     return text == null ? null : decode(JSON.parse(text));
   } catch {
-    if (text != null) await AsyncStorage.setItem(`${key}.unreadable`, text).catch(() => {});
+    if (text != null)
+      await AsyncStorage.setItem(`${key}.unreadable`, text).catch(() => {});
     return null;
   }
 }
 
 /** Writes an entry, and answers whether it is on disk. It never throws. */
 export async function writeEntry(key, value) {
-  const written = await AsyncStorage.setItem(key, JSON.stringify(value)).then(() => true, () => false);
+  const written = await AsyncStorage.setItem(key, JSON.stringify(value)).then(
+    () => true,
+    () => false,
+  );
   writes.emit(written);
   return written;
 }

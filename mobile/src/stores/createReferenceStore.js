@@ -6,7 +6,8 @@ import createStoredStore from "./createStoredStore";
 // A copy from a demo, or from another insurer, must never stand in for this build's.
 const origin = () => `${build.demo ? "demo" : "release"} ${build.insurer.name}`;
 
-const isOlder = (copy, other) => Date.parse(copy.version) < Date.parse(other.version);
+const isOlder = (copy, other) =>
+  Date.parse(copy.version) < Date.parse(other.version);
 
 /**
  * A list that ships with the app and is refreshed from `path`. Both copies are
@@ -17,18 +18,24 @@ const isOlder = (copy, other) => Date.parse(copy.version) < Date.parse(other.ver
  * server confirmed the list. The state has `checkedAt` and `refreshing`.
  */
 export default function createReferenceStore({ key, path, bundled, accepts }) {
-  const isList = (copy) => Number.isFinite(Date.parse(copy?.version)) && Array.isArray(copy.items) && copy.items.length > 0;
+  const isList = (copy) =>
+    Number.isFinite(Date.parse(copy?.version)) &&
+    Array.isArray(copy.items) &&
+    copy.items.length > 0;
   const useStore = createStoredStore({
     key,
     initial: { copy: null, checkedAt: null },
     transient: { refreshing: false },
-    isSound: ({ copy }) => copy === null || (isList(copy) && copy.items.every((item) => item?.id)),
+    isSound: ({ copy }) =>
+      copy === null || (isList(copy) && copy.items.every((item) => item?.id)),
   });
 
   let shipped;
   function current({ copy }) {
     shipped ??= bundled();
-    return copy?.origin === origin() && !isOlder(copy, shipped) ? copy : shipped;
+    return copy?.origin === origin() && !isOlder(copy, shipped)
+      ? copy
+      : shipped;
   }
 
   async function download() {
@@ -39,8 +46,20 @@ export default function createReferenceStore({ key, path, bundled, accepts }) {
       validateStatus: (code) => code === 200 || code === 304,
     });
     if (status === 200) {
-      if (!isList(data) || isOlder(data, current(useStore.getState())) || !accepts(data.items)) return false;
-      useStore.setState({ copy: { version: data.version, items: data.items, etag: headers.etag, origin: origin() } });
+      if (
+        !isList(data) ||
+        isOlder(data, current(useStore.getState())) ||
+        !accepts(data.items)
+      )
+        return false;
+      useStore.setState({
+        copy: {
+          version: data.version,
+          items: data.items,
+          etag: headers.etag,
+          origin: origin(),
+        },
+      });
     }
     useStore.setState({ checkedAt: new Date().toISOString() });
     return true;

@@ -6,7 +6,8 @@ import { readEntry, writeEntry } from "~/storage/entries";
 
 const kindOf = (value) => (Array.isArray(value) ? "array" : typeof value);
 
-const pick = (state, keys) => Object.fromEntries(keys.map((key) => [key, state[key]]));
+const pick = (state, keys) =>
+  Object.fromEntries(keys.map((key) => [key, state[key]]));
 
 /**
  * A zustand store that is kept on the phone under `key`.
@@ -21,18 +22,44 @@ const pick = (state, keys) => Object.fromEntries(keys.map((key) => [key, state[k
  * answers whether the latest change is on disk. Neither rejects.
  */
 export default function createStoredStore({
-  key, initial, transient, version = 1, migrate, isSound = () => true,
+  key,
+  initial,
+  transient,
+  version = 1,
+  migrate,
+  isSound = () => true,
   merge,
 }) {
   const fields = Object.keys(initial);
-  const join = merge ?? ((stored, current) => ({ ...stored, ...pick(current, fields.filter((field) => current[field] !== initial[field])) }));
+  const join =
+    merge ??
+    ((stored, current) => ({
+      ...stored,
+      ...pick(
+        current,
+        fields.filter((field) => current[field] !== initial[field]),
+      ),
+    }));
   let onDisk = initial;
   let saving = Promise.resolve(true);
 
   function decode(entry) {
-    const state = { ...initial, ...(entry.version < version ? migrate(entry.state, entry.version) : entry.state) };
-    const fits = (field) => initial[field] === null || (state[field] !== null && kindOf(state[field]) === kindOf(initial[field]));
-    if (!Number.isInteger(entry.version) || !fields.every(fits) || !isSound(state)) throw new Error(`Unreadable: ${key}`);
+    const state = {
+      ...initial,
+      ...(entry.version < version
+        ? migrate(entry.state, entry.version)
+        : entry.state),
+    };
+    const fits = (field) =>
+      initial[field] === null ||
+      (state[field] !== null &&
+        kindOf(state[field]) === kindOf(initial[field]));
+    if (
+      !Number.isInteger(entry.version) ||
+      !fields.every(fits) ||
+      !isSound(state)
+    )
+      throw new Error(`Unreadable: ${key}`);
     return { state: pick(state, fields), version };
   }
 
@@ -55,9 +82,12 @@ export default function createStoredStore({
 
   const useStore = create(
     persist(() => ({ ...initial, ...transient, loaded: false }), {
-      name: key, version, storage,
+      name: key,
+      version,
+      storage,
       partialize: (state) => pick(state, fields),
-      merge: (stored, current) => (stored ? { ...current, ...join(stored, current) } : current),
+      merge: (stored, current) =>
+        stored ? { ...current, ...join(stored, current) } : current,
       onRehydrateStorage: () => () => useStore.setState({ loaded: true }),
     }),
   );
@@ -65,7 +95,9 @@ export default function createStoredStore({
   useStore.whenLoaded = () =>
     new Promise((resolve) => {
       if (useStore.getState().loaded) return resolve();
-      const stop = useStore.subscribe(({ loaded }) => loaded && resolve(stop()));
+      const stop = useStore.subscribe(
+        ({ loaded }) => loaded && resolve(stop()),
+      );
     });
   useStore.whenSaved = () => useStore.whenLoaded().then(() => saving);
   return useStore;

@@ -6,5 +6,12 @@ import createStoredStore from "./createStoredStore";
 export const useLastFix = createStoredStore({
   key: STORAGE_KEYS.lastFix,
   initial: { saved: null },
-  isSound: ({ saved }) => saved === null || [saved.fix.lat, saved.fix.lon, saved.savedAt, Date.parse(saved.fix.timestamp)].every(Number.isFinite),
+  isSound: ({ saved }) =>
+    saved === null ||
+    [
+      saved.fix.lat,
+      saved.fix.lon,
+      saved.savedAt,
+      Date.parse(saved.fix.timestamp),
+    ].every(Number.isFinite),
 });

@@ -1,10 +1,16 @@
-import { askLocationAccess, openLocationSettings, readLocationAccess } from "~/permissions/location";
+import {
+  askLocationAccess,
+  openLocationSettings,
+  readLocationAccess,
+} from "~/permissions/location";
 
 import { setAccess, usePosition } from "./position";
 
-export const checkLocationAccess = async () => setAccess(await readLocationAccess());
+export const checkLocationAccess = async () =>
+  setAccess(await readLocationAccess());
 
-export const requestLocationAccess = async () => setAccess(await askLocationAccess());
+export const requestLocationAccess = async () =>
+  setAccess(await askLocationAccess());
 
 /** Asks if the system still lets us, else opens its settings. Answers false where there are none. */
 export async function enableLocation() {

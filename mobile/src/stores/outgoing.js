@@ -29,7 +29,8 @@ export async function sendText(numbers, body) {
 }
 
 export async function sendEmail(address, { subject, body } = {}) {
-  if (!(await openMail(address, { subject, body }))) fail({ kind: "email", to: [address], body });
+  if (!(await openMail(address, { subject, body })))
+    fail({ kind: "email", to: [address], body });
 }
 
 /** Copies to the clipboard, and says whether it worked. */

@@ -1,7 +1,13 @@
 import { Platform } from "react-native";
 import { create } from "zustand";
 
-import { acceptReading, fixAgeMs, isStale, NO_POSITION, reviveFix } from "#core/position/pipeline.js";
+import {
+  acceptReading,
+  fixAgeMs,
+  isStale,
+  NO_POSITION,
+  reviveFix,
+} from "#core/position/pipeline.js";
 import { extendTrack } from "#core/position/track.js";
 import { build } from "~/device/build";
 import { steadyNow } from "~/device/clock";
@@ -12,16 +18,24 @@ const NOWHERE = { ...NO_POSITION, track: [], ageMs: null, stale: false };
  * `fix` is the position to show, with its `ageMs` and whether it is `stale`.
  * `access` is what the system allows (see permissions/location), null until read.
  */
-export const usePosition = create(() => ({ ...NOWHERE, access: null, simulating: false }));
+export const usePosition = create(() => ({
+  ...NOWHERE,
+  access: null,
+  simulating: false,
+}));
 
-const aged = (fix, steady) => ({ ageMs: fixAgeMs(fix, steady), stale: isStale(fix, steady) });
+const aged = (fix, steady) => ({
+  ageMs: fixAgeMs(fix, steady),
+  stale: isStale(fix, steady),
+});
 
 function accept(reading) {
   const state = usePosition.getState();
   const now = { wall: Date.now(), steady: steadyNow(), platform: Platform.OS };
   const next = acceptReading(state, reading, now);
   if (next === state) return;
-  const track = next.fix === state.fix ? state.track : extendTrack(state.track, next.fix);
+  const track =
+    next.fix === state.fix ? state.track : extendTrack(state.track, next.fix);
   usePosition.setState({ ...next, ...aged(next.fix, now.steady), track });
 }
 

@@ -10,11 +10,22 @@ export const LANGUAGE_CHOICES = ["auto", ...LANGUAGES];
 export const useSettings = createStoredStore({
   key: STORAGE_KEYS.settings,
   // Night lies over the chosen theme, so that leaving it goes back to that one.
-  initial: { onboarded: false, speedUnit: "kn", coordFormat: "ddm", language: "auto", theme: "auto", night: false },
+  initial: {
+    onboarded: false,
+    speedUnit: "kn",
+    coordFormat: "ddm",
+    language: "auto",
+    theme: "auto",
+    night: false,
+  },
   isSound: ({ speedUnit, coordFormat, language, theme }) =>
-    speedUnit in SPEED_UNITS && COORD_FORMATS.includes(coordFormat) && LANGUAGE_CHOICES.includes(language) && THEME_CHOICES.includes(theme),
+    speedUnit in SPEED_UNITS &&
+    COORD_FORMATS.includes(coordFormat) &&
+    LANGUAGE_CHOICES.includes(language) &&
+    THEME_CHOICES.includes(theme),
 });
 
 export const changeSettings = (changes) => useSettings.setState(changes);
 
-export const toggleNight = () => useSettings.setState(({ night }) => ({ night: !night }));
+export const toggleNight = () =>
+  useSettings.setState(({ night }) => ({ night: !night }));

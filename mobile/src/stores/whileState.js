@@ -8,7 +8,9 @@ export default function whileState(store, holds, start) {
     if (running) stop = start();
     else stop();
   }
-  const unsubscribe = store.subscribe(() => follow(Boolean(holds(store.getState()))));
+  const unsubscribe = store.subscribe(() =>
+    follow(Boolean(holds(store.getState()))),
+  );
   follow(Boolean(holds(store.getState())));
   return () => {
     unsubscribe();

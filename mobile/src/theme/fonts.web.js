@@ -10,5 +10,7 @@ export const FONTS = {};
 for (const [weight, uri] of Object.entries(FILES)) {
   FONTS[weight] = `OpenSans-${weight}, sans-serif`;
   // Text shows in the fallback until the file arrives, or for good if it never does.
-  loadAsync(`OpenSans-${weight}`, { uri, display: FontDisplay.SWAP }).catch(() => {});
+  loadAsync(`OpenSans-${weight}`, { uri, display: FontDisplay.SWAP }).catch(
+    () => {},
+  );
 }

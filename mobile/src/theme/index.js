@@ -7,7 +7,12 @@ export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const RADIUS = 10;
 export const TOUCH = 48;
 /** The bottom bar of every screen, whose right end belongs to the MOB button. */
-export const BAR = { padding: SPACE.s, buttonHeight: 64, mobWidth: 96, height: 64 + 2 * SPACE.s };
+export const BAR = {
+  padding: SPACE.s,
+  buttonHeight: 64,
+  mobWidth: 96,
+  height: 64 + 2 * SPACE.s,
+};
 
 /** `{ name, colors, tones, fontScale, largeText }` and the rest of Paper's theme. */
 export const useAppTheme = () => useTheme();

@@ -1,4 +1,8 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+} from "react-native-paper";
 
 import { FONTS } from "./fonts";
 import { PALETTES } from "./palettes";
@@ -6,8 +10,22 @@ import { PALETTES } from "./palettes";
 const LARGE_TEXT_SCALE = 1.35;
 
 /** Our palette under Paper's names, so that its components follow the theme too. */
-function paperColors({ background, surface, text, muted, border, outline, scrim, tones }) {
-  const roles = { Primary: tones.primary, Secondary: tones.primary, Tertiary: tones.primary, Error: tones.danger };
+function paperColors({
+  background,
+  surface,
+  text,
+  muted,
+  border,
+  outline,
+  scrim,
+  tones,
+}) {
+  const roles = {
+    Primary: tones.primary,
+    Secondary: tones.primary,
+    Tertiary: tones.primary,
+    Error: tones.danger,
+  };
   return {
     ...Object.fromEntries(
       Object.entries(roles).flatMap(([role, tone]) => [
@@ -27,7 +45,12 @@ function paperColors({ background, surface, text, muted, border, outline, scrim,
     inverseOnSurface: surface,
     outlineVariant: border,
     backdrop: scrim,
-    elevation: Object.fromEntries([0, 1, 2, 3, 4, 5].map((level) => [`level${level}`, level ? surface : "transparent"])),
+    elevation: Object.fromEntries(
+      [0, 1, 2, 3, 4, 5].map((level) => [
+        `level${level}`,
+        level ? surface : "transparent",
+      ]),
+    ),
   };
 }
 

@@ -1,5 +1,11 @@
 // A tone is a solid `fill` with its `onFill` text and `edge`, and a `soft` ground with its `text`.
-const tone = (fill, onFill, soft, text, edge = fill) => ({ fill, onFill, soft, text, edge });
+const tone = (fill, onFill, soft, text, edge = fill) => ({
+  fill,
+  onFill,
+  soft,
+  text,
+  edge,
+});
 
 const day = {
   dark: false,

@@ -9,7 +9,17 @@ import wireShare from "./share";
 import wireShell from "./shell";
 
 // Each joins the stores of one subject to the device, and returns the functions that undo it.
-const WIRES = [wireShell, wirePosition, wireMob, wireHelp, wireDirectory, wireChart, wireCustomers, wireShare, wirePush];
+const WIRES = [
+  wireShell,
+  wirePosition,
+  wireMob,
+  wireHelp,
+  wireDirectory,
+  wireChart,
+  wireCustomers,
+  wireShare,
+  wirePush,
+];
 
 /** Starts everything that runs without a screen. One subject's failure leaves the others running. */
 export default function startWiring() {

@@ -3,7 +3,13 @@ import { onFrontChange, onReturn } from "~/device/appState";
 import { watchPosition } from "~/location/watch";
 import { useLastFix } from "~/stores/lastFix";
 import { checkLocationAccess } from "~/stores/locationAccess";
-import { receiveReading, receiveSimulatedReading, refreshAge, restoreFix, usePosition } from "~/stores/position";
+import {
+  receiveReading,
+  receiveSimulatedReading,
+  refreshAge,
+  restoreFix,
+  usePosition,
+} from "~/stores/position";
 import whileState from "~/stores/whileState";
 
 const RECHECK_ACCESS_MS = 2000;
@@ -38,7 +44,8 @@ function keepLastFix() {
   function save() {
     refreshAge();
     const { fix, ageMs, simulating, reading } = usePosition.getState();
-    if (reading && !simulating) useLastFix.setState({ saved: { fix, savedAt: Date.now() - ageMs } });
+    if (reading && !simulating)
+      useLastFix.setState({ saved: { fix, savedAt: Date.now() - ageMs } });
   }
   useLastFix.whenLoaded().then(() => {
     const { saved } = useLastFix.getState();
@@ -61,9 +68,19 @@ export default function wirePosition() {
     ...keepLastFix(),
     onReturn(refreshAge),
     onReturn(checkLocationAccess),
-    ...["granted", "approximate"].map((allowed) => whileState(usePosition, ({ access }) => access === allowed, () => watchPosition(receiveReading))),
+    ...["granted", "approximate"].map((allowed) =>
+      whileState(
+        usePosition,
+        ({ access }) => access === allowed,
+        () => watchPosition(receiveReading),
+      ),
+    ),
     // Location can be switched on or off from the system's panel without the app leaving the front.
-    whileState(usePosition, ({ access, fix, stale }) => access !== "granted" || !fix || stale, () => every(RECHECK_ACCESS_MS, checkLocationAccess)),
+    whileState(
+      usePosition,
+      ({ access, fix, stale }) => access !== "granted" || !fix || stale,
+      () => every(RECHECK_ACCESS_MS, checkLocationAccess),
+    ),
     whileState(usePosition, ({ simulating }) => simulating, simulate),
   ];
 }

@@ -1,3 +1,8 @@
 export default [
-  { name: "Help", path: "help", title: "common:help", load: () => require("~/scenes/Help") },
+  {
+    name: "Help",
+    path: "help",
+    title: "common:help",
+    load: () => require("~/scenes/Help"),
+  },
 ];

@@ -10,8 +10,28 @@ import weather from "./weather";
  * the stack; `tone: "danger"` among them makes the header red.
  */
 export default [
-  { name: "Map", path: "", title: "common:appName", load: () => require("../Home") },
-  { name: "Menu", path: "menu", title: "common:menu.title", load: () => require("~/scenes/Menu") },
-  { name: "Distress", path: "distress", title: "distress:title", options: { tone: "danger" }, load: () => require("~/scenes/Distress") },
-  ...help, ...mob, ...directory, ...customers, ...weather,
+  {
+    name: "Map",
+    path: "",
+    title: "common:appName",
+    load: () => require("../Home"),
+  },
+  {
+    name: "Menu",
+    path: "menu",
+    title: "common:menu.title",
+    load: () => require("~/scenes/Menu"),
+  },
+  {
+    name: "Distress",
+    path: "distress",
+    title: "distress:title",
+    options: { tone: "danger" },
+    load: () => require("~/scenes/Distress"),
+  },
+  ...help,
+  ...mob,
+  ...directory,
+  ...customers,
+  ...weather,
 ];

@@ -12,11 +12,33 @@ export default function Crash({ resetErrorBoundary }) {
   const goTo = useGoTo();
   return (
     <Screen testID="crash">
-      <EmptyState icon="alert-circle-outline" title={t("crash.title")} message={t("crash.message")}>
-        <Button testID="crash-retry" icon="refresh" label={t("retry")} onPress={() => resetErrorBoundary()} />
-        <Button testID="crash-distress" tone="danger" icon="alarm-light" label={t("distress:title")} onPress={() => goTo("Distress")} />
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t("crash.title")}
+        message={t("crash.message")}
+      >
+        <Button
+          testID="crash-retry"
+          icon="refresh"
+          label={t("retry")}
+          onPress={() => resetErrorBoundary()}
+        />
+        <Button
+          testID="crash-distress"
+          tone="danger"
+          icon="alarm-light"
+          label={t("distress:title")}
+          onPress={() => goTo("Distress")}
+        />
         {["196", "112"].map((number) => (
-          <Button key={number} outlined tone="danger" icon="phone" label={t("distress:call", { number })} onPress={() => call(number)} />
+          <Button
+            key={number}
+            outlined
+            tone="danger"
+            icon="phone"
+            label={t("distress:call", { number })}
+            onPress={() => call(number)}
+          />
         ))}
       </EmptyState>
     </Screen>

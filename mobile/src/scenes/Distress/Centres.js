@@ -15,11 +15,24 @@ export default function Centres({ ranked, sorted }) {
   const [count, setCount] = useState(FIRST_SHOWN);
   return (
     <Section title={t(sorted ? "centres.nearest" : "centres.title")}>
-      {!sorted && <Notice testID="distress-unsorted" tone="warning" message={t("centres.unsorted")} />}
+      {!sorted && (
+        <Notice
+          testID="distress-unsorted"
+          tone="warning"
+          message={t("centres.unsorted")}
+        />
+      )}
       {shortlist(ranked, count).map((centre) => (
         <CentreRow key={centre.id} testID="distress-centre" centre={centre} />
       ))}
-      {count < ranked.length && <Button testID="distress-more" outlined label={t("centres.more")} onPress={() => setCount(count + MORE)} />}
+      {count < ranked.length && (
+        <Button
+          testID="distress-more"
+          outlined
+          label={t("centres.more")}
+          onPress={() => setCount(count + MORE)}
+        />
+      )}
     </Section>
   );
 }

@@ -11,22 +11,44 @@ import useRadioBoat from "~/hooks/useRadioBoat";
 import useWhileFocused from "~/hooks/useWhileFocused";
 import { usePosition } from "~/stores/position";
 
-const LANGUAGES = [{ value: "fr", label: "Français" }, { value: "en", label: "English" }];
+const LANGUAGES = [
+  { value: "fr", label: "Français" },
+  { value: "en", label: "English" },
+];
 
 export default function Mayday() {
   const { t, i18n } = useTranslation("distress");
   const [language, setLanguage] = useState(i18n.language);
   const fix = useWhileFocused(usePosition, (state) => state.fix);
-  const lines = maydayScript({ language, fix, boat: useRadioBoat(), casualty: useCasualty() });
+  const lines = maydayScript({
+    language,
+    fix,
+    boat: useRadioBoat(),
+    casualty: useCasualty(),
+  });
   return (
     <Section title={t("mayday.title")}>
-      <Choice testID="distress-script" options={LANGUAGES} value={language} onChange={setLanguage} />
+      <Choice
+        testID="distress-script"
+        options={LANGUAGES}
+        value={language}
+        onChange={setLanguage}
+      />
       <Card testID="distress-mayday">
         {lines.map((line, index) => (
-          <Text key={index} accessibilityLanguage={language} variant="strong" size={18}>{line}</Text>
+          <Text
+            key={index}
+            accessibilityLanguage={language}
+            variant="strong"
+            size={18}
+          >
+            {line}
+          </Text>
         ))}
       </Card>
-      <Text variant="small" muted>{t("mayday.repeat")}</Text>
+      <Text variant="small" muted>
+        {t("mayday.repeat")}
+      </Text>
     </Section>
   );
 }

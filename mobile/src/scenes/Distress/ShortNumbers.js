@@ -13,9 +13,20 @@ export default function ShortNumbers({ numbers }) {
       icon: "phone",
       tone: "danger",
       title: t("call", { number }),
-      description: t(country ? (number === "196" ? "short.french" : "short.local") : "short.mobile", { place }),
+      description: t(
+        country
+          ? number === "196"
+            ? "short.french"
+            : "short.local"
+          : "short.mobile",
+        { place },
+      ),
       onPress: () => call(number),
     };
-    return index === 0 ? <Action key={number} testID="distress-call-short" {...props} /> : <Row key={number} testID={`distress-call-${number}`} {...props} />;
+    return index === 0 ? (
+      <Action key={number} testID="distress-call-short" {...props} />
+    ) : (
+      <Row key={number} testID={`distress-call-${number}`} {...props} />
+    );
   });
 }

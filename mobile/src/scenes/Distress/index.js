@@ -21,13 +21,30 @@ export default function Distress() {
   const { number } = numbers[0];
 
   // The leading number stays under the thumb, wherever the page is scrolled.
-  const actions = <Button testID="distress-call-bar" size="bar" tone="danger" outlined icon="phone" label={t("call", { number })} onPress={() => call(number)} />;
+  const actions = (
+    <Button
+      testID="distress-call-bar"
+      size="bar"
+      tone="danger"
+      outlined
+      icon="phone"
+      label={t("call", { number })}
+      onPress={() => call(number)}
+    />
+  );
   return (
     <Screen actions={actions}>
       <Casualty />
       <PositionNotice />
       <BoatPosition testID="distress" />
-      <Notice testID="distress-vhf" role={undefined} tone="danger" icon="radio-handheld" title={t("vhf.title")} message={t("vhf.message")} />
+      <Notice
+        testID="distress-vhf"
+        role={undefined}
+        tone="danger"
+        icon="radio-handheld"
+        title={t("vhf.title")}
+        message={t("vhf.message")}
+      />
       <ShortNumbers numbers={numbers} />
       <Mayday />
       <Centres ranked={ranked} sorted={Boolean(point)} />

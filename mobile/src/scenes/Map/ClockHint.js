@@ -15,6 +15,15 @@ export default function ClockHint() {
   const { t, i18n } = useTranslation("map");
   const minutes = usePosition(selectSkewMinutes);
   if (!minutes) return null;
-  const gap = formatAge(Math.abs(minutes) * MINUTE_MS, { language: i18n.language });
-  return <Strip testID="map-clock-hint" tone="neutral" icon="clock-alert-outline" label={t(minutes > 0 ? "clock.fast" : "clock.slow", { gap })} />;
+  const gap = formatAge(Math.abs(minutes) * MINUTE_MS, {
+    language: i18n.language,
+  });
+  return (
+    <Strip
+      testID="map-clock-hint"
+      tone="neutral"
+      icon="clock-alert-outline"
+      label={t(minutes > 0 ? "clock.fast" : "clock.slow", { gap })}
+    />
+  );
 }

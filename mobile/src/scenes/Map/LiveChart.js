@@ -15,14 +15,26 @@ export default function LiveChart() {
   const mobMarks = useMobMarks();
   const [point, setPoint] = useState(null);
   const overlays = useMemo(
-    () => ({ boat, track, marks: point ? [...mobMarks, { id: "point", kind: "point", ...point }] : mobMarks }),
+    () => ({
+      boat,
+      track,
+      marks: point
+        ? [...mobMarks, { id: "point", kind: "point", ...point }]
+        : mobMarks,
+    }),
     [boat, track, mobMarks, point],
   );
   return (
     // The figures matter more than the picture, and outlive it.
     <ErrorBoundary fallback={null}>
       <Chart overlays={overlays} onLongPress={setPoint} />
-      {point && <PointDialog point={point} boat={boat} onDismiss={() => setPoint(null)} />}
+      {point && (
+        <PointDialog
+          point={point}
+          boat={boat}
+          onDismiss={() => setPoint(null)}
+        />
+      )}
     </ErrorBoundary>
   );
 }

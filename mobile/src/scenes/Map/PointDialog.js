@@ -1,6 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { formatBearing, formatDistance, formatPosition } from "#core/format/index.js";
+import {
+  formatBearing,
+  formatDistance,
+  formatPosition,
+} from "#core/format/index.js";
 import { bearingDeg, distanceM } from "#core/geo.js";
 import Button from "~/components/Button";
 import Dialog from "~/components/Dialog";
@@ -12,7 +16,12 @@ export default function PointDialog({ point, boat, onDismiss }) {
   const { t } = useTranslation("map");
   const format = useFormat();
   const goTo = useGoTo();
-  const fromBoat = boat && t("point.fromBoat", { distance: formatDistance(distanceM(boat, point), format), bearing: formatBearing(bearingDeg(boat, point)) });
+  const fromBoat =
+    boat &&
+    t("point.fromBoat", {
+      distance: formatDistance(distanceM(boat, point), format),
+      bearing: formatBearing(bearingDeg(boat, point)),
+    });
 
   function openWeather() {
     onDismiss();
@@ -20,8 +29,18 @@ export default function PointDialog({ point, boat, onDismiss }) {
   }
 
   return (
-    <Dialog testID="map-point" title={formatPosition(point, format)} message={fromBoat} onDismiss={onDismiss}>
-      <Button testID="map-point-weather" icon="weather-windy" label={t("point.weather")} onPress={openWeather} />
+    <Dialog
+      testID="map-point"
+      title={formatPosition(point, format)}
+      message={fromBoat}
+      onDismiss={onDismiss}
+    >
+      <Button
+        testID="map-point-weather"
+        icon="weather-windy"
+        label={t("point.weather")}
+        onPress={openWeather}
+      />
       <Button outlined label={t("common:close")} onPress={onDismiss} />
     </Dialog>
   );

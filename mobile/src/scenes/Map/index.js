@@ -15,9 +15,29 @@ export default function MapScene() {
   const goTo = useGoTo();
   const actions = (
     <>
-      <Button testID="map-help" size="tab" icon="lifebuoy" label={t("help")} onPress={() => goTo("Help")} />
-      <Button testID="map-weather" size="tab" outlined icon="weather-windy" label={t("map:weather")} onPress={() => goTo("Weather")} />
-      <Button testID="map-share" size="tab" outlined icon="share-variant" label={t("map:share")} onPress={() => goTo("Share")} />
+      <Button
+        testID="map-help"
+        size="tab"
+        icon="lifebuoy"
+        label={t("help")}
+        onPress={() => goTo("Help")}
+      />
+      <Button
+        testID="map-weather"
+        size="tab"
+        outlined
+        icon="weather-windy"
+        label={t("map:weather")}
+        onPress={() => goTo("Weather")}
+      />
+      <Button
+        testID="map-share"
+        size="tab"
+        outlined
+        icon="share-variant"
+        label={t("map:share")}
+        onPress={() => goTo("Share")}
+      />
     </>
   );
   return (

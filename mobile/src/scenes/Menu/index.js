@@ -10,8 +10,18 @@ import useGoTo from "~/hooks/useGoTo";
 import { setSimulating, usePosition } from "~/stores/position";
 
 const GROUPS = {
-  insurer: { Contacts: "card-account-phone-outline", Claims: "file-document-outline", ClaimsService: "phone-outline", Advice: "lightbulb-on-outline" },
-  aboard: { BoatCard: "sail-boat", HelpLog: "phone-log-outline", MobDrill: "timer-outline", MobHistory: "history" },
+  insurer: {
+    Contacts: "card-account-phone-outline",
+    Claims: "file-document-outline",
+    ClaimsService: "phone-outline",
+    Advice: "lightbulb-on-outline",
+  },
+  aboard: {
+    BoatCard: "sail-boat",
+    HelpLog: "phone-log-outline",
+    MobDrill: "timer-outline",
+    MobHistory: "history",
+  },
   app: { Account: "account-outline", Settings: "cog-outline" },
 };
 
@@ -32,13 +42,28 @@ export default function Menu() {
       {Object.entries(GROUPS).map(([group, screens]) => (
         <Section key={group} title={t(group)}>
           {Object.entries(screens).map(([name, icon]) => (
-            <Row key={name} testID={`menu-${kebab(name)}`} icon={icon} title={t(name)} onPress={() => goTo(name)} />
+            <Row
+              key={name}
+              testID={`menu-${kebab(name)}`}
+              icon={icon}
+              title={t(name)}
+              onPress={() => goTo(name)}
+            />
           ))}
         </Section>
       ))}
-      {build.demo && !simulating && <Row testID="menu-simulation" icon="flask-outline" title={t("simulation")} onPress={startVoyage} />}
+      {build.demo && !simulating && (
+        <Row
+          testID="menu-simulation"
+          icon="flask-outline"
+          title={t("simulation")}
+          onPress={startVoyage}
+        />
+      )}
       <DemoTag />
-      <Text variant="small" muted>{t("about", { insurer: build.insurer.name, version: build.version })}</Text>
+      <Text variant="small" muted>
+        {t("about", { insurer: build.insurer.name, version: build.version })}
+      </Text>
     </Screen>
   );
 }

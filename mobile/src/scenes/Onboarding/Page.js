@@ -16,7 +16,9 @@ export default function Page({ step, points, shortcuts, children }) {
       <View style={styles.shortcuts}>{shortcuts}</View>
       {children}
       <Seascape />
-      <Text variant="title" role="heading" aria-level={2}>{t(`${step}.title`)}</Text>
+      <Text variant="title" role="heading" aria-level={2}>
+        {t(`${step}.title`)}
+      </Text>
       {Object.entries(points).map(([point, icon]) => (
         <View key={point} style={styles.point}>
           {!largeText && <Icon name={icon} tone="primary" />}

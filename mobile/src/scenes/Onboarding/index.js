@@ -13,7 +13,11 @@ import { changeSettings } from "~/stores/settings";
 import Page from "./Page";
 
 const POINTS = {
-  location: { position: "crosshairs-gps", help: "lifebuoy", privacy: "shield-lock-outline" },
+  location: {
+    position: "crosshairs-gps",
+    help: "lifebuoy",
+    privacy: "shield-lock-outline",
+  },
   notifications: { desk: "headset", claims: "file-document-outline" },
 };
 
@@ -34,7 +38,15 @@ export default function Onboarding() {
     }
   }
 
-  const actions = <Button testID="onboarding-continue" size="bar" icon="arrow-right" label={t("continue")} onPress={advance} />;
+  const actions = (
+    <Button
+      testID="onboarding-continue"
+      size="bar"
+      icon="arrow-right"
+      label={t("continue")}
+      onPress={advance}
+    />
+  );
   return (
     <Screen key={step} actions={actions}>
       <Page
@@ -42,8 +54,23 @@ export default function Onboarding() {
         points={POINTS[step]}
         shortcuts={
           <>
-            <Button testID="onboarding-help" outlined icon="lifebuoy" label={t("common:help")} style={SHARED} onPress={() => goTo("Help")} />
-            <Button testID="onboarding-distress" outlined tone="danger" icon="alarm-light" label={t("distress")} style={SHARED} onPress={() => goTo("Distress")} />
+            <Button
+              testID="onboarding-help"
+              outlined
+              icon="lifebuoy"
+              label={t("common:help")}
+              style={SHARED}
+              onPress={() => goTo("Help")}
+            />
+            <Button
+              testID="onboarding-distress"
+              outlined
+              tone="danger"
+              icon="alarm-light"
+              label={t("distress")}
+              style={SHARED}
+              onPress={() => goTo("Distress")}
+            />
           </>
         }
       >

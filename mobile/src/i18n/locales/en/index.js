@@ -11,4 +11,17 @@ import weather from "./weather.json";
 import share from "./share.json";
 import settings from "./settings.json";
 
-export default { common, map, distress, onboarding, help, mob, directory, chart, customers, weather, share, settings };
+export default {
+  common,
+  map,
+  distress,
+  onboarding,
+  help,
+  mob,
+  directory,
+  chart,
+  customers,
+  weather,
+  share,
+  settings,
+};

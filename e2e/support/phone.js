@@ -1,0 +1,86 @@
+export const PHONE = {
+  viewport: { width: 390, height: 780 },
+  locale: "en-GB",
+  timezoneId: "Europe/Paris",
+};
+export const SMALL_PHONE = { width: 320, height: 568 };
+export const OFF_BREST = { lat: 48.358333, lon: -4.7875 };
+
+// Runs in the page. Following a tel: link makes Chromium ignore the mouse, so links are noted and stopped.
+function preparePage({ settings, textScale }) {
+  window.navigation?.addEventListener("navigate", (event) => {
+    if (!/^(tel|sms|mailto):/.test(event.destination.url)) return;
+    event.preventDefault();
+    window.noteLink(event.destination.url);
+  });
+  const key = "marine-assistance/settings";
+  if (settings && location.protocol === "http:" && !localStorage.getItem(key)) {
+    localStorage.setItem(key, JSON.stringify({ version: 1, state: settings }));
+  }
+  if (textScale) {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync(`html { font-size: ${textScale * 100}% }`);
+    document.adoptedStyleSheets = [sheet];
+  }
+}
+
+/**
+ * Drives a page as a phone that uses the server at `url`.
+ * - `open(path, { fix, firstRun, location, settings, textScale })`: `fix: null` gives no position.
+ * - `gps({ lat, lon, speed, course, accuracy })` delivers one fix; `holdGps` repeats one each second.
+ * - `links` are the tel:, sms: and mailto: links opened; `errors` what the page threw.
+ */
+export async function attachPhone(page, url) {
+  const cdp = await page.context().newCDPSession(page);
+  const links = [];
+  const errors = [];
+  let held;
+  await page.exposeFunction("noteLink", (link) => links.push(link));
+  page.on("pageerror", (error) => errors.push(error));
+  page.on("close", () => clearInterval(held));
+
+  const deliver = ({ lat, lon, speed, course, accuracy = 5 }) =>
+    cdp.send("Emulation.setGeolocationOverride", {
+      latitude: lat,
+      longitude: lon,
+      accuracy,
+      speed: speed ?? undefined,
+      heading: course ?? undefined,
+    });
+
+  function gps(fix) {
+    clearInterval(held);
+    return deliver(fix);
+  }
+
+  async function holdGps(fix) {
+    await gps(fix);
+    held = setInterval(() => deliver(fix).catch(() => {}), 1000);
+  }
+
+  async function open(
+    path = "",
+    { fix = OFF_BREST, firstRun, location = true, settings, textScale } = {},
+  ) {
+    await page
+      .context()
+      .grantPermissions(location ? ["geolocation", "notifications"] : []);
+    await page.addInitScript(preparePage, {
+      settings: !firstRun && { onboarded: true, ...settings },
+      textScale,
+    });
+    if (location && fix) await holdGps(fix);
+    await page.goto(`${url}/app/${path}`);
+  }
+
+  return {
+    page,
+    cdp,
+    links,
+    errors,
+    open,
+    gps,
+    holdGps,
+    loseGps: () => clearInterval(held),
+  };
+}
