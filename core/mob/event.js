@@ -4,7 +4,7 @@ import { isStale } from "../position/pipeline.js";
 import { createMark, improves, isPlaced, place } from "./marks.js";
 
 export const EVENT_VERSION = 1;
-export const DOUBLE_TAP_MS = 2000;
+const DOUBLE_TAP_MS = 2000;
 // Past this age a mark is too far astern to leave a novice steering to it.
 const USELESS_FIX_MS = 120_000;
 

@@ -13,7 +13,7 @@ const ALONGSIDE_M = 15;
 const TURN_STEP_DEG = 5;
 
 /** Where the helm may steer for the casualty being followed: `{ mark, sighting, estimate }`. */
-export function destinations(event) {
+function destinations(event) {
   const mark = followedMark(event);
   return {
     mark,
@@ -23,7 +23,7 @@ export function destinations(event) {
 }
 
 /** The chosen destination, or the next best when it no longer exists. */
-export function chosenKind(event, places) {
+function chosenKind(event, places) {
   const { kind } = event.target;
   if (places[kind]) return kind;
   return places.sighting ? "sighting" : "mark";
@@ -56,4 +56,11 @@ export function guide(point, fix, steady) {
     old,
     ageMs: fixAgeMs(fix, steady),
   };
+}
+
+/** All that the helm is told: the `places` on offer, the `kind` chosen, and the `way` to it. */
+export function guidanceFor(event, fix) {
+  const places = destinations(event);
+  const kind = chosenKind(event, places);
+  return { places, kind, way: guide(places[kind], fix, event.clock.steady) };
 }

@@ -4,7 +4,7 @@ import fc from "fast-check";
 import geodesic from "geographiclib-geodesic";
 import { METRES_PER_NM, wrap180 } from "../geo.js";
 import { removeSighting, steerTo } from "./event.js";
-import { chosenKind, destinations, guide, helmOrder } from "./guidance.js";
+import { guidanceFor, guide, helmOrder } from "./guidance.js";
 import { SPLASH, east, eventAt, fixAt, seenAt } from "./testing.js";
 import { isSpeechDue, situation, spokenMetres } from "./voice.js";
 
@@ -86,7 +86,7 @@ test("on the mark itself there is no direction", () => {
 
 test("guidance falls back when its sighting is taken back", () => {
   const seen = seenAt(eventAt(), 300, east(154));
-  const kindOf = (event) => chosenKind(event, destinations(event));
+  const kindOf = (event) => guidanceFor(event, null).kind;
   assert.equal(kindOf(seen), "mark");
   const event = steerTo(seen, { markId: seen.id, kind: "estimate" });
   assert.equal(kindOf(event), "estimate");

@@ -136,3 +136,10 @@ export function storageChanges(before, after) {
     ),
   };
 }
+
+/** The same between two logbooks. While only the active event changes, the history is not walked. */
+export function changesBetween(before, after) {
+  const listed = (book) =>
+    eventsOf(before.past === after.past ? { ...book, past: [] } : book);
+  return storageChanges(listed(before), listed(after));
+}

@@ -1,0 +1,86 @@
+import {
+  formatBearing,
+  formatDecimal,
+  spellDigits,
+} from "#core/format/index.js";
+import { METRES_PER_NM } from "#core/geo.js";
+import { CLOSE_M, guidanceFor, helmOrder } from "#core/mob/guidance.js";
+import { isSpeechDue, situation, spokenMetres } from "#core/mob/voice.js";
+import { onReturn } from "~/device/appState";
+import { steadyNow } from "~/device/clock";
+import { onDial } from "~/device/dialer";
+import { say } from "~/device/speech";
+import i18n from "~/i18n";
+import { useMob } from "~/stores/mob";
+import {
+  pauseVoice,
+  resetSound,
+  resumeVoice,
+  useMobSound,
+} from "~/stores/mobSound";
+
+const t = (key, values) => i18n.t(`mob:speech.${key}`, values);
+
+function figures({ bearingDeg, distanceM, turnDeg }) {
+  const { language } = i18n;
+  const order = turnDeg !== null && helmOrder(turnDeg);
+  return [
+    bearingDeg !== null &&
+      t("bearing", {
+        digits: spellDigits(formatBearing(bearingDeg).slice(0, 3), language),
+      }),
+    distanceM < CLOSE_M
+      ? t("metres", { value: spokenMetres(distanceM) })
+      : t("miles", {
+          value: formatDecimal(distanceM / METRES_PER_NM, 1, language),
+        }),
+    order && t(order.side, order),
+  ];
+}
+
+function sentence(event, { way, kind }) {
+  const words = {
+    unknown: () => [t("unknown")],
+    old: () => [t("old"), ...figures(way)],
+    alongside: () => [t("alongside")],
+    steer: () => figures(way),
+  }[situation(way)]();
+  return [
+    event.drill && t("drill"),
+    kind === "estimate" && t("estimate"),
+    ...words,
+  ]
+    .filter(Boolean)
+    .join(" ");
+}
+
+/**
+ * Speaks the guidance of the active event until it is stopped. It follows the
+ * event's changes and has no timer, because with the screen off only fixes arrive.
+ */
+export default function speakGuidance() {
+  let last = null;
+
+  function speakIfDue({ active, boat }) {
+    const { alarmUntil, muted, paused } = useMobSound.getState();
+    const steady = steadyNow();
+    if (alarmUntil !== null && steady >= alarmUntil)
+      useMobSound.setState({ alarmUntil: null });
+    if (!active || muted || paused || steady < alarmUntil) {
+      last = null;
+      return;
+    }
+    const guidance = guidanceFor(active, boat);
+    if (!isSpeechDue(guidance.way, last, steady)) return;
+    last = { steady, situation: situation(guidance.way) };
+    say(sentence(active, guidance), i18n.language);
+  }
+
+  const stops = [
+    useMob.subscribe(speakIfDue),
+    onDial(pauseVoice),
+    onReturn(resumeVoice),
+    resetSound,
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,28 @@
+import { ErrorBoundary } from "react-error-boundary";
+import { View } from "react-native";
+
+import Plot from "~/map/Plot";
+import { RADIUS, themedStyles } from "~/theme";
+
+/** The self-scaling picture of an event. If it cannot be drawn, the figures round it go on. */
+export default function MobPlot({ overlays }) {
+  const styles = useStyles();
+  return (
+    <View testID="mob-plot" style={styles.frame}>
+      <ErrorBoundary fallback={null}>
+        {overlays && <Plot fit overlays={overlays} />}
+      </ErrorBoundary>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  frame: {
+    height: 260,
+    overflow: "hidden",
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

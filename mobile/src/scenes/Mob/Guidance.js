@@ -1,0 +1,75 @@
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useDeferredValue, useEffect, useLayoutEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+
+import FirstActions from "~/containers/FirstActions";
+import PositionNotice from "~/containers/PositionNotice";
+import Screen, { CONTENT_STYLE } from "~/containers/Screen";
+import { useMob } from "~/stores/mob";
+import { resumeVoice } from "~/stores/mobSound";
+import { SPACE } from "~/theme";
+
+import CallRescue from "./CallRescue";
+import Drift from "./Drift";
+import EndButton from "./EndButton";
+import Instruments from "./Instruments";
+import LivePlot from "./LivePlot";
+import MarkCard from "./MarkCard";
+import MarkNotices from "./MarkNotices";
+import Tools from "./Tools";
+
+const CONTENT = [CONTENT_STYLE, { gap: SPACE.s, paddingTop: SPACE.s }];
+
+/** The figures stay on top and the two ways out under the thumb, while the rest scrolls. */
+export default function Guidance() {
+  const { t } = useTranslation("mob");
+  const navigation = useNavigation();
+  const drill = useMob(({ active }) => active?.drill);
+  const offeredId = useMob(({ active }) => active?.offeredId);
+  const scroll = useRef(null);
+  // The first frame is the figures alone, so that a slow phone shows them sooner.
+  const settled = useDeferredValue(true, false);
+
+  useLayoutEffect(() => {
+    if (!drill) return undefined;
+    navigation.setOptions({ title: t("drill.header"), tone: "warning" });
+    return () => navigation.setOptions({ title: t("title"), tone: "danger" });
+  }, [drill, navigation, t]);
+
+  useEffect(() => {
+    if (offeredId) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [offeredId]);
+
+  // A dialer that never hid the app reports no return; coming back here is one.
+  useFocusEffect(resumeVoice);
+
+  const actions = (
+    <>
+      <CallRescue drill={drill} />
+      <EndButton drill={drill} />
+    </>
+  );
+  return (
+    <Screen
+      testID={drill ? "mob-drill" : "mob-screen"}
+      scroll={false}
+      actions={actions}
+    >
+      <Instruments />
+      <ScrollView ref={scroll} tabIndex={0} contentContainerStyle={CONTENT}>
+        {settled && (
+          <>
+            <PositionNotice accessOnly />
+            <MarkNotices />
+            <Tools />
+            <FirstActions />
+            <LivePlot />
+            <Drift />
+            <MarkCard />
+          </>
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { create } from "zustand";
+
+import {
+  parseTrack,
+  recentTrail,
+  trackLine,
+  trackPoint,
+} from "#core/mob/track.js";
+import { appendTrack, readTrack } from "~/storage/trackFiles";
+
+/** The end of the track of the event `id`, for the plot. The whole track is in its file. */
+export const useMobTrail = create(() => ({ id: null, points: [] }));
+
+/** An event's whole track. */
+export const loadTrack = async (id) => parseTrack(await readTrack(id));
+
+/** Starts the trail of an event, with whatever it recorded before a restart or a pause. */
+export async function openTrail(id) {
+  useMobTrail.setState({ id, points: [] });
+  const stored = await loadTrack(id).catch(() => []);
+  useMobTrail.setState((trail) => {
+    const since = trail.points[0]?.elapsedMs ?? Infinity;
+    const earlier = stored.filter(({ elapsedMs }) => elapsedMs < since);
+    return trail.id === id && earlier.length > 0
+      ? { points: recentTrail([...earlier, ...trail.points]) }
+      : trail;
+  });
+}
+
+/** Adds a fix to the event's track. A file that cannot be written stops nothing else. */
+export function extendTrail(event, fix) {
+  const { points } = useMobTrail.getState();
+  const point = trackPoint(event, points.at(-1), fix);
+  if (!point) return;
+  appendTrack(event.id, trackLine(point)).catch(() => {});
+  useMobTrail.setState({ points: recentTrail([...points, point]) });
+}
