@@ -61,7 +61,9 @@ function sentence(event, { way, kind }) {
 export default function speakGuidance() {
   let last = null;
 
-  function speakIfDue({ active, boat }) {
+  function speakIfDue({ active, boat }, before) {
+    // An event's first moment belongs to the alarm.
+    if (active?.id !== before.active?.id) return;
     const { alarmUntil, muted, paused } = useMobSound.getState();
     const steady = steadyNow();
     if (alarmUntil !== null && steady >= alarmUntil)
