@@ -70,3 +70,18 @@ export function openingState(schedule, now, timeZone) {
   }
   return { open: false, until: null };
 }
+
+/** Whom to try while a contact is closed: its alternative or, if that is closed too, the next along. */
+export function findAlternative(contact, contacts, now, timeZone) {
+  const tried = new Set();
+  let candidate = contact;
+  while (candidate && !tried.has(candidate.id)) {
+    const state = openingState(candidate.schedule, now, timeZone);
+    if (state?.open !== false) return candidate === contact ? null : candidate;
+    tried.add(candidate.id);
+    const { alternativeId } = candidate;
+    candidate =
+      alternativeId && contacts.find(({ id }) => id === alternativeId);
+  }
+  return null;
+}

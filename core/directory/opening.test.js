@@ -4,7 +4,7 @@ import { beforeEach, test } from "node:test";
 import fc from "fast-check";
 
 import { isPublicHoliday } from "./holidays.js";
-import { openingState } from "./opening.js";
+import { findAlternative, openingState } from "./opening.js";
 import {
   describeComingWeek,
   describeOpening,
@@ -263,4 +263,25 @@ test("agrees with a plain reading of the clock, and changes exactly when it says
     ),
     { seed: 5, numRuns: 300 },
   );
+});
+
+test("the alternative is the first along that is not closed, and a loop has none", () => {
+  const contacts = [
+    { id: "a", schedule: OFFICE, alternativeId: "b" },
+    { id: "b", schedule: daily(["08:00-20:00"]), alternativeId: "c" },
+    { id: "c", schedule: daily(["06:00-22:00"]), alternativeId: "a" },
+  ];
+  const atHour = (hour) =>
+    findAlternative(
+      contacts[0],
+      contacts,
+      Date.parse(`2027-01-06T${hour}:00+01:00`),
+      PARIS,
+    )?.id;
+  assert.deepEqual([10, 19, 21, 23].map(atHour), [
+    undefined,
+    "b",
+    "c",
+    undefined,
+  ]);
 });

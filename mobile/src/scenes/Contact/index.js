@@ -1,0 +1,12 @@
+import ContactDetails from "~/containers/ContactDetails";
+import Screen from "~/containers/Screen";
+import { useContacts } from "~/stores/directory";
+
+export default function Contact({ route }) {
+  const contact = useContacts().find(({ id }) => id === route.params?.id);
+  return (
+    <Screen testID="contact-screen">
+      <ContactDetails contact={contact} />
+    </Screen>
+  );
+}

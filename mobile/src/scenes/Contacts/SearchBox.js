@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+import { TextInput, View } from "react-native";
+
+import Icon from "~/components/Icon";
+import IconButton from "~/components/IconButton";
+import { COLUMN_WIDTH } from "~/hooks/useContentWidth";
+import {
+  FONTS,
+  RADIUS,
+  SPACE,
+  TOUCH,
+  themedStyles,
+  useAppTheme,
+} from "~/theme";
+
+export default function SearchBox({ value, onChangeText, onFocus }) {
+  const { t } = useTranslation("directory");
+  const { colors, tones, dark } = useAppTheme();
+  const styles = useStyles();
+  return (
+    <View role="search" style={styles.frame}>
+      <TextInput
+        testID="contacts-search"
+        aria-label={t("search.label")}
+        placeholder={t("search.placeholder")}
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={onFocus}
+        maxLength={100}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        allowFontScaling={false}
+        keyboardAppearance={dark ? "dark" : "light"}
+        placeholderTextColor={colors.muted}
+        cursorColor={tones.primary.text}
+        style={styles.input}
+      />
+      <Icon name="magnify" color={colors.muted} style={styles.glass} />
+      {value ? (
+        <IconButton
+          testID="contacts-clear"
+          icon="close"
+          label={t("search.clear")}
+          style={styles.clear}
+          onPress={() => onChangeText("")}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, tones, fontScale }) => ({
+  frame: {
+    alignSelf: "center",
+    justifyContent: "center",
+    width: "100%",
+    maxWidth: COLUMN_WIDTH,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+  },
+  input: {
+    minHeight: TOUCH,
+    paddingLeft: 44,
+    paddingRight: TOUCH,
+    borderRadius: RADIUS,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    outlineColor: tones.primary.text,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontFamily: FONTS.regular,
+    fontSize: 17 * Math.min(fontScale, 1.5),
+  },
+  glass: { position: "absolute", left: SPACE.m + 12, pointerEvents: "none" },
+  clear: { position: "absolute", right: SPACE.m },
+}));

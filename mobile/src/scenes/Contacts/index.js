@@ -1,0 +1,61 @@
+import { useDeferredValue, useEffect, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
+
+import Screen from "~/containers/Screen";
+import { useContacts, useDirectory } from "~/stores/directory";
+
+import Results from "./Results";
+import SearchBox from "./SearchBox";
+import Shortcuts from "./Shortcuts";
+import useListing from "./useListing";
+
+const TYPING_PAUSE_MS = 700;
+
+export default function Contacts() {
+  const { t } = useTranslation("directory");
+  const contacts = useContacts();
+  const [typed, setTyped] = useState("");
+  const [situation, setSituation] = useState(null);
+  // The letter shows at once; the list follows.
+  const query = useDeferredValue(typed.trim());
+  const { rows, prepareSearch } = useListing(contacts, query, situation);
+  const filter = query || situation;
+
+  useEffect(() => {
+    useDirectory.refresh();
+  }, []);
+
+  useEffect(() => {
+    if (!filter) return undefined;
+    const announce = () =>
+      AccessibilityInfo.announceForAccessibility(
+        t("search.found", { count: rows.length }),
+      );
+    const timer = setTimeout(announce, TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [filter, rows.length, t]);
+
+  const shortcuts = useMemo(
+    () => (
+      <Shortcuts
+        contacts={contacts}
+        chosen={situation}
+        onChoose={setSituation}
+      />
+    ),
+    [contacts, situation],
+  );
+
+  function type(text) {
+    setTyped(text);
+    setSituation(null);
+  }
+
+  return (
+    <Screen testID="contacts-screen" scroll={false}>
+      <SearchBox value={typed} onChangeText={type} onFocus={prepareSearch} />
+      <Results rows={rows} filter={filter} header={query ? null : shortcuts} />
+    </Screen>
+  );
+}
