@@ -20,9 +20,9 @@ export async function run(command, args, { cwd = ".", env } = {}) {
 }
 
 /** Runs Expo's command line on the demo app, with no call to Expo's servers. */
-export const expo = (args, env) =>
+export const expo = (args, { cwd = "mobile", env } = {}) =>
   run("npx", ["expo", ...args], {
-    cwd: "mobile",
+    cwd,
     env: {
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",

@@ -74,7 +74,7 @@ const BUILDS = {
     output: "mobile/dist/web",
     make: () =>
       expo(["export", "--platform", "web", "--output-dir", "dist/web"], {
-        WEB_BASE_URL: "/app",
+        env: { WEB_BASE_URL: "/app" },
       }),
   },
   console: {

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import {
   BackHandler,
@@ -18,15 +19,14 @@ const takeFocus = (view) => void view?.focus?.();
 
 /**
  * A dialog, shown while it is rendered; `children` end with its buttons. It is
- * not a native modal, which would cover the MOB button.
+ * not a native modal, which would cover the MOB button, and it steps aside
+ * while another screen lies over its own.
  */
-export default function Dialog({
-  title,
-  message,
-  onDismiss,
-  children,
-  testID,
-}) {
+export default function Dialog(props) {
+  return useIsFocused() ? <OpenDialog {...props} /> : null;
+}
+
+function OpenDialog({ title, message, onDismiss, children, testID }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 

@@ -37,7 +37,12 @@ export default function PositionReadout({ point, width, tone, muted, testID }) {
             {written[axis]}
           </Figure>
           {spoken && (
-            <Text testID={`${testID}-${axis}-spoken`} variant="small" muted>
+            <Text
+              testID={`${testID}-${axis}-spoken`}
+              variant="small"
+              maxScale={1.5}
+              muted
+            >
               {spoken[axis]}
             </Text>
           )}

@@ -40,14 +40,11 @@ export default function BoatPosition({ testID }) {
       />
       {fix && (
         <Text testID={`${testID}-details`} variant="small" weight="semibold">
-          {[
-            formatUtc(fix.timestamp),
-            formatAccuracy(fix.accuracyM, options),
-            t("readout.motion", {
-              speed: formatSpeed(fix.speedMs, options),
-              course: formatCourse(fix),
-            }),
-          ].join(" · ")}
+          {`${formatUtc(fix.timestamp)} · ${formatAccuracy(fix.accuracyM, options)}\n`}
+          {t("readout.motion", {
+            speed: formatSpeed(fix.speedMs, options),
+            course: formatCourse(fix),
+          })}
         </Text>
       )}
     </Card>

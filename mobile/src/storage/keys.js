@@ -7,8 +7,6 @@ export const STORAGE_KEYS = Object.fromEntries(
     "directory",
     "advice",
     "mob",
-    "mobHistory",
-    "mobSettings",
     "requests",
     "calls",
     "boatCard",
