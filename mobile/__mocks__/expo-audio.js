@@ -1,17 +1,12 @@
 import { Platform } from "react-native";
 
 /** What a test can see of the loudspeaker. */
-export const speaker = {
-  reset() {
-    Object.assign(speaker, {
-      mode: {},
-      active: null,
-      playing: false,
-      plays: 0,
-    });
-  },
-};
-speaker.reset();
+export const speaker = {};
+
+export function reset() {
+  Object.assign(speaker, { mode: {}, active: null, playing: false, plays: 0 });
+}
+reset();
 
 export async function setAudioModeAsync(mode) {
   speaker.mode = mode;

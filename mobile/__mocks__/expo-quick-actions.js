@@ -14,6 +14,11 @@ export const homeScreen = {
   },
 };
 
+export function reset() {
+  initial = undefined;
+  homeScreen.items = [];
+}
+
 export async function setItems(items) {
   homeScreen.items = items;
 }

@@ -1,10 +1,7 @@
 /** What a test can hear: `spoken` is every `{ text, language }`, `queue` those not yet stopped. */
-export const voice = {
-  reset() {
-    Object.assign(voice, { spoken: [], queue: [] });
-  },
-};
-voice.reset();
+export const voice = { spoken: [], queue: [] };
+
+export const reset = () => Object.assign(voice, { spoken: [], queue: [] });
 
 // Both platforms queue a sentence behind those before it.
 export function speak(text, { language } = {}) {

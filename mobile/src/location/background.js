@@ -1,7 +1,10 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
 import { AppState } from "react-native";
+
 import { inOrder } from "~/device/inOrder";
+
+import { WATCH_OPTIONS } from "./subscribe";
 
 const TASK = "man-overboard-tracking";
 
@@ -25,9 +28,7 @@ export function onBackgroundReading(listener) {
 export const startBackgroundTracking = ({ title, body }) =>
   run(() =>
     Location.startLocationUpdatesAsync(TASK, {
-      accuracy: Location.Accuracy.BestForNavigation,
-      timeInterval: 1000,
-      distanceInterval: 0,
+      ...WATCH_OPTIONS,
       activityType: Location.ActivityType.OtherNavigation,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,

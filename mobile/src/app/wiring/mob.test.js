@@ -1,0 +1,215 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act } from "@testing-library/react-native";
+import { speaker } from "expo-audio";
+import { disk } from "expo-file-system";
+import { heldTags } from "expo-keep-awake";
+import * as Location from "expo-location";
+import { homeScreen } from "expo-quick-actions";
+import { voice } from "expo-speech";
+import { Platform, Vibration } from "react-native";
+
+import { destination } from "#core/geo.js";
+import {
+  fallOverboard,
+  holdEnd,
+  isShown,
+  sailTo,
+  shown,
+  sleep,
+  storedEvents,
+} from "#testing/mob";
+import {
+  gpsFix,
+  kill,
+  launch,
+  OFF_BREST,
+  press,
+  setAppState,
+  wait,
+} from "#testing/phone";
+import { checkLocationAccess } from "~/stores/locationAccess";
+import { loadTrack, useMobTrail } from "~/stores/mobTrail";
+
+const sentences = () => voice.spoken.map(({ text }) => text);
+
+async function stayAt(metres, seconds) {
+  for (let passed = 0; passed < seconds; passed += 1) await sailTo(metres);
+}
+
+test("the alarm plays in silent mode and vibrates, and silencing it ends nothing", async () => {
+  const [vibrate, cancel] = ["vibrate", "cancel"].map((name) =>
+    jest.spyOn(Vibration, name),
+  );
+  await fallOverboard();
+  expect(speaker).toMatchObject({
+    playing: true,
+    mode: { playsInSilentMode: true, shouldPlayInBackground: true },
+  });
+  expect(vibrate).toHaveBeenCalledTimes(1);
+  expect(sentences()).toEqual([]);
+
+  await press("mob-silence");
+  expect(speaker).toMatchObject({ playing: false, active: true });
+  expect(cancel).toHaveBeenCalled();
+  await sailTo(150, { course: 310 });
+  expect(sentences()).toEqual([
+    "Bearing two seven zero. 150 metres. Turn left 40.",
+  ]);
+
+  await holdEnd();
+  await press("mob-button");
+  expect(speaker).toMatchObject({ playing: true, plays: 2 });
+});
+
+test("the voice follows the alarm in the user's language, never queues, and can be muted", async () => {
+  await fallOverboard({ settings: { language: "fr" } });
+  await stayAt(50, 4);
+  expect(sentences()).toEqual([]);
+  await stayAt(50, 8);
+  expect(voice.spoken).toHaveLength(2);
+  expect(voice.spoken[0].language).toBe(Platform.OS === "ios" ? "fr-FR" : "fr");
+  expect(voice.queue).toEqual([
+    expect.stringMatching(/^Cap deux sept zéro\. 50 mètres\./),
+  ]);
+
+  await press("mob-mute");
+  await stayAt(50, 8);
+  expect(voice.spoken).toHaveLength(2);
+  await press("mob-unmute");
+  await sailTo(3704);
+  expect(sentences().at(-1)).toMatch(/2,0 milles/);
+});
+
+test("behind the dialer the track goes on and the voice waits for the app's return", async () => {
+  await fallOverboard();
+  await press("mob-call-rescue");
+  await press("distress-call-bar");
+  expect(speaker.playing).toBe(false);
+  await setAppState("background");
+  for (let step = 1; step <= 8; step += 1) await sailTo(step * 10);
+  expect(sentences()).toEqual([]);
+  expect(await loadTrack(storedEvents()[0].id)).toHaveLength(9);
+
+  await setAppState("active");
+  await sailTo(90);
+  expect(sentences()).toEqual([expect.stringMatching(/90 metres/)]);
+});
+
+test("with the screen off and no timers, fixes alone keep the track and the voice going", async () => {
+  await fallOverboard();
+  expect([...Location.system.tasks.values()]).toMatchObject([
+    {
+      pausesUpdatesAutomatically: false,
+      foregroundService: { notificationTitle: "Man overboard" },
+    },
+  ]);
+  await setAppState("background");
+  for (let step = 1; step <= 12; step += 1) {
+    sleep(5000);
+    await gpsFix({
+      ...destination(OFF_BREST, step * 15, 90),
+      speed: 3,
+      course: 90,
+    });
+  }
+  expect(sentences().length).toBeGreaterThanOrEqual(5);
+
+  await setAppState("active");
+  expect(shown("mob-metres")).toHaveTextContent("180 m");
+  expect(shown("mob-elapsed")).toHaveTextContent("01:00");
+  expect(isShown("mob-state-old")).toBe(false);
+});
+
+test("after a sleep with no fix the figures are old at once, and the voice says so", async () => {
+  await fallOverboard();
+  await sailTo(100);
+  await setAppState("background");
+  sleep(60_000);
+  await setAppState("active");
+  expect(shown("mob-state-old")).toHaveTextContent(/60 s old/);
+  await wait(1100);
+  expect(sentences()).toEqual([expect.stringMatching(/^GPS lost/)]);
+});
+
+test("leaving the screen keeps everything running, and the end stops everything", async () => {
+  await fallOverboard();
+  await press("header-back");
+  await sailTo(100);
+  expect(isShown("map-speed")).toBe(true);
+  expect(shown("mob-banner")).toHaveTextContent(/270° · 100 m/);
+  expect([heldTags.size, Location.system.tasks.size]).toEqual([1, 1]);
+
+  await press("mob-banner");
+  await holdEnd();
+  await press("mob-done");
+  await stayAt(100, 6);
+  expect(isShown("mob-banner")).toBe(false);
+  expect([heldTags.size, Location.system.tasks.size]).toEqual([0, 0]);
+  expect(speaker).toMatchObject({ playing: false, active: false });
+  expect(sentences()).toEqual([]);
+});
+
+test("a restart keeps the track, and time does not go back with the phone's clock", async () => {
+  await fallOverboard();
+  for (const metres of [10, 20, 30]) await sailTo(metres);
+  await kill();
+  sleep(-3600_000);
+  await launch();
+
+  expect(shown("mob-elapsed")).toHaveTextContent("00:03");
+  expect(
+    useMobTrail.getState().points.map(({ elapsedMs }) => elapsedMs),
+  ).toEqual([0, 1000, 2000, 3000]);
+  expect(speaker.plays).toBe(1);
+});
+
+test("the home-screen action marks from a cold start, and joins an event that was forgotten", async () => {
+  await launch();
+  expect(homeScreen.items).toMatchObject([{ title: "Man overboard" }]);
+  await gpsFix(OFF_BREST);
+  await act(async () => homeScreen.choose(homeScreen.items[0]));
+  expect(isShown("mob-screen")).toBe(true);
+  await kill();
+
+  sleep(86_400_000);
+  homeScreen.launchWith(homeScreen.items[0]);
+  await launch();
+  await sailTo(9000);
+  await press("mob-offer-accept");
+  await sailTo(9020);
+  expect(shown("mob-metres")).toHaveTextContent("20 m");
+  expect(storedEvents()).toMatchObject([
+    { ...OFF_BREST, status: "active", marks: [{}, { lateMs: 1000 }] },
+  ]);
+});
+
+test("guidance runs when nothing can be saved, and the mark is saved as soon as it can be", async () => {
+  await launch();
+  await gpsFix(OFF_BREST);
+  const working = AsyncStorage.setItem.getMockImplementation();
+  AsyncStorage.setItem.mockRejectedValue(new Error("No space left on device"));
+  disk.full = true;
+  await press("mob-button");
+  await sailTo(70);
+  AsyncStorage.setItem.mockImplementation(working);
+  expect(shown("mob-metres")).toHaveTextContent("70 m");
+  expect(isShown("storage-failing")).toBe(true);
+  expect(storedEvents()).toEqual([]);
+
+  await wait(1100);
+  expect(storedEvents()).toMatchObject([OFF_BREST]);
+});
+
+test("tracking starts when location is allowed during the event", async () => {
+  Location.system.status = "denied";
+  await launch();
+  await press("mob-button");
+  expect(isShown("position-unavailable")).toBe(true);
+  expect(isShown("mob-foreground-only")).toBe(true);
+
+  Location.system.status = "granted";
+  await act(checkLocationAccess);
+  await wait();
+  expect(Location.system.tasks.size).toBe(1);
+  expect(isShown("mob-foreground-only")).toBe(false);
+});

@@ -1,0 +1,269 @@
+import { act, fireEvent, within } from "@testing-library/react-native";
+import { speaker } from "expo-audio";
+import { File } from "expo-file-system";
+import { openURL } from "expo-linking";
+import * as Location from "expo-location";
+import { shareAsync } from "expo-sharing";
+import { voice } from "expo-speech";
+
+import { destination } from "#core/geo.js";
+import {
+  fallOverboard,
+  holdEnd,
+  isShown,
+  sailTo,
+  shown,
+  sleep,
+  storedEvents,
+} from "#testing/mob";
+import {
+  gpsFix,
+  kill,
+  launch,
+  OFF_BREST,
+  press,
+  screen,
+  wait,
+} from "#testing/phone";
+import { navigate } from "~/navigation/ref";
+
+const part = (text) => new RegExp(text.replace(/[.*()]/g, "\\$&"));
+
+describe("the mark", () => {
+  test("needs no speed or course, and is one event", async () => {
+    await launch();
+    await gpsFix({ lat: 60.2345, lon: 14.1234 });
+    await press("mob-button");
+    await press("mob-button");
+    await wait(10_000);
+    await gpsFix({ lat: 60.2346, lon: 14.1234, accuracy: 30 });
+
+    expect(storedEvents()).toMatchObject([
+      { lat: 60.2345, lon: 14.1234, marks: [{}] },
+    ]);
+    expect(shown("mob-lat")).toHaveTextContent("60° 14.070' N");
+    expect(shown("mob-lon")).toHaveTextContent("014° 07.404' E");
+    expect(shown("mob-bearing")).toHaveTextContent("180°");
+    expect(shown("mob-metres")).toHaveTextContent("11 m");
+    expect(isShown("mob-arrow")).toBe(false);
+  });
+
+  test("is the good fix, not the coarse one after it, and says how old that was", async () => {
+    await launch();
+    await gpsFix(OFF_BREST);
+    await wait(14_000);
+    await sailTo(700, { accuracy: 900 });
+    await press("mob-button");
+
+    expect(storedEvents()).toMatchObject([OFF_BREST]);
+    expect(shown("mob-doubt")).toHaveTextContent(/was 15 s old/);
+  });
+
+  test("keeps its time when no position ever comes, and rescue can still be called", async () => {
+    Location.watchPositionAsync.mockReturnValueOnce(new Promise(() => {}));
+    await launch({ firstRun: true });
+    await press("mob-button");
+
+    expect(storedEvents()).toMatchObject([
+      { lat: null, startedAt: "2027-01-06T14:03:22.000Z" },
+    ]);
+    expect(shown("mob-bearing")).toHaveTextContent("—");
+    await press("mob-call-rescue");
+    expect(shown("distress-mayday")).toHaveTextContent(
+      /MAN OVERBOARD at 14:03 UTC/,
+    );
+    await press("distress-call-bar");
+    expect(openURL).toHaveBeenCalledWith("tel:196");
+  });
+
+  test("takes the first fix that comes, and is labelled late", async () => {
+    await launch();
+    await press("mob-button");
+    await wait(7000);
+    await sailTo(0);
+    await sailTo(50);
+
+    expect(shown("mob-doubt")).toHaveTextContent(
+      /^Late mark: the position came 8 s after/,
+    );
+    expect(shown("mob-metres")).toHaveTextContent("50 m");
+  });
+
+  test("stays when MOB is pressed again, and the further mark is on offer", async () => {
+    await fallOverboard();
+    await wait(3000);
+    await sailTo(100);
+    await press("mob-button");
+    await sailTo(130);
+    expect(shown("mob-metres")).toHaveTextContent("130 m");
+
+    await press("mob-offer-accept");
+    expect(shown("mob-target")).toHaveTextContent("Bearing to mark 2");
+    expect(shown("mob-metres")).toHaveTextContent("30 m");
+    expect(storedEvents()).toMatchObject([
+      { ...OFF_BREST, marks: [OFF_BREST, {}] },
+    ]);
+  });
+});
+
+describe("guidance", () => {
+  test("gives the turn the short way round north, and none from an old fix", async () => {
+    await fallOverboard();
+    const south = destination(OFF_BREST, 200, 180);
+    const arrow = () =>
+      screen.getByTestId("mob-arrow", { includeHiddenElements: true });
+    await sailTo(0, { ...south, course: 1 });
+    expect(arrow()).toHaveStyle({ transform: [{ rotate: "-1deg" }] });
+    await sailTo(0, { ...south, course: 359 });
+    expect(arrow()).toHaveStyle({ transform: [{ rotate: "1deg" }] });
+    await sailTo(0, { ...south, course: 40 });
+    expect(shown("mob-turn")).toHaveTextContent("Turn left 40°");
+
+    await wait(11_100);
+    expect(shown("mob-state-old")).toHaveTextContent(
+      "GPS lost: figures 11 s old",
+    );
+    expect(shown("mob-bearing")).toHaveTextContent("000°");
+    expect(isShown("mob-turn")).toBe(false);
+  });
+
+  test("estimates the drift from a sighting, labelled, and leaves the mark alone", async () => {
+    await fallOverboard();
+    sleep(299_000);
+    await sailTo(154.33);
+    expect(shown("mob-drifting")).toHaveTextContent(
+      /The mark is not the person/,
+    );
+    await press("mob-seen");
+    expect(shown("mob-drift")).toHaveTextContent("Set 090°, drift 1.0 kn");
+
+    sleep(299_000);
+    await sailTo(0);
+    await press("mob-steer-estimate");
+    expect(shown("mob-target")).toHaveTextContent("Bearing to the estimate");
+    expect(shown("mob-bearing")).toHaveTextContent("090°");
+    expect(shown("mob-metres")).toHaveTextContent("309 m");
+    expect(shown("mob-lon")).toHaveTextContent("004° 47.250' W");
+
+    await press("mob-unsee");
+    expect(shown("mob-target")).toHaveTextContent("Bearing to the mark");
+  });
+
+  test("puts the casualty first on Distress, with one tap back", async () => {
+    await fallOverboard();
+    await sailTo(500);
+    await press("mob-call-rescue");
+
+    expect(
+      within(shown("distress-mob")).getByTestId("distress-mob-lon"),
+    ).toHaveTextContent("004° 47.250' W");
+    expect(shown("distress-mob-time")).toHaveTextContent(/14:03 UTC/);
+    expect(shown("distress-lon")).toHaveTextContent("004° 46.844' W");
+    expect(shown("distress-mayday")).toHaveTextContent(
+      /MAN OVERBOARD in position 48° 21.500' N.*004° 47.250' W/,
+    );
+    expect(shown("mob-banner")).toHaveTextContent(/270° · 500 m/);
+
+    await press("mob-banner");
+    await press("mob-recovery");
+    expect(shown("mob-recovery-advice")).toHaveTextContent(/float, not swim/);
+  });
+});
+
+describe("the end", () => {
+  test("takes a 2 s press, can be undone, and leaves a record to export", async () => {
+    await fallOverboard();
+    await sailTo(40);
+    await press("mob-end");
+    await holdEnd(1900);
+    await wait(1000);
+    expect(storedEvents()).toMatchObject([{ status: "active" }]);
+
+    await holdEnd();
+    expect(storedEvents()).toMatchObject([{ status: "ended" }]);
+    await press("mob-resume");
+    await sailTo(80);
+    expect(shown("mob-metres")).toHaveTextContent("80 m");
+    expect(shown("mob-elapsed")).toHaveTextContent("00:06");
+
+    await holdEnd();
+    await kill();
+    await launch({ path: "mob-history" });
+    await press("mob-history-row");
+    await press("mob-export");
+    const gpx = await new File(shareAsync.mock.calls[0][0]).text();
+    expect(gpx).toMatch(part('<wpt lat="48.358333" lon="-4.787500">'));
+    expect(gpx).toMatch(
+      part(`lon="${destination(OFF_BREST, 80, 90).lon.toFixed(6)}"`),
+    );
+
+    await press("mob-delete");
+    await press("mob-delete-confirm");
+    expect(storedEvents()).toEqual([]);
+  });
+
+  test("is a question for a screen reader", async () => {
+    await fallOverboard();
+    fireEvent(shown("mob-end"), "accessibilityAction", {
+      nativeEvent: { actionName: "activate" },
+    });
+    await wait();
+    expect(storedEvents()).toMatchObject([{ status: "active" }]);
+    await press("mob-end-confirm");
+    expect(storedEvents()).toMatchObject([{ status: "ended" }]);
+  });
+});
+
+describe("a drill", () => {
+  async function startDrill() {
+    await launch({ path: "mob-drill" });
+    await gpsFix(OFF_BREST);
+    await press("mob-drill-start");
+  }
+
+  test("has the same screen and sounds, calls nobody, and gives the time taken", async () => {
+    await startDrill();
+    expect(screen.getByText("DRILL: man overboard")).toBeOnTheScreen();
+    expect(speaker.playing).toBe(true);
+    await wait(4000);
+    await sailTo(60);
+    expect(shown("mob-metres")).toHaveTextContent("60 m");
+    expect(voice.spoken[0].text).toMatch(/^Drill\./);
+
+    await press("mob-call-rescue");
+    expect(shown("mob-rehearsal")).toHaveTextContent(
+      /MAN OVERBOARD in position/,
+    );
+    expect(openURL).not.toHaveBeenCalled();
+    await press("mob-rehearsal-close");
+
+    await holdEnd();
+    expect(shown("mob-time-taken")).toHaveTextContent("00:07");
+    expect(isShown("mob-resume")).toBe(false);
+  });
+
+  test("leaves Distress and the MOB button real", async () => {
+    await startDrill();
+    await act(async () => navigate("Distress"));
+    expect(isShown("distress-mob")).toBe(false);
+    await press("distress-call-bar");
+    expect(openURL).toHaveBeenCalledWith("tel:196");
+
+    await press("mob-button");
+    expect(isShown("mob-screen")).toBe(true);
+    expect(screen.queryByText("DRILL: man overboard")).toBeNull();
+    expect(storedEvents()).toMatchObject([
+      { drill: true, status: "ended" },
+      { drill: false, status: "active" },
+    ]);
+  });
+
+  test("is ended by a restart, with its tracking", async () => {
+    await startDrill();
+    await kill();
+    await launch();
+    expect(isShown("map-speed")).toBe(true);
+    expect(storedEvents()).toMatchObject([{ status: "ended" }]);
+    expect(Location.system.tasks.size).toBe(0);
+  });
+});
