@@ -54,13 +54,14 @@ function update(change) {
   if (book.active) commit(logbook.updateActive(book, readClocks(), change));
 }
 
-/** Reads the stored events, unless that is done, and repeats any write that failed. */
+/** Catches up after a start or a sleep: reads the stored events once, counts the time, repeats failed writes. */
 export async function syncMob() {
   const stored = useMob.getState().loaded
     ? null
     : await readEvents().catch(() => null);
   const book = useMob.getState();
-  if (book.loaded || !stored) return commit(book);
+  if (book.loaded || !stored)
+    return commit(logbook.updateActive(book, readClocks()));
   const events = stored.filter(logbook.isEvent);
   const restored = logbook.restore(book, events, readClocks());
   const before = [...events, ...logbook.eventsOf(book)];

@@ -19,11 +19,11 @@ export async function openTrail(id) {
   useMobTrail.setState({ id, points: [] });
   const stored = await loadTrack(id).catch(() => []);
   useMobTrail.setState((trail) => {
-    const since = trail.points[0]?.elapsedMs ?? Infinity;
-    const earlier = stored.filter(({ elapsedMs }) => elapsedMs < since);
-    return trail.id === id && earlier.length > 0
-      ? { points: recentTrail([...earlier, ...trail.points]) }
-      : trail;
+    if (trail.id !== id || stored.length === 0) return trail;
+    const newer = trail.points.filter(
+      ({ elapsedMs }) => elapsedMs > stored.at(-1).elapsedMs,
+    );
+    return { points: recentTrail([...stored, ...newer]) };
   });
 }
 

@@ -61,9 +61,10 @@ function countSeconds() {
   return () => clearTimeout(timer);
 }
 
-function followPosition({ fix, access }, before) {
+function followPosition({ fix, reading, access }, before) {
   if (access !== before.access) holdDevice();
-  if (!fix || fix === before.fix) return;
+  // A fix without a reading is the last one of an earlier run.
+  if (!reading || fix === before.fix) return;
   takeFix(fix);
   extendTrail(useMob.getState().active, fix);
 }
@@ -72,12 +73,12 @@ function followPosition({ fix, access }, before) {
 function runEvent() {
   const { active, boat } = useMob.getState();
   openTrail(active.id);
-  if (boat) extendTrail(active, boat);
+  if (boat && active.elapsedMs === 0) extendTrail(active, boat);
   holdDevice();
   return [
     countSeconds(),
     usePosition.subscribe(followPosition),
-    onReturn(tickMob),
+
     onReturn(holdDevice),
     speakGuidance(),
   ];

@@ -6,6 +6,7 @@ import { isPlaced } from "#core/mob/marks.js";
 import Card, { CARD_INSET } from "~/components/Card";
 import PositionReadout from "~/components/PositionReadout";
 import Text from "~/components/Text";
+import TextMark from "~/containers/TextMark";
 import useContentWidth from "~/hooks/useContentWidth";
 import useGuidance from "~/hooks/useGuidance";
 import useMarkWords from "~/hooks/useMarkWords";
@@ -64,6 +65,7 @@ export default function Casualty() {
             })}
           </Text>
         ))}
+      <TextMark mark={mark} testID="distress-text-contacts" />
     </Card>
   );
 }

@@ -66,7 +66,7 @@ export default function Guidance() {
             <FirstActions />
             <LivePlot />
             <Drift />
-            <MarkCard />
+            <MarkCard drill={drill} />
           </>
         )}
       </ScrollView>

@@ -12,11 +12,12 @@ import { isPlaced } from "#core/mob/marks.js";
 import Card, { CARD_INSET } from "~/components/Card";
 import Figure from "~/components/Figure";
 import Text from "~/components/Text";
+import TextMark from "~/containers/TextMark";
 import useContentWidth from "~/hooks/useContentWidth";
 import { useMob } from "~/stores/mob";
 
 /** The mark being followed, and when the event began. */
-export default function MarkCard() {
+export default function MarkCard({ drill }) {
   const { t, i18n } = useTranslation("mob");
   const width = useContentWidth() - CARD_INSET;
   const mark = useMob(({ active }) => active && followedMark(active));
@@ -51,6 +52,7 @@ export default function MarkCard() {
           {formatClock(startedAt, { seconds: true })}
         </Text>
       </Text>
+      {!drill && <TextMark mark={mark} testID="mob-text-contacts" />}
       {foregroundOnly && (
         <Text
           testID="mob-foreground-only"
