@@ -84,6 +84,7 @@ function absorb(event, other) {
   });
   return {
     ...addMarks(event, other.marks.map(shift)),
+    lastPressMs: shift({ elapsedMs: other.lastPressMs }).elapsedMs,
     sightings: [...event.sightings, ...other.sightings.map(shift)],
   };
 }

@@ -27,8 +27,8 @@ export default function FirstActions() {
       {Object.entries(ACTIONS).map(([action, icon]) => (
         <View key={action} role="listitem" style={styles.action}>
           <Icon name={icon} size={22} tone="danger" />
-          <Text size={15} style={styles.words}>
-            <Text size={15} weight="bold">
+          <Text size={15} maxScale={1.5} style={styles.words}>
+            <Text size={15} maxScale={1.5} weight="bold">
               {t(`${action}.verb`)}
             </Text>{" "}
             {t(`${action}.rest`)}

@@ -18,7 +18,7 @@ export default function MobPlot({ overlays }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   frame: {
-    height: 260,
+    height: 228,
     overflow: "hidden",
     borderRadius: RADIUS,
     borderWidth: 1,

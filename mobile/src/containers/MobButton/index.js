@@ -31,7 +31,7 @@ export default function MobButton() {
         MOB
       </Text>
       <Text
-        size={11}
+        size={10}
         maxScale={1}
         weight="semibold"
         numberOfLines={1}

@@ -8,13 +8,11 @@ import {
   formatPosition,
   SPEED_UNITS,
 } from "#core/format/index.js";
-import { markNumber } from "#core/mob/event.js";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
-import Choice from "~/components/Choice";
 import Text from "~/components/Text";
 import useGuidance from "~/hooks/useGuidance";
-import { removeSighting, steerTo } from "~/stores/mob";
+import { removeSighting } from "~/stores/mob";
 
 const KNOTS = SPEED_UNITS.kn;
 
@@ -40,45 +38,12 @@ function Estimate({ estimate }) {
   );
 }
 
-/** The choice of where to steer, and what the sightings say of the drift. */
+/** What the sightings say of the drift, or how to get some. */
 export default function Drift() {
   const { t } = useTranslation("mob");
-  const guidance = useGuidance();
-  if (!guidance) return null;
-
-  const { event, places, kind } = guidance;
-  const { markId } = event.target;
-  const { sighting, estimate } = places;
-  const marks = event.marks.map(({ id, at }) => ({
-    value: id,
-    label: t("target.numbered", {
-      number: markNumber(event, id),
-      time: formatClock(at),
-    }),
-  }));
-  const kinds = Object.keys(places)
-    .filter((each) => places[each])
-    .map((value) => ({ value, label: t(`target.${value}`) }));
+  const { sighting, estimate } = useGuidance()?.places ?? {};
   return (
     <Card>
-      {marks.length > 1 && (
-        <Choice
-          testID="mob-follow"
-          label={t("target.follow")}
-          options={marks}
-          value={markId}
-          onChange={(id) => steerTo({ markId: id, kind: "mark" })}
-        />
-      )}
-      {sighting && (
-        <Choice
-          testID="mob-steer"
-          label={t("target.label")}
-          options={kinds}
-          value={kind}
-          onChange={(chosen) => steerTo({ markId, kind: chosen })}
-        />
-      )}
       {estimate ? (
         <Estimate estimate={estimate} />
       ) : (

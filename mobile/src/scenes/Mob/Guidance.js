@@ -17,8 +17,11 @@ import Instruments from "./Instruments";
 import LivePlot from "./LivePlot";
 import MarkCard from "./MarkCard";
 import MarkNotices from "./MarkNotices";
+import Targets from "./Targets";
 import Tools from "./Tools";
 
+// After this the first actions give their place to the plot.
+const FIRST_MINUTES_MS = 120_000;
 const CONTENT = [CONTENT_STYLE, { gap: SPACE.s, paddingTop: SPACE.s }];
 
 /** The figures stay on top and the two ways out under the thumb, while the rest scrolls. */
@@ -27,6 +30,10 @@ export default function Guidance() {
   const navigation = useNavigation();
   const drill = useMob(({ active }) => active?.drill);
   const offeredId = useMob(({ active }) => active?.offeredId);
+  const justMarked = useMob(
+    ({ active }) =>
+      active && active.elapsedMs - active.lastPressMs < FIRST_MINUTES_MS,
+  );
   const scroll = useRef(null);
   // The first frame is the figures alone, so that a slow phone shows them sooner.
   const settled = useDeferredValue(true, false);
@@ -60,12 +67,14 @@ export default function Guidance() {
       <ScrollView ref={scroll} tabIndex={0} contentContainerStyle={CONTENT}>
         {settled && (
           <>
+            <Tools />
             <PositionNotice accessOnly />
             <MarkNotices />
-            <Tools />
-            <FirstActions />
+            <Targets />
+            {justMarked && <FirstActions />}
             <LivePlot />
             <Drift />
+            {!justMarked && <FirstActions />}
             <MarkCard drill={drill} />
           </>
         )}

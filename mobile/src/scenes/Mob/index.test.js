@@ -4,6 +4,7 @@ import { File } from "expo-file-system";
 import { openURL } from "expo-linking";
 import * as Location from "expo-location";
 import { shareAsync } from "expo-sharing";
+import { sendSMSAsync } from "expo-sms";
 import { voice } from "expo-speech";
 
 import { destination } from "#core/geo.js";
@@ -26,6 +27,7 @@ import {
   wait,
 } from "#testing/phone";
 import { navigate } from "~/navigation/ref";
+import { saveEmergencyContact } from "~/stores/emergencyContacts";
 
 const part = (text) => new RegExp(text.replace(/[.*()]/g, "\\$&"));
 
@@ -147,6 +149,22 @@ describe("guidance", () => {
 
     await press("mob-unsee");
     expect(shown("mob-target")).toHaveTextContent("Bearing to the mark");
+  });
+
+  test("texts the mark to the emergency contacts, once there are some", async () => {
+    await fallOverboard();
+    expect(isShown("mob-text-contacts")).toBe(false);
+    await act(async () =>
+      saveEmergencyContact({ name: "Anne", phone: "+33199005678" }),
+    );
+    await sailTo(500);
+    await press("mob-text-contacts");
+    expect(sendSMSAsync).toHaveBeenCalledWith(
+      ["+33199005678"],
+      expect.stringMatching(
+        /^MAN OVERBOARD: 48° 21.500' N.*004° 47.250' W \(±5 m\), 14:03 UTC\./,
+      ),
+    );
   });
 
   test("puts the casualty first on Distress, with one tap back", async () => {
