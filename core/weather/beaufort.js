@@ -4,11 +4,3 @@ const LOWEST_KNOTS = [1, 4, 7, 11, 17, 22, 28, 34, 41, 48, 56, 64];
 /** The Beaufort force of a mean wind. It follows the rounded speed, so that the two always agree on screen. */
 export const beaufortForce = (knots) =>
   LOWEST_KNOTS.filter((lowest) => Math.round(knots) >= lowest).length;
-
-/** How hard a force is on a small boat: "light", "fresh", "strong", "gale" or "storm". */
-export function windBand(force) {
-  if (force <= 3) return "light";
-  if (force <= 5) return "fresh";
-  if (force <= 7) return "strong";
-  return force <= 9 ? "gale" : "storm";
-}

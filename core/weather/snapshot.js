@@ -5,8 +5,9 @@ const HOUR_MS = 3_600_000;
 const STEP_MS = 3 * HOUR_MS;
 const HORIZON_MS = 48 * HOUR_MS;
 const FRESH_FOR_MS = 3 * HOUR_MS;
-const REACH_M = 20 * METRES_PER_NM;
-const KEPT_SNAPSHOTS = 8;
+const BOAT_REACH_M = 20 * METRES_PER_NM;
+const SAME_PLACE_M = METRES_PER_NM;
+const KEPT_SNAPSHOTS = 16;
 const NEAR_GALE = 7;
 // The agency's alerts for gale-force wind and worse; not thunderstorms, winter storms or storm surge.
 const GALE_TITLE =
@@ -32,30 +33,36 @@ export function isOld(snapshot, now) {
   return !(age > -60_000 && age < FRESH_FOR_MS);
 }
 
-/** Whether a snapshot was made for somewhere within 20 NM of `point`. */
-export const isNear = (snapshot, point) =>
-  distanceM(snapshot, point) <= REACH_M;
+/** Whether a snapshot was made for somewhere within `reachM` of `point`. */
+export const isNear = (snapshot, point, reachM = BOAT_REACH_M) =>
+  distanceM(snapshot, point) <= reachM;
 
-/** Whether a snapshot can be shown for `point` without asking the server. */
+/** Whether a snapshot can be shown without asking the server. A `chosen` point wants its very own. */
 export const isFresh = (snapshot, point, now) =>
-  isNear(snapshot, point) && !isOld(snapshot, now);
+  isNear(snapshot, point, point.chosen ? SAME_PLACE_M : BOAT_REACH_M) &&
+  !isOld(snapshot, now);
 
-/** From a cache kept newest first: the newest snapshot near `point`, else the nearest, else null. */
-export function snapshotFor(cache, point) {
-  const byDistance = (a, b) => distanceM(a, point) - distanceM(b, point);
+/**
+ * The best of a cache kept newest first: the nearest fresh snapshot, else the newest near `point`.
+ * The boat, unlike a chosen point, falls back on the nearest of all. Null if there is none.
+ */
+export function snapshotFor(cache, point, now) {
+  const nearestFirst = [...cache].sort(
+    (a, b) => distanceM(a, point) - distanceM(b, point),
+  );
   return (
+    nearestFirst.find((snapshot) => isFresh(snapshot, point, now)) ??
     cache.find((snapshot) => isNear(snapshot, point)) ??
-    [...cache].sort(byDistance)[0] ??
-    null
+    (point.chosen ? null : (nearestFirst[0] ?? null))
   );
 }
 
-/** The cache with `snapshot` first, in place of those that it supersedes. */
+/** The cache with `snapshot` first, in place of any for the same place. */
 export const withSnapshot = (cache, snapshot) =>
-  [snapshot, ...cache.filter((other) => !isNear(other, snapshot))].slice(
-    0,
-    KEPT_SNAPSHOTS,
-  );
+  [
+    snapshot,
+    ...cache.filter((other) => !isNear(other, snapshot, SAME_PLACE_M)),
+  ].slice(0, KEPT_SNAPSHOTS);
 
 /** The first step of force 7 or more, if any. */
 export const firstGaleStep = ({ steps }) =>

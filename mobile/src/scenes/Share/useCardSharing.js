@@ -1,0 +1,47 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { shareFile } from "~/device/shareSheet";
+import { answerReminders } from "~/stores/liveSharing";
+import { refreshAge, usePosition } from "~/stores/position";
+
+import CardStudio from "./CardStudio";
+
+/** `share(photo)` makes a card of the present position and opens the share sheet. `studio` must be rendered. */
+export default function useCardSharing() {
+  const { t } = useTranslation("share");
+  const [{ subject, failed = false }, setState] = useState({});
+
+  function share(photo) {
+    refreshAge();
+    const position = usePosition.getState();
+    setState((state) =>
+      state.subject ? state : { subject: { position, photo } },
+    );
+  }
+
+  async function handOver(picture) {
+    try {
+      const { uri } = await picture;
+      // Android's sheet may answer only when the user comes back from the other app.
+      setState({});
+      await shareFile({
+        uri,
+        name: "position.jpg",
+        mimeType: "image/jpeg",
+        uti: "public.jpeg",
+        title: t("title"),
+      });
+      answerReminders();
+    } catch {
+      setState({ failed: true });
+    }
+  }
+
+  return {
+    share,
+    failed,
+    busy: Boolean(subject),
+    studio: subject && <CardStudio {...subject} onPicture={handOver} />,
+  };
+}

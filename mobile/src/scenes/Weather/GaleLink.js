@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+
+import { beaufortForce } from "#core/weather/beaufort.js";
+import { callsForGaleAdvice, firstGaleStep } from "#core/weather/snapshot.js";
+import Row from "~/components/Row";
+import useGoTo from "~/hooks/useGoTo";
+
+import { dayAndClock } from "./days";
+
+/** Leads to the gale advice when the forecast or an alert calls for it. */
+export default function GaleLink({ snapshot, now }) {
+  const { t, i18n } = useTranslation("weather");
+  const goTo = useGoTo();
+  if (!callsForGaleAdvice(snapshot)) return null;
+
+  const step = firstGaleStep(snapshot);
+  const title = step
+    ? t("gale.forecast", {
+        force: beaufortForce(step.windKn),
+        time: dayAndClock(step.time, now, i18n.language),
+      })
+    : t("gale.alert");
+  return (
+    <Row
+      testID="weather-gale-advice"
+      icon="windsock"
+      tone="danger"
+      title={title}
+      description={t("gale.advice")}
+      onPress={() => goTo("Advice", { group: "gale" })}
+    />
+  );
+}
