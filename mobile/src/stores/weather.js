@@ -25,7 +25,7 @@ function problemOf({ response }) {
 export async function fetchWeather({ lat, lon }) {
   try {
     const { data } = await http.get("/weather", {
-      params: { lat: lat.toFixed(4), lon: lon.toFixed(4) },
+      params: { lat: lat.toFixed(5), lon: lon.toFixed(5) },
     });
     // A marina's Wi-Fi answers everything with its own sign-in page.
     if (!isSnapshot(data)) return "failed";

@@ -11,11 +11,9 @@ export default function Coverage({ snapshot }) {
       <Text variant="small" muted>
         {t("legend")}
       </Text>
-      {snapshot.source === "us" && (
-        <Text variant="small" muted>
-          {t("alerts.reach")}
-        </Text>
-      )}
+      <Text variant="small" muted>
+        {t(`warnings.${snapshot.source}`)}
+      </Text>
       <Text testID="weather-model" variant="small" muted>
         {t("model", {
           time: formatDateTime(snapshot.modelRunAt, {

@@ -14,19 +14,23 @@ export default function GaleLink({ snapshot, now }) {
   if (!callsForGaleAdvice(snapshot)) return null;
 
   const step = firstGaleStep(snapshot);
-  const title = step
-    ? t("gale.forecast", {
-        force: beaufortForce(step.windKn),
-        time: dayAndClock(step.time, now, i18n.language),
-      })
-    : t("gale.alert");
+  const first = step && beaufortForce(step.windKn);
+  const peak = Math.max(
+    ...snapshot.steps.map(({ windKn }) => beaufortForce(windKn)),
+  );
+  const [title, description] = step
+    ? [
+        t(peak > first ? "gale.forces" : "gale.force", { first, peak }),
+        t("gale.from", { time: dayAndClock(step.time, now, i18n.language) }),
+      ]
+    : [t("gale.alert"), t("gale.advice")];
   return (
     <Row
       testID="weather-gale-advice"
       icon="windsock"
       tone="danger"
       title={title}
-      description={t("gale.advice")}
+      description={description}
       onPress={() => goTo("Advice", { group: "gale" })}
     />
   );

@@ -20,8 +20,8 @@ export function dayTitle(time, language) {
   return title[0].toUpperCase() + title.slice(1);
 }
 
-/** `14:05` today, and `Thu 7, 14:05` on any other day. */
+/** `14:05` today, and `Thu 14:05` on any other day. */
 export const dayAndClock = (time, now, language) =>
   isSameDay(time, now)
     ? formatClock(time)
-    : `${spell(time, language, { weekday: "short" })} ${new Date(time).getDate()}, ${formatClock(time)}`;
+    : `${spell(time, language, { weekday: "short" })} ${formatClock(time)}`;

@@ -109,7 +109,7 @@ test("a chosen point needs no fix, and force 7 leads to the gale advice", async 
   serveWeather({ step: { windKn: 28, waveM: null } });
   await launch({ path: "weather?lat=47.5&lon=-3.25" });
   await wait();
-  expect(calls()[0].params).toEqual({ lat: "47.5000", lon: "-3.2500" });
+  expect(calls()[0].params).toEqual({ lat: "47.50000", lon: "-3.25000" });
   expect(shown("weather-step")[0]).toHaveAccessibleName(
     /force 7.*Waves unknown/,
   );
