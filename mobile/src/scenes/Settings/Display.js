@@ -9,7 +9,9 @@ import {
   THEME_CHOICES,
   useSettings,
 } from "~/stores/settings";
+import { SPACE } from "~/theme";
 
+const FIELDS = { gap: SPACE.l };
 // Each language under its own name, for someone who cannot read the current one.
 const LANGUAGE_NAMES = { en: "English", fr: "Français" };
 const THEME_ICONS = {
@@ -24,7 +26,7 @@ export default function Display() {
   const { language, theme, night } = useSettings();
   return (
     <Section title={t("title")}>
-      <Card>
+      <Card style={FIELDS}>
         <Choice
           testID="settings-language"
           label={t("language")}

@@ -6,7 +6,9 @@ import Choice from "~/components/Choice";
 import Section from "~/components/Section";
 import useFormat from "~/hooks/useFormat";
 import { changeSettings } from "~/stores/settings";
+import { SPACE } from "~/theme";
 
+const FIELDS = { gap: SPACE.l };
 const SAMPLE_LATITUDE = 48.358333;
 
 export default function Units() {
@@ -14,7 +16,7 @@ export default function Units() {
   const { language, speedUnit, coordFormat } = useFormat();
   return (
     <Section title={t("title")}>
-      <Card>
+      <Card style={FIELDS}>
         <Choice
           testID="settings-speed"
           label={t("speed")}

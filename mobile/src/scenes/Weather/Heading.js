@@ -25,18 +25,14 @@ export default function Heading({
   const { t } = useTranslation("weather");
   const format = useFormat();
   const distance = point && formatDistance(distanceM(snapshot, point), format);
+  const elsewhere = !point || greyed === "far";
+  const place = elsewhere ? "last" : point.chosen ? "chosen" : "boat";
   return (
     <>
       <View style={styles.line}>
         <View style={styles.words}>
           <Text variant="heading" role="heading" aria-level={2}>
-            {t(
-              point
-                ? point.chosen
-                  ? "place.chosen"
-                  : "place.boat"
-                : "place.last",
-            )}
+            {t(`place.${place}`)}
           </Text>
           <Text testID="weather-position" variant="small" muted>
             {formatPosition(snapshot, format)}
