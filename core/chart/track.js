@@ -1,5 +1,7 @@
 const RECENT_POINTS = 90;
 const OLDER_POINTS = 120;
+// Google's map takes 180° for -180°.
+const EDGE = 179.999999;
 
 /**
  * At most about 200 points of a track, however long: the latest all kept, the older ones
@@ -12,4 +14,20 @@ export function thinTrack(track) {
   const points = [];
   for (let at = 0; at < older; at += stride) points.push(track[at]);
   return points.concat(track.slice(older));
+}
+
+/** The track in parts that each stay on one side of 180°, and meet there. */
+export function splitAt180(track) {
+  const parts = [[]];
+  track.forEach((point, at) => {
+    const last = track[at - 1];
+    if (last && Math.abs(point.lon - last.lon) > 180) {
+      const edge = last.lon > 0 ? EDGE : -EDGE;
+      const lat = (last.lat + point.lat) / 2;
+      parts.at(-1).push({ lat, lon: edge });
+      parts.push([{ lat, lon: -edge }]);
+    }
+    parts.at(-1).push(point);
+  });
+  return parts.filter((part) => part.length > 1);
 }

@@ -8,8 +8,8 @@ import {
   worldPoints,
 } from "./projection.js";
 
-export const MIN_ZOOM = 2;
-export const MAX_ZOOM = 17;
+export const MIN_ZOOM = 3;
+export const MAX_ZOOM = 16;
 // Close enough to tell apart two points 10 m from each other.
 const MAX_FIT_ZOOM = 20;
 
