@@ -13,6 +13,7 @@ import { EntryNotices } from "./EntryNotices.jsx";
 import { HistoryPanel } from "./HistoryPanel.jsx";
 import { PositionPanel } from "./PositionPanel.jsx";
 import { RescuePanel } from "./RescuePanel.jsx";
+import { SiblingsPanel } from "./SiblingsPanel.jsx";
 
 function backToList({ key, target }) {
   if (key !== "Escape" || target.closest("dialog")) return;
@@ -71,6 +72,7 @@ function Entry({ entry, justMerged }) {
         </div>
         <div className="stack">
           <BoatPanel entry={entry} />
+          <SiblingsPanel siblings={entry.siblings} />
           <HistoryPanel entry={entry} />
         </div>
       </div>

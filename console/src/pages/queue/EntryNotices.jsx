@@ -1,11 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { Link } from "wouter";
 
 import { formatAge } from "#core/format/index.js";
 
 import { Notice, Time } from "../../parts/index.js";
-import { entryPath } from "./entries.js";
-import { EntryChips, summary } from "./EntryChips.jsx";
 
 /** What an operator must know before acting on an open entry. */
 export function EntryNotices({ entry }) {
@@ -35,20 +32,6 @@ export function EntryNotices({ entry }) {
             })}
           </strong>{" "}
           {t("warnings.lateAdvice")}
-        </Notice>
-      )}
-      {entry.siblings.length > 0 && (
-        <Notice>
-          {entry.siblings.map((other) => (
-            <p key={other.id} className="row">
-              {t("samePhone")}
-              <Link href={entryPath(other)}>
-                <span className="reference">{other.reference}</span> ·{" "}
-                {summary(other, t)}
-              </Link>
-              <EntryChips entry={other} />
-            </p>
-          ))}
         </Notice>
       )}
     </>
