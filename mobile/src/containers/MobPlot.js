@@ -10,7 +10,7 @@ export default function MobPlot({ overlays }) {
   return (
     <View testID="mob-plot" style={styles.frame}>
       <ErrorBoundary fallback={null}>
-        {overlays && <Plot fit overlays={overlays} />}
+        <Plot fit overlays={overlays} />
       </ErrorBoundary>
     </View>
   );

@@ -13,11 +13,13 @@ import { usePosition } from "./position";
 
 /**
  * The logbook (`active`, `past`, `loaded`), with `boat`, the fix that guidance starts from,
- * and `foregroundOnly`, true when the system refused to track behind other apps.
+ * `opening`, true between a press and the guidance screen, and `foregroundOnly`, true when
+ * the system refused to track behind other apps.
  */
 export const useMob = create(() => ({
   ...logbook.EMPTY_LOGBOOK,
   boat: null,
+  opening: false,
   foregroundOnly: false,
   write: createEventWriter(),
 }));

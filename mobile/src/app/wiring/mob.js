@@ -1,4 +1,4 @@
-import { Keyboard } from "react-native";
+import { Keyboard, Platform } from "react-native";
 
 import { holdAudio } from "~/device/alarm";
 import { isInFront, onReturn } from "~/device/appState";
@@ -96,11 +96,28 @@ function followEvents() {
   return [unsubscribe, stop];
 }
 
+/** A browser draws only between scripts; a phone draws on a thread of its own. */
+function afterPaint(action) {
+  if (Platform.OS === "web")
+    requestAnimationFrame(() => requestAnimationFrame(action));
+  else setTimeout(action);
+}
+
 function showGuidance({ alarm }) {
   if (alarm) raiseAlarm();
-  Keyboard.dismiss();
-  dismissFailure();
-  navigate("Mob");
+  const open = () => {
+    Keyboard.dismiss();
+    dismissFailure();
+    navigate("Mob");
+    useMob.setState({ opening: false });
+  };
+  // Mounting a screen takes a slow phone a while, so the figures are drawn first.
+  const mustMount =
+    navigationRef.isReady() &&
+    navigationRef.getRootState().routes.every(({ name }) => name !== "Mob");
+  if (!mustMount || useMob.getState().active?.drill !== false) return open();
+  useMob.setState({ opening: true });
+  afterPaint(open);
 }
 
 /** After a restart the guidance comes back, unless a link asked for another screen. */

@@ -1,10 +1,13 @@
+import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
-import { pressMob } from "~/stores/mob";
+import { pressMob, useMob } from "~/stores/mob";
 import { BAR, RADIUS, themedStyles, useAppTheme } from "~/theme";
+
+import FirstFigures from "./FirstFigures";
 
 // A thumb that slides on a wet screen still counts.
 const SLIDE = 60;
@@ -14,32 +17,40 @@ export default function MobButton() {
   const { t } = useTranslation("mob");
   const styles = useStyles();
   const color = useAppTheme().tones.danger.onFill;
+  const opening = useMob((state) => state.opening);
   const { bottom, right } = useSafeAreaInsets();
   return (
-    <Touchable
-      testID="mob-button"
-      aria-label={t("button.label")}
-      accessibilityHint={t("button.hint")}
-      onPress={pressMob}
-      pressRetentionOffset={SLIDE}
-      style={[
-        styles.button,
-        { bottom: bottom + BAR.padding, right: right + BAR.padding },
-      ]}
-    >
-      <Text size={24} maxScale={1} weight="bold" color={color}>
-        MOB
-      </Text>
-      <Text
-        size={10}
-        maxScale={1}
-        weight="semibold"
-        numberOfLines={1}
-        color={color}
+    <>
+      {opening && (
+        <ErrorBoundary fallback={null}>
+          <FirstFigures />
+        </ErrorBoundary>
+      )}
+      <Touchable
+        testID="mob-button"
+        aria-label={t("button.label")}
+        accessibilityHint={t("button.hint")}
+        onPress={pressMob}
+        pressRetentionOffset={SLIDE}
+        style={[
+          styles.button,
+          { bottom: bottom + BAR.padding, right: right + BAR.padding },
+        ]}
       >
-        {t("title")}
-      </Text>
-    </Touchable>
+        <Text size={24} maxScale={1} weight="bold" color={color}>
+          MOB
+        </Text>
+        <Text
+          size={10}
+          maxScale={1}
+          weight="semibold"
+          numberOfLines={1}
+          color={color}
+        >
+          {t("title")}
+        </Text>
+      </Touchable>
+    </>
   );
 }
 

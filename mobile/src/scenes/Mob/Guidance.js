@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
 import FirstActions from "~/containers/FirstActions";
+import MobInstruments from "~/containers/MobInstruments";
 import PositionNotice from "~/containers/PositionNotice";
 import Screen, { CONTENT_STYLE } from "~/containers/Screen";
+import useGuidance from "~/hooks/useGuidance";
 import { useMob } from "~/stores/mob";
 import { resumeVoice } from "~/stores/mobSound";
 import { SPACE } from "~/theme";
@@ -13,7 +15,7 @@ import { SPACE } from "~/theme";
 import CallRescue from "./CallRescue";
 import Drift from "./Drift";
 import EndButton from "./EndButton";
-import Instruments from "./Instruments";
+
 import LivePlot from "./LivePlot";
 import MarkCard from "./MarkCard";
 import MarkNotices from "./MarkNotices";
@@ -23,6 +25,11 @@ import Tools from "./Tools";
 // After this the first actions give their place to the plot.
 const FIRST_MINUTES_MS = 120_000;
 const CONTENT = [CONTENT_STYLE, { gap: SPACE.s, paddingTop: SPACE.s }];
+
+function Instruments() {
+  const guidance = useGuidance();
+  return guidance && <MobInstruments guidance={guidance} />;
+}
 
 /** The figures stay on top and the two ways out under the thumb, while the rest scrolls. */
 export default function Guidance() {
@@ -34,9 +41,9 @@ export default function Guidance() {
     ({ active }) =>
       active && active.elapsedMs - active.lastPressMs < FIRST_MINUTES_MS,
   );
-  const scroll = useRef(null);
-  // The first frame is the figures alone, so that a slow phone shows them sooner.
+  // The figures and the bar come first, and the rest does not hold them up.
   const settled = useDeferredValue(true, false);
+  const scroll = useRef(null);
 
   useLayoutEffect(() => {
     if (!drill) return undefined;

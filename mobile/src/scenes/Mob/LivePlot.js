@@ -15,5 +15,6 @@ export default function LivePlot() {
     () => ({ boat, track, marks: nearTarget(marks) }),
     [boat, track, marks],
   );
+
   return boat || marks.length > 0 ? <MobPlot overlays={overlays} /> : null;
 }

@@ -11,7 +11,7 @@ import { CLOSE_M } from "#core/mob/guidance.js";
 import Figure from "~/components/Figure";
 import Text from "~/components/Text";
 import useContentWidth from "~/hooks/useContentWidth";
-import useGuidance from "~/hooks/useGuidance";
+
 import { SPACE, themedStyles } from "~/theme";
 
 import Helm from "./Helm";
@@ -20,12 +20,10 @@ const SIZE = 68;
 const BEARING_SHARE = 0.4;
 
 /** Bearing and distance. Close in, metres take the large type and miles move up to the label. */
-export default function Instruments() {
+export default function MobInstruments({ guidance }) {
   const { t, i18n } = useTranslation("mob");
   const styles = useStyles();
   const width = useContentWidth();
-  const guidance = useGuidance();
-  if (!guidance) return null;
 
   const { event, kind, way } = guidance;
   const muted = way?.old;
