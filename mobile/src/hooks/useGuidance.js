@@ -7,10 +7,15 @@ import useWhileFocused from "./useWhileFocused";
 
 /** The active `event` with its guidance (`places`, `kind`, `way`), or null when there is none. */
 export default function useGuidance() {
-  const event = useWhileFocused(useMob, (state) => state.active);
-  const boat = useWhileFocused(useMob, (state) => state.boat);
+  // While guidance is opening, the screen that it covers has nothing to redraw.
+  const event = useWhileFocused(useMob, (state) =>
+    state.opening ? null : state.active,
+  );
+  const boat = useWhileFocused(useMob, (state) =>
+    state.opening ? null : state.boat,
+  );
   return useMemo(
-    () => event && { event, boat, ...guidanceFor(event, boat) },
+    () => event && { event, ...guidanceFor(event, boat) },
     [event, boat],
   );
 }
