@@ -1,22 +1,11 @@
-import AxeBuilder from "@axe-core/playwright";
-import { expect, test as base } from "@playwright/test";
-
 import { assistText } from "#core/assistance/assistText.js";
 import { shortReference } from "#core/assistance/reference.js";
 
 import { aRequest, secondsAgo } from "../server/assistance/testing.js";
-import { startStandIn } from "../server/testing/standIn.js";
-import { openConsole } from "./support/console.js";
+import { DESK_SCREEN, openConsole } from "./support/console.js";
+import { expect, expectAccessible, test } from "./support/fixtures.js";
 
-const test = base.extend({
-  server: async ({}, use) => {
-    const s = await startStandIn();
-    await use(s);
-    await s.close();
-  },
-});
-
-test.use({ viewport: { width: 1366, height: 800 } });
+test.use(DESK_SCREEN);
 
 // The two alarms are told apart by the length of their loops.
 const [UNSEEN, CUT_OFF] = [3, 5];
@@ -49,9 +38,9 @@ async function listen(page) {
     );
 }
 
-async function send(server, changes, as) {
+async function send(standIn, changes, as) {
   const body = aRequest(changes);
-  expect((await server.call("POST", "/assistance", { body, as })).status).toBe(
+  expect((await standIn.call("POST", "/assistance", { body, as })).status).toBe(
     201,
   );
   return body;
@@ -59,28 +48,21 @@ async function send(server, changes, as) {
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual(
-    [],
-  );
-}
-
 test("an operator signs in by code, and a boater cannot", async ({
   page,
-  server,
+  standIn,
 }) => {
   async function askForCode(email) {
     await page.getByLabel("Email address").fill(email);
     await button(page, "Send me a code").click();
     await page.getByLabel("6-digit code").waitFor();
-    return server.codeFor(email);
+    return standIn.codeFor(email);
   }
   async function answer(code) {
     await page.getByLabel("6-digit code").fill(code);
     await button(page, "Sign in").click();
   }
-  await page.goto(`${server.url}/console/`);
+  await page.goto(`${standIn.url}/console/`);
   await answer(await askForCode("skipper@example.com"));
   await expect(page.getByText("not on the operators' list")).toBeVisible();
 
@@ -99,20 +81,20 @@ test("an operator signs in by code, and a boater cannot", async ({
   await expect(page.getByLabel("Adresse e-mail")).toBeVisible();
   await expect(page.getByTestId("cut-off")).toBeHidden();
   await expect
-    .poll(() => server.db.selectFrom("sessions").select("id").execute())
+    .poll(() => standIn.db.selectFrom("sessions").select("id").execute())
     .toHaveLength(1);
 });
 
 test("a request rings on every page until acknowledged, and is worked by keyboard", async ({
   page,
-  server,
+  standIn,
 }) => {
   const playing = await listen(page);
-  await openConsole(page, server, { path: "/audit" });
+  await openConsole(page, standIn, { path: "/audit" });
   await page.keyboard.press("a");
-  const phone = server.newInstallation();
+  const phone = standIn.newInstallation();
   const { id } = await send(
-    server,
+    standIn,
     {
       createdAt: secondsAgo(600),
       boat: { name: "Morgane" },
@@ -140,14 +122,14 @@ test("a request rings on every page until acknowledged, and is worked by keyboar
   await expect(entry).toContainText("With you");
   await expect.poll(playing).toEqual([]);
 
-  await server.call("POST", `/assistance/${id}/positions`, {
+  await standIn.call("POST", `/assistance/${id}/positions`, {
     as: phone,
     body: { lat: 48.375, lon: -4.7875, fixAt: secondsAgo(0) },
   });
   await expect(page.getByTestId("entry-lat")).toHaveText("48° 22.500' N");
   await expect(entry).toContainText("1.00 NM towards 000°");
 
-  await send(server, { boat: { name: "Albatros" } });
+  await send(standIn, { boat: { name: "Albatros" } });
   await expect(page.getByTestId("queue-entry")).toHaveText([
     /Albatros/,
     /Morgane/,
@@ -159,19 +141,19 @@ test("a request rings on every page until acknowledged, and is worked by keyboar
 
 test("notes, sea rescue, closing and search; markup stays text", async ({
   page,
-  server,
+  standIn,
 }) => {
   const markup = `<img src=x onerror="document.title='run'"><b>{{count}} $t(title)</b>`;
-  const { id } = await send(server, {
+  const { id } = await send(standIn, {
     note: markup,
     boat: { name: markup, colour: "<i>red</i>" },
     policyNumber: "<u>77</u>",
   });
-  await openConsole(page, server, { path: `/queue/${id}` });
+  await openConsole(page, standIn, { path: `/queue/${id}` });
   await expect(page.getByTestId("entry-note")).toHaveText(markup);
 
   const note = page.getByLabel("New note");
-  server.fault({ method: "POST", path: /notes$/, status: 500, times: 1 });
+  standIn.fault({ method: "POST", path: /notes$/, status: 500, times: 1 });
   await note.fill(markup);
   await note.press("Control+Enter");
   await expect(page.getByText("The server could not do this")).toBeVisible();
@@ -204,14 +186,14 @@ test("notes, sea rescue, closing and search; markup stays text", async ({
 
 test("the slower of two operators is told who took it", async ({
   page,
-  server,
+  standIn,
 }) => {
-  const { id } = await send(server);
-  await openConsole(page, server, { path: `/queue/${id}` });
+  const { id } = await send(standIn);
+  await openConsole(page, standIn, { path: `/queue/${id}` });
   await page.route(`**/operator/assistance/${id}`, async (route) => {
     if (route.request().method() === "PATCH") {
-      const as = await server.signInOperator("yann@example.com");
-      await server.call("PATCH", `/operator/assistance/${id}`, {
+      const as = await standIn.signInOperator("yann@example.com");
+      await standIn.call("PATCH", `/operator/assistance/${id}`, {
         as,
         body: { status: "acknowledged" },
       });
@@ -227,10 +209,10 @@ test("the slower of two operators is told who took it", async ({
 
 test("a pasted SMS becomes its twin on screen, with the note being typed", async ({
   page,
-  server,
+  standIn,
 }) => {
   const request = aRequest({ boat: { name: "Morgane" } });
-  await openConsole(page, server);
+  await openConsole(page, standIn);
   await button(page, "Paste an SMS").click();
   const text = page.getByLabel("The text");
   await text.fill(assistText(request).replace("POB 3", ""));
@@ -244,7 +226,7 @@ test("a pasted SMS becomes its twin on screen, with the note being typed", async
   await button(page, "Add to the queue").click();
   await page.getByLabel("New note").fill("Half a thought");
 
-  await send(server, request);
+  await send(standIn, request);
   await expect(page.getByTestId("entry-reference")).toHaveText(
     shortReference(request.id),
   );
@@ -254,34 +236,34 @@ test("a pasted SMS becomes its twin on screen, with the note being typed", async
 
 test("a console that is cut off says so loudly, and catches up", async ({
   page,
-  server,
+  standIn,
 }) => {
   const playing = await listen(page);
-  const operator = await openConsole(page, server);
+  const operator = await openConsole(page, standIn);
   await page.keyboard.press("a");
-  await server.stop();
+  await standIn.stop();
   await expect(page.getByTestId("cut-off")).toContainText("Disconnected");
   await expect.poll(playing).toEqual([CUT_OFF]);
 
-  await send(server);
-  await server.restart();
+  await send(standIn);
+  await standIn.restart();
   await expect(page.getByTestId("queue-entry")).toHaveCount(1);
   await expect.poll(playing).toEqual([UNSEEN]);
 
-  server.fault({ path: "/operator/assistance", status: 500 });
-  await send(server);
+  standIn.fault({ path: "/operator/assistance", status: 500 });
+  await send(standIn);
   await expect(page.getByTestId("unseen-alarm")).toHaveText(
     "The queue cannot be loaded",
   );
 
-  await server.call("POST", "/auth/sign-out", { as: operator });
+  await standIn.call("POST", "/auth/sign-out", { as: operator });
   await expect(page.getByTestId("cut-off")).toContainText("Signed out");
   await expect.poll(playing).toEqual([CUT_OFF]);
 });
 
 test("a link that dies without closing is noticed", async ({
   page,
-  server,
+  standIn,
 }) => {
   let sockets = 0;
   await page.routeWebSocket(/operator\/live/, (socket) => {
@@ -289,7 +271,7 @@ test("a link that dies without closing is noticed", async ({
       socket.onMessage(() => socket.send('{"type":"ready"}'));
   });
   await page.clock.install();
-  await openConsole(page, server);
+  await openConsole(page, standIn);
   await page.clock.fastForward(26_000);
   await expect(page.getByTestId("cut-off")).toBeVisible();
 });
@@ -300,16 +282,16 @@ for (const [language, dark, width] of [
 ]) {
   test(`the queue is accessible in ${language}, ${dark ? "dark" : "light"}, ${width} wide`, async ({
     page,
-    server,
+    standIn,
   }) => {
     await page.setViewportSize({ width, height: 700 });
-    server.fault({ path: /^\/tiles/, status: 500 });
-    const { id } = await send(server, {
+    standIn.fault({ path: /^\/tiles/, status: 500 });
+    const { id } = await send(standIn, {
       reason: "medical",
       note: "x".repeat(500),
       createdAt: secondsAgo(600),
     });
-    await openConsole(page, server, { language, dark });
+    await openConsole(page, standIn, { language, dark });
     await page.getByTestId("queue-entry").waitFor();
     await expectAccessible(page);
 

@@ -1,3 +1,5 @@
+export const DESK_SCREEN = { viewport: { width: 1366, height: 800 } };
+
 /** Opens the console in `page`, signed in as an operator of the stand-in `server`. */
 export async function openConsole(
   page,
