@@ -1,8 +1,11 @@
 import { readFile } from "node:fs/promises";
 
+import { destination } from "#core/geo.js";
+
 import {
   expect,
   expectAccessible,
+  OFF_BREST,
   SMALL_PHONE,
   test,
 } from "./support/fixtures.js";
@@ -139,6 +142,31 @@ test("a sighting gives an estimate, and the track survives a restart into the GP
   const expected = [0, 154].map((metres) => east(metres).lon.toFixed(6));
   expect(found.waypoints).toEqual(expected);
   expect(found.track).toEqual(expect.arrayContaining(expected));
+});
+
+test("Back and other screens leave the event running, and the arrow takes the short way round north", async ({
+  page,
+  phone,
+}) => {
+  await setSail(phone);
+  await page.getByTestId("mob-button").click();
+  await page.getByTestId("header-back").click();
+  await page.getByTestId("map-weather").click();
+  const south = { ...destination(OFF_BREST, 200, 180), speed: 3 };
+  await phone.holdGps({ ...south, course: 1 });
+  await expect(page.getByTestId("mob-banner")).toContainText("000° · 200 m");
+  expect(await device(page, "locks")).toBe(1);
+
+  await page.getByTestId("mob-banner").click();
+  await expect(page.getByTestId("mob-arrow")).toHaveAttribute(
+    "style",
+    /rotate\(-1deg\)/,
+  );
+  await phone.holdGps({ ...south, course: 359 });
+  await expect(page.getByTestId("mob-arrow")).toHaveAttribute(
+    "style",
+    /rotate\(1deg\)/,
+  );
 });
 
 test("a drill dials nothing, and the MOB button over its dialog starts a real event", async ({

@@ -29,6 +29,13 @@ import {
 import { navigate } from "~/navigation/ref";
 import { saveEmergencyContact } from "~/stores/emergencyContacts";
 
+jest.mock("~/scenes/Menu", () => ({
+  __esModule: true,
+  default() {
+    throw new Error("A broken screen");
+  },
+}));
+
 const part = (text) => new RegExp(text.replace(/[.*()]/g, "\\$&"));
 
 describe("the mark", () => {
@@ -76,6 +83,17 @@ describe("the mark", () => {
     );
     await press("distress-call-bar");
     expect(openURL).toHaveBeenCalledWith("tel:196");
+  });
+
+  test("can be made from a screen that crashed", async () => {
+    const errors = jest.spyOn(console, "error").mockImplementation(() => {});
+    await launch({ path: "menu" });
+    await gpsFix(OFF_BREST);
+    expect(isShown("crash")).toBe(true);
+    await press("mob-button");
+    await sailTo(25);
+    errors.mockRestore();
+    expect(shown("mob-metres")).toHaveTextContent("25 m");
   });
 
   test("takes the first fix that comes, and is labelled late", async () => {

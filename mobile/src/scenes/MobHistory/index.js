@@ -21,7 +21,7 @@ export default function MobHistory() {
       icon={drill ? "timer-outline" : "lifebuoy"}
       tone={drill ? undefined : "danger"}
       title={t(drill ? "drill.tag" : "title")}
-      description={`${formatDateTime(startedAt, { language: i18n.language })} · ${t("history.lasted", { time: formatElapsed(elapsedMs) })}`}
+      description={`${formatDateTime(startedAt, { language: i18n.language })}\n${t("history.lasted", { time: formatElapsed(elapsedMs) })}`}
       onPress={() => goTo("MobEvent", { id })}
     />
   );
