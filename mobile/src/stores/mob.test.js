@@ -23,6 +23,7 @@ jest.mock("~/device/clock", () => ({ steadyNow: () => mockClock.steady }));
 // Storage as on a phone: operations land in order, some time later, and a kill drops those still waiting.
 let disk;
 let waiting;
+let everSaved;
 const later =
   (operation) =>
   (...values) =>
@@ -49,8 +50,13 @@ function restart() {
 }
 
 beforeEach(() => {
+  everSaved = new Map();
   jest.spyOn(Date, "now").mockImplementation(() => mockClock.wall);
-  AsyncStorage.setItem = later((key, text) => disk.set(key, text));
+  AsyncStorage.setItem = later((key, text) => {
+    disk.set(key, text);
+    for (const mark of realMarks([JSON.parse(text)]))
+      everSaved.set(mark.id, mark);
+  });
   AsyncStorage.removeItem = later((key) => disk.delete(key));
   AsyncStorage.getAllKeys = later(() => [...disk.keys()]);
   AsyncStorage.multiGet = later((keys) =>
@@ -69,7 +75,9 @@ const STEPS = {
   drill: startDrill,
   seen: recordSighting,
   resume: () => resumeMob(useMob.getState().past[0]?.id),
-  write: landOne,
+  async write(amount) {
+    for (let count = amount % 8; count >= 0; count -= 1) await landOne();
+  },
   settle: landAll,
   kill: restart,
   setClock(amount) {
@@ -98,75 +106,80 @@ const STEPS = {
   },
 };
 
-const step = fc.tuple(
+const oneStep = fc.tuple(
   fc.constantFrom(...Object.keys(STEPS), "tap", "wait", "fix", "settle"),
   fc.nat(1000),
 );
 
+// The worst moment for a kill is while a tap at start-up is being merged.
+const hastyRestart = fc
+  .nat(1000)
+  .map((amount) =>
+    ["kill", "tap", "write", "kill"].map((name) => [name, amount]),
+  );
+const sequence = fc
+  .array(
+    fc.oneof(
+      { arbitrary: oneStep.map((step) => [step]), weight: 12 },
+      hastyRestart,
+    ),
+    { maxLength: 40, size: "max" },
+  )
+  .map((runs) => runs.flat());
+
 test("no sequence of taps, kills, clock changes, fix losses and ends loses or moves a mark, or runs two events", async () => {
   await fc.assert(
-    fc.asyncProperty(
-      fc.array(step, { maxLength: 50, size: "max" }),
-      async (steps) => {
-        disk = new Map();
-        mockClock.wall = Date.parse("2027-01-06T14:03:22Z");
-        restart();
-        // Every mark made, less what a kill caught before it reached the disk.
-        let promised = new Map();
+    fc.asyncProperty(sequence, async (steps) => {
+      disk = new Map();
+      everSaved = new Map();
+      mockClock.wall = Date.parse("2027-01-06T14:03:22Z");
+      restart();
+      // Every mark made, less what a kill caught before it reached the disk.
+      let promised = new Map();
 
-        function check() {
-          const { loaded } = useMob.getState();
-          const found = new Map(
-            realMarks(loaded ? inMemory() : [...onDisk(), ...inMemory()]).map(
-              (mark) => [mark.id, mark],
-            ),
-          );
-          for (const { id, at, lat, lon } of promised.values()) {
-            const mark = found.get(id);
-            if (mark?.at !== at) throw new Error(`Lost the mark of ${at}`);
-            if (
-              loaded &&
-              lat !== null &&
-              (mark.lat !== lat || mark.lon !== lon)
-            )
-              throw new Error(`Moved the mark of ${at}`);
-          }
-          if (inMemory().filter(({ status }) => status === "active").length > 1)
-            throw new Error("Two events");
-          for (const mark of realMarks(inMemory())) promised.set(mark.id, mark);
+      function check() {
+        const { loaded } = useMob.getState();
+        const found = new Map(
+          realMarks(loaded ? inMemory() : [...onDisk(), ...inMemory()]).map(
+            (mark) => [mark.id, mark],
+          ),
+        );
+        for (const { id, at, lat, lon } of promised.values()) {
+          const mark = found.get(id);
+          if (mark?.at !== at) throw new Error(`Lost the mark of ${at}`);
+          if (loaded && lat !== null && (mark.lat !== lat || mark.lon !== lon))
+            throw new Error(`Moved the mark of ${at}`);
         }
+        if (inMemory().filter(({ status }) => status === "active").length > 1)
+          throw new Error("Two events");
+        for (const mark of realMarks(inMemory())) promised.set(mark.id, mark);
+      }
 
-        for (const [name, amount] of steps) {
-          const before = useMob.getState().active;
-          if (name === "kill") {
-            const saved = realMarks(onDisk()).sort(
-              (a, b) => Number(a.lat !== null) - Number(b.lat !== null),
-            );
-            promised = new Map(saved.map((mark) => [mark.id, mark]));
-          }
-          await STEPS[name](amount);
-          const { active } = useMob.getState();
-          if (name === "tap")
-            expect([active.drill, waiting.length > 0]).toEqual([false, true]);
-          if (before && active?.id === before.id) {
-            expect([
-              active.startedAt,
-              active.elapsedMs >= before.elapsedMs,
-            ]).toEqual([before.startedAt, true]);
-          }
-          check();
+      for (const [name, amount] of steps) {
+        const before = useMob.getState().active;
+        if (name === "kill") promised = new Map(everSaved);
+        await STEPS[name](amount);
+        const { active } = useMob.getState();
+        if (name === "tap")
+          expect([active.drill, waiting.length > 0]).toEqual([false, true]);
+        if (before && active?.id === before.id) {
+          expect([
+            active.startedAt,
+            active.elapsedMs >= before.elapsedMs,
+          ]).toEqual([before.startedAt, true]);
         }
-
-        await landAll();
-        restart();
-        await landAll();
         check();
-        expect(
-          onDisk().filter(({ status }) => status === "active").length,
-        ).toBeLessThanOrEqual(1);
-      },
-    ),
-    { seed: 3, numRuns: 300 },
+      }
+
+      await landAll();
+      restart();
+      await landAll();
+      check();
+      expect(
+        onDisk().filter(({ status }) => status === "active").length,
+      ).toBeLessThanOrEqual(1);
+    }),
+    { seed: 3, numRuns: 400 },
   );
 });
 

@@ -106,10 +106,10 @@ function afterPaint(action) {
 function showGuidance({ alarm }) {
   if (alarm) raiseAlarm();
   const open = () => {
+    useMob.setState({ opening: false });
     Keyboard.dismiss();
     dismissFailure();
     navigate("Mob");
-    useMob.setState({ opening: false });
   };
   // Mounting a screen takes a slow phone a while, so the figures are drawn first.
   const mustMount =

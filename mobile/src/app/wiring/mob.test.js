@@ -169,6 +169,7 @@ test("the home-screen action marks from a cold start, and joins an event that wa
   expect(homeScreen.items).toMatchObject([{ title: "Man overboard" }]);
   await gpsFix(OFF_BREST);
   await act(async () => homeScreen.choose(homeScreen.items[0]));
+  await wait();
   expect(isShown("mob-screen")).toBe(true);
   await kill();
 
