@@ -177,7 +177,13 @@ test("the home-screen action marks from a cold start, and joins an event that wa
   homeScreen.launchWith(homeScreen.items[0]);
   await launch();
   await sailTo(9000);
-  await press("mob-offer-accept");
+  await press("mob-call-rescue");
+  expect(shown("distress-offer")).toHaveTextContent(
+    /following mark 1, made 24 h ago/,
+  );
+  await press("distress-offer-accept");
+  expect(shown("distress-mob-lon")).toHaveTextContent(/^004° 39/);
+  await press("mob-banner");
   await sailTo(9020);
   expect(shown("mob-metres")).toHaveTextContent("20 m");
   expect(storedEvents()).toMatchObject([

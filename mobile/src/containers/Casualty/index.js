@@ -6,6 +6,7 @@ import { isPlaced } from "#core/mob/marks.js";
 import Card, { CARD_INSET } from "~/components/Card";
 import PositionReadout from "~/components/PositionReadout";
 import Text from "~/components/Text";
+import MobOffer from "~/containers/MobOffer";
 import TextMark from "~/containers/TextMark";
 import useContentWidth from "~/hooks/useContentWidth";
 import useGuidance from "~/hooks/useGuidance";
@@ -34,6 +35,7 @@ export default function Casualty() {
       <Text variant="heading" role="heading" aria-level={2} tone="danger">
         {t("casualty.title")}
       </Text>
+      <MobOffer event={event} testID="distress-offer" />
       <PositionReadout
         testID="distress-mob"
         point={mark}

@@ -50,7 +50,6 @@ export default function Helm({ way, elapsedMs }) {
         )}
         <Text
           testID={order ? "mob-turn" : `mob-state-${state}`}
-          role={state === "old" ? "alert" : undefined}
           size={order ? 20 : 15}
           weight="bold"
           maxScale={1.15}
