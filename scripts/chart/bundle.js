@@ -1,4 +1,4 @@
-// Draws the tiles that the app ships into mobile/src/assets/chart.pack. See docs/chart.md.
+// Draws the tiles that the app ships into mobile/src/assets/tiles.db. See docs/chart.md.
 import { writeFile } from "node:fs/promises";
 import { setImmediate } from "node:timers/promises";
 import { writePack } from "../../core/chart/pack.js";
@@ -6,7 +6,7 @@ import { project } from "../../core/chart/projection.js";
 import { tileId } from "../../core/chart/tiles.js";
 import drawTile from "../../server/tiles/draw.js";
 
-const FILE = new URL("../../mobile/src/assets/chart.pack", import.meta.url);
+const FILE = new URL("../../mobile/src/assets/tiles.db", import.meta.url);
 const MOST_BYTES = 6_000_000;
 const WORLD_ZOOM = 6;
 const FRENCH_ZOOM = 10;
@@ -50,7 +50,7 @@ for (let z = 0; z <= FRENCH_ZOOM; z++) {
   const areas =
     z <= WORLD_ZOOM ? [[-85, -180, 85, 180]] : Object.values(FRENCH_COASTS);
   for (const tile of areas.flatMap((area) => [...tilesIn(area, z)])) {
-    const pixels = drawTile({ ...tile, lean: z <= WORLD_ZOOM });
+    const pixels = drawTile({ ...tile, lean: z < FRENCH_ZOOM });
     // The canvas frees its memory between turns of the event loop.
     await setImmediate();
     const key = Buffer.from(pixels).toString("latin1");

@@ -1,3 +1,66 @@
-export default function Chart() {
-  return null;
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { MAX_ZOOM, MIN_ZOOM, positionAt } from "#core/chart/viewport.js";
+
+import Controls from "./Controls";
+import Legend from "./Legend";
+import NativeMap from "./native/NativeMap";
+import Drawing from "./plot/Drawing";
+import Gestures from "./plot/Gestures";
+import { useCamera } from "./useCamera";
+import { useSize } from "./useSize";
+import { useTiles } from "./useTiles";
+
+function SizedChart({ size, overlays, onLongPress }) {
+  const { view, following, move, zoomBy, recentre } = useCamera(overlays, size);
+  const found = useTiles(view);
+  const plot = (
+    <Gestures
+      move={move}
+      onHold={(point) => onLongPress?.(positionAt(view, point))}
+    >
+      <Drawing view={view} overlays={overlays} found={found} />
+    </Gestures>
+  );
+  return (
+    <>
+      <NativeMap
+        view={view}
+        overlays={overlays}
+        found={found}
+        move={move}
+        onLongPress={onLongPress}
+        fallback={plot}
+      />
+      <Legend view={view} charted />
+      <Controls
+        canZoomIn={view.zoom < MAX_ZOOM}
+        canZoomOut={view.zoom > MIN_ZOOM}
+        following={following}
+        zoomBy={zoomBy}
+        recentre={recentre}
+      />
+    </>
+  );
+}
+
+/**
+ * The home map, which fills its parent and follows the boat until the user pans: the phone's
+ * own map where it can show our tiles, else the plot.
+ */
+export default function Chart(props) {
+  const { t } = useTranslation("chart");
+  const [size, onLayout] = useSize();
+  return (
+    <View
+      testID="chart"
+      role="group"
+      aria-label={t("label")}
+      style={StyleSheet.absoluteFill}
+      onLayout={onLayout}
+    >
+      {size && <SizedChart size={size} {...props} />}
+    </View>
+  );
 }

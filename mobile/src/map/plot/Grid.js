@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+import { G, Path, Text } from "react-native-svg";
+
+import { gridLines } from "#core/chart/grid.js";
+
+import { FONTS, useAppTheme } from "~/theme";
+
+// Labels keep out of the corners, and clear of the legend.
+const CLEAR = { top: 30, bottom: 44, right: 70 };
+
+/** Parallels and meridians, labelled along the left and top edges. */
+export default function Grid({ view, colours }) {
+  const { language } = useTranslation().i18n;
+  const { parallels, meridians } = gridLines(view, { language });
+  const lines = [
+    ...parallels.map(({ y }) => `M0 ${y.toFixed(1)}H${view.width}`),
+    ...meridians.map(({ x }) => `M${x.toFixed(1)} 0V${view.height}`),
+  ];
+  return (
+    <G
+      fill={useAppTheme().colors.muted}
+      fontSize={10}
+      fontFamily={FONTS.regular}
+    >
+      <Path
+        testID="plot-grid"
+        d={lines.join("")}
+        stroke={colours.grid}
+        fill="none"
+      />
+      {parallels
+        .filter(({ y }) => y > CLEAR.top && y < view.height - CLEAR.bottom)
+        .map(({ y, label }) => (
+          <Text key={label} x={4} y={y - 3}>
+            {label}
+          </Text>
+        ))}
+      {meridians
+        .filter(({ x }) => x < view.width - CLEAR.right)
+        .map(({ x, label }) => (
+          <Text key={label} x={x + 3} y={12}>
+            {label}
+          </Text>
+        ))}
+    </G>
+  );
+}

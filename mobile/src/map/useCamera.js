@@ -1,0 +1,60 @@
+import { useCallback, useMemo, useState } from "react";
+import { clamp } from "#core/chart/projection.js";
+import { MAX_ZOOM, MIN_ZOOM } from "#core/chart/viewport.js";
+
+// A few miles across: the coast that a boater can see.
+const BOAT_ZOOM = 12;
+const WITHOUT_POSITION = { lat: 46.4, lon: 1.8, zoom: 4.6 };
+
+/** The camera on the boat, or on a mark, or with neither on the whole of France. */
+export function homeCamera({ boat, marks }, zoom = BOAT_ZOOM) {
+  const subject = boat ?? marks?.[0];
+  return subject
+    ? { lat: subject.lat, lon: subject.lon, zoom }
+    : WITHOUT_POSITION;
+}
+
+/**
+ * A view that follows the boat until the user pans. `move` takes a function from the view to a
+ * camera. Zooming alone goes on following.
+ */
+export function useCamera(overlays, size) {
+  const [chosen, setChosen] = useState({});
+  const { lat, lon, zoom } = homeCamera(overlays);
+  const viewOf = useCallback(
+    (choice) => ({ ...size, lat, lon, zoom, ...choice }),
+    [size, lat, lon, zoom],
+  );
+  const hasBoat = Boolean(overlays.boat);
+
+  const move = useCallback(
+    (change) =>
+      setChosen((choice) => {
+        const view = viewOf(choice);
+        const next = { ...view, ...change(view) };
+        const zoomed = Math.abs(next.zoom - view.zoom) > 1e-9;
+        const follows = hasBoat && choice.lat === undefined && zoomed;
+        return {
+          ...(!follows && { lat: next.lat, lon: next.lon }),
+          zoom: clamp(next.zoom, MIN_ZOOM, MAX_ZOOM),
+        };
+      }),
+    [viewOf, hasBoat],
+  );
+
+  return {
+    view: useMemo(() => viewOf(chosen), [viewOf, chosen]),
+    following: chosen.lat === undefined,
+    move,
+    zoomBy: useCallback(
+      (step) => move((view) => ({ zoom: Math.round(view.zoom) + step })),
+      [move],
+    ),
+    // From far out, the boat alone would not show where it is.
+    recentre: useCallback(
+      () =>
+        setChosen((choice) => (choice.zoom >= 8 ? { zoom: choice.zoom } : {})),
+      [],
+    ),
+  };
+}
