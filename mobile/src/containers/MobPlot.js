@@ -1,7 +1,7 @@
 import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
 
-import Plot from "~/map/Chart";
+import Plot from "~/map/Plot";
 import { RADIUS, themedStyles } from "~/theme";
 
 /** The self-scaling picture of an event. If it cannot be drawn, the figures round it go on. */
