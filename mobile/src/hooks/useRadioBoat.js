@@ -1,4 +1,7 @@
+import { useBoatFacts } from "~/stores/boatCard";
+
 /** `{ name, callSign, mmsi, persons }` for the MAYDAY script; each may be missing. */
 export default function useRadioBoat() {
-  return {};
+  const { boat, personsOnBoard } = useBoatFacts();
+  return { ...boat, persons: personsOnBoard };
 }

@@ -1,3 +1,57 @@
+import {
+  CALL_AFTER_MS,
+  msUntilText,
+  progressOf,
+  shouldCall,
+} from "#core/assistance/progress.js";
+import { statusWords } from "~/hooks/useHelpStatus";
+import i18n from "~/i18n";
+import { notify, withdrawNotification } from "~/notifications/local";
+import { useBoatCard } from "~/stores/boatCard";
+import { useHelpLog } from "~/stores/helpLog";
+
+import runOutbox from "./outbox";
+
+const NEWS = ["seen", "passed", "closed"];
+
+/** Tells a boater who has put the phone away what became of a request. */
+function announce(entry, before) {
+  const now = Date.now();
+  const { id } = entry;
+  const route = { name: "RequestStatus", params: { id } };
+  const reminder = `request-reminder/${id}`;
+  if (!before) {
+    const at = entry.madeAt + CALL_AFTER_MS;
+    // An entry just read from disk comes here too, and its reminder may be past or needless.
+    if (at > now && shouldCall(entry, at))
+      notify({
+        id: reminder,
+        title: i18n.t("help:request.unseen.title"),
+        body: i18n.t("help:request.unseen.message"),
+        at,
+        route,
+      });
+    return;
+  }
+  const { stage } = progressOf(entry, now);
+  if (stage === progressOf(before, now).stage) return;
+  if (NEWS.includes(stage) || entry.withdrawnAt) withdrawNotification(reminder);
+  const wentLate = stage === "received" && msUntilText(entry, now) === 0;
+  if (NEWS.includes(stage) || wentLate) {
+    const { title, detail } = statusWords(entry, now, i18n.t);
+    notify({ id: `request/${id}`, title, body: detail, route });
+  }
+}
+
+function announceChanges({ entries }, previous) {
+  for (const entry of entries) {
+    const before = previous.entries.find(({ id }) => id === entry.id);
+    if (entry.kind === "request" && entry !== before) announce(entry, before);
+  }
+}
+
 export default function wireHelp() {
-  return [];
+  // Read now, so that it is there for the first call.
+  useBoatCard.whenLoaded();
+  return [...runOutbox(), useHelpLog.subscribe(announceChanges)];
 }

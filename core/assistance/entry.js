@@ -1,0 +1,99 @@
+// A request or a call as the phone keeps it. `message` is what the desk receives;
+// `madeAt`, `deliveredAt`, `textedAt` and `withdrawnAt` are milliseconds on the phone's clock.
+import { assistText } from "./assistText.js";
+
+const DESK_TIMES = [
+  "acknowledgedAt",
+  "passedToRescueAt",
+  "cancelledAt",
+  "closedAt",
+];
+const FRESH_ENOUGH_MS = 60_000;
+
+const iso = (ms) => new Date(ms).toISOString();
+
+/** A fix in the desk's words; with none, both coordinates are null. */
+export const positionFields = (fix) =>
+  fix
+    ? {
+        lat: fix.lat,
+        lon: fix.lon,
+        fixAt: fix.timestamp,
+        accuracyM: fix.accuracyM,
+        speedMs: fix.speedMs,
+        courseDeg: fix.courseDeg,
+      }
+    : { lat: null, lon: null };
+
+/**
+ * A new entry of `kind` "request" or "call". `position` is `{ fix, ageMs }`.
+ * The message is dated by the GPS where there is one, so that a wrong phone
+ * clock makes no fix look old and puts no false time in a text.
+ */
+export function newEntry({ id, kind, facts, position: { fix, ageMs }, now }) {
+  const clockLeadMs = fix
+    ? Math.round(now - ageMs - Date.parse(fix.timestamp))
+    : 0;
+  return {
+    id,
+    kind,
+    madeAt: now,
+    clockLeadMs,
+    status: "queued",
+    channel: "server",
+    message: {
+      ...facts,
+      ...positionFields(fix),
+      id,
+      createdAt: iso(now - clockLeadMs),
+    },
+  };
+}
+
+/** The body to post at `now`. */
+export const postedBody = ({ message, clockLeadMs }, now) => ({
+  ...message,
+  sentAt: iso(now - clockLeadMs),
+});
+
+/** The SMS to write at `now`. */
+export const textOf = ({ message, clockLeadMs }, now) =>
+  assistText(message, now - clockLeadMs);
+
+/**
+ * Gives an entry the live fix if its own position is missing or old. A text is
+ * the only word that the desk may get, so this is worth the risk that it no
+ * longer matches a twin whose reply was lost.
+ */
+export function withUsablePosition(entry, { fix, stale }) {
+  const { fixAt } = entry.message;
+  if (!fix || stale) return entry;
+  if (Date.parse(fix.timestamp) - Date.parse(fixAt) <= FRESH_ENOUGH_MS)
+    return entry;
+  return { ...entry, message: { ...entry.message, ...positionFields(fix) } };
+}
+
+/** Takes in a status from the desk. Statuses may come in any order, and nothing is ever undone. */
+export function withStatus(entry, answer, now) {
+  const news = DESK_TIMES.filter((field) => answer[field] && !entry[field]);
+  const status = [entry.status, answer.status].includes("acknowledged")
+    ? "acknowledged"
+    : "sent";
+  if (entry.deliveredAt && status === entry.status && news.length === 0)
+    return entry;
+  return {
+    ...entry,
+    ...Object.fromEntries(news.map((field) => [field, answer[field]])),
+    status,
+    deliveredAt: entry.deliveredAt ?? now,
+    unknownToDesk: false,
+  };
+}
+
+/** Records that the text went, which ends the attempts to post it. */
+export const withTextSent = (entry, now) => ({
+  ...entry,
+  text: "sent",
+  textedAt: now,
+  ...(!entry.deliveredAt && { status: "sent", channel: "sms" }),
+});

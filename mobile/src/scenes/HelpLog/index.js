@@ -1,0 +1,70 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList } from "react-native";
+
+import { isOver } from "#core/assistance/progress.js";
+import Button from "~/components/Button";
+import Dialog from "~/components/Dialog";
+import EmptyState from "~/components/EmptyState";
+import Screen, { CONTENT_STYLE } from "~/containers/Screen";
+import useNow from "~/hooks/useNow";
+import { forgetFinished, useHelpLog } from "~/stores/helpLog";
+
+import EntryRow from "./EntryRow";
+
+function Clear() {
+  const { t } = useTranslation("help", { keyPrefix: "log.clear" });
+  const [asking, setAsking] = useState(false);
+  const close = () => setAsking(false);
+  return (
+    <>
+      <Button
+        testID="log-clear"
+        outlined
+        icon="delete-outline"
+        label={t("button")}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <Dialog title={t("title")} message={t("message")} onDismiss={close}>
+          <Button
+            testID="log-clear-confirm"
+            label={t("confirm")}
+            onPress={forgetFinished}
+          />
+          <Button outlined label={t("keep")} onPress={close} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+export default function HelpLog() {
+  const { t } = useTranslation("help", { keyPrefix: "log.empty" });
+  const { entries, loaded } = useHelpLog();
+  const now = useNow(60_000);
+  const empty = (
+    <EmptyState
+      testID="log-empty"
+      icon="phone-log-outline"
+      title={t("title")}
+      message={t("message")}
+    />
+  );
+  return (
+    <Screen scroll={false}>
+      <FlatList
+        tabIndex={0}
+        data={entries}
+        extraData={now}
+        initialNumToRender={6}
+        contentContainerStyle={CONTENT_STYLE}
+        renderItem={({ item }) => <EntryRow entry={item} now={now} />}
+        ListEmptyComponent={loaded ? empty : null}
+        ListFooterComponent={
+          entries.some((entry) => isOver(entry, now)) ? Clear : null
+        }
+      />
+    </Screen>
+  );
+}
