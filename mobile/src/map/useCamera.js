@@ -25,21 +25,21 @@ export function useCamera(overlays, size) {
     (choice) => ({ ...size, lat, lon, zoom, ...choice }),
     [size, lat, lon, zoom],
   );
-  const hasBoat = Boolean(overlays.boat);
 
   const move = useCallback(
     (change) =>
       setChosen((choice) => {
         const view = viewOf(choice);
         const next = { ...view, ...change(view) };
-        const zoomed = Math.abs(next.zoom - view.zoom) > 1e-9;
-        const follows = hasBoat && choice.lat === undefined && zoomed;
+        const differs = (part) => Math.abs(next[part] - view[part]) > 1e-9;
+        const panned = !differs("zoom") && (differs("lat") || differs("lon"));
+        const follows = choice.lat === undefined && !panned;
         return {
           ...(!follows && { lat: next.lat, lon: next.lon }),
           zoom: clamp(next.zoom, MIN_ZOOM, MAX_ZOOM),
         };
       }),
-    [viewOf, hasBoat],
+    [viewOf],
   );
 
   return {

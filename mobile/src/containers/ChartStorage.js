@@ -1,0 +1,81 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { formatDecimal } from "#core/format/number.js";
+
+import Button from "~/components/Button";
+import Dialog from "~/components/Dialog";
+import Row from "~/components/Row";
+import Section from "~/components/Section";
+import { chartTiles } from "~/map/tiles";
+import { CACHE_LIMIT_BYTES } from "~/map/tiles/cache";
+import { showToast } from "~/stores/toast";
+
+const MEGABYTE = 1e6;
+
+/** The Settings section that shows the room taken by downloaded tiles, and clears them. */
+export default function ChartStorage() {
+  const { t, i18n } = useTranslation("chart");
+  const [bytes, setBytes] = useState(null);
+  const [asking, setAsking] = useState(false);
+
+  useEffect(() => {
+    const { cache, source } = chartTiles();
+    const measure = () => cache.bytes().then(setBytes);
+    measure();
+    return source.listen(measure);
+  }, []);
+
+  async function clear() {
+    setAsking(false);
+    const { cache } = chartTiles();
+    await cache.clear().catch(() => showToast(t("storage.failed")));
+    setBytes(await cache.bytes());
+  }
+
+  // Rounded up, so that a few tiles do not read as nothing.
+  const used = formatDecimal(
+    Math.ceil((10 * bytes) / MEGABYTE) / 10,
+    1,
+    i18n.language,
+  );
+  return (
+    <Section title={t("storage.title")}>
+      <Row
+        testID="chart-storage"
+        icon="map-outline"
+        title={t("storage.used", {
+          used: bytes === null ? "…" : used,
+          limit: CACHE_LIMIT_BYTES / MEGABYTE,
+        })}
+        description={t("storage.explanation")}
+      />
+      <Button
+        testID="chart-storage-clear"
+        outlined
+        icon="delete-outline"
+        label={t("storage.clear")}
+        disabled={!bytes}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <Dialog
+          title={t("storage.confirmTitle")}
+          message={t("storage.confirm")}
+          onDismiss={() => setAsking(false)}
+        >
+          <Button
+            testID="chart-storage-confirm"
+            label={t("storage.clear")}
+            onPress={clear}
+          />
+          <Button
+            outlined
+            label={t("storage.keep")}
+            onPress={() => setAsking(false)}
+          />
+        </Dialog>
+      )}
+    </Section>
+  );
+}
