@@ -1,6 +1,6 @@
+import DeskSettings from "~/containers/DeskSettings";
 import Screen from "~/containers/Screen";
 
-import Desk from "./Desk";
 import Display from "./Display";
 import EmergencyContacts from "./EmergencyContacts";
 import Units from "./Units";
@@ -11,7 +11,7 @@ export default function Settings() {
       <EmergencyContacts />
       <Units />
       <Display />
-      <Desk />
+      <DeskSettings />
     </Screen>
   );
 }
