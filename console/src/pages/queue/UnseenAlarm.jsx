@@ -36,10 +36,12 @@ export function UnseenAlarm() {
       {label && (
         <Link
           href={count > 0 ? entryPath(unseen.at(-1)) : "/queue"}
-          className="button emergency unseen-alarm"
+          className="button emergency"
           data-testid="unseen-alarm"
         >
-          <Icon path={mdiBellRing} />
+          <span className="bell">
+            <Icon path={mdiBellRing} />
+          </span>
           {label}
         </Link>
       )}

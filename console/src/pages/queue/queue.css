@@ -160,7 +160,9 @@
   }
 }
 
-.unseen-alarm .icon {
+/* The wrapper turns, not the SVG, which would be laid out again at every frame. */
+.bell {
+  display: flex;
   transform-origin: top;
   @media (prefers-reduced-motion: no-preference) {
     animation: ring 3s infinite;
