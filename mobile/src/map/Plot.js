@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { thinTrack } from "#core/chart/track.js";
 import { fitCamera } from "#core/chart/viewport.js";
 
 import Legend from "./Legend";
@@ -14,11 +15,11 @@ const PADDING = 34;
 const LONE_BOAT_ZOOM = 10;
 
 function cameraFor(overlays, size, fit) {
-  const { boat, marks = [] } = overlays;
+  const { boat, marks = [], track = [] } = overlays;
   if (!fit || marks.length === 0) return homeCamera(overlays, LONE_BOAT_ZOOM);
   const circles = boat
     ? [...marks, { ...boat, radiusM: boat.accuracyM }]
-    : marks;
+    : [...marks, ...thinTrack(track)];
   const padding = Math.min(PADDING, size.height / 4);
   return fitCamera(circles, { ...size, padding });
 }
@@ -35,7 +36,8 @@ function Picture({ view, ...props }) {
 
 /**
  * A picture of the `overlays` that fills its parent and takes no touch. With `fit` it scales
- * itself to hold the boat, the marks and their accuracy. `onReady` is called once it is drawn.
+ * itself to hold the boat, the marks and their accuracy, or with no boat the
+ * whole track. `onReady` is called once it is drawn.
  */
 export default function Plot({ overlays, fit, onReady }) {
   const [size, onLayout] = useSize();
