@@ -67,7 +67,10 @@ export function acceptReading(state, reading, now) {
   const place = {
     lat: coords.latitude,
     lon: coords.longitude,
-    accuracyM: coords.accuracy > 0 ? coords.accuracy : UNRATED_ACCURACY_M,
+    accuracyM:
+      coords.accuracy > 0 && coords.accuracy < Infinity
+        ? coords.accuracy
+        : UNRATED_ACCURACY_M,
     receivedAt: now.steady - timing.lagMs,
   };
   if (isWorseThan(state.fix, place)) return { ...state, reading, timing };

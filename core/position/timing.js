@@ -4,6 +4,9 @@ const SLACK_MS = 3000;
 // Closer arrivals are one batch, and say nothing about the clocks.
 const BATCH_MS = 250;
 
+const isDate = (timestamp) =>
+  timestamp > Date.UTC(1980, 0) && timestamp < Date.UTC(2200, 0);
+
 /** Undoes a GPS week rollover, which dates fixes 1,024 weeks early. */
 function unrolled(timestamp, wall) {
   const epochs = Math.round((wall - timestamp) / GPS_EPOCH_MS);
@@ -20,9 +23,7 @@ function unrolled(timestamp, wall) {
  * `skewMs` is how far the phone's clock is then known to be ahead of the GPS.
  */
 export function timeReading(previous, timestamp, now) {
-  const time = Number.isFinite(timestamp)
-    ? unrolled(timestamp, now.wall)
-    : now.wall;
+  const time = isDate(timestamp) ? unrolled(timestamp, now.wall) : now.wall;
   const behindMs = now.wall - time;
   const timing = {
     time,

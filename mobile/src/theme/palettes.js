@@ -63,7 +63,7 @@ const night = {
   tones: {
     primary: tone("#2A0503", RED, "#140201", RED, "#8F2216"),
     danger: tone("#5C0B05", "#FF7A6A", "#1F0302", RED, "#FF4433"),
-    warning: tone("#2A0503", RED, "#1F0302", RED, "#B8301F"),
+    warning: tone("#2A0503", RED, "#140201", RED, "#B8301F"),
     success: tone("#2A0503", RED, "#140201", RED, "#8F2216"),
     neutral: tone("#1F0302", RED, "#140201", RED, "#5A140E"),
   },

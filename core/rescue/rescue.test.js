@@ -1,0 +1,121 @@
+import assert from "node:assert/strict";
+import { existsSync, readFileSync } from "node:fs";
+import { test } from "node:test";
+
+import { isInside } from "../geo.js";
+import centres from "./centres.json" with { type: "json" };
+import { maydayScript } from "./mayday.js";
+import { rankCentres, shortlist, shortNumbers } from "./ranking.js";
+import { centreInCharge } from "./sectors.js";
+
+const REFERENCE = new URL(
+  "../../../shared/rescue/french-sar-regions.geojson",
+  import.meta.url,
+);
+
+// Place, latitude, longitude, centre in charge, leading short number.
+const PLACES = [
+  ["Dunkerque", 51.1, 2.35, "fr-gris-nez", "196"],
+  ["Granville", 48.83, -1.7, "fr-jobourg", "196"],
+  ["Saint-Malo", 48.7, -2.05, "fr-corsen", "196"],
+  ["Bréhat", 48.9, -3, "fr-corsen", "196"],
+  ["Guilvinec", 47.76, -4.3, "fr-etel", "196"],
+  ["Arcachon", 44.6, -1.35, "fr-etel", "196"],
+  ["Bayonne", 43.55, -1.6, "fr-etel", "196"],
+  ["Banyuls", 42.49, 3.2, "fr-la-garde", "196"],
+  ["Ajaccio", 41.87, 8.65, "fr-la-garde", "196"],
+  ["Cayenne", 5.1, -52.3, "mq-antilles-guyane", "196"],
+  ["Saint-Martin", 18.1, -63.15, "mq-antilles-guyane", "196"],
+  ["Réunion", -21.1, 55.1, "re-sud-ocean-indien", "196"],
+  ["Mayotte", -12.8, 45.35, "re-sud-ocean-indien", "196"],
+  ["Moorea", -17.45, -149.8, "pf-tahiti", "16"],
+  ["Nouméa", -22.4, 166.3, "nc-noumea", "16"],
+  ["St Helier", 49.16, -2.13, "je-jersey", "999"],
+  ["Plymouth", 50.3, -4.15, null, "999"],
+  ["Sanremo", 43.78, 7.8, null, "1530"],
+  ["Olbia", 40.95, 9.7, null, "1530"],
+  ["Chicago", 41.9, -87.5, null, "911"],
+  ["Lyon", 45.75, 4.83, null, "196"],
+  ["Fiji", -17, 179.9, null, "112"],
+];
+
+for (const [place, lat, lon, inCharge, number] of PLACES) {
+  test(`${place}: ${inCharge ?? "no sector"}, and ${number} leads`, () => {
+    const point = { lat, lon };
+    const ranked = rankCentres(centres.items, point);
+    const numbers = shortNumbers(ranked, point).map((short) => short.number);
+    assert.equal(
+      shortlist(ranked, 1).find((centre) => centre.inCharge)?.id ?? null,
+      inCharge,
+    );
+    assert.deepEqual(numbers, [...new Set([number, "112", "196"])]);
+  });
+}
+
+test("the nearest centre is first even where another is in charge", () => {
+  const [first] = rankCentres(centres.items, { lat: 48.7, lon: -2.05 });
+  assert.deepEqual([first.id, first.inCharge], ["je-jersey", false]);
+});
+
+test("with no position the list keeps its order and 196 leads", () => {
+  const ranked = rankCentres(centres.items, null);
+  assert.deepEqual(
+    ranked.map(({ id }) => id),
+    centres.items.map(({ id }) => id),
+  );
+  assert.equal(shortNumbers(ranked, null)[0].number, "196");
+});
+
+test(
+  "our sectors agree with the reference regions",
+  { skip: !existsSync(REFERENCE) && "../shared is absent" },
+  () => {
+    const regions = JSON.parse(readFileSync(REFERENCE, "utf8")).features;
+    for (const {
+      properties: { centreId },
+      geometry,
+    } of regions) {
+      const [ring] = geometry.coordinates;
+      const steps = (axis) => {
+        const values = ring.map((corner) => corner[axis]);
+        const [min, max] = [Math.min(...values), Math.max(...values)];
+        return Array.from(
+          { length: 61 },
+          (_, step) => min + ((max - min) * (step - 5)) / 50,
+        );
+      };
+      const ours = steps(0)
+        .flatMap((lon) => steps(1).map((lat) => ({ lat, lon })))
+        .filter((point) => centreInCharge(point) === centreId);
+      const agreeing = ours.filter((point) => isInside(point, ring));
+      assert.ok(
+        ours.length > 20 && agreeing.length / ours.length >= 0.9,
+        `${centreId}: ${agreeing.length} of ${ours.length}`,
+      );
+    }
+  },
+);
+
+test("the MAYDAY script is filled in, and brackets what it does not know", () => {
+  const fix = {
+    lat: 48.358333,
+    lon: -4.7875,
+    timestamp: "2027-01-06T14:03:22Z",
+  };
+  const boat = { name: "Morgane", mmsi: "227000000", persons: 3 };
+  assert.deepEqual(maydayScript({ language: "en", fix, boat }).slice(0, 4), [
+    "MAYDAY, MAYDAY, MAYDAY",
+    "THIS IS Morgane, Morgane, Morgane",
+    "MAYDAY Morgane, MMSI 227000000",
+    "My position is 48° 21.500' N 004° 47.250' W at 14:03 UTC",
+  ]);
+  assert.match(
+    maydayScript({ language: "fr", fix: null }).join("\n"),
+    /ICI \[nom du bateau].*position est \[.*À VOUS$/s,
+  );
+  const casualty = { lat: 48, lon: -5, time: "2027-01-06T13:58:00Z" };
+  assert.equal(
+    maydayScript({ language: "en", fix, casualty })[3],
+    "MAN OVERBOARD in position 48° 00.000' N 005° 00.000' W at 13:58 UTC",
+  );
+});

@@ -1,0 +1,52 @@
+const assert = require("node:assert/strict");
+const { mkdtempSync, rmSync, writeFileSync } = require("node:fs");
+const { tmpdir } = require("node:os");
+const { join } = require("node:path");
+const { test } = require("node:test");
+
+const demoProfile = require("../../core/insurer/demo.json");
+const { realProfile } = require("../../core/insurer/testing.js");
+const readBuildSettings = require("./buildSettings");
+
+function release(t, profile, env) {
+  const folder = mkdtempSync(join(tmpdir(), "profile-"));
+  t.after(() => rmSync(folder, { recursive: true }));
+  const INSURER_FILE = join(folder, "insurer.json");
+  writeFileSync(INSURER_FILE, JSON.stringify(profile));
+  return () =>
+    readBuildSettings({
+      INSURER_FILE,
+      SERVER_URL: "https://desk.example.com/",
+      APP_ID: "com.example.app",
+      ...env,
+    });
+}
+
+test("a build is a release unless it is marked as a demo", () => {
+  assert.throws(
+    () => readBuildSettings({ NODE_ENV: "development" }),
+    /needs SERVER_URL, APP_ID, INSURER_FILE/,
+  );
+  assert.equal(readBuildSettings({ DEMO_BUILD: "1" }).demo, true);
+});
+
+test("a release takes its server and profile from the settings", (t) => {
+  const { demo, serverUrl, insurer } = release(t, realProfile())();
+  assert.deepEqual(
+    [demo, serverUrl, insurer.name],
+    [false, "https://desk.example.com", realProfile().name],
+  );
+});
+
+test("a release refuses the demo profile, even unflagged, and plain HTTP", (t) => {
+  assert.throws(release(t, demoProfile), /demo/i);
+  assert.throws(release(t, { ...demoProfile, demo: false }), /fiction/i);
+  assert.throws(
+    release(t, realProfile(), { SERVER_URL: "http://desk.example.com" }),
+    /SERVER_URL/,
+  );
+});
+
+test("a demo refuses a real profile", (t) => {
+  assert.throws(release(t, realProfile(), { DEMO_BUILD: "1" }), /INSURER_FILE/);
+});
