@@ -1,6 +1,8 @@
 import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { act } from "@testing-library/react-native";
+
 import {
   formatCourse,
   formatLat,
@@ -70,7 +72,9 @@ replay.each(RECORDED_TRACKS)(
 
     const faults = [];
     for (const [index, recorded] of fixes.entries()) {
-      jest.advanceTimersByTime(Math.max(0, recorded.timestamp - Date.now()));
+      act(() =>
+        jest.advanceTimersByTime(Math.max(0, recorded.timestamp - Date.now())),
+      );
       await gpsFix(recorded);
       faults.push(...faultsOf(recorded, fixes[Math.max(0, index - 10)]));
     }

@@ -63,7 +63,7 @@ describe("an old fix", () => {
       textDecorationLine: "line-through",
     });
 
-    await wait(20_000);
+    await wait(20_400);
     await gpsFix({ ...SAILING, timestamp: NOW });
     expectShown({ "fix-age": "30 s" });
     await gpsFix(SAILING);
