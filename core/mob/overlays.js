@@ -1,5 +1,9 @@
 import { METRES_PER_NM, distanceM } from "../geo.js";
+import { guidanceFor } from "./guidance.js";
 import { isPlaced } from "./marks.js";
+
+// The drawn estimate moves in steps of a few metres, which spares the map most of its redrawing.
+const ESTIMATE_STEP_MS = 5000;
 
 const overlay = (kind, { id, lat, lon, accuracyM }) => ({
   id,
@@ -21,7 +25,10 @@ export function eventMarks({ marks, sightings }) {
 }
 
 /** The same for an event under way, with its estimate, and its destination as the `target`. */
-export function guidanceMarks(event, { places, kind }, estimateLabel) {
+export function guidanceMarks(event, estimateLabel) {
+  const elapsedMs =
+    Math.ceil(event.elapsedMs / ESTIMATE_STEP_MS) * ESTIMATE_STEP_MS;
+  const { places, kind } = guidanceFor({ ...event, elapsedMs }, null);
   const marks = eventMarks(event).map((mark) => ({
     ...mark,
     target: mark.id === places[kind].id,

@@ -2,18 +2,16 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { guidanceMarks } from "#core/mob/overlays.js";
+import { useMob } from "~/stores/mob";
 
-import useGuidance from "./useGuidance";
+import useWhileFocused from "./useWhileFocused";
 
 /** The active event's marks, as the map's overlays describe them. */
 export default function useMobMarks() {
-  const { t } = useTranslation("mob");
-  const guidance = useGuidance();
-  return useMemo(
-    () =>
-      guidance
-        ? guidanceMarks(guidance.event, guidance, t("target.estimate"))
-        : [],
-    [guidance, t],
+  const label = useTranslation("mob").t("target.estimate");
+  // Compared as text: the event changes every second, and a map should be redrawn only when its marks do.
+  const text = useWhileFocused(useMob, ({ active, opening }) =>
+    JSON.stringify(active && !opening ? guidanceMarks(active, label) : []),
   );
+  return useMemo(() => JSON.parse(text), [text]);
 }
