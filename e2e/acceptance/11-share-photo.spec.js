@@ -29,7 +29,7 @@ test("Acceptance 11: with a 12 MP photo, the share sheet gets one compressed ima
   page,
   phone,
   context,
-}, testInfo) => {
+}) => {
   const photo = await sharp({
     create: { width: 4000, height: 3000, channels: 3, background: MAGENTA },
   })
@@ -55,7 +55,6 @@ test("Acceptance 11: with a 12 MP photo, the share sheet gets one compressed ima
   ).jsonValue();
   expect(files).toHaveLength(1);
   const picture = Buffer.from(files[0]);
-  await testInfo.attach("card", { body: picture, contentType: "image/jpeg" });
   const { format, width, height, exif } = await sharp(picture).metadata();
   expect({ format, width, exif }).toEqual({
     format: "jpeg",

@@ -1,3 +1,4 @@
+import ChartStorage from "~/containers/ChartStorage";
 import DeskSettings from "~/containers/DeskSettings";
 import Screen from "~/containers/Screen";
 
@@ -12,6 +13,7 @@ export default function Settings() {
       <Units />
       <Display />
       <DeskSettings />
+      <ChartStorage />
     </Screen>
   );
 }

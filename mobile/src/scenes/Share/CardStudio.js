@@ -18,14 +18,15 @@ export default function CardStudio({ position, photo, onPicture }) {
   const view = useRef(null);
   const [mapReady, setMapReady] = useState(false);
   const [photoReady, setPhotoReady] = useState(!photo);
+  const [late, setLate] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(setMapReady, LONGEST_WAIT_MS, true);
+    const timer = setTimeout(setLate, LONGEST_WAIT_MS, true);
     return () => clearTimeout(timer);
   }, []);
 
   const capture = useEffectEvent(() => onPicture(pictureOf(view.current)));
-  const ready = mapReady && photoReady;
+  const ready = late || (mapReady && photoReady);
   useEffect(() => {
     if (!ready) return undefined;
     const frame = requestAnimationFrame(() => capture());

@@ -32,6 +32,14 @@ test("an old fix is labelled on the card, and a failure to share is shown", asyn
   expect(screen.getByTestId("share-failed")).toBeOnTheScreen();
 });
 
+test("a card still being made never covers a man overboard", async () => {
+  await open();
+  await press("share-send");
+  await press("mob-button");
+  await developCard();
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
 test("contacts and units from Settings outlive a restart and shape the text", async () => {
   await open();
   await press("share-add-contacts");

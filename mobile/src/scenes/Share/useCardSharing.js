@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,6 +11,7 @@ import CardStudio from "./CardStudio";
 /** `share(photo)` makes a card of the present position and opens the share sheet. `studio` must be rendered. */
 export default function useCardSharing() {
   const { t } = useTranslation("share");
+  const navigation = useNavigation();
   const [{ subject, failed = false }, setState] = useState({});
 
   function share(photo) {
@@ -25,6 +27,8 @@ export default function useCardSharing() {
       const { uri } = await picture;
       // Android's sheet may answer only when the user comes back from the other app.
       setState({});
+      // The user has moved on, perhaps to a man overboard: the sheet must not cover that.
+      if (!navigation.isFocused()) return;
       await shareFile({
         uri,
         name: "position.jpg",
