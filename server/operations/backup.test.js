@@ -89,7 +89,7 @@ test("nothing is overwritten, and a file that is no backup is named", async (t) 
 
 test(
   "copy-to-postgres moves a stopped SQLite installation, and refuses a running one",
-  { skip: !process.env.TEST_DATABASE_URL && "runs with npm run test:postgres" },
+  { skip: !process.env.TEST_DATABASE_URL && "runs with npm test -- postgres" },
   async (t) => {
     const { DATA_DIR } = await newEnvironment(t, null);
     const source = await startTestApp(t, {

@@ -13,8 +13,7 @@ import { spawnServer } from "../testing/processes.js";
 import { connectConsole, connectPhone } from "../testing/sockets.js";
 import { newInstallation } from "../testing/testApp.js";
 
-const skip =
-  !process.env.TEST_DATABASE_URL && "runs with npm run test:postgres";
+const skip = !process.env.TEST_DATABASE_URL && "runs with npm test -- postgres";
 
 /** Does as the console does: reconnects, and reads the queue only when the socket says to. */
 function watchQueue(server, operator) {
