@@ -38,15 +38,16 @@ export function openCycleFile(path) {
         .map((time) => ({ time, text: new Date(time).toISOString() })),
       /** The stored values of `count` consecutive points, `width` for each. */
       read(point, count) {
-        const values = new Int16Array(count * width);
+        // From Node's pool: a typed array of its own would cost more than the read.
+        const bytes = Buffer.allocUnsafe(count * width * 2);
         const position = HEADER_BYTES + point * width * 2;
         if (
-          fs.readSync(descriptor, values, 0, values.byteLength, position) <
-          values.byteLength
+          fs.readSync(descriptor, bytes, 0, bytes.length, position) <
+          bytes.length
         ) {
           throw new Error(`${path} has been cut short`);
         }
-        return values;
+        return new Int16Array(bytes.buffer, bytes.byteOffset, count * width);
       },
       close: () => fs.closeSync(descriptor),
     };

@@ -31,6 +31,8 @@ export default async function weatherRoutes(app) {
   app.get(
     "/weather",
     {
+      // Like tiles, forecasts would drown the log; what goes wrong with them is logged at its source.
+      logLevel: "warn",
       config: { access: "public" },
       schema: {
         summary: "The 48-hour marine forecast at a point, with US alerts",

@@ -58,7 +58,7 @@ export function createWeather({ folder, source, log, now = Date.now }) {
       lat: point.lat,
       lon: point.lon,
       fetchedAt: new Date(time).toISOString(),
-      modelRunAt: new Date(cycle.runAt).toISOString(),
+      modelRunAt: cycle.times[0].text,
       source: status === "not_covered" ? "global" : "us",
       steps,
       alertsStatus: status,
