@@ -38,7 +38,7 @@ export default function CountField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           inputMode="numeric"
-          placeholder="—"
+          placeholder="?"
           selectTextOnFocus
           value={value}
           onChangeText={onChangeText}

@@ -30,6 +30,8 @@ function Banner({ entry, crowded }) {
 
   const offersText = stuck && entry.text !== "opened";
   const unseen = !stuck && shouldCall(entry, now);
+  // Blue would run into the header.
+  const calmTone = tone === "primary" ? "neutral" : tone;
   function open() {
     goTo("RequestStatus", { id });
     if (offersText) textRequest(id, callDesk);
@@ -37,7 +39,7 @@ function Banner({ entry, crowded }) {
   return (
     <Strip
       testID="request-banner"
-      tone={unseen ? "warning" : tone}
+      tone={unseen ? "warning" : calmTone}
       icon={icon}
       label={unseen ? t("unseen") : t("label", { status: title })}
       action={t(offersText ? "text" : "open")}

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import Card from "~/components/Card";
 import Section from "~/components/Section";
@@ -12,6 +13,7 @@ import { SeaRescueButton } from "~/containers/SeaRescue";
 import WaitAdvice from "~/containers/WaitAdvice";
 import { answerCall } from "~/stores/deskCall";
 import { useEntry } from "~/stores/helpLog";
+import { SPACE } from "~/theme";
 
 import Boat from "./Boat";
 import DeskNumber from "./DeskNumber";
@@ -19,6 +21,8 @@ import OtherWays from "./OtherWays";
 import Reference from "./Reference";
 
 const QUESTIONS = ["what", "people", "drift", "conditions", "callback"];
+const ITEM = { flexDirection: "row", gap: SPACE.s };
+const WORDS = { flex: 1 };
 
 function Questions() {
   const { t } = useTranslation("help", { keyPrefix: "call.asks" });
@@ -26,9 +30,12 @@ function Questions() {
     <Section title={t("title")}>
       <Card testID="desk-questions" role="list">
         {QUESTIONS.map((question) => (
-          <Text key={question} role="listitem">
-            {t(question)}
-          </Text>
+          <View key={question} role="listitem" style={ITEM}>
+            <Text aria-hidden tone="primary" weight="bold">
+              •
+            </Text>
+            <Text style={WORDS}>{t(question)}</Text>
+          </View>
         ))}
       </Card>
     </Section>

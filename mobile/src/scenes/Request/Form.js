@@ -44,16 +44,20 @@ function startingValues() {
 }
 
 function Persons({ control }) {
-  const { field, fieldState } = useController({
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({
     control,
     name: "personsOnBoard",
   });
   return (
     <PersonsField
+      ref={ref}
       testID="request-pob"
-      value={field.value}
+      value={value}
       error={fieldState.error?.message}
-      onChangeText={field.onChange}
+      onChangeText={onChange}
     />
   );
 }
@@ -85,8 +89,9 @@ export default function Form() {
     toRecord: readRequestForm,
     errors: "help:errors",
     defaultValues,
+    shouldFocusError: false,
   });
-  const { control, handleSubmit } = form;
+  const { control, handleSubmit, setFocus } = form;
   useTypedValues(form, saveDraft);
   const reason = useWatch({ control, name: "reason" });
 
@@ -95,10 +100,10 @@ export default function Form() {
     if (navigation.isFocused()) navigation.replace("RequestStatus", { id });
   }
 
-  // These two take no focus, which would raise the keyboard over them.
+  // The reason takes no focus, and focus on a later field would scroll it out of sight.
   function showErrors(errors) {
-    if (errors.reason || errors.personsOnBoard)
-      scrollRef.current?.scrollTo({ y: 0 });
+    if (errors.reason) scrollRef.current?.scrollTo({ y: 0 });
+    else setFocus(Object.keys(errors)[0]);
   }
 
   const actions = (

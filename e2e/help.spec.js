@@ -1,0 +1,65 @@
+import {
+  expect,
+  expectAccessible,
+  SMALL_PHONE,
+  test,
+} from "./support/fixtures.js";
+
+test.use({ viewport: SMALL_PHONE });
+
+test("the call card shows the position without scrolling, and is accessible at night", async ({
+  page,
+  phone,
+}) => {
+  await phone.open("help", { settings: { night: true } });
+  await expect(page.getByTestId("help-call-desk")).toBeInViewport({ ratio: 1 });
+  await page.getByTestId("help-call-desk").click();
+
+  await expect(page.getByTestId("desk-lat")).toHaveText("48° 21.500' N");
+  await expect(page.getByTestId("desk-notice")).toContainText("Received");
+  for (const id of ["desk-reference", "desk-lat", "desk-lon"])
+    await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+  await page.getByTestId("desk-through-no").click();
+  await expectAccessible(page);
+});
+
+test("a request outlives the page, goes from the next one, and can be cancelled", async ({
+  page,
+  phone,
+  standIn,
+}) => {
+  const operator = await standIn.signInOperator();
+  const queue = async () =>
+    (await standIn.call("GET", "/operator/assistance", { as: operator })).body
+      .items;
+  await page.route("**/assistance", (route) => route.abort());
+  await phone.open("help/request", { location: false });
+
+  await page.getByTestId("request-reason-medical").click();
+  await page.getByTestId("request-send").click();
+  await expect(page.getByTestId("request-pob")).toBeFocused();
+  await expect(page.getByText("Give a number from 1 to 50")).toBeInViewport();
+  await expectAccessible(page);
+  await page.getByTestId("request-pob-more").click();
+  await page.getByTestId("request-send").click();
+  await page.getByTestId("request-sms-now").click();
+  await expect(page.getByTestId("request-sms-question")).toBeVisible();
+  await expectAccessible(page);
+
+  await page.goto("about:blank");
+  await page.unrouteAll();
+  expect(await queue()).toEqual([]);
+  await page.goto(`${standIn.url}/app/help/log`);
+  await expect(page.getByTestId("log-request")).toContainText("Received");
+  await expectAccessible(page);
+
+  await page.getByTestId("request-banner").click();
+  await page.getByTestId("request-cancel").click();
+  await page.getByTestId("request-cancel-confirm").click();
+  await expect(page.getByTestId("request-status")).toHaveText(/^Cancelled at/);
+  await expect(page.getByTestId("request-status")).toBeInViewport();
+  expect(await queue()).toMatchObject([
+    { reason: "medical", lat: null, cancelledAt: expect.any(String) },
+  ]);
+});
