@@ -33,7 +33,12 @@ test("a request outlives the page, goes from the next one, and can be cancelled"
   const queue = async () =>
     (await standIn.call("GET", "/operator/assistance", { as: operator })).body
       .items;
-  await page.route("**/assistance", (route) => route.abort());
+  standIn.fault({
+    method: "POST",
+    path: "/assistance",
+    times: Infinity,
+    status: 500,
+  });
   await phone.open("help/request", { location: false });
 
   await page.getByTestId("request-reason-medical").click();
@@ -48,8 +53,8 @@ test("a request outlives the page, goes from the next one, and can be cancelled"
   await expectAccessible(page);
 
   await page.goto("about:blank");
-  await page.unrouteAll();
   expect(await queue()).toEqual([]);
+  standIn.clearFaults();
   await page.goto(`${standIn.url}/app/help/log`);
   await expect(page.getByTestId("log-request")).toContainText("Received");
   await expectAccessible(page);

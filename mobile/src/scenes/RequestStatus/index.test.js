@@ -100,6 +100,20 @@ describe("the outbox", () => {
     expect(sendSMSAsync).not.toHaveBeenCalled();
   });
 
+  test("a server that always takes over 15 s gets it too, after the SMS was offered", async () => {
+    sendSMSAsync.mockResolvedValue({ result: "unknown" });
+    server.on("POST /assistance", async ({ body: { id } }) => {
+      await new Promise((resolve) => setTimeout(resolve, 20_000));
+      return { data: { id, status: "sent" } };
+    });
+    await ask();
+    await wait(15_000);
+    expect(isShown("request-sms-question")).toBe(true);
+    await wait(32_000);
+    expectStatus("Received by the desk");
+    expect(isShown("request-sms-question")).toBe(false);
+  });
+
   test("a Wi-Fi sign-in page is not the desk", async () => {
     server.on("POST /assistance", () => ({ data: "<html>Welcome</html>" }));
     await ask();
