@@ -7,8 +7,9 @@ import {
 import { statusWords } from "~/hooks/useHelpStatus";
 import i18n from "~/i18n";
 import { notify, withdrawNotification } from "~/notifications/local";
+import { pushChannel } from "~/notifications/pushChannel";
 import { useBoatCard } from "~/stores/boatCard";
-import { useHelpLog } from "~/stores/helpLog";
+import { receiveStatus, useHelpLog } from "~/stores/helpLog";
 
 import runOutbox from "./outbox";
 
@@ -50,8 +51,19 @@ function announceChanges({ entries }, previous) {
   }
 }
 
+async function receivePush(message) {
+  if (message.type !== "assistance.status") return;
+  await useHelpLog.whenLoaded();
+  receiveStatus(message.requestId, message);
+  await useHelpLog.whenSaved();
+}
+
 export default function wireHelp() {
   // Read now, so that it is there for the first call.
   useBoatCard.whenLoaded();
-  return [...runOutbox(), useHelpLog.subscribe(announceChanges)];
+  return [
+    ...runOutbox(),
+    useHelpLog.subscribe(announceChanges),
+    pushChannel.onMessage(receivePush),
+  ];
 }

@@ -24,6 +24,7 @@ import {
   type,
   wait,
 } from "#testing/phone";
+import { sendPush } from "#testing/push";
 import { useHealth } from "~/stores/health";
 
 const posts = () => server.received("POST /assistance").map(({ body }) => body);
@@ -299,6 +300,35 @@ describe("once received", () => {
     await gpsFix(OFF_BREST);
     await setAppState("active");
     expect(positions()).toHaveLength(sent);
+  });
+
+  test("its status comes by push, and what was missed is caught up after a kill", async () => {
+    openDesk();
+    await ask();
+    server.on("GET /assistance/:id", never);
+    server.on("POST /assistance/:id/positions", never);
+    await wait(1000);
+    const at = new Date().toISOString();
+    const seen = {
+      type: "assistance.status",
+      requestId: posts()[0].id,
+      status: "acknowledged",
+      acknowledgedAt: at,
+    };
+    await sendPush({ ...seen, requestId: "another" });
+    expectStatus("Received by the desk");
+    await sendPush(seen);
+    expectStatus(`Seen by an operator at ${formatClock(at)}`);
+    expect(tray.pending()).toEqual([]);
+
+    await kill();
+    await sendPush({ ...seen, passedToRescueAt: at });
+    await launch();
+    await wait(1000);
+    expect(shown("request-banner")).toHaveTextContent(/passed to sea rescue/);
+    expect(tray.shown()).toHaveLength(1);
+    await act(async () => tray.tap(tray.shown()[0].identifier));
+    expectStatus(/^Seen, and passed/);
   });
 
   test("a cancellation says that the desk does not know until it does", async () => {
