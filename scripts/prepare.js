@@ -11,7 +11,12 @@ if (["pack", "publish"].includes(npm_command) || npm_package_resolved) {
     [npm_execpath, "run", "build"],
     {
       stdio: ["ignore", 2, 2],
-      env: { ...process.env, npm_package_resolved: undefined },
+      // These would make the build's own install build again, or install nothing.
+      env: {
+        ...process.env,
+        npm_package_resolved: undefined,
+        npm_config_dry_run: undefined,
+      },
     },
   );
   process.exitCode = status ?? 1;
