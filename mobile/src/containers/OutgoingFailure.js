@@ -5,7 +5,7 @@ import Button from "~/components/Button";
 import Card from "~/components/Card";
 import Dialog from "~/components/Dialog";
 import Text from "~/components/Text";
-import { call, copy, dismissFailure, useOutgoing } from "~/stores/outgoing";
+import { copy, dismissFailure, useOutgoing } from "~/stores/outgoing";
 
 /** When the phone will not open the dialer, the composer or the mail app: what to dial or type by hand. */
 export default function OutgoingFailure() {
@@ -13,7 +13,7 @@ export default function OutgoingFailure() {
   const failed = useOutgoing((state) => state.failed);
   if (!failed) return null;
 
-  const { kind, to, body } = failed;
+  const { kind, to, body, onCall } = failed;
   const email = kind === "email";
   return (
     <Dialog
@@ -55,12 +55,15 @@ export default function OutgoingFailure() {
           />
         </Card>
       ) : null}
-      {kind === "text" && (
+      {onCall && (
         <Button
           testID="outgoing-call"
           icon="phone"
           label={t("callInstead")}
-          onPress={() => call(to[0])}
+          onPress={() => {
+            dismissFailure();
+            onCall();
+          }}
         />
       )}
       <Button

@@ -8,7 +8,6 @@ export const STORAGE_KEYS = Object.fromEntries(
     "advice",
     "mob",
     "requests",
-    "calls",
     "boatCard",
     "account",
     "claims",

@@ -21,10 +21,14 @@ export async function call(number) {
   return opened;
 }
 
-/** Opens the SMS composer. Answers `sent`, `cancelled`, `unknown` or `failed`. */
-export async function sendText(numbers, body) {
+/** Opens the SMS composer. Answers `sent`, `cancelled`, `unknown` or `failed`; `onCall` is then offered instead. */
+export async function sendText(
+  numbers,
+  body,
+  { onCall = () => call(numbers[0]) } = {},
+) {
   const result = await composeSms(numbers, body);
-  if (result === "failed") fail({ kind: "text", to: numbers, body });
+  if (result === "failed") fail({ kind: "text", to: numbers, body, onCall });
   return result;
 }
 

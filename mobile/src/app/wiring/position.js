@@ -29,7 +29,8 @@ function simulate() {
 // Ticks just after each whole second of the fix's age, so the 10 s rule holds exactly.
 function keepAge() {
   let timer;
-  const stop = usePosition.subscribe(({ ageMs }) => {
+  const stop = usePosition.subscribe(({ fix, ageMs }, before) => {
+    if (fix === before.fix && ageMs === before.ageMs) return;
     clearTimeout(timer);
     if (ageMs != null) timer = setTimeout(refreshAge, 1010 - (ageMs % 1000));
   });
