@@ -5,7 +5,7 @@ import { destination, distanceM, wrap180 } from "../geo.js";
 import { gridLines } from "./grid.js";
 import { metresPerPoint, project, unproject } from "./projection.js";
 import { scaleBar } from "./scale.js";
-import { thinTrack } from "./track.js";
+import { splitAt180, thinTrack } from "./track.js";
 import {
   fitCamera,
   MAX_ZOOM,
@@ -127,4 +127,17 @@ test("a track of any length is thinned, in order, with both its ends", () => {
     assert.deepEqual([thin[0], thin.at(-1)], [0, length - 1]);
     assert.ok(thin.every((value, at) => at === 0 || value > thin[at - 1]));
   });
+});
+
+test("a track across 180° is split there, with no gap", () => {
+  const parts = splitAt180(
+    [179.8, 179.9, -179.9].map((lon) => ({ lat: -16.8, lon })),
+  );
+  assert.deepEqual(
+    parts.map((part) => part.map(({ lon }) => Number(lon.toFixed(3)))),
+    [
+      [179.8, 179.9, 180],
+      [-180, -179.9],
+    ],
+  );
 });

@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { G, Path, Text } from "react-native-svg";
+import { Path } from "react-native-svg";
 
 import { gridLines } from "#core/chart/grid.js";
 
 import { FONTS, useAppTheme } from "~/theme";
+
+import { HaloText } from "../symbols";
 
 // Labels keep out of the corners, and clear of the legend.
 const CLEAR = { top: 30, bottom: 44, right: 70 };
@@ -12,16 +14,18 @@ const CLEAR = { top: 30, bottom: 44, right: 70 };
 export default function Grid({ view, colours }) {
   const { language } = useTranslation().i18n;
   const { parallels, meridians } = gridLines(view, { language });
+  const font = {
+    fill: useAppTheme().colors.muted,
+    halo: `${colours.tiles.sea}cc`,
+    fontSize: 10,
+    fontFamily: FONTS.regular,
+  };
   const lines = [
     ...parallels.map(({ y }) => `M0 ${y.toFixed(1)}H${view.width}`),
     ...meridians.map(({ x }) => `M${x.toFixed(1)} 0V${view.height}`),
   ];
   return (
-    <G
-      fill={useAppTheme().colors.muted}
-      fontSize={10}
-      fontFamily={FONTS.regular}
-    >
+    <>
       <Path
         testID="plot-grid"
         d={lines.join("")}
@@ -31,17 +35,17 @@ export default function Grid({ view, colours }) {
       {parallels
         .filter(({ y }) => y > CLEAR.top && y < view.height - CLEAR.bottom)
         .map(({ y, label }) => (
-          <Text key={label} x={4} y={y - 3}>
+          <HaloText key={label} {...font} x={4} y={y - 3}>
             {label}
-          </Text>
+          </HaloText>
         ))}
       {meridians
         .filter(({ x }) => x < view.width - CLEAR.right)
         .map(({ x, label }) => (
-          <Text key={label} x={x + 3} y={12}>
+          <HaloText key={label} {...font} x={x + 3} y={12}>
             {label}
-          </Text>
+          </HaloText>
         ))}
-    </G>
+    </>
   );
 }
