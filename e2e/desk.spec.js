@@ -74,6 +74,8 @@ test("a request goes from offline to Seen, and its SMS adds no second entry", as
   await expect(status).toHaveText(/^Received by the desk/);
   await desk.getByTestId("queue-entry").click();
   await expect(desk.getByTestId("entry-note")).toHaveText("engine <b>dead</b>");
+  // These answer with the status too. Without them, only a push can bring it.
+  standIn.fault({ path: /^\/assistance\//, status: 500 });
   await desk.getByTestId("entry-acknowledge").click();
   await expect(status).toHaveText(/^Seen by an operator at \d\d:\d\d/);
 
