@@ -9,7 +9,7 @@ const TRACK_POINTS = 1500;
 
 export const auditSubject = (id) => `assistance:${id}`;
 
-export const notFound = () =>
+const notFound = () =>
   httpError(404, "There is no such request or call", { code: "not_found" });
 
 // An SMS that was merged into its request is still found under the id it had.

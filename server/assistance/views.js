@@ -5,7 +5,7 @@ import { shortReference } from "#core/assistance/reference.js";
 const LATE_AFTER_S = 120;
 
 /** The times that tell a request's story. Once set, none is ever cleared. */
-export const MILESTONES = [
+const MILESTONES = [
   "acknowledgedAt",
   "passedToRescueAt",
   "cancelledAt",

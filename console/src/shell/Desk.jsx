@@ -23,7 +23,7 @@ function Navigation() {
   const [location] = useLocation();
   return (
     <nav className="navigation" aria-label={t("navigation")}>
-      {pages.map(({ path, title, icon, Badge }) => (
+      {pages.map(({ path, title, icon }) => (
         <Link
           key={path}
           href={path}
@@ -33,7 +33,6 @@ function Navigation() {
         >
           <Icon path={icon} />
           <span>{t(title)}</span>
-          {Badge && <Badge />}
         </Link>
       ))}
     </nav>

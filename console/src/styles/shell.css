@@ -102,9 +102,6 @@
     color: var(--primary);
     background: var(--primary-soft);
   }
-  .chip {
-    margin-left: auto;
-  }
 }
 
 .sign-in .panel {
@@ -115,10 +112,9 @@
 
 @media (width < 64rem) {
   .shell {
-    grid-template: "header" auto "banners" auto "navigation" auto "main" minmax(
-        0,
-        1fr
-      ) / minmax(0, 1fr);
+    grid-template:
+      "header" auto "banners" auto "navigation" auto "main" minmax(0, 1fr)
+      / minmax(0, 1fr);
   }
   .navigation {
     flex-direction: row;
