@@ -18,3 +18,11 @@ export const claimFromDraft = (draft) =>
 /** What the customer must still correct in a draft. */
 export const draftProblems = (draft, now) =>
   claimProblems(claimFromDraft(draft), now);
+
+/** The fields in which a draft differs from the claim that was stored from it. */
+export const unsentFields = (draft, stored) =>
+  Object.fromEntries(
+    Object.entries(claimFromDraft(draft)).filter(
+      ([field, value]) => (value ?? null) !== stored[field],
+    ),
+  );

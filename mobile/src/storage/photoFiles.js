@@ -6,12 +6,12 @@ const fileOf = (id) => new File(folder(), `${id}.jpg`);
 
 /** Moves a temporary file to where the system never clears it. Returns its size in bytes. */
 export async function keepPhoto(id, uri) {
-  folder().create({ idempotent: true });
-  await new File(uri).move(fileOf(id));
+  const temporary = new File(uri);
+  await writePhoto(id, await temporary.bytes());
+  temporary.delete();
   return fileOf(id).size;
 }
 
-/** Keeps a photo that came from the server. */
 export async function writePhoto(id, bytes) {
   folder().create({ idempotent: true });
   fileOf(id).write(new Uint8Array(bytes));

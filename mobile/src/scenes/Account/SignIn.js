@@ -1,0 +1,111 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  codeAnswerSchema,
+  codeRequestSchema,
+  normaliseEmail,
+} from "#core/auth/schemas.js";
+import Button from "~/components/Button";
+import FormText from "~/components/FormText";
+import Notice from "~/components/Notice";
+import Section from "~/components/Section";
+import Text from "~/components/Text";
+import Screen from "~/containers/Screen";
+import SignOut from "~/containers/SignOut";
+import useSchemaForm from "~/hooks/useSchemaForm";
+import useServerCall from "~/hooks/useServerCall";
+import { postCodeRequest } from "~/network/customers";
+import { signIn } from "~/stores/signIn";
+import { showToast } from "~/stores/toast";
+
+/** Sign-in by email code. After an expiry the address is fixed, since the drafts here are that user's. */
+export default function SignIn({ expiredEmail }) {
+  const { t, i18n } = useTranslation("customers", { keyPrefix: "signIn" });
+  const [sentTo, setSentTo] = useState(null);
+  const { run, busy, failure } = useServerCall();
+  const { control, handleSubmit, resetField } = useSchemaForm({
+    schema: sentTo ? codeAnswerSchema : codeRequestSchema,
+    errors: "customers:errors",
+    defaultValues: { email: expiredEmail ?? "", code: "" },
+  });
+
+  const sendCode = (email) =>
+    run(async () => {
+      await postCodeRequest({ email, language: i18n.language });
+      if (sentTo) showToast(t("sentAgain"));
+      resetField("code");
+      setSentTo(email);
+    });
+  const submit = handleSubmit(({ email, code }) =>
+    sentTo
+      ? run(() => signIn({ email: sentTo, code }))
+      : sendCode(normaliseEmail(email)),
+  );
+
+  return (
+    <Screen
+      actions={
+        <Button
+          testID="sign-in-submit"
+          size="bar"
+          label={t(sentTo ? "title" : "sendCode")}
+          busy={busy}
+          onPress={submit}
+        />
+      }
+    >
+      {expiredEmail && <Notice tone="warning" message={t("expired")} />}
+      <Section title={t("title")}>
+        <Text>{sentTo ? t("sent", { email: sentTo }) : t("intro")}</Text>
+      </Section>
+      {sentTo ? (
+        <FormText
+          key="code"
+          testID="sign-in-code"
+          control={control}
+          name="code"
+          label={t("code")}
+          autoFocus
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          onSubmitEditing={submit}
+        />
+      ) : (
+        <FormText
+          key="email"
+          testID="sign-in-email"
+          control={control}
+          name="email"
+          label={t("email")}
+          hint={t(expiredEmail ? "sameEmail" : "emailHint")}
+          readOnly={Boolean(expiredEmail)}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onSubmitEditing={submit}
+        />
+      )}
+      {failure && (
+        <Notice testID="sign-in-failure" tone="danger" message={failure} />
+      )}
+      {sentTo && (
+        <Button
+          outlined
+          label={t("sendAgain")}
+          disabled={busy}
+          onPress={() => sendCode(sentTo)}
+        />
+      )}
+      {sentTo && !expiredEmail && (
+        <Button
+          outlined
+          label={t("otherEmail")}
+          onPress={() => setSentTo(null)}
+        />
+      )}
+      <SignOut testID="account-sign-out" />
+    </Screen>
+  );
+}

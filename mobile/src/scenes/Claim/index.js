@@ -1,0 +1,115 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { formatDateTime, formatPosition, UNKNOWN } from "#core/format/index.js";
+import Button from "~/components/Button";
+import Card from "~/components/Card";
+import EmptyState from "~/components/EmptyState";
+import Notice from "~/components/Notice";
+import Text from "~/components/Text";
+import ClaimPhotos from "~/containers/ClaimPhotos";
+import ClaimStatus from "~/containers/ClaimStatus";
+import Screen from "~/containers/Screen";
+import SignInNotice from "~/containers/SignInNotice";
+import useFormat from "~/hooks/useFormat";
+import useGoTo from "~/hooks/useGoTo";
+import { useClaimDrafts } from "~/stores/claimDrafts";
+import { refreshClaims, useClaims } from "~/stores/claims";
+
+function useFacts(claim) {
+  const { t } = useTranslation("customers");
+  const format = useFormat();
+  const located = [claim.lat, claim.lon].every(Number.isFinite);
+  return {
+    type: t(`type.${claim.type}`),
+    when: formatDateTime(claim.occurredAt, format),
+    position: located ? formatPosition(claim, format) : UNKNOWN,
+    thirdParty: claim.thirdParty ? (claim.thirdPartyInfo ?? t("yes")) : t("no"),
+    description: claim.description,
+  };
+}
+
+function Facts({ facts }) {
+  const { t } = useTranslation("customers", { keyPrefix: "form" });
+  return facts.map(([name, value]) => (
+    <View key={name}>
+      <Text variant="label" muted>
+        {t(name)}
+      </Text>
+      <Text selectable>{value}</Text>
+    </View>
+  ));
+}
+
+function Details({ claim }) {
+  const { t } = useTranslation("customers");
+  const edits = useClaimDrafts((state) => state.unsentEdits[claim.id]);
+  const facts = useFacts(claim);
+  const unsent = Object.entries(useFacts({ ...claim, ...edits })).filter(
+    ([name, value]) => value !== facts[name],
+  );
+
+  return (
+    <>
+      <Card>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {t("claim.reference", claim)}
+        </Text>
+        <ClaimStatus testID="claim-status" status={claim.status} />
+        <Text>{t(`statusNote.${claim.status}`)}</Text>
+      </Card>
+      {edits && (
+        <Notice
+          testID="claim-unsent-edits"
+          tone="warning"
+          message={t("claim.unsentEdits")}
+        >
+          <Facts facts={unsent} />
+        </Notice>
+      )}
+      <Card testID="claim-facts">
+        <Facts
+          facts={[
+            ["boat", `${claim.boatName} · ${claim.policyNumber}`],
+            ...Object.entries(facts),
+          ]}
+        />
+      </Card>
+      <ClaimPhotos claimId={claim.id} storedIds={claim.photoIds} />
+    </>
+  );
+}
+
+/** A submitted claim: read-only, except for more photos. */
+export default function Claim({ route: { params } }) {
+  const { t } = useTranslation("customers");
+  const goTo = useGoTo();
+  const { claims, loaded, refreshing } = useClaims();
+  const claim = claims.find(({ id }) => id === params.id);
+
+  return (
+    <Screen
+      actions={
+        <Button
+          size="bar"
+          outlined
+          label={t("common:menu.ClaimsService")}
+          onPress={() => goTo("ClaimsService")}
+        />
+      }
+    >
+      <SignInNotice />
+      {claim && <Details claim={claim} />}
+      {!claim && loaded && (
+        <EmptyState icon="file-question-outline" title={t("claim.missing")}>
+          <Button
+            outlined
+            label={t("common:retry")}
+            busy={refreshing}
+            onPress={refreshClaims}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
