@@ -1,10 +1,17 @@
 import { onChanceToSync } from "~/network/opportunities";
 import { pollInBackground } from "~/notifications/backgroundPoll";
-import { runPushChannel } from "~/notifications/pushChannel";
+import { pushChannel, runPushChannel } from "~/notifications/pushChannel";
+import { useSession } from "~/stores/session";
 
 export default function wirePush() {
   const { connect, poll, stop } = runPushChannel();
   pollInBackground(poll);
-  // A socket seldom outlives sleep or a change of link, and does not say so.
-  return [onChanceToSync(connect), stop];
+  return [
+    // A socket seldom outlives sleep or a change of link, and does not say so.
+    onChanceToSync(connect),
+    useSession.subscribe(({ token }, before) => {
+      if (token !== before.token) pushChannel.register();
+    }),
+    stop,
+  ];
 }

@@ -8,6 +8,7 @@ import { server } from "#testing/server";
 import { setTokenSource } from "~/network/credentials";
 import { pushChannel } from "~/notifications/pushChannel";
 import { STORAGE_KEYS } from "~/storage/keys";
+import { dropToken, keepToken, useSession } from "~/stores/session";
 
 import wirePush from "./push";
 
@@ -33,7 +34,8 @@ beforeEach(async () => {
   jest.useFakeTimers();
   AppState.addEventListener = () => ({ remove() {} });
   setConnected(true);
-  setTokenSource(() => null);
+  await dropToken();
+  setTokenSource(() => useSession.getState().token);
   heard = [];
   await AsyncStorage.clear();
 });
@@ -110,11 +112,10 @@ test("the background task reads every page, beside the socket, and says when it 
 });
 
 test("a sign-out made offline, or behind a Wi-Fi sign-in page, reaches the server later", async () => {
-  setTokenSource(() => "token");
+  await keepToken("token");
   await launch();
   setConnected(false);
-  setTokenSource(() => null);
-  pushChannel.register();
+  await dropToken();
   await wait(120_000);
 
   const answers = ["<html>", { signedIn: false }];
@@ -134,8 +135,7 @@ test("a sign-in during the first registration is registered after it", async () 
       ),
   );
   await launch();
-  setTokenSource(() => "token");
-  pushChannel.register();
+  await keepToken("token");
   await wait(2000);
   expect(tokensRegistered()).toEqual([undefined, "Bearer token"]);
   expect(sockets.open.size).toBe(1);
