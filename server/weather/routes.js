@@ -38,7 +38,7 @@ export default async function weatherRoutes(app) {
         summary: "The 48-hour marine forecast at a point, with US alerts",
         description:
           "Answers 503 with a `code` while the server has no forecast.",
-        tags: ["weather"],
+        tags: ["Weather"],
         querystring: weatherQuerySchema,
         response: { 200: snapshotSchema },
       },

@@ -7,6 +7,12 @@ export default [
     load: () => require("~/scenes/Weather"),
   },
   {
+    name: "Share",
+    path: "share",
+    title: "share:title",
+    load: () => require("~/scenes/Share"),
+  },
+  {
     name: "Settings",
     path: "settings",
     title: "settings:title",

@@ -1,6 +1,7 @@
 import ChartStorage from "~/containers/ChartStorage";
 import DeskSettings from "~/containers/DeskSettings";
 import Screen from "~/containers/Screen";
+import SignOut from "~/containers/SignOut";
 
 import Display from "./Display";
 import EmergencyContacts from "./EmergencyContacts";
@@ -14,6 +15,7 @@ export default function Settings() {
       <Display />
       <DeskSettings />
       <ChartStorage />
+      <SignOut testID="settings-sign-out" />
     </Screen>
   );
 }
