@@ -15,7 +15,7 @@ export default async function tilesRoutes(app) {
       config: { access: "public", budget: "bulk" },
       schema: {
         summary: "A tile of the chart: Web Mercator, 512 pixels for 256 points",
-        tags: ["chart"],
+        tags: ["Chart"],
         params: {
           type: "object",
           required: ["z", "x", "y"],

@@ -91,7 +91,7 @@ describe("the plot, on an Android build with no Google key", () => {
   test("an area seen online, and the waters around it, are there offline until they are cleared", async () => {
     serveTiles();
     await openChart(CHICAGO);
-    await wait(15_000);
+    await wait(240_000);
     await kill();
     await setOnline(false);
     await openChart({ ...CHICAGO, lat: 41.91 });

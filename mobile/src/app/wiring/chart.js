@@ -6,10 +6,11 @@ import { usePosition } from "~/stores/position";
 
 /** Keeps the waters around the boat on the phone, whichever screen is in front. */
 export default function wireChart() {
-  // With someone in the water, the signal and the processor are needed elsewhere.
-  const prefetch = createPrefetch(
-    (tile) => !useMob.getState().active && chartTiles().source.keep(tile),
-  );
+  const prefetch = createPrefetch({
+    has: (tile) => chartTiles().source.has(tile),
+    // With someone in the water, the signal and the processor are needed elsewhere.
+    keep: (tile) => !useMob.getState().active && chartTiles().source.keep(tile),
+  });
   return [
     usePosition.subscribe(({ fix, stale }, before) => {
       if (fix && fix !== before.fix && !stale) prefetch.follow(fix);

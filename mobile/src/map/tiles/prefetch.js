@@ -7,6 +7,8 @@ const FIRST_ZOOM = 7;
 const REACH_IN_TILES = 2;
 /** Lets the app start, and the tiles on screen come first. */
 export const PREFETCH_DELAY_MS = 10_000;
+/** A trickle, which neither the figures on screen nor a weak signal will notice. */
+export const BETWEEN_TILES_MS = 1500;
 const RETRY_MS = 5 * 60_000;
 
 function* tilesToKeep(boat) {
@@ -17,7 +19,7 @@ function* tilesToKeep(boat) {
 }
 
 /** Keeps the waters around the boat on the phone, one tile at a time. Call `follow` with each fix. */
-export function createPrefetch(keep) {
+export function createPrefetch({ has, keep }) {
   let boat = null;
   let keptAround = null;
   let timer = null;
@@ -30,19 +32,23 @@ export function createPrefetch(keep) {
     timer = setTimeout(run, ms);
   }
 
+  async function firstMissing() {
+    for (const tile of tilesToKeep(boat)) {
+      if (!(await has(tile))) return tile;
+    }
+    return null;
+  }
+
   async function run() {
     const around = whereabouts();
     running = true;
-    let kept = true;
-    for (const tile of tilesToKeep(boat)) {
-      kept = await keep(tile);
-      if (!running) return;
-      if (!kept) break;
-    }
+    const tile = await firstMissing();
+    const kept = tile && (await keep(tile));
+    if (!running) return;
     running = false;
     timer = null;
-    if (kept) keptAround = around;
-    else runIn(RETRY_MS);
+    if (tile) runIn(kept ? BETWEEN_TILES_MS : RETRY_MS);
+    else keptAround = around;
   }
 
   return {

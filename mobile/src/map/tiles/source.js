@@ -54,6 +54,11 @@ export function createTileSource({ readBundle, cache, fetchTile }) {
     return pixels && remember(id, pixels);
   }
 
+  async function has(tile) {
+    await openBundle();
+    return Boolean(bundled?.(tileId(tile))) || cache.has(tileId(tile));
+  }
+
   function resume() {
     clearTimeout(rest);
     rest = null;
@@ -92,11 +97,13 @@ export function createTileSource({ readBundle, cache, fetchTile }) {
       return null;
     },
 
+    /** Whether the tile is in the bundle or on disk. */
+    has,
+
     /** Fetches the tile if the phone lacks it. Answers whether it will be there offline. */
     async keep(tile) {
-      await openBundle();
+      if (await has(tile)) return true;
       const id = tileId(tile);
-      if (bundled?.(id) || (await cache.has(id))) return true;
       if (rest) return false;
       if (!downloads.has(id)) downloads.set(id, download(id, tile));
       return downloads.get(id);

@@ -8,7 +8,11 @@ import { tileId } from "#core/chart/tiles.js";
 import { createCache } from "./cache";
 import { cacheFiles } from "./cacheFiles";
 import { paintTile } from "./paint";
-import { createPrefetch, PREFETCH_DELAY_MS } from "./prefetch";
+import {
+  BETWEEN_TILES_MS,
+  createPrefetch,
+  PREFETCH_DELAY_MS,
+} from "./prefetch";
 import { createTileSource, REST_MS } from "./source";
 
 const pixels = pixelsFromRows([1, 2, 3]);
@@ -27,6 +31,7 @@ const sourceWith = (parts) =>
   });
 
 beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
 
 describe("the cache", () => {
   test("stays within its limit by dropping what was unused for longest, across restarts", async () => {
@@ -100,30 +105,44 @@ describe("the source", () => {
 });
 
 describe("the prefetch", () => {
-  test("keeps each zoom around the boat, and again only when it has moved on", async () => {
-    const keep = jest.fn(async () => true);
-    const prefetch = createPrefetch(keep);
-    async function tilesAskedAt(lon) {
-      keep.mockClear();
-      prefetch.follow({ lat: 48.35, lon });
-      await jest.advanceTimersByTimeAsync(PREFETCH_DELAY_MS);
-      return keep.mock.calls.flat();
-    }
-    const asked = await tilesAskedAt(-4.79);
-    expect(asked).toHaveLength(6 * 25);
-    expect(asked).toContainEqual(BREST);
-    expect(await tilesAskedAt(-4.791)).toEqual([]);
-    expect(await tilesAskedAt(-5)).not.toEqual([]);
+  const TILES_AROUND = 6 * 25;
+  const finish = () =>
+    jest.advanceTimersByTimeAsync(
+      PREFETCH_DELAY_MS + TILES_AROUND * BETWEEN_TILES_MS,
+    );
+
+  function start() {
+    const kept = new Set();
+    const keep = jest.fn(async (tile) => Boolean(kept.add(tileId(tile))));
+    const prefetch = createPrefetch({
+      has: async (tile) => kept.has(tileId(tile)),
+      keep,
+    });
+    prefetch.follow({ lat: 48.35, lon: -4.79 });
+    return { prefetch, keep, kept };
+  }
+
+  test("keeps each zoom around the boat, a tile at a time, and more as it moves on", async () => {
+    const { prefetch, kept } = start();
+    await jest.advanceTimersByTimeAsync(PREFETCH_DELAY_MS + BETWEEN_TILES_MS);
+    expect(kept.size).toBe(2);
+    await finish();
+    expect([kept.size, kept.has(tileId(BREST))]).toEqual([TILES_AROUND, true]);
+
+    prefetch.follow({ lat: 48.35, lon: -4.791 });
+    expect(jest.getTimerCount()).toBe(0);
+    prefetch.follow({ lat: 48.35, lon: -5 });
+    await finish();
+    expect(kept.size).toBeGreaterThan(TILES_AROUND);
   });
 
   test("stops at the first failure, and goes on when the link is back", async () => {
-    const keep = jest.fn(async () => true).mockResolvedValueOnce(false);
-    const prefetch = createPrefetch(keep);
-    prefetch.follow({ lat: 48.35, lon: -4.79 });
-    await jest.advanceTimersByTimeAsync(6 * PREFETCH_DELAY_MS);
+    const { prefetch, keep, kept } = start();
+    keep.mockResolvedValueOnce(false);
+    await finish();
     expect(keep).toHaveBeenCalledTimes(1);
     prefetch.retry();
-    await jest.advanceTimersByTimeAsync(PREFETCH_DELAY_MS);
-    expect(keep).toHaveBeenCalledTimes(1 + 6 * 25);
+    await finish();
+    expect(kept.size).toBe(TILES_AROUND);
   });
 });
