@@ -8,7 +8,7 @@ export default async function accountRoutes(app) {
       schema: {
         summary:
           "Delete my account, its sessions, pushes and policy links; the insurer keeps submitted claims",
-        tags: ["account"],
+        tags: ["Account"],
       },
     },
     async ({ user }) => {

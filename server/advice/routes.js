@@ -8,7 +8,7 @@ export default async function adviceRoutes(app) {
       config: { access: "public" },
       schema: {
         summary: "The good reflexes, in French and English",
-        tags: ["advice"],
+        tags: ["Advice"],
       },
     },
     (_request, reply) => sendWithEtag(reply, bundledAdvice),

@@ -57,7 +57,7 @@ export default async function photoRoutes(app) {
         summary: "Add a photo to my claim (multipart, field `photo`)",
         description:
           "A repeat stores nothing new. It is recognised by `photoId`, or else by the file's content.",
-        tags: ["claims"],
+        tags: ["Claims"],
         querystring: { type: "object", properties: { photoId: photoIdSchema } },
       },
     },
@@ -83,7 +83,7 @@ export default async function photoRoutes(app) {
       config: { access: "user", budget: "bulk" },
       schema: {
         summary: "A claim's photo, for its owner and for operators",
-        tags: ["claims"],
+        tags: ["Claims"],
         querystring: {
           type: "object",
           properties: { size: { enum: ["image", "thumbnail"] } },

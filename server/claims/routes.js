@@ -10,7 +10,7 @@ const route = (access, summary, schema) => ({
   config: { access },
   schema: {
     summary,
-    tags: [access === "operator" ? "operator" : "claims"],
+    tags: [access === "operator" ? "Operators" : "Claims"],
     ...schema,
   },
 });

@@ -11,7 +11,7 @@ const MAX_FILE_BYTES = 200 * 1024 * 1024;
 
 const route = (summary, schema) => ({
   config: { access: "operator" },
-  schema: { summary, tags: ["operator"], ...schema },
+  schema: { summary, tags: ["Operators"], ...schema },
 });
 
 /** Puts beside each link what the register holds under its number, and what agrees. */

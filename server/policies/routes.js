@@ -22,7 +22,7 @@ const DEMO_ENTRY = {
 
 const route = (summary, schema) => ({
   config: { access: "user" },
-  schema: { summary, tags: ["policies"], ...schema },
+  schema: { summary, tags: ["Policies"], ...schema },
 });
 
 async function seedDemoRegister(trx) {
