@@ -1,0 +1,68 @@
+import { useTranslation } from "react-i18next";
+
+import { useList } from "../../api/index.js";
+import {
+  AuditList,
+  Button,
+  MoreButton,
+  Notice,
+  Panel,
+} from "../../parts/index.js";
+
+function textOf(value) {
+  if (value === null || value.length === 0) return "—";
+  return value.fr ? `${value.fr} / ${value.en}` : String(value);
+}
+
+/** Says what someone else changed in the record being edited, and offers to join the two. */
+export function Conflict({ editing: { theirs, takeTheirs }, latest, onJoin }) {
+  const { t } = useTranslation("directory");
+  if (theirs.length === 0) return null;
+  function join() {
+    takeTheirs();
+    onJoin();
+  }
+  return (
+    <Notice
+      tone="warning"
+      data-testid="conflict"
+      action={<Button onClick={join}>{t("conflict.join")}</Button>}
+    >
+      <strong>{t("conflict.title")}</strong>
+      <ul>
+        {theirs.map((field) => (
+          <li key={field} className="typed">
+            {t(`fields.${field}`)}
+            {field !== "schedule" && ` → ${textOf(latest[field])}`}
+          </li>
+        ))}
+      </ul>
+      {t("conflict.text")}
+    </Notice>
+  );
+}
+
+/** Who changed what in one record, the latest first. */
+export function History({ subject }) {
+  const { t } = useTranslation("directory");
+  const list = useList("/operator/audit", { subject, limit: 10 });
+  const line = ({ field, from, to }) =>
+    field === "schedule"
+      ? t("fields.schedule")
+      : t("history.line", {
+          field: t(`fields.${field}`),
+          from: textOf(from),
+          to: textOf(to),
+        });
+  return (
+    list.items.length > 0 && (
+      <Panel title={t("history.title")}>
+        <AuditList
+          entries={list.items}
+          describe={({ detail }) => detail?.fields?.map(line).join("\n")}
+        />
+        <MoreButton list={list} />
+      </Panel>
+    )
+  );
+}

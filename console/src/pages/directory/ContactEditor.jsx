@@ -1,0 +1,209 @@
+import { mdiTrashCanOutline } from "@mdi/js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Link, useLocation } from "wouter";
+
+import { cleanContact } from "#core/directory/checks.js";
+import { BLANK_FIELDS, DESK_ID } from "#core/directory/contacts.js";
+import { shownNumber } from "#core/directory/phone.js";
+
+import { api, useAction } from "../../api/index.js";
+import {
+  Button,
+  Dialog,
+  Empty,
+  ErrorNotice,
+  Notice,
+  Page,
+} from "../../parts/index.js";
+import { Conflict, History } from "./Changes.jsx";
+import { ContactFields } from "./ContactFields.jsx";
+import { CONTACTS, NEW } from "./paths.js";
+import { Preview } from "./Preview.jsx";
+import { useRecordForm } from "./useRecordForm.js";
+
+const NO_TEXT = { fr: "", en: "" };
+const BLANK = {
+  ...BLANK_FIELDS,
+  group: "assistance",
+  title: NO_TEXT,
+  purpose: NO_TEXT,
+};
+
+const valuesOf = ({ id: _id, revision: _revision, ...contact }, country) => ({
+  ...contact,
+  phone: shownNumber(contact.phone ?? "", country),
+  secondPhone: shownNumber(contact.secondPhone ?? "", country),
+  email: contact.email ?? "",
+  alternativeId: contact.alternativeId ?? "",
+  hoursText: contact.hoursText ?? NO_TEXT,
+  haveReady: contact.haveReady ?? NO_TEXT,
+});
+
+function RemoveDialog({ contact, revision, directory, onRemoved, onClose }) {
+  const { t, i18n } = useTranslation("directory");
+  const name = ({ title }) => title[i18n.language];
+  const dependants = directory.items.filter(
+    ({ alternativeId }) => alternativeId === contact.id,
+  );
+  const remove = useAction(
+    () => api("DELETE", `${CONTACTS}/${contact.id}`, { query: { revision } }),
+    {
+      refreshes: [CONTACTS],
+      onSuccess: onRemoved,
+    },
+  );
+  return (
+    <Dialog
+      title={t("remove.title", { name: name(contact) })}
+      onClose={onClose}
+    >
+      <p>{t("remove.text")}</p>
+      {dependants.length > 0 && (
+        <Notice tone="warning">
+          {t("remove.dependants", { names: dependants.map(name).join(", ") })}
+        </Notice>
+      )}
+      <ErrorNotice error={remove.error} ns="directory" />
+      <div className="row end">
+        <Button onClick={onClose}>{t("cancel")}</Button>
+        <Button
+          variant="primary"
+          busy={remove.isPending}
+          onClick={() => remove.mutate()}
+        >
+          {t("remove.confirm")}
+        </Button>
+      </div>
+    </Dialog>
+  );
+}
+
+function Form({ saved, removed, directory }) {
+  const { t, i18n } = useTranslation("directory");
+  const [, navigate] = useLocation();
+  const [removing, setRemoving] = useState(false);
+  const { id } = saved;
+  const stored = Boolean(id) && !removed;
+  // The server gives a new contact its id.
+  const clean = (values) =>
+    cleanContact(
+      { ...values, id: id ?? "new" },
+      { country: directory.country, allowDemo: directory.demo },
+    );
+  const editing = useRecordForm({
+    key: `contact:${id ?? NEW}`,
+    latest: saved,
+    toValues: (contact) => valuesOf(contact, directory.country),
+    check: (values) => clean(values).problems,
+  });
+  const { form, revision } = editing;
+  const { contact, problems } = clean(editing.values);
+
+  function leave(done) {
+    editing.forget();
+    navigate(done ? `/contacts?done=${done}` : "/contacts");
+  }
+  const save = useAction(
+    () =>
+      stored
+        ? api("PUT", `${CONTACTS}/${id}`, { body: { ...contact, revision } })
+        : api("POST", CONTACTS, { body: { ...contact, id } }),
+    { refreshes: [CONTACTS], onSuccess: () => leave("saved") },
+  );
+  const refusal = save.error?.body.problems?.[0].message[i18n.language];
+  const unsound = form.formState.isSubmitted && problems.length > 0;
+
+  return (
+    <Page
+      title={id ? saved.title[i18n.language] : t("editor.new")}
+      actions={
+        stored &&
+        id !== DESK_ID && (
+          <Button icon={mdiTrashCanOutline} onClick={() => setRemoving(true)}>
+            {t("remove.open")}
+          </Button>
+        )
+      }
+    >
+      <div className="directory-editor">
+        <form
+          className="stack"
+          noValidate
+          onSubmit={form.handleSubmit(() => save.mutate())}
+        >
+          {editing.restored && <Notice>{t("editor.restored")}</Notice>}
+          <ContactFields
+            editing={editing}
+            problems={problems}
+            saved={saved}
+            directory={directory}
+          />
+          <div className="directory-save stack">
+            {removed && (
+              <Notice tone="warning">{t("editor.removedMeanwhile")}</Notice>
+            )}
+            {!save.isPending && (
+              <Conflict editing={editing} latest={saved} onJoin={save.reset} />
+            )}
+            {unsound || refusal ? (
+              <Notice tone="error">
+                {unsound ? t("editor.unsound") : refusal}
+              </Notice>
+            ) : (
+              <ErrorNotice error={save.error} ns="directory" />
+            )}
+            <div className="row end">
+              <Button
+                onClick={() =>
+                  (!editing.dirty || confirm(t("discard"))) && leave()
+                }
+              >
+                {t("cancel")}
+              </Button>
+              <Button variant="primary" type="submit" busy={save.isPending}>
+                {t("save")}
+              </Button>
+            </div>
+          </div>
+        </form>
+        <div className="stack">
+          <Preview
+            contact={contact}
+            problems={problems}
+            directory={directory}
+          />
+          {id && <History subject={`contact:${id}`} />}
+        </div>
+      </div>
+      {removing && (
+        <RemoveDialog
+          contact={saved}
+          revision={revision}
+          directory={directory}
+          onRemoved={() => leave("removed")}
+          onClose={() => setRemoving(false)}
+        />
+      )}
+    </Page>
+  );
+}
+
+export default function ContactEditor({ id, directory }) {
+  const { t } = useTranslation("directory");
+  const latest =
+    id === NEW ? BLANK : directory.items.find((contact) => contact.id === id);
+  // If someone removes the contact meanwhile, the form stays, with what was typed in it.
+  const [opened] = useState(latest);
+  if (latest ?? opened)
+    return (
+      <Form saved={latest ?? opened} removed={!latest} directory={directory} />
+    );
+  return (
+    <Page title={t("contacts.title")}>
+      <Empty title={t("errors.404")}>
+        <Link href="/contacts">{t("editor.back")}</Link>
+      </Empty>
+    </Page>
+  );
+}

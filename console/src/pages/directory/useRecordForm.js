@@ -1,0 +1,69 @@
+import { useEffect, useState } from "react";
+import { get, set, useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+const differing = (a, b) =>
+  Object.keys(a).filter((field) => !same(a[field], b[field]));
+
+// What was typed and not saved, by record: an operator may leave at any moment to answer a request.
+const drafts = new Map();
+
+/**
+ * A form on a record that others may edit too. `latest` is the record as the server has it now,
+ * `toValues(record)` gives the form's values, and `check(values)` core's problems.
+ *
+ * `theirs` lists the fields that someone else has changed since the form was opened, and
+ * `takeTheirs()` brings in those that were not edited here. Until then `revision` is the old one,
+ * so the server refuses the save.
+ */
+export function useRecordForm({ key, latest, toValues, check }) {
+  const { language } = useTranslation().i18n;
+  const [draft] = useState(() => drafts.get(key));
+  const [base, setBase] = useState(draft?.base ?? latest);
+  const form = useForm({
+    mode: "onTouched",
+    defaultValues: draft?.values ?? toValues(base),
+    resolver(values) {
+      const errors = {};
+      for (const { field, message } of check(values))
+        set(errors, field, { type: "invalid", text: message });
+      return { values, errors };
+    },
+  });
+  const values = useWatch({ control: form.control });
+  const mine = differing(toValues(base), values);
+  const dirty = mine.length > 0;
+
+  useEffect(() => {
+    if (!dirty) return void drafts.delete(key);
+    drafts.set(key, { base, values });
+    const warn = (event) => event.preventDefault();
+    addEventListener("beforeunload", warn);
+    return () => removeEventListener("beforeunload", warn);
+  }, [base, dirty, key, values]);
+
+  const { errors } = form.formState;
+  const errorOf = (field) => get(errors, field)?.text?.[language];
+  return {
+    form,
+    values,
+    dirty,
+    errorOf,
+    restored: Boolean(draft),
+    revision: base.revision,
+    field: (name, options) => ({
+      ...form.register(name, options),
+      error: errorOf(name),
+    }),
+    theirs: differing(toValues(base), toValues(latest)),
+    takeTheirs() {
+      form.reset({
+        ...toValues(latest),
+        ...Object.fromEntries(mine.map((name) => [name, values[name]])),
+      });
+      setBase(latest);
+    },
+    forget: () => drafts.delete(key),
+  };
+}
