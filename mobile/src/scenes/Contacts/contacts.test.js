@@ -1,0 +1,175 @@
+import { fireEvent, within } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+import { File } from "expo-file-system";
+import { openURL } from "expo-linking";
+import { shareAsync } from "expo-sharing";
+
+import demo from "#core/insurer/demo.json";
+import {
+  OFF_BREST,
+  gpsFix,
+  kill,
+  launch,
+  press,
+  screen,
+  server,
+  setOnline,
+  type,
+  wait,
+} from "#testing/phone";
+import { getDesk } from "~/stores/directory";
+
+const [desk, ...others] = demo.contacts;
+const answer = (phone, version) => ({
+  version,
+  items: [{ ...desk, phone }, ...others],
+});
+const NEWER = answer("+33199007777", "2027-01-05T00:00:00.000Z");
+
+const row = (id) => within(screen.getByTestId(`contact-row-${id}`));
+const shownIds = () =>
+  screen
+    .queryAllByTestId(/^contact-row-/)
+    .map(({ props }) => props.testID.slice(12));
+async function pressIn(id, testID) {
+  fireEvent.press(row(id).getByTestId(testID));
+  await wait();
+}
+
+test("offline and signed out, the desk is on top and every action has a spoken label", async () => {
+  await setOnline(false);
+  await launch({ path: "contacts" });
+  expect(shownIds()[0]).toBe("assistance-desk");
+  expect(
+    row("assistance-desk").getByTestId("contact-open-state"),
+  ).toHaveTextContent("Open 24 hours");
+  fireEvent.press(screen.getByLabelText("Call Crew repatriation"));
+  await wait();
+  expect(openURL).toHaveBeenLastCalledWith("tel:+33199001240");
+  expect(screen.queryAllByRole("button", { name: /\S/ })).toHaveLength(
+    screen.getAllByRole("button").length,
+  );
+  expect(screen.getByTestId("contacts-checked")).toHaveTextContent(
+    /came with the app/,
+  );
+});
+
+test("a refresh changes the desk's number for good, and no bad answer undoes it", async () => {
+  server.on("GET /contacts", () => ({
+    data: NEWER,
+    headers: { etag: 'W/"one"' },
+  }));
+  await launch({ path: "contacts" });
+  expect(row("assistance-desk").getByText("01 99 00 77 77")).toBeOnTheScreen();
+  await kill();
+
+  await launch({ path: "contacts" });
+  expect(server.received("GET /contacts").at(-1).headers["If-None-Match"]).toBe(
+    'W/"one"',
+  );
+  const later = "2027-01-06T00:00:00.000Z";
+  for (const response of [
+    { status: 500 },
+    { data: "<html>Welcome to the marina</html>" },
+    { data: { version: later, items: [] } },
+    { data: { version: later, items: others } },
+    { data: answer(null, later) },
+    { data: answer("+33199000000", "2027-01-04T00:00:00.000Z") },
+  ]) {
+    server.on("GET /contacts", () => response);
+    await press("contacts-refresh");
+    expect(getDesk().phone).toBe("+33199007777");
+    expect(screen.getByTestId("contacts-checked")).toHaveTextContent(
+      /^Could not check.*Last checked 6 Jan 2027/,
+    );
+  }
+  server.on("GET /contacts", () => ({ status: 304 }));
+  await wait(1000);
+  await press("contacts-refresh");
+  expect(screen.getByTestId("contacts-checked")).toHaveTextContent(
+    /^Last checked/,
+  );
+});
+
+test("an answer older than the bundled copy is refused", async () => {
+  server.on("GET /contacts", () => ({
+    data: answer("+33199000000", "2025-01-01T00:00:00.000Z"),
+  }));
+  await launch({ path: "contacts" });
+  expect(server.received("GET /contacts")).not.toHaveLength(0);
+  expect(getDesk().phone).toBe("+33199001234");
+});
+
+test("search and shortcuts narrow the list, and a dead end offers the desk", async () => {
+  await launch({ path: "contacts" });
+  await press("contacts-situation-theft");
+  expect(shownIds()).toEqual(["claims-service", "theft-line"]);
+  await type("contacts-search", "ATESTATION");
+  expect(shownIds()[0]).toBe("certificates");
+  await type("contacts-search", "etel");
+  expect(screen.getByTestId("contact-centre-fr-etel")).toBeOnTheScreen();
+  await type("contacts-search", "xylophone");
+  fireEvent.press(screen.getByLabelText("Call the assistance desk"));
+  await wait();
+  expect(openURL).toHaveBeenLastCalledWith("tel:+33199001234");
+});
+
+test("a contact closes on the minute, offers its alternative, and can still be called", async () => {
+  jest.setSystemTime(Date.parse("2027-01-06T17:59:58+01:00"));
+  await launch({ path: "contacts" });
+  await press("contacts-situation-damage");
+  const state = () => row("claims-service").getByTestId("contact-open-state");
+  expect(state()).toHaveTextContent(/^Open until/);
+  await wait(5000);
+  expect(state()).toHaveTextContent(/^Closed, opens Thursday 09:00/);
+  expect(
+    row("surveys-repairs").getByText("Meanwhile: Assistance desk"),
+  ).toBeOnTheScreen();
+  await pressIn("claims-service", "contact-call");
+  expect(openURL).toHaveBeenLastCalledWith("tel:+33199002000");
+});
+
+test("the rescue group follows the boat, and a short number is dialled as it is", async () => {
+  const short = { ...NEWER, items: [desk, demo.contacts.at(-1)] };
+  server.on("GET /contacts", () => ({ data: short }));
+  await launch({ path: "contacts" });
+  await wait(100);
+  expect(
+    screen.getByText(/once the boat’s position is known/),
+  ).toBeOnTheScreen();
+  await gpsFix(OFF_BREST);
+  expect(screen.getAllByTestId(/^contact-centre-/)[0].props.testID).toBe(
+    "contact-centre-fr-corsen",
+  );
+  await pressIn("sea-rescue", "contact-call");
+  expect(openURL).toHaveBeenLastCalledWith("tel:196");
+});
+
+test("the claims service gives its hours, an email, a copy and a card", async () => {
+  await launch({ path: "claims-service", settings: { language: "fr" } });
+  expect(screen.getByTestId("contact-hours")).toHaveTextContent(
+    /Mercredi09:00–18:00.*SamediFermé/,
+  );
+  await press("contact-page-email");
+  expect(openURL).toHaveBeenLastCalledWith(
+    "mailto:claims@example.com?subject=Service%20sinistres",
+  );
+  await press("contact-copy-phone");
+  expect(setStringAsync).toHaveBeenCalledWith("+33 1 99 00 20 00");
+  await press("contact-vcard");
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect(options).toMatchObject({
+    mimeType: "text/x-vcard",
+    UTI: "public.vcard",
+  });
+  expect(await new File(uri).text()).toContain(
+    "FN:Demo Marine Insurance – Service sinistres",
+  );
+});
+
+test("a link to a contact that is gone leads back to the directory", async () => {
+  await launch({ path: "contacts/nobody" });
+  fireEvent.press(screen.getByLabelText("See all contacts"));
+  await wait();
+  expect(shownIds()[0]).toBe("assistance-desk");
+});
