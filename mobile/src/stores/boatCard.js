@@ -1,12 +1,11 @@
-import { BOAT_FIELDS, boatCardSchema } from "#core/assistance/schemas.js";
+import { boatFacts } from "#core/assistance/boatFacts.js";
+import { boatCardSchema } from "#core/assistance/schemas.js";
 import { readBoatCard } from "#core/assistance/typed.js";
 import { findProblems } from "#core/validation.js";
 import { STORAGE_KEYS } from "~/storage/keys";
 
+import { useAccount } from "./account";
 import createStoredStore from "./createStoredStore";
-
-// A head count from another outing would mislead rescuers.
-const COUNT_LIFE_MS = 12 * 3600_000;
 
 /**
  * `typed` is the form as it was left, and `card` the fields of it that are valid.
@@ -31,19 +30,10 @@ export function saveBoatCard(typed) {
 export const countPersons = (persons) =>
   useBoatCard.setState({ counted: { persons, at: Date.now() } });
 
-function factsFrom({ card, counted }) {
-  const given = BOAT_FIELDS.filter((field) => field in card);
-  const recent = counted && Math.abs(Date.now() - counted.at) < COUNT_LIFE_MS;
-  return {
-    boat: given.length
-      ? Object.fromEntries(given.map((field) => [field, card[field]]))
-      : null,
-    policyNumber: card.policyNumber,
-    callbackNumber: card.callbackNumber,
-    personsOnBoard: recent ? counted.persons : card.usualCrew,
-  };
-}
+const factsFrom = (state, { policies }) =>
+  boatFacts({ ...state, policies }, Date.now());
 
-/** `{ boat, policyNumber, callbackNumber, personsOnBoard }` as the desk takes them; each may be missing. */
-export const getBoatFacts = () => factsFrom(useBoatCard.getState());
-export const useBoatFacts = () => factsFrom(useBoatCard());
+/** What is known of the boat and its crew, from the card and the account: see core's `boatFacts`. */
+export const getBoatFacts = () =>
+  factsFrom(useBoatCard.getState(), useAccount.getState());
+export const useBoatFacts = () => factsFrom(useBoatCard(), useAccount());

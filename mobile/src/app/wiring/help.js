@@ -8,6 +8,7 @@ import { statusWords } from "~/hooks/useHelpStatus";
 import i18n from "~/i18n";
 import { notify, withdrawNotification } from "~/notifications/local";
 import { pushChannel } from "~/notifications/pushChannel";
+import { useAccount } from "~/stores/account";
 import { useBoatCard } from "~/stores/boatCard";
 import { receiveStatus, useHelpLog } from "~/stores/helpLog";
 
@@ -59,8 +60,9 @@ async function receivePush(message) {
 }
 
 export default function wireHelp() {
-  // Read now, so that it is there for the first call.
+  // Read now, so that they are there for the first call.
   useBoatCard.whenLoaded();
+  useAccount.whenLoaded();
   return [
     ...runOutbox(),
     useHelpLog.subscribe(announceChanges),

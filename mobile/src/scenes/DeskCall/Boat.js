@@ -8,6 +8,7 @@ import Facts from "~/components/Facts";
 import Text from "~/components/Text";
 import PersonsField from "~/containers/PersonsField";
 import useGoTo from "~/hooks/useGoTo";
+import { useAccount } from "~/stores/account";
 import { countPersons, useBoatFacts } from "~/stores/boatCard";
 
 function HeadCount({ persons = "" }) {
@@ -37,6 +38,10 @@ export default function Boat() {
   const goTo = useGoTo();
   const { boat, policyNumber, callbackNumber, personsOnBoard } = useBoatFacts();
   const { name, type, lengthM, colour, mmsi, callSign } = boat ?? {};
+  // With no one boat to show, the boater reads out the right one.
+  const linked = useAccount((state) => state.policies).map(
+    (policy) => `${policy.boatName} · ${policy.policyNumber}`,
+  );
   const looks = [
     type && type !== "other" && t(`boat.types.${type}`),
     lengthM && `${lengthM.toLocaleString(i18n.language)} m`,
@@ -44,6 +49,7 @@ export default function Boat() {
   ];
   const facts = [
     { testID: "desk-boat", label: t("facts.boat"), value: name },
+    { label: t("facts.linked"), value: !name && linked.join("\n") },
     { label: t("facts.looks"), value: looks.filter(Boolean).join(" · ") },
     { label: t("facts.mmsi"), value: mmsi?.replace(/\d{3}\B/g, "$& ") },
     { label: t("facts.callSign"), value: callSign },

@@ -21,6 +21,7 @@ import {
   wait,
 } from "#testing/phone";
 import { STORAGE_KEYS } from "~/storage/keys";
+import { useAccount } from "~/stores/account";
 import { setCallNotice, useHelpLog } from "~/stores/helpLog";
 
 const notices = () =>
@@ -104,6 +105,17 @@ test("the boat card fills in the notice, the card, the MAYDAY script and the req
     personsOnBoard: 4,
     callbackNumber: "+33 1 99 00 00 01",
   });
+});
+
+test("a boat linked to the account needs no card", async () => {
+  openDesk();
+  await launch({ path: "help" });
+  const policies = [{ boatName: "Morgane", policyNumber: "DEMO-0001" }];
+  act(() => useAccount.setState({ policies }));
+  await press("help-call-desk");
+
+  expect(shown("desk-policy")).toHaveTextContent("DEMO-0001");
+  expect(notices()).toMatchObject([{ boat: { name: "Morgane" } }]);
 });
 
 test("not getting through offers sea rescue first, and trying again keeps the reference", async () => {
