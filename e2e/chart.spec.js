@@ -42,7 +42,7 @@ async function boatOffset(page) {
   );
   const middle = ({ x, y, width, height }) => [x + width / 2, y + height / 2];
   return middle(boat).map(
-    (at, axis) => Math.round(at - middle(chart)[axis]) + 0,
+    (at, axis) => Math.trunc(at - middle(chart)[axis]) + 0,
   );
 }
 

@@ -36,6 +36,16 @@ export function positionAt(view, { x, y }) {
   });
 }
 
+/** The nearest position on a whole point of the screen. A view centred there changes only when that would show. */
+export function snapToPoint(position, zoom) {
+  const { x, y } = project(position);
+  const size = worldPoints(zoom);
+  return unproject({
+    x: Math.round(x * size) / size,
+    y: Math.round(y * size) / size,
+  });
+}
+
 /** The camera after a drag or a pinch: what was under `from` is under `to`, at `zoom`. */
 export function moveCamera(view, { from, to, zoom = view.zoom }) {
   const next = clamp(zoom, MIN_ZOOM, MAX_ZOOM);

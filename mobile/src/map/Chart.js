@@ -1,3 +1,4 @@
+import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,14 +13,18 @@ import { useCamera } from "./useCamera";
 import { useSize } from "./useSize";
 import { useTiles } from "./useTiles";
 
+// The figures come first: the chart starts just after them, or when no position seems to come.
+const START_MS = { withBoat: 50, without: 1000 };
+
 function SizedChart({ size, overlays, onLongPress }) {
   const { view, following, move, zoomBy, recentre } = useCamera(overlays, size);
   const found = useTiles(view);
+  const onHold = useCallback(
+    (point) => onLongPress?.(positionAt(view, point)),
+    [onLongPress, view],
+  );
   const plot = (
-    <Gestures
-      move={move}
-      onHold={(point) => onLongPress?.(positionAt(view, point))}
-    >
+    <Gestures move={move} onHold={onHold}>
       <Drawing view={view} overlays={overlays} found={found} />
     </Gestures>
   );
@@ -52,6 +57,12 @@ function SizedChart({ size, overlays, onLongPress }) {
 export default function Chart(props) {
   const { t } = useTranslation("chart");
   const [size, onLayout] = useSize();
+  const [started, setStarted] = useState(false);
+  const delayMs = props.overlays.boat ? START_MS.withBoat : START_MS.without;
+  useEffect(() => {
+    const timer = setTimeout(() => setStarted(true), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs]);
   return (
     <View
       testID="chart"
@@ -60,7 +71,7 @@ export default function Chart(props) {
       style={StyleSheet.absoluteFill}
       onLayout={onLayout}
     >
-      {size && <SizedChart size={size} {...props} />}
+      {size && started && <SizedChart size={size} {...props} />}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -10,7 +11,7 @@ import { CHART_COLOURS } from "~/theme/chart";
 const LONGEST_BAR = 100;
 
 /** The scale and, where a coast is drawn, the warning and the credits. */
-export default function Legend({ view, charted }) {
+function Legend({ view, charted }) {
   const { t, i18n } = useTranslation("chart");
   const styles = useStyles();
   const { points, label } = scaleBar(view, LONGEST_BAR, i18n);
@@ -46,6 +47,8 @@ export default function Legend({ view, charted }) {
     </View>
   );
 }
+
+export default memo(Legend);
 
 const useStyles = themedStyles(({ name, colors }) => {
   const backgroundColor = `${CHART_COLOURS[name].tiles.sea}d9`;

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from "react";
 import { clamp } from "#core/chart/projection.js";
-import { MAX_ZOOM, MIN_ZOOM } from "#core/chart/viewport.js";
+import { MAX_ZOOM, MIN_ZOOM, snapToPoint } from "#core/chart/viewport.js";
 
 // A few miles across: the coast that a boater can see.
 const BOAT_ZOOM = 12;
@@ -20,7 +20,9 @@ export function homeCamera({ boat, marks }, zoom = BOAT_ZOOM) {
  */
 export function useCamera(overlays, size) {
   const [chosen, setChosen] = useState({});
-  const { lat, lon, zoom } = homeCamera(overlays);
+  const { zoom, ...home } = homeCamera(overlays);
+  // Most fixes move the boat by less than a point, and then only the overlays are drawn again.
+  const { lat, lon } = snapToPoint(home, chosen.zoom ?? zoom);
   const viewOf = useCallback(
     (choice) => ({ ...size, lat, lon, zoom, ...choice }),
     [size, lat, lon, zoom],

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import {
   tileId,
   tilesUnder,
@@ -69,5 +69,8 @@ export function useTiles(view) {
     };
   }, [wanted]);
 
-  return { ...found, current: found.wanted === wanted };
+  return useMemo(
+    () => ({ ...found, current: found.wanted === wanted }),
+    [found, wanted],
+  );
 }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Path } from "react-native-svg";
 
@@ -11,7 +12,7 @@ import { HaloText } from "../symbols";
 const CLEAR = { top: 30, bottom: 44, right: 70 };
 
 /** Parallels and meridians, labelled along the left and top edges. */
-export default function Grid({ view, colours }) {
+function Grid({ view, colours }) {
   const { language } = useTranslation().i18n;
   const { parallels, meridians } = gridLines(view, { language });
   const font = {
@@ -49,3 +50,5 @@ export default function Grid({ view, colours }) {
     </>
   );
 }
+
+export default memo(Grid);

@@ -26,7 +26,7 @@ const Picture = memo(function Picture({ id, pixels, colours, names, onDrawn }) {
 });
 
 /** The tiles of `useTiles`, finer over coarser. `onReady` is called once they all show. */
-export default function Tiles({ view, found, colours, onReady }) {
+function Tiles({ view, found, colours, onReady }) {
   const [drawn, setDrawn] = useState([]);
   const ready =
     found.current && found.tiles.every((tile) => drawn.includes(tileId(tile)));
@@ -65,6 +65,8 @@ export default function Tiles({ view, found, colours, onReady }) {
     );
   });
 }
+
+export default memo(Tiles);
 
 const styles = StyleSheet.create({
   tile: { position: "absolute" },
