@@ -65,7 +65,7 @@ test("a draft and its photo survive a reload, and a lost answer makes no duplica
 });
 
 test("an operator approves a link, and imports a register", async ({
-  browser,
+  context,
   page,
   phone,
   standIn,
@@ -77,7 +77,7 @@ test("an operator approves a link, and imports a register", async ({
   );
   await expectAccessible(page);
 
-  const desk = await browser.newPage();
+  const desk = await context.newPage();
   await openConsole(desk, standIn, { path: "/policies" });
   await expect(
     desk.getByRole("row", { name: /partner@example.com/ }),
@@ -98,5 +98,4 @@ test("an operator approves a link, and imports a register", async ({
   await expect(desk.getByRole("dialog")).toContainText(/Row 2.*required/);
   await importRows("PL-1;Aurore;anne@example.com\nPL-2;Iroise;");
   await expect(desk.getByText("2 policies, imported on")).toBeVisible();
-  await desk.close();
 });

@@ -3,7 +3,7 @@ import { draftAsHolder, STORY } from "../support/customers.js";
 import { expect, expectAccessible, test } from "../support/fixtures.js";
 
 test("Acceptance 10: setting a claim in review notifies the phone and updates its chip", async ({
-  browser,
+  context,
   page,
   phone,
   standIn,
@@ -24,7 +24,7 @@ test("Acceptance 10: setting a claim in review notifies the phone and updates it
   await phone.open("claims");
   await expect(page.getByTestId("claim-chip")).toHaveText("Submitted");
 
-  const desk = await browser.newPage();
+  const desk = await context.newPage();
   await openConsole(desk, standIn, { path: "/claims" });
   await desk.getByRole("link", { name: /^\d{3} \d{3}$/ }).click();
   await expect(desk.getByText(STORY)).toBeVisible();
@@ -40,5 +40,4 @@ test("Acceptance 10: setting a claim in review notifies the phone and updates it
   await phone.open("claims");
   await expect(page.getByTestId("claim-chip")).toHaveText("Closed");
   await expect.poll(notified).toContain("Morgane: Closed");
-  await desk.close();
 });

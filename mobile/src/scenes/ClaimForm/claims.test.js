@@ -47,6 +47,7 @@ test("a draft survives a kill and a 401, and is then submitted with the position
 
   await kill();
   await launch({ path: "claims" });
+  await wait(2000);
   await press("claim-row");
   server.on("POST /claims", () => ({ status: 401, data: {} }));
   await press("claim-submit");
