@@ -144,13 +144,33 @@ test("a sighting gives an estimate, and the track survives a restart into the GP
   expect(found.track).toEqual(expect.arrayContaining(expected));
 });
 
-test("Back and other screens leave the event running, and the arrow takes the short way round north", async ({
+test("Back, signing out and Weather leave the event running, and the arrow takes the short way round north", async ({
   page,
   phone,
 }) => {
+  await page.addInitScript(() => {
+    const state = {
+      user: { id: "skipper", email: "skipper@example.com" },
+      policies: [],
+      expired: true,
+    };
+    localStorage.setItem(
+      "marine-assistance/account",
+      JSON.stringify({ version: 1, state }),
+    );
+  });
   await setSail(phone);
   await page.getByTestId("mob-button").click();
-  await page.getByTestId("header-back").click();
+  await expect(page.getByTestId("mob-screen")).toBeVisible();
+  const back = () =>
+    page.locator('[role="main"]').getByTestId("header-back").click();
+  await back();
+  await page.getByTestId("map-menu").click();
+  await page.getByTestId("menu-settings").click();
+  await page.getByTestId("settings-sign-out").click();
+  await expect(page.getByTestId("settings-sign-out")).toHaveCount(0);
+  await back();
+  await back();
   await page.getByTestId("map-weather").click();
   const south = { ...destination(OFF_BREST, 200, 180), speed: 3 };
   await phone.holdGps({ ...south, course: 1 });

@@ -27,6 +27,8 @@ import {
   setAppState,
   wait,
 } from "#testing/phone";
+import { navigate } from "~/navigation/ref";
+import { useAccount } from "~/stores/account";
 import { checkLocationAccess } from "~/stores/locationAccess";
 import { loadTrack, useMobTrail } from "~/stores/mobTrail";
 
@@ -148,6 +150,28 @@ test("leaving the screen keeps everything running, and the end stops everything"
   expect([heldTags.size, Location.system.tasks.size]).toEqual([0, 0]);
   expect(speaker).toMatchObject({ playing: false, active: false });
   expect(sentences()).toEqual([]);
+});
+
+test("signing out keeps the event, its start and its track", async () => {
+  await fallOverboard();
+  await sailTo(40);
+  const [{ id, startedAt }] = storedEvents();
+  await act(async () => {
+    useAccount.setState({
+      user: { id: "skipper", email: "skipper@example.com" },
+    });
+    navigate("Settings");
+  });
+  await press("settings-sign-out");
+  await wait(5000);
+  expect(useAccount.getState().user).toBeNull();
+  expect(shown("mob-banner")).toHaveTextContent(/270° · 40 m/);
+
+  await kill();
+  await launch();
+  expect(isShown("mob-screen")).toBe(true);
+  expect(storedEvents()).toMatchObject([{ id, startedAt, status: "active" }]);
+  expect(await loadTrack(id)).toHaveLength(2);
 });
 
 test("a restart keeps the track, and time does not go back with the phone's clock", async () => {

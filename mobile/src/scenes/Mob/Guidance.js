@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { useDeferredValue, useEffect, useLayoutEffect, useRef } from "react";
+import { useEffect, useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
@@ -41,8 +41,7 @@ export default function Guidance() {
     ({ active }) =>
       active && active.elapsedMs - active.lastPressMs < FIRST_MINUTES_MS,
   );
-  // The figures and the bar come first, and the rest does not hold them up.
-  const settled = useDeferredValue(true, false);
+
   const scroll = useRef(null);
 
   useLayoutEffect(() => {
@@ -72,19 +71,15 @@ export default function Guidance() {
     >
       <Instruments />
       <ScrollView ref={scroll} tabIndex={0} contentContainerStyle={CONTENT}>
-        {settled && (
-          <>
-            <Tools />
-            <PositionNotice accessOnly />
-            <MarkNotices />
-            <Targets />
-            {justMarked && <FirstActions />}
-            <LivePlot />
-            <Drift />
-            {!justMarked && <FirstActions />}
-            <MarkCard drill={drill} />
-          </>
-        )}
+        <Tools />
+        <PositionNotice accessOnly />
+        <MarkNotices />
+        <Targets />
+        {justMarked && <FirstActions />}
+        <LivePlot />
+        <Drift />
+        {!justMarked && <FirstActions />}
+        <MarkCard drill={drill} />
       </ScrollView>
     </Screen>
   );
