@@ -22,23 +22,23 @@ export const damageArticles = [
 - Take the names and numbers of witnesses.
 - Declare the damage, then ask a yard for a quote.
 
-> Wait for your insurer's agreement before you have anything repaired.`,
-      fr: `Les personnes d'abord, le bateau ensuite, les papiers en dernier.
+> Wait for your insurer’s agreement before you have anything repaired.`,
+      fr: `Les personnes d’abord, le bateau ensuite, les papiers en dernier.
 
 ## Tout de suite
 
-1. **Comptez l'équipage** et vérifiez que personne n'est blessé. Tout le monde enfile un gilet.
-2. Si une vie est en danger, lancez un **MAYDAY sur le canal 16**. Si c'est urgent sans danger pour les personnes, lancez un **PAN-PAN**.
-3. Empêchez les dégâts de s'aggraver, sans vous mettre en danger.
+1. **Comptez l’équipage** et vérifiez que personne n’est blessé. Tout le monde enfile un gilet.
+2. Si une vie est en danger, lancez un **MAYDAY sur le canal 16**. Si c’est urgent sans danger pour les personnes, lancez un **PAN-PAN**.
+3. Empêchez les dégâts de s’aggraver, sans vous mettre en danger.
 
 ## Une fois tout le monde en sécurité
 
-- Notez l'heure, votre position, le vent et l'état de la mer.
+- Notez l’heure, votre position, le vent et l’état de la mer.
 - Photographiez avant de ranger : le bateau entier, puis chaque partie abîmée.
 - Relevez le nom et le numéro des témoins.
 - Déclarez le sinistre, puis demandez un devis à un chantier.
 
-> Attendez l'accord de votre assureur avant toute réparation.`,
+> Attendez l’accord de votre assureur avant toute réparation.`,
     },
   },
   {
@@ -57,24 +57,24 @@ export const damageArticles = [
 Both skippers sign the same report. Put in it:
 
 - the date, time and position;
-- each boat's name, skipper and insurer;
+- each boat’s name, skipper and insurer;
 - a sketch of both courses and the point of impact;
 - the damage, any injuries and the witnesses.
 
 Photograph both boats and the signed report. When you declare, answer yes to **Third party involved**.`,
-      fr: `## Sur l'eau
+      fr: `## Sur l’eau
 
-1. Vérifiez qu'il n'y a pas de blessé **sur les deux bateaux**.
-2. Cherchez une voie d'eau, surtout près du choc.
-3. Restez à proximité tant que l'autre bateau n'est pas hors de danger.
-4. Appelez sur le **canal 16** en cas de blessé ou de voie d'eau.
+1. Vérifiez qu’il n’y a pas de blessé **sur les deux bateaux**.
+2. Cherchez une voie d’eau, surtout près du choc.
+3. Restez à proximité tant que l’autre bateau n’est pas hors de danger.
+4. Appelez sur le **canal 16** en cas de blessé ou de voie d’eau.
 
 ## Rédigez un seul constat
 
 Les deux chefs de bord signent le même constat. Indiquez-y :
 
-- la date, l'heure et la position ;
-- le nom, le chef de bord et l'assureur de chaque bateau ;
+- la date, l’heure et la position ;
+- le nom, le chef de bord et l’assureur de chaque bateau ;
 - un croquis des deux routes et du point de choc ;
 - les dégâts, les blessés éventuels et les témoins.
 
@@ -83,7 +83,7 @@ Photographiez les deux bateaux et le constat signé. Dans votre déclaration, r�
   },
   {
     id: "grounding",
-    titles: { en: "Running aground", fr: "En cas d'échouement" },
+    titles: { en: "Running aground", fr: "En cas d’échouement" },
     bodies: {
       en: `1. Check that nobody is hurt, and put on lifejackets.
 2. **Do not go astern straight away.** Find out first whether the hull is holed.
@@ -97,18 +97,18 @@ In France, rescuing people is free. Towing or recovering a boat is charged. If n
 ## Afterwards
 
 Note where and when you touched. Keep an eye on the bilge, photograph any damage and declare it.`,
-      fr: `1. Vérifiez que personne n'est blessé et enfilez les gilets.
-2. **Ne battez pas arrière tout de suite.** Assurez-vous d'abord que la coque n'est pas percée.
-3. Soulevez les planchers et cherchez une voie d'eau.
-4. Si vous restez échoué ou si l'eau entre, appelez sur le **canal 16** et donnez votre position.
+      fr: `1. Vérifiez que personne n’est blessé et enfilez les gilets.
+2. **Ne battez pas arrière tout de suite.** Assurez-vous d’abord que la coque n’est pas percée.
+3. Soulevez les planchers et cherchez une voie d’eau.
+4. Si vous restez échoué ou si l’eau entre, appelez sur le **canal 16** et donnez votre position.
 
-## Avant d'accepter un remorquage
+## Avant d’accepter un remorquage
 
-En France, le secours aux personnes est gratuit. Le remorquage ou la récupération d'un bateau est payant. Si personne n'est en danger, appelez d'abord l'assistance.
+En France, le secours aux personnes est gratuit. Le remorquage ou la récupération d’un bateau est payant. Si personne n’est en danger, appelez d’abord l’assistance.
 
 ## Ensuite
 
-Notez le lieu et l'heure du talonnage. Surveillez les fonds, photographiez les dégâts et déclarez-les.`,
+Notez le lieu et l’heure du talonnage. Surveillez les fonds, photographiez les dégâts et déclarez-les.`,
     },
   },
   {
@@ -127,16 +127,16 @@ Notez le lieu et l'heure du talonnage. Surveillez les fonds, photographiez les d
 
 Watch for the fire starting again. Photograph the damage before you clear anything, and keep the burnt parts for the surveyor.`,
       fr: `1. **Stoppez le bateau.** Tout le monde enfile un gilet.
-2. Gardez les flammes sous le vent, pour qu'elles s'éloignent de l'équipage.
-3. Coupez l'arrivée de carburant.
-4. Dirigez l'extincteur vers la **base des flammes**.
-5. Lancez un **MAYDAY sur le canal 16**. Si quelqu'un est disponible, il s'en charge pendant que vous combattez le feu.
+2. Gardez les flammes sous le vent, pour qu’elles s’éloignent de l’équipage.
+3. Coupez l’arrivée de carburant.
+4. Dirigez l’extincteur vers la **base des flammes**.
+5. Lancez un **MAYDAY sur le canal 16**. Si quelqu’un est disponible, il s’en charge pendant que vous combattez le feu.
 
-> Ne jetez jamais d'eau sur du carburant en feu ni sur un feu électrique.
+> Ne jetez jamais d’eau sur du carburant en feu ni sur un feu électrique.
 
 ## Ensuite
 
-Guettez une reprise du feu. Photographiez les dégâts avant de déblayer, et gardez les pièces brûlées pour l'expert.`,
+Guettez une reprise du feu. Photographiez les dégâts avant de déblayer, et gardez les pièces brûlées pour l’expert.`,
     },
   },
   {
@@ -150,13 +150,13 @@ Guettez une reprise du feu. Photographiez les dégâts avant de déblayer, et ga
 3. List what is missing, with serial numbers and invoices if you have them.
 4. Declare the theft, and add a photo of the receipt.
 5. Close the boat up again, so that nothing more is lost.`,
-      fr: `**Le délai pour déclarer un vol est court** : il peut n'être que de deux jours ouvrés.
+      fr: `**Le délai pour déclarer un vol est court** : il peut n’être que de deux jours ouvrés.
 
-1. Laissez tout en l'état, et photographiez les serrures et les panneaux forcés.
+1. Laissez tout en l’état, et photographiez les serrures et les panneaux forcés.
 2. Portez plainte auprès de la **police ou de la gendarmerie**, et gardez le récépissé.
 3. Dressez la liste de ce qui manque, avec les numéros de série et les factures si vous les avez.
 4. Déclarez le vol, et joignez une photo du récépissé.
-5. Refermez le bateau pour éviter d'autres pertes.`,
+5. Refermez le bateau pour éviter d’autres pertes.`,
     },
   },
   {
@@ -183,14 +183,14 @@ En France, le contrat vous laisse au moins **cinq jours ouvrés**, ou **deux en 
 
 ## À préparer
 
-- La date, l'heure et le lieu.
+- La date, l’heure et le lieu.
 - Le récit des faits, avec vos mots.
 - Des photos. Vous pourrez en ajouter plus tard.
 - Le nom et le bateau de tout tiers impliqué.
 
 ## Si le délai est passé
 
-Déclarez quand même, en expliquant pourquoi. En France, un retard ne vous prive de garantie que si le contrat le prévoit et si l'assureur prouve que ce retard lui a causé un préjudice.`,
+Déclarez quand même, en expliquant pourquoi. En France, un retard ne vous prive de garantie que si le contrat le prévoit et si l’assureur prouve que ce retard lui a causé un préjudice.`,
     },
   },
 ];

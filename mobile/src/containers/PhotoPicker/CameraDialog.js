@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import Button from "~/components/Button";
 import Dialog from "~/components/Dialog";
@@ -9,6 +9,7 @@ import { RADIUS } from "~/theme";
 
 // The title, the two buttons and the bottom bar.
 const AROUND_PREVIEW = 290;
+const FILL = { flex: 1 };
 
 /** The camera, in a dialog so that the MOB button stays in reach. */
 export default function CameraDialog({ onPicture, onFailure, onClose }) {
@@ -26,18 +27,22 @@ export default function CameraDialog({ onPicture, onFailure, onClose }) {
 
   return (
     <Dialog testID="camera" title={t("picker.camera")} onDismiss={onClose}>
-      <CameraView
-        ref={camera}
-        facing="back"
-        responsiveOrientationWhenOrientationLocked
-        onCameraReady={() => setReady(true)}
-        onMountError={onFailure}
+      <View
         style={{
           height: Math.max(160, height - AROUND_PREVIEW),
           borderRadius: RADIUS,
           overflow: "hidden",
         }}
-      />
+      >
+        <CameraView
+          ref={camera}
+          facing="back"
+          responsiveOrientationWhenOrientationLocked
+          onCameraReady={() => setReady(true)}
+          onMountError={onFailure}
+          style={FILL}
+        />
+      </View>
       <Button
         testID="camera-shutter"
         icon="camera-iris"

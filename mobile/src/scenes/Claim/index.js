@@ -53,7 +53,9 @@ function Details({ claim }) {
     <>
       <Card>
         <Text variant="heading" role="heading" aria-level={2}>
-          {t("claim.reference", claim)}
+          {t("claim.reference", {
+            reference: claim.reference.replace(" ", "\u00a0"),
+          })}
         </Text>
         <ClaimStatus testID="claim-status" status={claim.status} />
         <Text>{t(`statusNote.${claim.status}`)}</Text>

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { PaperProvider } from "react-native-paper";
 import {
   Calendar,
   enGB,
@@ -15,14 +16,19 @@ import { formatClock, formatDate } from "#core/format/index.js";
 import Button from "~/components/Button";
 import Dialog from "~/components/Dialog";
 import FieldFrame from "~/components/FieldFrame";
+import Icon from "~/components/Icon";
 import useFormat from "~/hooks/useFormat";
-import { SPACE } from "~/theme";
+import { SPACE, useAppTheme } from "~/theme";
 
 const LOCALES = { en: "en-GB", fr: "fr" };
 registerTranslation(LOCALES.en, enGB);
 registerTranslation(LOCALES.fr, fr);
 
-function DayPicker({ time, locale, onChange }) {
+// Paper's own icons are announced as images with no name.
+const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
+
+function DayPicker({ time, locale, onChange, onDone }) {
+  const theme = useAppTheme();
   const [range] = useState(() => ({
     startDate: oldestEvent(Date.now()),
     endDate: new Date(),
@@ -31,19 +37,22 @@ function DayPicker({ time, locale, onChange }) {
     const chosen = new Date(time);
     chosen.setFullYear(date.getFullYear(), date.getMonth(), date.getDate());
     onChange(chosen);
+    onDone();
   }
   return (
     <View style={styles.calendar}>
-      <Calendar
-        mode="single"
-        locale={locale}
-        date={time}
-        validRange={range}
-        startYear={range.startDate.getFullYear()}
-        endYear={range.endDate.getFullYear()}
-        startWeekOnMonday
-        onChange={choose}
-      />
+      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+        <Calendar
+          mode="single"
+          locale={locale}
+          date={time}
+          validRange={range}
+          startYear={range.startDate.getFullYear()}
+          endYear={range.endDate.getFullYear()}
+          startWeekOnMonday
+          onChange={choose}
+        />
+      </PaperProvider>
     </View>
   );
 }
@@ -108,6 +117,7 @@ export default function When({ control }) {
             time={new Date(value)}
             locale={LOCALES[format.language]}
             onChange={(time) => onChange(time.toISOString())}
+            onDone={close}
           />
           <Button testID="claim-when-done" label={t("done")} onPress={close} />
         </Dialog>
@@ -119,6 +129,6 @@ export default function When({ control }) {
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s },
   button: { flexGrow: 1, maxWidth: "100%" },
-  calendar: { height: 390, marginHorizontal: -SPACE.m },
+  calendar: { height: 412, marginHorizontal: -SPACE.m },
   clock: { alignItems: "center" },
 });

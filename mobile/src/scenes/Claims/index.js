@@ -110,18 +110,20 @@ export default function Claims() {
           )
         }
         ListEmptyComponent={
-          <EmptyState
-            testID="claims-empty"
-            icon="shield-check-outline"
-            title={t(refreshing ? "claims.loading" : "claims.none")}
-            message={t("claims.noneHint")}
-          >
-            <Button
-              outlined
-              label={t("claims.advice")}
-              onPress={() => goTo("Advice", { group: "damage" })}
-            />
-          </EmptyState>
+          <View>
+            <EmptyState
+              testID="claims-empty"
+              icon="shield-check-outline"
+              title={t(refreshing ? "claims.loading" : "claims.none")}
+              message={t("claims.noneHint")}
+            >
+              <Button
+                outlined
+                label={t("claims.advice")}
+                onPress={() => goTo("Advice", { group: "damage" })}
+              />
+            </EmptyState>
+          </View>
         }
       />
     </Screen>
