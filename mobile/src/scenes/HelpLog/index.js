@@ -39,11 +39,9 @@ function Clear() {
   );
 }
 
-export default function HelpLog() {
+function Empty() {
   const { t } = useTranslation("help", { keyPrefix: "log.empty" });
-  const { entries, loaded } = useHelpLog();
-  const now = useNow(60_000);
-  const empty = (
+  return (
     <EmptyState
       testID="log-empty"
       icon="phone-log-outline"
@@ -51,6 +49,11 @@ export default function HelpLog() {
       message={t("message")}
     />
   );
+}
+
+export default function HelpLog() {
+  const { entries, loaded } = useHelpLog();
+  const now = useNow(60_000);
   return (
     <Screen scroll={false}>
       <FlatList
@@ -60,7 +63,7 @@ export default function HelpLog() {
         initialNumToRender={6}
         contentContainerStyle={CONTENT_STYLE}
         renderItem={({ item }) => <EntryRow entry={item} now={now} />}
-        ListEmptyComponent={loaded ? empty : null}
+        ListEmptyComponent={loaded ? Empty : null}
         ListFooterComponent={
           entries.some((entry) => isOver(entry, now)) ? Clear : null
         }

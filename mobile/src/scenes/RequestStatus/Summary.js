@@ -10,12 +10,12 @@ import {
 import Card from "~/components/Card";
 import Facts from "~/components/Facts";
 import Text from "~/components/Text";
-import useFormat from "~/hooks/useFormat";
 
 /** What the request says. */
 export default function Summary({ entry }) {
-  const { t } = useTranslation("help");
-  const format = useFormat();
+  const { t, i18n } = useTranslation("help");
+  // It may be read to the desk, so the coordinate setting does not apply.
+  const format = { language: i18n.language };
   const { id, message, madeAt, deliveredAt } = entry;
   const placed = message.lat != null;
   const facts = [
