@@ -40,6 +40,10 @@ test("a draft survives a kill and a 401, and is then submitted with the position
   await draftClaim();
   await gpsFix(OFF_BREST);
   await press("claim-here");
+  for (const picker of ["claim-date", "claim-time"]) {
+    await press(picker);
+    await press("claim-when-done");
+  }
   expect(screen.getByTestId("claim-deadline")).toHaveTextContent(/13 Jan 2027/);
   expect(tray.pending()).toHaveLength(1);
   expect([...keychain.values()]).toContain("token-1");
