@@ -56,9 +56,16 @@ export const postedBody = ({ message, clockLeadMs }, now) => ({
   sentAt: iso(now - clockLeadMs),
 });
 
-/** The SMS to write at `now`. */
-export const textOf = ({ message, clockLeadMs }, now) =>
-  assistText(message, now - clockLeadMs);
+/** The SMS to write at `now`. A live fix tells the time better than the phone's clock. */
+export const textOf = (
+  { message, clockLeadMs },
+  now,
+  { fix, stale, ageMs } = {},
+) =>
+  assistText(
+    message,
+    fix && !stale ? Date.parse(fix.timestamp) + ageMs : now - clockLeadMs,
+  );
 
 /**
  * Gives an entry the live fix if its own position is missing or old. A text is

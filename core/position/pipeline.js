@@ -27,6 +27,9 @@ export const fixAgeMs = (fix, steadyNow) =>
 export const isStale = (fix, steadyNow) =>
   fixAgeMs(fix, steadyNow) > STALE_AFTER_MS;
 
+/** After this long a fix says nothing of where the boat is, nor of whom to call. */
+export const OBSOLETE_AFTER_MS = 3600_000;
+
 const isOnEarth = ({ latitude, longitude, accuracy }) =>
   Number.isFinite(latitude) &&
   Math.abs(latitude) <= 90 &&

@@ -260,3 +260,9 @@ test("the steady clock counts sleep and ignores a clock set back", () => {
     [1000, 61_000, 62_000, 63_000],
   );
 });
+
+test("two cached fixes in quick succession are not taken for a wrong clock", () => {
+  const { at } = phone();
+  at(0, { ...HERE, timestamp: START - 600_000 });
+  assert.ok(isStale(at(0.3, { ...east(5), timestamp: START - 599_000 }), 300));
+});

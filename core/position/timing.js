@@ -42,7 +42,7 @@ export function timeReading(previous, timestamp, now) {
     const keepsPace =
       advancedMs > 0 &&
       waitedMs >= BATCH_MS &&
-      Math.abs(advancedMs - waitedMs) <= SLACK_MS;
+      Math.abs(advancedMs - waitedMs) <= Math.min(SLACK_MS, waitedMs / 3);
     if (keepsPace) return { ...timing, skewMs: behindMs };
   }
   const lagMs = behindMs - timing.skewMs;

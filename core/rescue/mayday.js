@@ -1,5 +1,6 @@
 import { formatPosition } from "../format/coordinates.js";
-import { formatUtc } from "../format/time.js";
+import { formatAge, formatUtc } from "../format/time.js";
+import { OBSOLETE_AFTER_MS, STALE_AFTER_MS } from "../position/pipeline.js";
 
 // Both languages live here: the script can be read in either, whatever the app's own.
 const PHRASES = {
@@ -8,6 +9,8 @@ const PHRASES = {
     thisIs: "THIS IS",
     callSign: "call sign",
     position: (place, time) => `My position is ${place} at ${time}`,
+    oldPosition: (place, time, age) =>
+      `My last known position, ${age} ago, was ${place} at ${time}`,
     noPosition: "My position is [bearing and distance from a landmark]",
     nature: "We are [sinking, on fire, aground…]",
     overboard: (place, time) => `MAN OVERBOARD in position ${place} at ${time}`,
@@ -25,6 +28,8 @@ const PHRASES = {
     thisIs: "ICI",
     callSign: "indicatif",
     position: (place, time) => `Ma position est ${place} à ${time}`,
+    oldPosition: (place, time, age) =>
+      `Ma dernière position connue, il y a ${age}, était ${place} à ${time}`,
     noPosition: "Ma position est [relèvement et distance d’un amer]",
     nature: "Nous avons [une voie d’eau, un incendie, un échouement…]",
     overboard: (place, time) => `HOMME À LA MER en position ${place} à ${time}`,
@@ -41,22 +46,21 @@ const PHRASES = {
 
 const thrice = (words) => [words, words, words].join(", ");
 
-function situation(phrases, language, fix, casualty) {
-  const place = (point) => formatPosition(point, { language });
-  if (!casualty) {
-    return [
-      fix
-        ? phrases.position(place(fix), formatUtc(fix.timestamp))
-        : phrases.noPosition,
-      phrases.nature,
-    ];
-  }
+function boatPosition(phrases, language, fix, ageMs) {
+  if (!fix || ageMs > OBSOLETE_AFTER_MS) return phrases.noPosition;
+  const say = ageMs > STALE_AFTER_MS ? phrases.oldPosition : phrases.position;
+  return say(
+    formatPosition(fix, { language }),
+    formatUtc(fix.timestamp),
+    formatAge(ageMs, { language }),
+  );
+}
+
+function overboard(phrases, language, casualty) {
   const time = formatUtc(casualty.time);
-  return [
-    casualty.lat == null
-      ? phrases.overboardUnplaced(time)
-      : phrases.overboard(place(casualty), time),
-  ];
+  return casualty.lat == null
+    ? phrases.overboardUnplaced(time)
+    : phrases.overboard(formatPosition(casualty, { language }), time);
 }
 
 /**
@@ -64,7 +68,13 @@ function situation(phrases, language, fix, casualty) {
  * supply. `boat` is `{ name, callSign, mmsi, persons }`, each optional.
  * `casualty`, `{ lat, lon, time }`, makes it a man-overboard call.
  */
-export function maydayScript({ language, fix, boat = {}, casualty }) {
+export function maydayScript({
+  language,
+  fix,
+  ageMs = 0,
+  boat = {},
+  casualty,
+}) {
   const phrases = PHRASES[language];
   const name = boat.name || phrases.name;
   const callSign = boat.callSign && `${phrases.callSign} ${boat.callSign}`;
@@ -74,7 +84,9 @@ export function maydayScript({ language, fix, boat = {}, casualty }) {
     thrice("MAYDAY"),
     listed(`${phrases.thisIs} ${thrice(name)}`, callSign),
     listed(`MAYDAY ${name}`, callSign, mmsi),
-    ...situation(phrases, language, fix, casualty),
+    ...(casualty
+      ? [overboard(phrases, language, casualty)]
+      : [boatPosition(phrases, language, fix, ageMs), phrases.nature]),
     phrases.help,
     (casualty ? phrases.personsWithCasualty : phrases.persons)(boat.persons),
     phrases.over,

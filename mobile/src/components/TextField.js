@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { TextInput } from "react-native";
 
 import {
@@ -19,10 +20,17 @@ export default function TextField({
   multiline,
   style,
   inputStyle,
+  onFocus,
+  onBlur,
   ...props
 }) {
   const styles = useStyles();
   const { colors, tones, dark } = useAppTheme();
+  const [focused, setFocused] = useState(false);
+  const follow = (isFocused, handler) => (event) => {
+    setFocused(isFocused);
+    handler?.(event);
+  };
   return (
     <FieldFrame label={label} hint={hint} error={error} style={style}>
       <TextInput
@@ -33,10 +41,13 @@ export default function TextField({
         multiline={multiline}
         keyboardAppearance={dark ? "dark" : "light"}
         placeholderTextColor={colors.muted}
+        onFocus={follow(true, onFocus)}
+        onBlur={follow(false, onBlur)}
         cursorColor={tones.primary.text}
         style={[
           styles.input,
           multiline && styles.multiline,
+          focused && styles.focused,
           error && styles.invalid,
           inputStyle,
         ]}
@@ -55,6 +66,9 @@ const useStyles = themedStyles(({ colors, tones, fontScale }) => ({
     borderWidth: 1.5,
     borderColor: colors.outline,
     outlineColor: tones.primary.text,
+    // The browser's own ring has a white halo, also at night.
+    outlineStyle: "solid",
+    outlineWidth: 0,
     backgroundColor: colors.surface,
     color: colors.text,
     fontFamily: FONTS.regular,
@@ -64,5 +78,6 @@ const useStyles = themedStyles(({ colors, tones, fontScale }) => ({
     minHeight: 104 * Math.min(fontScale, 1.6),
     textAlignVertical: "top",
   },
+  focused: { outlineWidth: 2 },
   invalid: { borderColor: tones.danger.text, borderWidth: 2 },
 }));

@@ -10,6 +10,7 @@ import { setSimulating, usePosition } from "~/stores/position";
 
 function problemOf({ access, fix, stale, simulating }) {
   if (simulating || access === null) return null;
+  if (access === "approximate" && stale) return "lostApproximate";
   if (access !== "granted") return access;
   if (!fix) return "searching";
   return stale ? "lost" : null;
@@ -42,6 +43,11 @@ const KINDS = {
     tone: "neutral",
   },
   lost: { title: "lost", testID: "position-lost" },
+  lostApproximate: {
+    title: "lost",
+    testID: "position-lost",
+    button: "openSettings",
+  },
 };
 
 /**
@@ -64,7 +70,7 @@ export default function PositionNotice({
   if (accessOnly && !button) return null;
   return (
     <Notice
-      testID={(problem === "lost" && lostTestID) || testID}
+      testID={(title === "lost" && lostTestID) || testID}
       flush={flush}
       tone={tone}
       icon={problem === "searching" ? "satellite-variant" : "crosshairs-off"}

@@ -7,28 +7,46 @@ const writes = createSignal();
 /** Tells of each write whether it reached the disk. */
 export const onWrite = writes.listen;
 
+// Keys that the phone would not read. What they hold may be whole, so they are not written over.
+const unread = new Set();
+
+const writeText = (key, text) =>
+  AsyncStorage.setItem(key, text).then(
+    () => true,
+    () => false,
+  );
+
+async function readText(key) {
+  try {
+    const text = await AsyncStorage.getItem(key).catch(() =>
+      AsyncStorage.getItem(key),
+    );
+    unread.delete(key);
+    return text;
+  } catch {
+    unread.add(key);
+    return null;
+  }
+}
+
 /**
  * Reads an entry and returns `decode(json)`, or null when there is none. An
  * entry that cannot be decoded is set aside under another key, not destroyed.
  */
 export async function readEntry(key, decode) {
-  let text = null;
+  const text = await readText(key);
   try {
-    text = await AsyncStorage.getItem(key);
     return text == null ? null : decode(JSON.parse(text));
   } catch {
-    if (text != null)
-      await AsyncStorage.setItem(`${key}.unreadable`, text).catch(() => {});
+    await writeText(`${key}.unreadable`, text);
     return null;
   }
 }
 
 /** Writes an entry, and answers whether it is on disk. It never throws. */
 export async function writeEntry(key, value) {
-  const written = await AsyncStorage.setItem(key, JSON.stringify(value)).then(
-    () => true,
-    () => false,
-  );
+  const written =
+    !unread.has(key) && (await writeText(key, JSON.stringify(value)));
   writes.emit(written);
   return written;
 }

@@ -55,3 +55,17 @@ test("a failed write is reported, kept in memory and made good by the next", asy
   expect(await store.whenSaved()).toBe(true);
   expect((await stored()).state).toEqual({ crew: 3, notes: [] });
 });
+
+test("an entry that the phone fails to read is not written over", async () => {
+  await put(1, { crew: 4, notes: ["kept"] });
+  AsyncStorage.getItem
+    .mockRejectedValueOnce(new Error("Busy"))
+    .mockRejectedValueOnce(new Error("Busy"));
+  const store = open();
+  store.setState({ crew: 2 });
+  expect(await store.whenSaved()).toBe(false);
+
+  const nextRun = open();
+  await nextRun.whenLoaded();
+  expect(nextRun.getState().notes).toEqual(["kept"]);
+});

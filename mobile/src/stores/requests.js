@@ -66,7 +66,7 @@ export async function textRequest(id, onCall) {
     ...withUsablePosition(entry, positionNow()),
     text: "opened",
   }));
-  const body = textOf(getEntry(id), Date.now());
+  const body = textOf(getEntry(id), Date.now(), positionNow());
   const result = await sendText([build.insurer.smsNumber], body, { onCall });
   if (result !== "unknown") answerText(id, result === "sent");
 }

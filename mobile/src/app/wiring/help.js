@@ -28,8 +28,8 @@ function announce(entry, before) {
     if (at > now && shouldCall(entry, at))
       notify({
         id: reminder,
-        title: i18n.t("help:request.unseen.title"),
-        body: i18n.t("help:request.unseen.message"),
+        title: i18n.t("help:request.reminder.title"),
+        body: i18n.t("help:request.reminder.message"),
         at,
         route,
       });

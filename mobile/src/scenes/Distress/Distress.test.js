@@ -140,3 +140,20 @@ test("a crash leaves MOB, Help and the short numbers, and can be retried", async
   expect(firstCentre()).toHaveTextContent(/^CROSS Corsen/);
   logged.mockRestore();
 });
+
+test("an old position is read out as old, and a last voyage's is not used at all", async () => {
+  await openAt(OFF_BREST);
+  await wait(20_000);
+  expect(screen.getByTestId("distress-mayday")).toHaveTextContent(
+    /My last known position, 2\d s ago, was 48° 21.500' N/,
+  );
+
+  await kill();
+  jest.setSystemTime(Date.now() + 30 * 86_400_000);
+  await launch({ path: "distress" });
+  expect(screen.getByTestId("distress-age")).toHaveTextContent(/30 d old/);
+  expect(screen.getByTestId("distress-mayday")).toHaveTextContent(
+    /My position is \[/,
+  );
+  expect(screen.getByTestId("distress-unsorted")).toBeOnTheScreen();
+});

@@ -19,10 +19,11 @@ const LANGUAGES = [
 export default function Mayday() {
   const { t, i18n } = useTranslation("distress");
   const [language, setLanguage] = useState(i18n.language);
-  const fix = useWhileFocused(usePosition, (state) => state.fix);
+  const { fix, ageMs } = useWhileFocused(usePosition);
   const lines = maydayScript({
     language,
     fix,
+    ageMs,
     boat: useRadioBoat(),
     casualty: useCasualty(),
   });
