@@ -1,7 +1,7 @@
 /** Text as it is compared: lower case, no accents, one space between words. */
 export const fold = (text) =>
   text
-    .normalize("NFD")
+    .normalize("NFKD")
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, "")
     .replace(/œ/g, "oe")

@@ -1,10 +1,16 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { findAlternative } from "#core/directory/opening.js";
 import Button from "~/components/Button";
+import useCallContact from "~/hooks/useCallContact";
 import { useContacts } from "~/stores/directory";
-import { call } from "~/stores/outgoing";
 import { emailContact } from "~/stores/reachContact";
+import { SPACE } from "~/theme";
+
+import DeskCallNote from "./DeskCallNote";
+
+const BLOCK = { gap: SPACE.xs };
 
 /** Offers whom to reach while `contact` is closed, if anyone. */
 export default function ContactAlternative({ contact, clock, style }) {
@@ -15,17 +21,20 @@ export default function ContactAlternative({ contact, clock, style }) {
     clock.now,
     clock.timeZone,
   );
+  const callContact = useCallContact();
   if (!other) return null;
   const name = other.title[clock.language];
   return (
-    <Button
-      testID="contact-alternative"
-      outlined
-      icon={other.phone ? "phone-forward" : "email-outline"}
-      label={t("alternative", { name })}
-      accessibilityHint={t(other.phone ? "callName" : "emailName", { name })}
-      style={style}
-      onPress={() => (other.phone ? call(other.phone) : emailContact(other))}
-    />
+    <View style={[BLOCK, style]}>
+      <Button
+        testID="contact-alternative"
+        outlined
+        icon={other.phone ? "phone-forward" : "email-outline"}
+        label={t("alternative", { name })}
+        accessibilityHint={t(other.phone ? "callName" : "emailName", { name })}
+        onPress={() => (other.phone ? callContact(other) : emailContact(other))}
+      />
+      <DeskCallNote contact={other} />
+    </View>
   );
 }

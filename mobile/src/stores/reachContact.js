@@ -1,15 +1,27 @@
+import { fold } from "#core/directory/fold.js";
 import { toVCard } from "#core/directory/vcard.js";
 import { build } from "~/device/build";
 import { shareAsFile } from "~/device/shareSheet";
 import i18n from "~/i18n";
 
+import { useAccount } from "./account";
+import { getBoatFacts } from "./boatCard";
 import { sendEmail } from "./outgoing";
 import { showToast } from "./toast";
 
 const t = (key, values) => i18n.t(`directory:${key}`, values);
 
+/** The boat card's boat, or else the only linked one. With several and no card, the boater says which. */
 function knownBoat() {
-  return {};
+  const { boat, policyNumber } = getBoatFacts();
+  const { policies } = useAccount.getState();
+  const linked = boat?.name
+    ? policies.find(({ boatName }) => fold(boatName) === fold(boat.name))
+    : policies.length === 1 && policies[0];
+  return {
+    boatName: boat?.name ?? linked?.boatName,
+    policyNumber: policyNumber ?? linked?.policyNumber,
+  };
 }
 
 /** Opens an email to a contact, with the boat and the policy number when the app knows them. */

@@ -80,7 +80,7 @@ function Hours({ editing, problems, saved, directory, others }) {
           problemAt={problemAt}
         />
       )}
-      <Translated name="hoursText" editing={editing} as="textarea" rows={2} />
+      <Translated name="hoursText" editing={editing} as="textarea" rows={3} />
       {textLags ? (
         <Notice tone="warning" action={writeButton}>
           {t("editor.textLags")}

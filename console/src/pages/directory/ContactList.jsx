@@ -103,7 +103,6 @@ export function ContactList({ directory: { items, country, timeZone } }) {
       title={t("contacts.title")}
       actions={
         <>
-          <SearchField label={t("contacts.search")} onSearch={setQuery} />
           <Button
             icon={mdiTrayArrowDown}
             busy={exporting.isPending}
@@ -125,6 +124,7 @@ export function ContactList({ directory: { items, country, timeZone } }) {
         <Notice tone="success">{t(`contacts.${done}`)}</Notice>
       )}
       <ErrorNotice error={move.error ?? exporting.error} ns="directory" />
+      <SearchField label={t("contacts.search")} onSearch={setQuery} />
       {found.length === 0 && <Empty title={t("noMatch")} />}
       {Object.entries(GROUPS).map(([group, name]) => {
         const members = found.filter((contact) => contact.group === group);

@@ -1,4 +1,4 @@
-import { mdiCardAccountPhoneOutline, mdiLifebuoy } from "@mdi/js";
+import { mdiCardAccountPhoneOutline, mdiRadioTower } from "@mdi/js";
 
 import { CENTRES, CONTACTS } from "./paths.js";
 import "./directory.css";
@@ -19,7 +19,7 @@ export default {
     {
       path: "/rescue-centres",
       title: "centres.title",
-      icon: mdiLifebuoy,
+      icon: mdiRadioTower,
       Component: Centres,
     },
   ],

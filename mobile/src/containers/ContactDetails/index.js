@@ -12,14 +12,15 @@ import OpenState from "~/components/OpenState";
 import Section from "~/components/Section";
 import Text from "~/components/Text";
 import { build } from "~/device/build";
+import useCallContact from "~/hooks/useCallContact";
 import useGoTo from "~/hooks/useGoTo";
 import useInsurerClock from "~/hooks/useInsurerClock";
-import { call } from "~/stores/outgoing";
 import { emailContact } from "~/stores/reachContact";
 import { SPACE } from "~/theme";
 
 import ContactAlternative from "../ContactAlternative";
 import DemoTag from "../DemoTag";
+import DeskCallNote from "../DeskCallNote";
 import Addresses from "./Addresses";
 import Hours from "./Hours";
 
@@ -60,6 +61,7 @@ function Missing() {
 export default function ContactDetails({ contact }) {
   const { t } = useTranslation("directory");
   const clock = useInsurerClock();
+  const callContact = useCallContact();
   if (!contact) return <Missing />;
   const { phone, secondPhone, email, haveReady } = contact;
   const { language } = clock;
@@ -88,9 +90,10 @@ export default function ContactDetails({ contact }) {
           title={t("call")}
           description={local(phone)}
           aria-label={t("callName", { name })}
-          onPress={() => call(phone)}
+          onPress={() => callContact(contact)}
         />
       )}
+      <DeskCallNote contact={contact} />
       <ContactAlternative contact={contact} clock={clock} />
       {secondPhone && (
         <Button
@@ -98,7 +101,7 @@ export default function ContactDetails({ contact }) {
           outlined
           icon="phone"
           label={t("callSecond", { number: local(secondPhone) })}
-          onPress={() => call(secondPhone)}
+          onPress={() => callContact(contact, secondPhone)}
         />
       )}
       {email && (

@@ -12,14 +12,16 @@ import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import ContactAlternative from "~/containers/ContactAlternative";
 import DemoTag from "~/containers/DemoTag";
+import DeskCallNote from "~/containers/DeskCallNote";
 import { build } from "~/device/build";
-import { call } from "~/stores/outgoing";
+import useCallContact from "~/hooks/useCallContact";
 import { emailContact } from "~/stores/reachContact";
 import { RADIUS, SPACE, themedStyles } from "~/theme";
 
 function ContactRow({ contact, clock, goTo }) {
   const { t } = useTranslation("directory");
   const styles = useStyles();
+  const callContact = useCallContact();
   const { id, phone, email, schedule } = contact;
   const { language } = clock;
   const name = contact.title[language];
@@ -68,7 +70,7 @@ function ContactRow({ contact, clock, goTo }) {
               tone={rescue ? "danger" : "primary"}
               label={t("callName", { name })}
               style={styles.button}
-              onPress={() => call(phone)}
+              onPress={() => callContact(contact)}
             />
           )}
           {email && (
@@ -82,11 +84,14 @@ function ContactRow({ contact, clock, goTo }) {
           )}
         </View>
       </View>
+      {id === DESK_ID && (
+        <DeskCallNote contact={contact} style={styles.below} />
+      )}
       {opening?.open === false && (
         <ContactAlternative
           contact={contact}
           clock={clock}
-          style={styles.alternative}
+          style={styles.below}
         />
       )}
     </Card>
@@ -124,5 +129,5 @@ const useStyles = themedStyles(({ colors, largeText }) => ({
     borderWidth: 1.5,
     borderColor: colors.outline,
   },
-  alternative: { margin: SPACE.m, marginTop: 0 },
+  below: { margin: SPACE.m, marginTop: 0 },
 }));

@@ -1,9 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
-import { getDesk } from "~/stores/directory";
-import { call } from "~/stores/outgoing";
+import CallDesk from "~/containers/CallDesk";
 
 export default function NoMatch() {
   const { t } = useTranslation("directory");
@@ -14,11 +12,7 @@ export default function NoMatch() {
       title={t("search.none")}
       message={t("search.noneHint")}
     >
-      <Button
-        icon="phone"
-        label={t("search.callDesk")}
-        onPress={() => call(getDesk().phone)}
-      />
+      <CallDesk testID="contacts-call-desk" />
     </EmptyState>
   );
 }

@@ -15,14 +15,14 @@ import {
 
 export default function SearchBox({ value, onChangeText, onFocus }) {
   const { t } = useTranslation("directory");
-  const { colors, tones, dark } = useAppTheme();
+  const { colors, tones, dark, largeText } = useAppTheme();
   const styles = useStyles();
   return (
     <View role="search" style={styles.frame}>
       <TextInput
         testID="contacts-search"
         aria-label={t("search.label")}
-        placeholder={t("search.placeholder")}
+        placeholder={t(largeText ? "search.short" : "search.placeholder")}
         value={value}
         onChangeText={onChangeText}
         onFocus={onFocus}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 
@@ -17,8 +17,7 @@ export default function Contacts() {
   const contacts = useContacts();
   const [typed, setTyped] = useState("");
   const [situation, setSituation] = useState(null);
-  // The letter shows at once; the list follows.
-  const query = useDeferredValue(typed.trim());
+  const query = typed.trim();
   const { rows, prepareSearch } = useListing(contacts, query, situation);
   const filter = query || situation;
 
