@@ -7,6 +7,9 @@ export const EVENT_VERSION = 1;
 const DOUBLE_TAP_MS = 2000;
 // Past this age a mark is too far astern to leave a novice steering to it.
 const USELESS_FIX_MS = 120_000;
+// So is a younger one when a fix follows the press at once, as on unlocking a pocketed phone.
+const POCKETED_FIX_MS = 30_000;
+const PROMPT_FIX_MS = 10_000;
 
 /** The event's own `lat` and `lon` are always those of its first mark. */
 const withMarks = (event, marks) => ({
@@ -74,9 +77,10 @@ function offerBetterMark(event, mark, fix, gapMs) {
   const id = `${mark.id}+`;
   const better = place({ id, at, elapsedMs, betterFor: mark.id }, fix, gapMs);
   const offered = addMarks(event, [better]);
+  const tooOldMs = gapMs <= PROMPT_FIX_MS ? POCKETED_FIX_MS : USELESS_FIX_MS;
   const follow =
     offered !== event &&
-    mark.fixAgeMs > USELESS_FIX_MS &&
+    mark.fixAgeMs > tooOldMs &&
     event.target.markId === mark.id;
   return follow ? steerTo(offered, { markId: id, kind: "mark" }) : offered;
 }

@@ -78,7 +78,10 @@ test("with no fix the time is kept, and the first live fix is taken and labelled
 });
 
 test("a much better fix is offered once beside a doubtful mark, which stays", () => {
-  for (const doubtful of [fixAt(-60), fixAt(0, { accuracyM: 800 })]) {
+  for (const doubtful of [
+    fixAt(-25, { speedMs: 8 }),
+    fixAt(0, { accuracyM: 800 }),
+  ]) {
     const event = fixArrives(
       fixArrives(eventAt(doubtful), 2, east(200)),
       3,
@@ -97,6 +100,15 @@ test("guidance leaves a mark made from a fix minutes old for the first fresh one
   const event = fixArrives(eventAt(fixAt(-400)), 2, east(1200));
   assert.equal(event.lon, SPLASH.lon);
   assert.equal(followedMark(event).lon, east(1200).lon);
+});
+
+test("guidance follows the fix that comes as a pocketed phone is unlocked", () => {
+  const event = fixArrives(eventAt(fixAt(-110)), 1, east(333));
+  assert.equal(event.lon, SPLASH.lon);
+  assert.equal(followedMark(event).lon, east(333).lon);
+  const slow = fixArrives(eventAt(fixAt(-110)), 20, east(390));
+  assert.equal(followedMark(slow), slow.marks[0]);
+  assert.equal(slow.offeredId, slow.marks[1].id);
 });
 
 test("a fix long after the press is no better than an old mark", () => {

@@ -11,16 +11,16 @@ import {
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import Text from "~/components/Text";
+import useFormat from "~/hooks/useFormat";
 import useGuidance from "~/hooks/useGuidance";
 import { removeSighting } from "~/stores/mob";
 
 const KNOTS = SPEED_UNITS.kn;
 
 function Estimate({ estimate }) {
-  const {
-    t,
-    i18n: { language },
-  } = useTranslation("mob");
+  const { t } = useTranslation("mob");
+  const options = useFormat();
+  const { language } = options;
   // Not formatSpeed, which shows a slow boat as stopped: a person drifts at a fraction of a knot.
   const speed = `${formatDecimal(estimate.speedMs * KNOTS.perMs, 1, language)} ${KNOTS[language]}`;
   return (
@@ -30,7 +30,7 @@ function Estimate({ estimate }) {
       </Text>
       <Text testID="mob-estimate" variant="small">
         {t("drift.estimate", {
-          position: formatPosition(estimate, { language }),
+          position: formatPosition(estimate, options),
           accuracy: formatAccuracy(estimate.radiusM, { language }),
         })}
       </Text>

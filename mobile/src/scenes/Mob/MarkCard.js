@@ -14,18 +14,19 @@ import Figure from "~/components/Figure";
 import Text from "~/components/Text";
 import TextMark from "~/containers/TextMark";
 import useContentWidth from "~/hooks/useContentWidth";
+import useFormat from "~/hooks/useFormat";
 import { useMob } from "~/stores/mob";
 
 /** The mark being followed, and when the event began. */
 export default function MarkCard({ drill }) {
-  const { t, i18n } = useTranslation("mob");
+  const { t } = useTranslation("mob");
+  const options = useFormat();
   const width = useContentWidth() - CARD_INSET;
   const mark = useMob(({ active }) => active && followedMark(active));
   const startedAt = useMob(({ active }) => active?.startedAt);
   const foregroundOnly = useMob((state) => state.foregroundOnly);
   if (!mark) return null;
 
-  const options = { language: i18n.language };
   const lon = formatLon(mark.lon, options);
   return (
     <Card>
