@@ -18,7 +18,7 @@ export default function SearchBox({ value, onChangeText, onFocus }) {
   const { colors, tones, dark, largeText } = useAppTheme();
   const styles = useStyles();
   return (
-    <View role="search" style={styles.frame}>
+    <View style={styles.frame}>
       <TextInput
         testID="contacts-search"
         aria-label={t("search.label")}
