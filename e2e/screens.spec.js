@@ -19,6 +19,10 @@ const LOOKS = {
 // Runs in the page: words that are cut off or untranslated, and at night any ground that is not dark.
 function findFaults(night) {
   const faults = [];
+  const scrollsSideways = (element) =>
+    element &&
+    (getComputedStyle(element).overflowX === "auto" ||
+      scrollsSideways(element.parentElement));
   for (const element of document.querySelectorAll("#root *")) {
     if (
       !element.checkVisibility() ||
@@ -31,7 +35,8 @@ function findFaults(night) {
       .join("");
     const cut =
       element.scrollWidth > element.clientWidth + 1 ||
-      element.getBoundingClientRect().right > innerWidth + 1;
+      (element.getBoundingClientRect().right > innerWidth + 1 &&
+        !scrollsSideways(element));
     if (words && cut) faults.push(`Cut off: ${words}`);
     if (/^[a-z]+([.:][a-zA-Z]+)+$|{{/.test(words))
       faults.push(`Untranslated: ${words}`);
