@@ -36,7 +36,7 @@ const CHECKS = {
   node: () =>
     run(
       process.execPath,
-      nodeTests("core", "server", "console/src", "mobile/config"),
+      nodeTests("core", "server", "scripts", "console/src", "mobile/config"),
     ),
   jest: () =>
     run("npx", ["jest", `--maxWorkers=${WORKERS}`], { cwd: "mobile" }),
