@@ -1,8 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo } from "react";
-import { useColorScheme } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useColorScheme, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 import {
   initialWindowMetrics,
@@ -11,6 +10,7 @@ import {
 
 import linking from "~/navigation/linking";
 import { navigationRef, onNavigationReady } from "~/navigation/ref";
+import { noteFirstScreen } from "~/network/opportunities";
 import { useSettings } from "~/stores/settings";
 import makeTheme from "~/theme/makeTheme";
 import useSystemFontScale from "~/theme/useSystemFontScale";
@@ -23,6 +23,11 @@ function useChosenTheme() {
   return useMemo(() => makeTheme(name, fontScale), [name, fontScale]);
 }
 
+function onReady() {
+  onNavigationReady();
+  noteFirstScreen();
+}
+
 export default function Providers({ children }) {
   const theme = useChosenTheme();
   const { background } = theme.colors;
@@ -32,12 +37,12 @@ export default function Providers({ children }) {
   }, [background]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
+    <View style={{ flex: 1, backgroundColor: background }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider theme={theme}>
           <NavigationContainer
             ref={navigationRef}
-            onReady={onNavigationReady}
+            onReady={onReady}
             linking={linking}
             theme={theme}
           >
@@ -45,6 +50,6 @@ export default function Providers({ children }) {
           </NavigationContainer>
         </ThemeProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }

@@ -1,17 +1,15 @@
-import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
 import en from "./locales/en";
 import fr from "./locales/fr";
+import preferredLanguages from "./preferredLanguages";
 
 export const LANGUAGES = ["en", "fr"];
 
 /** The first of the phone's languages that the app speaks. */
 export const deviceLanguage = () =>
-  getLocales()
-    .map(({ languageCode }) => languageCode)
-    .find((code) => LANGUAGES.includes(code)) ?? "en";
+  preferredLanguages().find((code) => LANGUAGES.includes(code)) ?? "en";
 
 const i18n = createInstance();
 

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,7 +9,7 @@ import Text from "~/components/Text";
 import { toggleNight } from "~/stores/settings";
 import { SPACE, useAppTheme } from "~/theme";
 
-export default function Header({ title, tone, home }) {
+function Header({ title, tone, home }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors, tones, name } = useAppTheme();
@@ -68,6 +69,8 @@ export default function Header({ title, tone, home }) {
     </View>
   );
 }
+
+export default memo(Header);
 
 const styles = StyleSheet.create({
   bar: {

@@ -15,7 +15,7 @@ const SCENES = Object.fromEntries(
   ROUTES.map(({ name, load }) => [
     name,
     function Scene(props) {
-      const Loaded = load().default;
+      const Loaded = load();
       return <Loaded {...props} />;
     },
   ]),

@@ -1,26 +1,29 @@
 import { onReturn } from "~/device/appState";
+import createSignal from "~/device/createSignal";
 
 import { onLinkChange } from "./connectivity";
 
-// Lets the first screen draw before anything talks to the server.
-const AFTER_START_MS = 1000;
+// Counted from the first screen, not from the start, so that a slow phone draws the position first too.
+const AFTER_FIRST_SCREEN_MS = 1000;
+
+const settled = createSignal();
+
+export const noteFirstScreen = () =>
+  setTimeout(settled.emit, AFTER_FIRST_SCREEN_MS);
 
 /**
- * Calls `attempt` whenever the server may have become reachable: shortly after
- * the start, when the link returns, and when the app comes back to the front.
+ * Calls `attempt` whenever the server may have become reachable: shortly after the
+ * first screen, when the link returns, and when the app comes back to the front.
  */
 export function onChanceToSync(attempt) {
   let online = true;
-  const timer = setTimeout(attempt, AFTER_START_MS);
   const stops = [
+    settled.listen(attempt),
     onReturn(attempt),
     onLinkChange((connected) => {
       if (connected && !online) attempt();
       online = connected;
     }),
   ];
-  return () => {
-    clearTimeout(timer);
-    stops.forEach((stop) => stop());
-  };
+  return () => stops.forEach((stop) => stop());
 }

@@ -1,8 +1,5 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-} from "react-native-paper";
+// Not MD3LightTheme or MD3DarkTheme: Paper's Babel plugin misses those names, and would load all of Paper.
+import { configureFonts, DefaultTheme } from "react-native-paper";
 
 import { FONTS } from "./fonts";
 import { PALETTES } from "./palettes";
@@ -57,15 +54,19 @@ function paperColors({
 /** A Paper theme for `day`, `dark` or `night`, with our tones and the text scale. */
 export default function makeTheme(name, fontScale) {
   const { dark, tones, ...colors } = PALETTES[name];
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...DefaultTheme,
     name,
+    dark,
     tones,
     fontScale,
     largeText: fontScale >= LARGE_TEXT_SCALE,
     roundness: 3,
     fonts: configureFonts({ config: { fontFamily: FONTS.regular } }),
-    colors: { ...base.colors, ...paperColors(PALETTES[name]), ...colors },
+    colors: {
+      ...DefaultTheme.colors,
+      ...paperColors(PALETTES[name]),
+      ...colors,
+    },
   };
 }

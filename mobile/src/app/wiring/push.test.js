@@ -6,6 +6,7 @@ import { setConnected } from "#testing/netInfo";
 import { runBackgroundTasks, sendPush, sockets } from "#testing/push";
 import { server } from "#testing/server";
 import { setTokenSource } from "~/network/credentials";
+import { noteFirstScreen } from "~/network/opportunities";
 import { pushChannel } from "~/notifications/pushChannel";
 import { STORAGE_KEYS } from "~/storage/keys";
 import { dropToken, keepToken, useSession } from "~/stores/session";
@@ -27,6 +28,7 @@ function start() {
 const kill = () => stops.forEach((stop) => stop());
 async function launch() {
   start();
+  noteFirstScreen();
   await wait(1000);
 }
 

@@ -1,38 +1,40 @@
+import { secondaryScene } from "./secondaryScene";
+
 export default [
   {
     name: "Account",
     path: "account",
     title: "common:menu.Account",
-    load: () => require("~/scenes/Account"),
+    load: () => secondaryScene("Account"),
   },
   {
     name: "Claims",
     path: "claims",
     title: "common:menu.Claims",
-    load: () => require("~/scenes/Claims"),
+    load: () => secondaryScene("Claims"),
   },
   {
     name: "ClaimForm",
     path: "claims/draft/:id",
     title: "customers:claims.declare",
-    load: () => require("~/scenes/ClaimForm"),
+    load: () => secondaryScene("ClaimForm"),
   },
   {
     name: "Claim",
     path: "claims/:id",
     title: "customers:claim.title",
-    load: () => require("~/scenes/Claim"),
+    load: () => secondaryScene("Claim"),
   },
   {
     name: "Advice",
     path: "advice",
     title: "common:menu.Advice",
-    load: () => require("~/scenes/Advice"),
+    load: () => secondaryScene("Advice"),
   },
   {
     name: "Article",
     path: "advice/:id",
     title: "common:menu.Advice",
-    load: () => require("~/scenes/Article"),
+    load: () => secondaryScene("Article"),
   },
 ];

@@ -6,7 +6,7 @@ import weather from "./weather";
 
 /**
  * Every screen: its `name`, its deep link's `path`, the key of its `title`, and
- * `load`, which runs the scene's code when it is first opened. `options` go to
+ * `load`, which gives its component when it is first opened. `options` go to
  * the stack; `tone: "danger"` among them makes the header red.
  */
 export default [
@@ -14,20 +14,20 @@ export default [
     name: "Map",
     path: "",
     title: "common:appName",
-    load: () => require("../Home"),
+    load: () => require("../Home").default,
   },
   {
     name: "Menu",
     path: "menu",
     title: "common:menu.title",
-    load: () => require("~/scenes/Menu"),
+    load: () => require("~/scenes/Menu").default,
   },
   {
     name: "Distress",
     path: "distress",
     title: "distress:title",
     options: { tone: "danger" },
-    load: () => require("~/scenes/Distress"),
+    load: () => require("~/scenes/Distress").default,
   },
   ...help,
   ...mob,

@@ -1,21 +1,23 @@
+import { secondaryScene } from "./secondaryScene";
+
 export default [
   {
     name: "Weather",
     path: "weather",
     parse: { lat: Number, lon: Number },
     title: "weather:title",
-    load: () => require("~/scenes/Weather"),
+    load: () => secondaryScene("Weather"),
   },
   {
     name: "Share",
     path: "share",
     title: "share:title",
-    load: () => require("~/scenes/Share"),
+    load: () => secondaryScene("Share"),
   },
   {
     name: "Settings",
     path: "settings",
     title: "settings:title",
-    load: () => require("~/scenes/Settings"),
+    load: () => secondaryScene("Settings"),
   },
 ];
