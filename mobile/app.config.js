@@ -5,6 +5,8 @@ const BLUE = "#0B4A8B";
 const texts = require("./config/permissions.en.json").ios;
 const font = (weight) =>
   `../node_modules/@expo-google-fonts/open-sans/${weight}/OpenSans_${weight}.ttf`;
+const ICON_FONT =
+  "../node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf";
 
 module.exports = () => {
   const { demo, insurer, serverUrl, appId, googleMapsKey } = readBuildSettings(
@@ -108,7 +110,12 @@ module.exports = () => {
       ],
       [
         "expo-font",
-        { fonts: ["400Regular", "600SemiBold", "700Bold"].map(font) },
+        {
+          fonts: [
+            ...["400Regular", "600SemiBold", "700Bold"].map(font),
+            ICON_FONT,
+          ],
+        },
       ],
       [
         "expo-splash-screen",

@@ -11,7 +11,6 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("@expo/vector-icons/MaterialCommunityIcons", () => "Icon");
 // The stack navigator touches a deprecated part of React Native in every test file.
 jest.mock("react-native/Libraries/Utilities/warnOnce");
 

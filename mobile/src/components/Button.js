@@ -1,5 +1,4 @@
-import { StyleSheet } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { BAR, RADIUS, SPACE, TOUCH, useAppTheme } from "~/theme";
 
@@ -43,7 +42,7 @@ export default function Button({
       {...props}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden size={SIZES[size].icon} color={color} />
+        <ActivityIndicator aria-hidden color={color} />
       ) : (
         icon && <Icon name={icon} size={SIZES[size].icon} color={color} />
       )}

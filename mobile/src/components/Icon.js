@@ -1,19 +1,29 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import { View } from "react-native";
+import GLYPHS from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json";
+import { Text } from "react-native";
 
-import { useAppTheme } from "~/theme";
+import { FONTS, sharedStyle, useAppTheme } from "~/theme";
 
-/** A decorative Material Community icon. Its box keeps its size while the font loads. */
+const look = sharedStyle((size, color) => ({
+  width: size,
+  height: size,
+  flexShrink: 0,
+  color,
+  fontFamily: FONTS.icons,
+  fontSize: size,
+  lineHeight: size,
+  userSelect: "none",
+}));
+
+/** A decorative Material Community icon. Its font is built into the app, so it shows in the first frame. */
 export default function Icon({ name, size = 24, color, tone, style }) {
   const { colors, tones } = useAppTheme();
   return (
-    <View aria-hidden style={[{ width: size, height: size }, style]}>
-      <MaterialCommunityIcons
-        name={name}
-        size={size}
-        color={color ?? tones[tone]?.text ?? colors.text}
-        style={{ lineHeight: size }}
-      />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[look(size, color ?? tones[tone]?.text ?? colors.text), style]}
+    >
+      {String.fromCodePoint(GLYPHS[name] ?? GLYPHS.help)}
+    </Text>
   );
 }

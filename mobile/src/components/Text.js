@@ -1,6 +1,6 @@
 import { Text as NativeText } from "react-native";
 
-import { FONTS, useAppTheme } from "~/theme";
+import { FONTS, sharedStyle, useAppTheme } from "~/theme";
 
 const VARIANTS = {
   title: { size: 22, weight: "bold", maxScale: 1.5 },
@@ -10,6 +10,13 @@ const VARIANTS = {
   small: { size: 14, weight: "regular" },
   label: { size: 13, weight: "semibold" },
 };
+
+const lookOf = sharedStyle((color, weight, fontSize) => ({
+  color,
+  fontFamily: FONTS[weight],
+  fontSize,
+  lineHeight: Math.ceil(fontSize * 1.36),
+}));
 
 /**
  * All text. It applies the system's text size itself, up to `maxScale`, so
@@ -30,12 +37,11 @@ export default function Text({
   const base = VARIANTS[variant];
   const fontSize =
     (size ?? base.size) * Math.min(fontScale, maxScale ?? base.maxScale ?? 2);
-  const look = {
-    color: color ?? tones[tone]?.text ?? (muted ? colors.muted : colors.text),
-    fontFamily: FONTS[weight ?? base.weight],
+  const look = lookOf(
+    color ?? tones[tone]?.text ?? (muted ? colors.muted : colors.text),
+    weight ?? base.weight,
     fontSize,
-    lineHeight: Math.ceil(fontSize * 1.36),
-  };
+  );
   return (
     <NativeText allowFontScaling={false} style={[look, style]} {...props} />
   );

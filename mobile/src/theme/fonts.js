@@ -6,10 +6,12 @@ export const FONTS = Platform.select({
     regular: "OpenSans-Regular",
     semibold: "OpenSans-SemiBold",
     bold: "OpenSans-Bold",
+    icons: "MaterialDesignIcons",
   },
   default: {
     regular: "OpenSans_400Regular",
     semibold: "OpenSans_600SemiBold",
     bold: "OpenSans_700Bold",
+    icons: "MaterialCommunityIcons",
   },
 });

@@ -26,3 +26,14 @@ export function themedStyles(build) {
     return built.get(theme);
   };
 }
+
+/** Makes a function that gives the style for a few plain values, built once for each set of them. */
+export function sharedStyle(build) {
+  const built = new Map();
+  return (...values) => {
+    const key = values.join();
+    if (!built.has(key))
+      built.set(key, StyleSheet.create({ style: build(...values) }).style);
+    return built.get(key);
+  };
+}

@@ -18,18 +18,22 @@ function Results({ rows, filter, header }) {
   const clock = useInsurerClock();
   const goTo = useGoTo();
   const list = useRef(null);
+  const shownFilter = useRef(filter);
   useEffect(() => {
+    if (filter === shownFilter.current) return;
+    shownFilter.current = filter;
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
 
   const renderItem = useCallback(
-    ({ item: { contact, centre, heading } }) => {
+    ({ item: { contact, centre, heading, freshness } }) => {
       if (contact)
         return <ContactRow contact={contact} clock={clock} goTo={goTo} />;
       if (centre)
         return (
           <CentreRow testID={`contact-centre-${centre.id}`} centre={centre} />
         );
+      if (freshness) return <Freshness />;
       if (!heading) return <NearestRescue goTo={goTo} />;
       return (
         <Text
@@ -58,7 +62,6 @@ function Results({ rows, filter, header }) {
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListEmptyComponent={NoMatch}
-      ListFooterComponent={filter ? null : Freshness}
     />
   );
 }

@@ -37,6 +37,14 @@ async function pressIn(id, testID) {
   await wait();
 }
 
+/** Gives the list room for every row, as scrolling to its end would. */
+async function showAllRows() {
+  const list = screen.getByTestId("contacts-list");
+  fireEvent(list, "layout", { nativeEvent: { layout: { height: 5000 } } });
+  fireEvent(list, "contentSizeChange", 320, 5000);
+  for (let batch = 0; batch < 6; batch++) await wait(100);
+}
+
 test("offline and signed out, the desk is on top and every action has a spoken label", async () => {
   await setOnline(false);
   await launch({ path: "contacts" });
@@ -44,6 +52,7 @@ test("offline and signed out, the desk is on top and every action has a spoken l
   expect(
     row("assistance-desk").getByTestId("contact-open-state"),
   ).toHaveTextContent("Open 24 hours");
+  await showAllRows();
   fireEvent.press(screen.getByLabelText("Call Crew repatriation"));
   await wait();
   expect(openURL).toHaveBeenLastCalledWith("tel:+33199001240");
@@ -68,6 +77,7 @@ test("a refresh changes the desk's number for good, and no bad answer undoes it"
   expect(server.received("GET /contacts").at(-1).headers["If-None-Match"]).toBe(
     'W/"one"',
   );
+  await showAllRows();
   const later = "2027-01-06T00:00:00.000Z";
   for (const response of [
     { status: 500 },

@@ -4,6 +4,8 @@ import { GROUPS } from "#core/directory/contacts.js";
 import { createSearch } from "#core/directory/search.js";
 import { useRescueCentres } from "~/stores/rescueCentres";
 
+const FRESHNESS = { key: "last checked", freshness: true };
+
 const rowOf = (contact) =>
   contact.centre
     ? { key: `centre ${contact.id}`, centre: contact.centre }
@@ -41,7 +43,7 @@ function lazySearch(contacts, centres) {
 
 /**
  * The list's `rows`: what `query` finds, else who deals with `situation`, else everyone by group.
- * A row has a `contact`, a `centre`, a `heading`, or is the `nearest` centres.
+ * A row has a `contact`, a `centre`, a `heading`, or is the `nearest` centres or the `freshness`.
  */
 export default function useListing(contacts, query, situation) {
   const centres = useRescueCentres(useRescueCentres.selectItems);
@@ -51,7 +53,7 @@ export default function useListing(contacts, query, situation) {
   );
   const rows = useMemo(() => {
     if (query) return getSearch()(query).map(rowOf);
-    if (!situation) return inGroups(contacts);
+    if (!situation) return [...inGroups(contacts), FRESHNESS];
     return contacts
       .filter(({ situations }) => situations.includes(situation))
       .map(rowOf);

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { formatDistance, formatPosition } from "#core/format/index.js";
 import { distanceM } from "#core/geo.js";
@@ -8,7 +7,7 @@ import IconButton from "~/components/IconButton";
 import Notice from "~/components/Notice";
 import Text from "~/components/Text";
 import useFormat from "~/hooks/useFormat";
-import { SPACE, TOUCH } from "~/theme";
+import { SPACE, TOUCH, useAppTheme } from "~/theme";
 
 import { dayAndClock } from "./days";
 
@@ -23,6 +22,7 @@ export default function Heading({
   now,
 }) {
   const { t } = useTranslation("weather");
+  const { tones } = useAppTheme();
   const format = useFormat();
   const distance = point && formatDistance(distanceM(snapshot, point), format);
   const elsewhere = !point || greyed === "far";
@@ -44,7 +44,11 @@ export default function Heading({
           </Text>
         </View>
         {loading ? (
-          <ActivityIndicator aria-label={t("loading")} style={styles.spinner} />
+          <ActivityIndicator
+            aria-label={t("loading")}
+            color={tones.primary.text}
+            style={styles.spinner}
+          />
         ) : (
           point && (
             <IconButton
