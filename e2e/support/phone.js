@@ -7,15 +7,19 @@ export const SMALL_PHONE = { width: 320, height: 568 };
 export const OFF_BREST = { lat: 48.358333, lon: -4.7875 };
 
 // Runs in the page. Following a tel: link makes Chromium ignore the mouse, so links are noted and stopped.
-function preparePage({ settings, textScale }) {
+function preparePage({ stored, textScale }) {
   window.navigation?.addEventListener("navigate", (event) => {
     if (!/^(tel|sms|mailto):/.test(event.destination.url)) return;
     event.preventDefault();
     window.noteLink(event.destination.url);
   });
-  const key = "marine-assistance/settings";
-  if (settings && location.protocol === "http:" && !localStorage.getItem(key)) {
-    localStorage.setItem(key, JSON.stringify({ version: 1, state: settings }));
+  for (const [name, value] of Object.entries(stored)) {
+    const key = `marine-assistance/${name}`;
+    if (location.protocol !== "http:" || localStorage.getItem(key)) continue;
+    localStorage.setItem(
+      key,
+      typeof value === "string" ? value : JSON.stringify(value),
+    );
   }
   if (textScale) {
     const sheet = new CSSStyleSheet();
@@ -26,7 +30,8 @@ function preparePage({ settings, textScale }) {
 
 /**
  * Drives a page as a phone that uses the server at `url`.
- * - `open(path, { fix, firstRun, location, settings, textScale })`: `fix: null` gives no position.
+ * - `open(path, { fix, firstRun, location, settings, stored, textScale })`: `fix: null` gives no
+ *   position, and `stored` are storage entries that an earlier run left.
  * - `gps({ lat, lon, speed, course, accuracy })` delivers one fix; `holdGps` repeats one each second.
  * - `links` are the tel:, sms: and mailto: links opened; `errors` what the page threw.
  */
@@ -60,13 +65,21 @@ export async function attachPhone(page, url) {
 
   async function open(
     path = "",
-    { fix = OFF_BREST, firstRun, location = true, settings, textScale } = {},
+    {
+      fix = OFF_BREST,
+      firstRun,
+      location = true,
+      settings,
+      stored,
+      textScale,
+    } = {},
   ) {
     await page
       .context()
       .grantPermissions(location ? ["geolocation", "notifications"] : []);
+    const state = { onboarded: true, ...settings };
     await page.addInitScript(preparePage, {
-      settings: !firstRun && { onboarded: true, ...settings },
+      stored: firstRun ? {} : { settings: { version: 1, state }, ...stored },
       textScale,
     });
     if (location && fix) await holdGps(fix);

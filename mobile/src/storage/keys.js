@@ -16,6 +16,5 @@ export const STORAGE_KEYS = Object.fromEntries(
     "shareContacts",
     "liveShare",
     "push",
-    "tiles",
   ].map((name) => [name, `marine-assistance/${name}`]),
 );

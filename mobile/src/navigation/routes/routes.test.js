@@ -1,0 +1,8 @@
+import { SCREENS } from "../../../../e2e/support/screens";
+import ROUTES from ".";
+
+test("the browser's accessibility walk and the bench visit every screen", () => {
+  expect(["Map", ...Object.keys(SCREENS)].sort()).toEqual(
+    ROUTES.map(({ name }) => name).sort(),
+  );
+});
