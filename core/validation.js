@@ -24,7 +24,8 @@ let ajv;
 
 /** What is wrong with `value`, as `describeError` lists it; empty when it fits the schema. */
 export function findProblems(schema, value) {
-  ajv ??= createAjv();
+  // Checking our own schemas against JSON Schema's would take a phone longer than the form itself.
+  ajv ??= createAjv({ meta: false, validateSchema: false });
   // Ajv keeps what it compiled for each schema object.
   const validate = ajv.compile(schema);
   return validate(value) ? [] : validate.errors.map(describeError);
