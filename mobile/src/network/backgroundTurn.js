@@ -1,20 +1,32 @@
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 
+// Phones remember a task by its name.
 const TASK = "push-poll";
 // The shortest that Android allows. Both systems take it as a hint.
 const INTERVAL_MINUTES = 15;
 
-/** Has the system run `poll` now and then while the app is closed. Call it as the bundle loads. */
-export function pollInBackground(poll) {
-  defineTask(TASK, () =>
-    poll().then(
-      () => BackgroundTaskResult.Success,
-      () => BackgroundTaskResult.Failed,
-    ),
-  );
-  // If the system refuses, messages wait until the app is opened.
-  registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES }).catch(
-    () => {},
-  );
+const jobs = new Set();
+
+async function runJobs() {
+  const results = await Promise.allSettled([...jobs].map((job) => job()));
+  return results.some(({ status }) => status === "rejected")
+    ? BackgroundTaskResult.Failed
+    : BackgroundTaskResult.Success;
+}
+
+/**
+ * Has the system run the async `job` now and then while the app is put away, when there is a
+ * network. Call it as the bundle loads. Returns the function that removes the job.
+ */
+export function onBackgroundTurn(job) {
+  if (jobs.size === 0) {
+    defineTask(TASK, runJobs);
+    // If the system refuses, the work waits until the app is opened.
+    registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES }).catch(
+      () => {},
+    );
+  }
+  jobs.add(job);
+  return () => void jobs.delete(job);
 }

@@ -1,2 +1,2 @@
 /** A closed page runs nothing. */
-export function pollInBackground() {}
+export const onBackgroundTurn = () => () => {};

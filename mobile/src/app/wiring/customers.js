@@ -1,6 +1,8 @@
 import { declarationDeadline } from "#core/claims/deadline.js";
 import { build } from "~/device/build";
+import { every } from "~/device/timers";
 import i18n from "~/i18n";
+import { onBackgroundTurn } from "~/network/backgroundTurn";
 import { onTokenRefused, setTokenSource } from "~/network/credentials";
 import { onChanceToSync } from "~/network/opportunities";
 import { notify, withdrawNotification } from "~/notifications/local";
@@ -50,11 +52,6 @@ async function receive(message) {
   if (useAccount.getState().user) await ON_PUSH[message.type]?.(message);
 }
 
-function retryPhotos() {
-  const timer = setInterval(uploadPhotos, PHOTO_RETRY_MS);
-  return () => clearInterval(timer);
-}
-
 function remindOnLastDay(draft) {
   const id = `deadline-${draft.id}`;
   const { date } = declarationDeadline(draft, build.insurer, Date.now());
@@ -93,11 +90,12 @@ export default function wireCustomers() {
       syncAccount();
       useAdvice.refresh();
     }),
+    onBackgroundTurn(uploadPhotos),
     useClaimDrafts.subscribe(followDeadlines),
     whileState(
       useClaimDrafts,
       ({ photos }) => photos.some((photo) => photo.uploadState === "failed"),
-      retryPhotos,
+      () => every(PHOTO_RETRY_MS, uploadPhotos),
     ),
   ];
 }

@@ -4,6 +4,7 @@ import { holdAudio } from "~/device/alarm";
 import { isInFront, onReturn } from "~/device/appState";
 import { offerQuickAction, onQuickAction } from "~/device/quickAction";
 import { holdScreenOn } from "~/device/screenLock";
+import { atNextSecond } from "~/device/timers";
 import i18n from "~/i18n";
 import {
   onBackgroundReading,
@@ -46,19 +47,15 @@ function releaseDevice() {
 }
 
 function countSeconds() {
-  let timer;
+  let stop;
   function schedule() {
-    const { elapsedMs } = useMob.getState().active;
-    timer = setTimeout(
-      () => {
-        tickMob();
-        schedule();
-      },
-      1010 - (elapsedMs % 1000),
-    );
+    stop = atNextSecond(useMob.getState().active.elapsedMs, () => {
+      tickMob();
+      schedule();
+    });
   }
   schedule();
-  return () => clearTimeout(timer);
+  return () => stop();
 }
 
 function followPosition({ fix, reading, access }, before) {
@@ -78,7 +75,6 @@ function runEvent() {
   return [
     countSeconds(),
     usePosition.subscribe(followPosition),
-
     onReturn(holdDevice),
     speakGuidance(),
   ];

@@ -8,6 +8,7 @@ import {
   postEntry,
   postPosition,
 } from "~/network/assistance";
+import { onBackgroundTurn } from "~/network/backgroundTurn";
 import { onChanceToSync } from "~/network/opportunities";
 import {
   changeEntry,
@@ -93,7 +94,7 @@ function repeat(id, job, beforeEach) {
     if (!signal.aborted) timer = setTimeout(attempt, PAUSE_MS[job], false);
   }
 
-  return { job, stop, hurry: () => attempt(true) };
+  return { job, stop, attempt };
 }
 
 /** Keeps doing for each entry of the log whatever it still owes the desk. */
@@ -116,15 +117,22 @@ export default function runOutbox() {
     for (const [id, job] of jobs) {
       if (!job || workers.has(id)) continue;
       workers.set(id, repeat(id, job, assign));
-      workers.get(id).hurry();
+      workers.get(id).attempt(true);
     }
   }
+
+  // An attempt that began on a dead link may never end, so a new one replaces it.
+  const attemptAll = (burst) =>
+    Promise.all([...workers.values()].map(({ attempt }) => attempt(burst)));
 
   assign();
   return [
     useHelpLog.subscribe(assign),
-    // An attempt that began on a dead link may never end, so it is not waited for.
-    onChanceToSync(() => [...workers.values()].forEach(({ hurry }) => hurry())),
+    onChanceToSync(() => attemptAll(true)),
+    // No burst: its pauses are timers, which stop in the background.
+    onBackgroundTurn(() =>
+      useHelpLog.whenLoaded().then(() => attemptAll(false)),
+    ),
     () => workers.forEach(({ stop }) => stop()),
   ];
 }

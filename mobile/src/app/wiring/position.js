@@ -1,5 +1,6 @@
 import { simulatedReading } from "#core/position/voyage.js";
 import { onFrontChange, onReturn } from "~/device/appState";
+import { atNextSecond, every } from "~/device/timers";
 import { watchPosition } from "~/location/watch";
 import { useLastFix } from "~/stores/lastFix";
 import { checkLocationAccess } from "~/stores/locationAccess";
@@ -15,29 +16,20 @@ import whileState from "~/stores/whileState";
 const RECHECK_ACCESS_MS = 2000;
 const SAVE_FIX_MS = 30_000;
 
-function every(ms, action) {
-  const timer = setInterval(action, ms);
-  return () => clearInterval(timer);
-}
-
 function simulate() {
   const step = () => receiveSimulatedReading(simulatedReading(Date.now()));
   step();
   return every(1000, step);
 }
 
-// Ticks just after each whole second of the fix's age, so the 10 s rule holds exactly.
 function keepAge() {
-  let timer;
+  let stopTick;
   const stop = usePosition.subscribe(({ fix, ageMs }, before) => {
     if (fix === before.fix && ageMs === before.ageMs) return;
-    clearTimeout(timer);
-    if (ageMs != null) timer = setTimeout(refreshAge, 1010 - (ageMs % 1000));
+    stopTick?.();
+    if (ageMs != null) stopTick = atNextSecond(ageMs, refreshAge);
   });
-  return () => {
-    clearTimeout(timer);
-    stop();
-  };
+  return [stop, () => stopTick?.()];
 }
 
 function keepLastFix() {
@@ -65,7 +57,7 @@ function keepLastFix() {
 export default function wirePosition() {
   checkLocationAccess();
   return [
-    keepAge(),
+    ...keepAge(),
     ...keepLastFix(),
     onReturn(refreshAge),
     onReturn(checkLocationAccess),
