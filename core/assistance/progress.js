@@ -5,9 +5,9 @@ export const TEXT_AFTER_MS = 15_000;
 /** Unseen by then, a call is suggested. */
 export const CALL_AFTER_MS = 120_000;
 /** A call notice that has not gone by then would only confuse the desk. */
-export const NOTICE_LIFE_MS = 180_000;
+const NOTICE_LIFE_MS = 180_000;
 /** How long a call counts as going on: its position follows, and calling again keeps its reference. */
-export const CALL_LIFE_MS = 15 * 60_000;
+const CALL_LIFE_MS = 15 * 60_000;
 // The desk cannot close a request that it knows only by SMS.
 const TEXTED_LIFE_MS = 12 * 3600_000;
 const MOST_ENTRIES = 100;

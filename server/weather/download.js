@@ -13,7 +13,7 @@ const EXPLANATIONS = {
 };
 
 /** NOAA did not give a file. `reason` is "absent", "limited" or "unreachable". */
-export class DownloadError extends Error {
+class DownloadError extends Error {
   constructor(reason, path, detail) {
     super(`NOAA's server ${EXPLANATIONS[reason]} (${detail} for ${path})`);
     this.reason = reason;

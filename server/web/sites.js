@@ -7,7 +7,7 @@ import { securePages } from "./headers.js";
 
 const built = (path) =>
   fileURLToPath(new URL(`../../${path}`, import.meta.url));
-export const SITES = {
+const SITES = {
   app: built("mobile/dist/web"),
   console: built("console/dist"),
 };
