@@ -2,6 +2,7 @@ import { hide, preventAutoHideAsync } from "expo-splash-screen";
 
 import i18n, { deviceLanguage } from "~/i18n";
 import { navigate } from "~/navigation/ref";
+import { prefetchScenes } from "~/navigation/routes/secondaryScene";
 import { onLinkChange } from "~/network/connectivity";
 import { onChanceToSync } from "~/network/opportunities";
 import { onNotificationOpened } from "~/notifications/local";
@@ -32,6 +33,7 @@ export default function wireShell() {
     useSettings.subscribe(applyLanguage),
     onWrite((written) => useHealth.setState({ storageFailing: !written })),
     onLinkChange((online) => useHealth.setState({ online })),
+    onChanceToSync(prefetchScenes),
     onChanceToSync(() => useRescueCentres.refresh()),
     onNotificationOpened(({ name, params }) => navigate(name, params)),
   ];

@@ -3,14 +3,13 @@ import { useErrorBoundary } from "react-error-boundary";
 import { create } from "zustand";
 
 import Screen from "~/containers/Screen";
-import { onChanceToSync } from "~/network/opportunities";
 
 const useScenes = create(() => null);
 const download = async () =>
   useScenes.setState(await import("./secondary"), true);
 
-// Fetched soon after the first screen, so that they open offline too.
-onChanceToSync(() => download().catch(() => {}));
+/** Fetches the scenes ahead of their use, so that they open offline too. */
+export const prefetchScenes = () => download().catch(() => {});
 
 function Downloading() {
   const { showBoundary } = useErrorBoundary();
