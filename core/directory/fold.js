@@ -8,3 +8,6 @@ export const fold = (text) =>
     .replace(/æ/g, "ae")
     .replace(/[^a-z\d\u00c0-\u1fff\u3040-\uffff]+/g, " ")
     .trim();
+
+/** Folded text without its spaces, to compare a keyword, a header or a number. */
+export const squeezed = (text) => fold(text).replaceAll(" ", "");

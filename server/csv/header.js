@@ -1,6 +1,6 @@
 import { parse } from "csv-parse/sync";
 
-import { fold } from "../../core/directory/fold.js";
+import { squeezed } from "../../core/directory/fold.js";
 import { fileError } from "./errors.js";
 
 const SEPARATORS = [";", ",", "\t", "|"];
@@ -13,8 +13,6 @@ export const DIALECT = {
   relax_quotes: true,
   trim: true,
 };
-
-const squeezed = (name) => fold(name).replaceAll(" ", "");
 
 /** Each of the first rows, split by each separator, as a possible header. */
 function* candidates(text, columns) {
@@ -46,6 +44,7 @@ export function findHeader(text, columns) {
   let best = { keys: [], known: 0 };
   for (const candidate of candidates(text, columns)) {
     if (candidate.known > best.known) best = candidate;
+    if (best.known === Object.keys(columns).length) break;
   }
   const { row, keys } = best;
   const missing = Object.keys(columns)

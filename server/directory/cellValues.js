@@ -1,7 +1,8 @@
 // Reads what people type in a cell. Each reader throws a CellError, which says how to write it.
-import { fold } from "../../core/directory/fold.js";
+import { squeezed } from "../../core/directory/fold.js";
 import { HOLIDAY_CALENDARS } from "../../core/directory/holidays.js";
 import { ALL_DAY } from "../../core/directory/schedule.js";
+import { asSeen } from "../csv/invisible.js";
 
 export class CellError extends Error {
   constructor(typed, en, fr) {
@@ -11,9 +12,11 @@ export class CellError extends Error {
   }
 }
 
-const pad = (number) => String(number).padStart(2, "0");
-const squeezed = (text) => fold(text).replaceAll(" ", "");
-const listIn = (text) =>
+/** A number on two digits. */
+export const pad = (number) => String(number).padStart(2, "0");
+
+/** The items of a cell that holds several. */
+export const listIn = (text) =>
   text
     .split(/[,;|\n]/)
     .map((item) => item.trim())
@@ -21,6 +24,7 @@ const listIn = (text) =>
 
 /** A key of `choices`, given as itself or by its name in either language, singular or plural. */
 export function readChoice(text, choices) {
+  if (Object.hasOwn(choices, text)) return text;
   const stem = (name) => squeezed(name).replace(/s$/, "");
   const keys = Object.keys(choices);
   const key = keys.find((candidate) =>
@@ -51,21 +55,25 @@ export function readNumber(text) {
       "le tableur a arrondi ce numéro. Ressaisissez-le avec des espaces.",
     );
   }
-  return text.replace(/^'|^="(.*)"$/, "$1").replace(/^(\d+)[.,]0+$/, "$1");
+  return asSeen(text)
+    .replace(/^'|^="(.*)"$/, "$1")
+    .replace(/^(\d+)[.,]0+$/, "$1");
 }
 
 const TIME = "(\\d{1,2})(?:\\s?[:h.]\\s?(\\d\\d)?)?\\s?([ap]m)?";
 const PERIOD = new RegExp(`${TIME}\\s?(?:[-–—]|to|à|a)\\s?${TIME}`, "g");
 
-function timeOf(hour, minute = 0, half) {
+/** A time as `09:30`. `half` is "am" or "pm", if one was written. */
+export function timeOf(hour, minute = 0, half) {
   const afternoon = half === "pm" ? 12 : 0;
   return `${pad(half ? (hour % 12) + afternoon : Number(hour))}:${pad(minute)}`;
 }
 
 /** A day's periods, from such as `09:00-12:30, 14:00-18:00`, `9h à 18h`, `24h` or `closed`. */
 export function readPeriods(text) {
-  if (/^(closed|fermee?|)$/.test(squeezed(text))) return [];
-  if (/^24(h|hours|h24|24|7)$/.test(squeezed(text))) return [ALL_DAY];
+  const word = squeezed(text);
+  if (/^(closed|fermee?|)$/.test(word)) return [];
+  if (/^24(h|hours|h24|24|7)$/.test(word)) return [ALL_DAY];
   const periods = [];
   let ambiguous = false;
   const rest = text
@@ -96,59 +104,13 @@ export function readPeriods(text) {
   return periods;
 }
 
+const CALENDARS = Object.fromEntries(
+  HOLIDAY_CALENDARS.map((code) => [code, {}]),
+);
+
 /** A holiday calendar, by its code. "Yes" is the calendar of the insurer's `country`. */
 export function readCalendar(text, country) {
   if (/^(no|non|none|aucun|open|ouvert|)$/.test(squeezed(text))) return null;
   const closed = /^(yes|oui|closed|ferme)$/.test(squeezed(text));
-  const calendars = Object.fromEntries(
-    HOLIDAY_CALENDARS.map((code) => [code, {}]),
-  );
-  return readChoice(closed ? country : text, calendars);
+  return readChoice(closed ? country : text, CALENDARS);
 }
-
-const MOMENT =
-  /(?:(\d{4})[-/](\d\d?)[-/](\d\d?)|(\d\d?)[-/.](\d\d?)[-/.](\d{4}))(?:[t ](\d\d?)[:h](\d\d)?)?/g;
-
-function momentOf([
-  text,
-  isoYear,
-  isoMonth,
-  isoDay,
-  first,
-  second,
-  year,
-  hour,
-  minute,
-]) {
-  if (first <= 12 && second <= 12 && Number(first) !== Number(second)) {
-    throw new CellError(
-      text,
-      "day and month could be either way round. Write the year first, as 2027-12-24.",
-      "le jour et le mois peuvent être confondus. Écrivez l’année d’abord : 2027-12-24.",
-    );
-  }
-  const [month, day] = year
-    ? [first, second].sort((a, b) => a - b)
-    : [isoMonth, isoDay];
-  const date = `${year ?? isoYear}-${pad(month)}-${pad(day)}`;
-  return hour ? `${date}T${timeOf(hour, minute)}` : date;
-}
-
-/** Closures, from such as `2027-08-16, 2027-12-24 12:00 to 2027-12-26`. */
-export const readClosures = (text) =>
-  listIn(text.toLowerCase()).map((item) => {
-    const moments = [...item.matchAll(MOMENT)].map(momentOf);
-    const rest = squeezed(item.replace(MOMENT, ""));
-    if (
-      moments.length === 0 ||
-      moments.length > 2 ||
-      !/^(from|du|le)?(to|au)?$/.test(rest)
-    ) {
-      throw new CellError(
-        item,
-        "write closures as 2027-08-16, 2027-12-24 12:00 to 2027-12-26.",
-        "écrivez les fermetures ainsi : 2027-08-16, 2027-12-24 12:00 au 2027-12-26.",
-      );
-    }
-    return { from: moments[0], to: moments.at(-1) };
-  });

@@ -2,15 +2,16 @@ import { GROUPS, SITUATIONS } from "../../core/directory/contacts.js";
 import { weekdayName } from "../../core/directory/openingText.js";
 import { shownNumber } from "../../core/directory/phone.js";
 import { WEEKDAYS } from "../../core/directory/schedule.js";
+import { asSeen } from "../csv/invisible.js";
 import {
   CellError,
   readCalendar,
   readChoice,
   readChoices,
-  readClosures,
   readNumber,
   readPeriods,
 } from "./cellValues.js";
+import { readClosures } from "./closures.js";
 
 const LANGUAGES = {
   fr: ["fr", "français", "french"],
@@ -28,7 +29,10 @@ const translated = (name, field, ...others) =>
 
 // With spaces, a spreadsheet keeps a number as text.
 const number = { read: readNumber, write: shownNumber };
-const id = { read: (text) => text.toLowerCase() };
+
+/** A contact's id, however it was typed. */
+export const readId = (text) => asSeen(text).toLowerCase();
+const id = { read: readId };
 
 // Always a range: a spreadsheet would rewrite a lone date in its own order.
 const closureText = ({ from, to }) => `${from} to ${to}`.replaceAll("T", " ");
@@ -63,6 +67,7 @@ export const COLUMNS = [
     name: "email",
     field: "email",
     aliases: ["courriel", "mail", "adresse e-mail", "email address"],
+    read: asSeen,
   },
   ...translated("hours", "hoursText", "horaires"),
   ...WEEKDAYS.map((day) => ({

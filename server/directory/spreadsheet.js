@@ -11,7 +11,7 @@ import { readCsv } from "../csv/read.js";
 import { writeCsv } from "../csv/write.js";
 import { httpError } from "../web/errors.js";
 import { compareContacts } from "./changes.js";
-import { COLUMNS, columnOf, fromCells, toCells } from "./columns.js";
+import { COLUMNS, columnOf, fromCells, readId, toCells } from "./columns.js";
 import { editContacts, newId, readContacts, rulesOf } from "./contacts.js";
 
 export const MAX_FILE_BYTES = 4 * 1024 * 1024;
@@ -31,19 +31,30 @@ export async function exportContacts({ db, insurer }, separator) {
   return writeCsv(NAMES, rows, { separator });
 }
 
+const NO_SUCH_COLUMN = {
+  fr: "Le fichier n’a pas cette colonne, dont ce contact a besoin.",
+  en: "The file lacks this column, which this contact needs.",
+};
+
 function rowReader(rows, current, insurer) {
   const known = new Map(current.map((contact) => [contact.id, contact]));
-  const taken = new Set(rows.map(({ cells }) => cells.id.toLowerCase()));
+  const taken = new Set(rows.map(({ cells }) => readId(cells.id)));
   return ({ row, cells }) => {
-    const id = cells.id.toLowerCase() || newId(cells.label_en ?? "", taken);
+    const id = readId(cells.id) || newId(cells.label_en ?? "", taken);
     taken.add(id);
     // A column that the file lacks keeps its present value.
-    const kept = known.has(id) && toCells(known.get(id), insurer.country);
+    const partial = NAMES.some((name) => !(name in cells));
+    const kept =
+      partial && known.has(id) && toCells(known.get(id), insurer.country);
     const read = fromCells({ ...kept, ...cells, id }, insurer.country);
     const { contact, problems } = cleanContact(read.input, rulesOf(insurer));
     const unread = new Set(read.problems.map(({ column }) => column));
     const others = problems
-      .map(({ field, message }) => ({ column: columnOf(field), message }))
+      .map(({ field, message }) => {
+        const column = columnOf(field);
+        const lacking = column && !(column in cells) && !kept;
+        return { column, message: lacking ? NO_SUCH_COLUMN : message };
+      })
       .filter(({ column }) => !unread.has(column));
     return {
       contact,

@@ -11,12 +11,8 @@ import demo from "../../core/insurer/demo.json" with { type: "json" };
 import { checkProfile } from "../../core/insurer/profile.js";
 import { runCli } from "../testing/processes.js";
 import { startTestApp } from "../testing/testApp.js";
-import {
-  readCalendar,
-  readClosures,
-  readNumber,
-  readPeriods,
-} from "./cellValues.js";
+import { readCalendar, readNumber, readPeriods } from "./cellValues.js";
+import { readClosures } from "./closures.js";
 import { editContacts } from "./contacts.js";
 import { exportContacts, planImport } from "./spreadsheet.js";
 
@@ -255,5 +251,55 @@ test("the commands export, import and write the profile, beside a running server
   assert.deepEqual(
     [written.contactsVersion, written.contacts[0].phone],
     [version, "+33199005555"],
+  );
+});
+
+test("a closure may name its month, and a date that became a number is explained", () => {
+  for (const [typed, from, to = from] of [
+    ["16 Aug 2027", "2027-08-16"],
+    ["1er août 2027", "2027-08-01"],
+    ["02-janv.-2028", "2028-01-02"],
+    [
+      "du 24\u00a0déc.\u00a02027 12h au 3 janvier 2028",
+      "2027-12-24T12:00",
+      "2028-01-03",
+    ],
+    ["2027-12-24\u202f12:00  to 2027-12-26", "2027-12-24T12:00", "2027-12-26"],
+  ]) {
+    assert.deepEqual(readClosures(typed), [{ from, to }], typed);
+  }
+  assert.throws(() => readClosures("3 jui 2027"), /write closures as/);
+  assert.throws(() => readClosures("46615"), /turned this date into a number/);
+});
+
+test("invisible characters break no id, number or address, and prose keeps its no-break spaces", async (t) => {
+  const { send, exported } = await start(t);
+  const file = exported
+    .replace("\r\nclaims-service;", "\r\n\u200bclaims-service\u00a0;")
+    .replace("01 99 00 20 00", "\u206601\u00a099\u202f00 20 00\u2069")
+    .replace("claims@example.com", "claims@example.com\u200b")
+    .replace("Service sinistres", "Un sinistre\u00a0?");
+  const { body } = await send("import/preview", file);
+  assert.deepEqual(
+    body.changed.flatMap(({ cells }) => cells),
+    [
+      {
+        column: "label_fr",
+        from: "Service sinistres",
+        to: "Un sinistre\u00a0?",
+      },
+    ],
+  );
+});
+
+test("a column that a new contact needs is reported as missing, not as blank", async (t) => {
+  const { send } = await start(t);
+  const { body } = await send(
+    "import/preview",
+    "id;group;label_en;purpose_fr;purpose_en;phone\nassistance-desk;assistance;Desk;a;b;0199001234\n;claims;New;a;b;0199001235",
+  );
+  assert.equal(
+    body.message,
+    "Row 3, column label_fr: The file lacks this column, which this contact needs.",
   );
 });

@@ -1,7 +1,7 @@
-import { fold } from "../../core/directory/fold.js";
+import { squeezed } from "../../core/directory/fold.js";
 
 /** A policy number or boat name without case, accents, spaces or punctuation. */
-export const matchKey = (text) => fold(text).replaceAll(" ", "");
+export const matchKey = squeezed;
 
 /** A policy's number and boat, with the keys that they are compared by. */
 export const withKeys = ({ policyNumber, boatName }) => ({

@@ -1,6 +1,7 @@
 import { policyLinkSchema } from "../../core/claims/schemas.js";
 import { findProblems } from "../../core/validation.js";
 import { ImportError } from "../csv/errors.js";
+import { asSeen } from "../csv/invisible.js";
 import { readCsv } from "../csv/read.js";
 import { withKeys } from "./matching.js";
 
@@ -75,6 +76,7 @@ async function readEntries(bytes) {
   const entries = [];
   const rows = readCsv(bytes, { columns: COLUMNS, maxRows: MAX_ROWS });
   for await (const { row, cells } of rows) {
+    for (const key in cells) cells[key] = asSeen(cells[key]);
     for (const problem of findProblems(rowSchema, cells)) {
       problems.push({ row, column: problem.field, message: explain(problem) });
     }
