@@ -1,12 +1,11 @@
 import { mdiCrosshairsGps } from "@mdi/js";
-import { useEffect, useRef } from "react";
+import { useDeferredValue, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../parts/index.js";
 import { createDriftMap } from "./leafletMap.js";
 
-/** The boat and the track of its drift. */
-export function DriftMap({ position, track, old }) {
+function LiveMap({ position, track, old }) {
   const {
     t,
     i18n: { language },
@@ -42,4 +41,10 @@ export function DriftMap({ position, track, old }) {
       />
     </div>
   );
+}
+
+/** The boat and the track of its drift. Leaflet is slow to start, so the entry's text is drawn first. */
+export function DriftMap(props) {
+  const textDrawn = useDeferredValue(true, false);
+  return textDrawn ? <LiveMap {...props} /> : <div className="drift-map" />;
 }

@@ -3,6 +3,9 @@
   position: relative;
   /* Keeps Leaflet's layers under the console's own. */
   isolation: isolate;
+  height: clamp(14rem, 34vh, 28rem);
+  background: var(--sea);
+  border-radius: var(--radius);
   &[data-old="true"] {
     --boat: var(--muted);
   }
@@ -14,7 +17,7 @@
     padding-inline: 0.5rem;
   }
   .leaflet-container {
-    height: clamp(14rem, 34vh, 28rem);
+    height: 100%;
     font: inherit;
     font-size: 0.6875rem;
     background: var(--sea);
