@@ -8,7 +8,7 @@ export default defineConfig({
   build: {
     // The server's content security policy allows no data: fonts.
     assetsInlineLimit: 0,
-    // One file, so that an operator who is cut off never waits for a page's code.
+    // Pages are not split, so that an operator who is cut off never waits for their code.
     chunkSizeWarningLimit: 1500,
   },
 });

@@ -71,7 +71,7 @@ test("an operator signs in by code, and a boater cannot", async ({
   await answer(code === "000000" ? "111111" : "000000");
   await expect(page.getByText("This code is wrong")).toBeVisible();
   await expectAccessible(page);
-  await answer(code);
+  await answer(`${code.slice(0, 3)} ${code.slice(3)} `);
   await expect(page.getByText("Nobody is waiting")).toBeVisible();
 
   await button(page, "Français").click();

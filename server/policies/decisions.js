@@ -34,6 +34,7 @@ export const decideLink = (app, id, status, actor) =>
         actor,
         action: `policy.${status}`,
         subject: `policy:${id}`,
+        detail: { policyNumber: changed.policyNumber },
       });
       await announce(app, changed, trx);
     }

@@ -7,7 +7,8 @@ export const Icon = ({ path }) => (
 
 /**
  * `variant` is "primary", "plain", "quiet" or "emergency". With an icon alone, `label` names it.
- * A `busy` button ignores presses but keeps the keyboard's focus.
+ * A `busy` button ignores presses but keeps the keyboard's focus. One that can be busy also ignores
+ * the second half of a double click, which would land on whatever action has taken its place.
  */
 export function Button({
   variant = "plain",
@@ -18,6 +19,11 @@ export function Button({
   children,
   ...rest
 }) {
+  function press(event) {
+    const repeated = busy !== undefined && event.detail > 1;
+    if (busy || repeated) event.preventDefault();
+    else onClick?.(event);
+  }
   return (
     <button
       type="button"
@@ -25,7 +31,7 @@ export function Button({
       aria-label={label}
       title={label}
       aria-disabled={busy || undefined}
-      onClick={busy ? (event) => event.preventDefault() : onClick}
+      onClick={press}
       {...rest}
     >
       {icon && <Icon path={icon} />}

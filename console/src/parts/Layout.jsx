@@ -1,6 +1,9 @@
+// Pages share one scrolling area, which would otherwise stay where the last one left it.
+const startAtTop = (page) => void page?.closest("main").scrollTo(0, 0);
+
 /** A page: its heading, its main `actions`, then its content. */
 export const Page = ({ title, actions, children }) => (
-  <div className="page stack">
+  <div className="page stack" ref={startAtTop}>
     <div className="heading">
       <h1>{title}</h1>
       <div className="row">{actions}</div>

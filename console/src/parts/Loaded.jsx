@@ -10,7 +10,11 @@ export function Loaded({ query, children }) {
     <>
       <ErrorNotice
         error={query.error}
-        action={<Button onClick={() => query.refetch()}>{t("retry")}</Button>}
+        action={
+          query.error?.status !== 404 && (
+            <Button onClick={() => query.refetch()}>{t("retry")}</Button>
+          )
+        }
       />
       {query.isPending && (
         <p className="empty" role="status">

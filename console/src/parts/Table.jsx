@@ -24,7 +24,9 @@ export function Table({
           {rows.map((row) => (
             <tr key={rowKey(row)}>
               {columns.map(({ header, cell }) => (
-                <td key={header}>{cell(row)}</td>
+                <td key={header} data-header={header}>
+                  <div>{cell(row)}</div>
+                </td>
               ))}
             </tr>
           ))}

@@ -3,6 +3,8 @@ export { Button, Icon } from "./Button.jsx";
 export { Chip, Tabs } from "./Chip.jsx";
 export { Dialog } from "./Dialog.jsx";
 export { Checkbox, Field, SearchField } from "./Field.jsx";
+export { FileField } from "./FileField.jsx";
+export { ImportProblems } from "./ImportProblems.jsx";
 export { Facts, Page, Panel } from "./Layout.jsx";
 export { Loaded, MoreButton } from "./Loaded.jsx";
 export { Banner, Empty, ErrorNotice, Notice } from "./Notice.jsx";

@@ -27,6 +27,7 @@ function Navigation() {
         <Link
           key={path}
           href={path}
+          title={t(title)}
           aria-current={
             `${location}/`.startsWith(`${path}/`) ? "page" : undefined
           }

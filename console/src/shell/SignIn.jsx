@@ -44,7 +44,7 @@ function CodeStep({ email, onBack }) {
   const verify = useAction(
     ({ code }) =>
       api("POST", "/auth/verify", {
-        body: { email, code },
+        body: { email, code: code.replace(/\s/g, "") },
       }),
     { onSuccess: (answer) => answer.user.operator && startSession(answer) },
   );

@@ -128,6 +128,38 @@
     accent-color: var(--primary);
   }
 }
+.file-chooser {
+  position: relative;
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: center;
+  gap: 0.25rem 0.5rem;
+  padding: 1.1rem 1rem;
+  text-align: center;
+  overflow-wrap: anywhere;
+  border: 1px dashed var(--outline);
+  border-radius: var(--radius);
+  input {
+    position: absolute;
+    inset: 0;
+    height: 100%;
+    font-size: 0;
+    opacity: 0;
+    cursor: pointer;
+  }
+  &:hover {
+    background: var(--hover);
+  }
+  &:has(:focus-visible) {
+    outline: 2px solid var(--primary);
+  }
+  .icon,
+  .file-action {
+    font-weight: 600;
+    color: var(--primary);
+  }
+}
 .search {
   position: relative;
   min-width: min(18rem, 100%);
@@ -201,19 +233,56 @@
     background: var(--hover);
   }
 }
+/* Too narrow for columns: each row becomes a block of labelled values. */
+@media (width < 40rem) {
+  .table {
+    thead {
+      display: none;
+    }
+    tr {
+      display: block;
+      padding-block: 0.5rem;
+    }
+    tr + tr {
+      border-top: 1px solid var(--line);
+    }
+    td {
+      display: grid;
+      grid-template-columns: minmax(min(5.25rem, 45%), 1fr) minmax(0, 2fr);
+      align-items: baseline;
+      gap: 0.5rem;
+      padding-block: 0.15rem;
+      border: 0;
+    }
+    td:has(> :empty) {
+      display: none;
+    }
+    td::before {
+      content: attr(data-header);
+      font-size: 0.8125rem;
+      color: var(--muted);
+    }
+    .chip {
+      white-space: normal;
+    }
+  }
+}
 
 .notice {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: 0.75rem;
   padding: 0.6rem 0.85rem;
   border-radius: var(--radius);
   > div {
+    flex: 1 1 14rem;
     min-width: 0;
   }
-  > .button {
-    flex: none;
+  ul {
+    margin-block: 0.25rem;
+    padding-left: 1.1rem;
   }
 }
 .banner {
@@ -288,5 +357,11 @@
   }
   time {
     color: var(--muted);
+  }
+}
+
+@media (width < 32rem) {
+  .page {
+    padding: 0.75rem;
   }
 }

@@ -9,6 +9,9 @@
     position: relative;
     grid-area: main;
     overflow: auto;
+    > .notice {
+      margin: 1.25rem;
+    }
   }
 }
 
@@ -37,6 +40,7 @@
 }
 .header-alarms {
   flex: 1;
+  white-space: nowrap;
   display: flex;
   justify-content: center;
 }
@@ -129,6 +133,29 @@
   }
 }
 
+/* Names alone, then icons alone, so that every section stays in sight. */
+@media (38rem <= width < 50rem) {
+  .navigation .icon {
+    display: none;
+  }
+}
+@media (width < 38rem) {
+  .navigation {
+    padding-block: 0.25rem;
+    a {
+      flex: 1;
+      justify-content: center;
+      min-height: 2.5rem;
+    }
+    span {
+      position: absolute;
+      width: 1px;
+      overflow: hidden;
+      clip-path: inset(50%);
+    }
+  }
+}
+
 @media (width < 32rem) {
   .header {
     gap: 0;
@@ -144,5 +171,6 @@
   .header-alarms {
     flex-basis: 100%;
     order: 1;
+    white-space: normal;
   }
 }

@@ -15,18 +15,25 @@ import {
   Time,
   useAuditWords,
 } from "../../parts/index.js";
+import { FieldChanges } from "../directory/FieldChanges.jsx";
 
-// The records that have a page of their own, and go by a short reference.
-const PAGES = { assistance: "/queue", claim: "/claims" };
+// The records that have a page of their own, and what each goes by.
+const PAGES = {
+  assistance: { path: "/queue", nameOf: shortReference },
+  claim: { path: "/claims", nameOf: shortReference },
+  contact: { path: "/contacts", nameOf: String },
+  centre: { path: "/rescue-centres", nameOf: String },
+};
 
-function Subject({ subject }) {
+function Subject({ subject, detail }) {
   const { t } = useTranslation("audit");
   const [kind, id = ""] = subject.split(/:(.*)/s);
   const name = t(`subjects.${kind}`, { defaultValue: kind });
-  if (!PAGES[kind]) return `${name} ${id}`;
+  const page = PAGES[kind];
+  if (!page) return `${name} ${detail?.policyNumber ?? id}`;
   return (
-    <Link href={`${PAGES[kind]}/${id}`}>
-      {name} {shortReference(id)}
+    <Link href={`${page.path}/${id}`}>
+      {name} {page.nameOf(id)}
     </Link>
   );
 }
@@ -44,13 +51,18 @@ export function AuditPage() {
       cell: (entry) => (
         <>
           <strong>{actionName(entry)}</strong>
-          <div className="typed">{entry.detail?.note}</div>
+          <div className="typed">
+            {entry.detail?.note}
+            {entry.detail?.fields && (
+              <FieldChanges fields={entry.detail.fields} />
+            )}
+          </div>
         </>
       ),
     },
     {
       header: t("subject"),
-      cell: ({ subject }) => <Subject subject={subject} />,
+      cell: (entry) => <Subject {...entry} />,
     },
   ];
   return (

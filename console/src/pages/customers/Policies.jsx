@@ -11,6 +11,7 @@ import {
   ErrorNotice,
   Loaded,
   MoreButton,
+  Notice,
   Page,
   SearchField,
   Table,
@@ -110,6 +111,13 @@ export function Policies() {
       </div>
       <p className="muted">{t("policies.caution")}</p>
       <ErrorNotice error={decide.error} />
+      {decide.isSuccess && (
+        <Notice tone="success">
+          {t(`policies.decided.${decide.variables.status}`, {
+            replace: decide.data,
+          })}
+        </Notice>
+      )}
       <Loaded query={list}>
         {(rows) => (
           <Table

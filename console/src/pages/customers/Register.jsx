@@ -7,37 +7,49 @@ import { api, useAction, useResource } from "../../api/index.js";
 import {
   Button,
   Dialog,
-  Field,
+  FileField,
+  ImportProblems,
   Loaded,
   Notice,
   Panel,
+  useAuditWords,
 } from "../../parts/index.js";
-import { ImportProblems } from "./ImportProblems.jsx";
 
 const PATH = "/operator/register";
 
+function Problems({ error }) {
+  const { t } = useTranslation("customers");
+  const names = t("register.columnNames", { returnObjects: true });
+  return <ImportProblems error={error} columnNames={names} />;
+}
+
 function ImportDialog({ upload, onClose }) {
   const { t } = useTranslation("customers");
+  const [file, setFile] = useState(null);
+  function choose(chosen) {
+    setFile(chosen);
+    if (upload.isError) upload.reset();
+  }
   function submit(event) {
     event.preventDefault();
-    const file = new FormData(event.target).get("file");
-    upload.mutate(file, { onSuccess: onClose });
+    upload.mutate(file, {
+      onSuccess: onClose,
+      // A browser cannot send a file that was mended after it was chosen.
+      onError: ({ body }) => body.problems && setFile(null),
+    });
   }
   return (
     <Dialog title={t("register.import")} onClose={onClose}>
       <form className="stack" onSubmit={submit}>
         <p>{t("register.replaces")}</p>
-        <Field
-          name="file"
-          type="file"
-          accept=".csv,.tsv,.txt,text/csv"
-          required
-          label={t("register.file")}
-          hint={t("register.columns")}
-        />
-        <ImportProblems error={upload.error} />
+        <FileField hint={t("register.columns")} file={file} onChoose={choose} />
+        <Problems error={upload.error} />
         <div className="row end">
-          <Button type="submit" variant="primary" busy={upload.isPending}>
+          <Button
+            type="submit"
+            variant="primary"
+            busy={!file || upload.isPending}
+          >
             {t(upload.isPending ? "register.importing" : "register.replace")}
           </Button>
         </div>
@@ -50,6 +62,7 @@ function ImportDialog({ upload, onClose }) {
 export function Register() {
   const { t, i18n } = useTranslation("customers");
   const [open, setOpen] = useState(false);
+  const { actorName } = useAuditWords();
   const register = useResource(PATH);
   const upload = useAction((body) => api("PUT", PATH, { body }), {
     refreshes: [PATH, "/operator/policies"],
@@ -70,7 +83,7 @@ export function Register() {
             {count
               ? t("register.holds", {
                   count,
-                  by: importedBy,
+                  by: actorName({ actor: importedBy }),
                   at: formatDateTime(importedAt, { language: i18n.language }),
                 })
               : t("register.empty")}
@@ -83,7 +96,7 @@ export function Register() {
       {open ? (
         <ImportDialog upload={upload} onClose={() => setOpen(false)} />
       ) : (
-        <ImportProblems error={upload.error} />
+        <Problems error={upload.error} />
       )}
     </Panel>
   );

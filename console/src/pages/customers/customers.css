@@ -4,9 +4,6 @@
 .customer-filters .search {
   flex: 1 1 16rem;
 }
-.customer-filters .field-help {
-  display: none;
-}
 
 .claim-reference {
   font-weight: 700;

@@ -8,15 +8,12 @@ import {
   Notice,
   Panel,
 } from "../../parts/index.js";
-
-function textOf(value) {
-  if (value === null || value.length === 0) return "—";
-  return value.fr ? `${value.fr} / ${value.en}` : String(value);
-}
+import { FieldChanges, useValueText } from "./FieldChanges.jsx";
 
 /** Says what someone else changed in the record being edited, and offers to join the two. */
 export function Conflict({ editing: { theirs, takeTheirs }, latest, onJoin }) {
   const { t } = useTranslation("directory");
+  const textOf = useValueText();
   if (theirs.length === 0) return null;
   function join() {
     takeTheirs();
@@ -33,7 +30,7 @@ export function Conflict({ editing: { theirs, takeTheirs }, latest, onJoin }) {
         {theirs.map((field) => (
           <li key={field} className="typed">
             {t(`fields.${field}`)}
-            {field !== "schedule" && ` → ${textOf(latest[field])}`}
+            {field !== "schedule" && ` → ${textOf(field, latest[field])}`}
           </li>
         ))}
       </ul>
@@ -46,20 +43,14 @@ export function Conflict({ editing: { theirs, takeTheirs }, latest, onJoin }) {
 export function History({ subject }) {
   const { t } = useTranslation("directory");
   const list = useList("/operator/audit", { subject, limit: 10 });
-  const line = ({ field, from, to }) =>
-    field === "schedule"
-      ? t("fields.schedule")
-      : t("history.line", {
-          field: t(`fields.${field}`),
-          from: textOf(from),
-          to: textOf(to),
-        });
   return (
     list.items.length > 0 && (
       <Panel title={t("history.title")}>
         <AuditList
           entries={list.items}
-          describe={({ detail }) => detail?.fields?.map(line).join("\n")}
+          describe={({ detail }) =>
+            detail?.fields && <FieldChanges fields={detail.fields} />
+          }
         />
         <MoreButton list={list} />
       </Panel>

@@ -167,7 +167,7 @@ function Form({ saved, removed, directory }) {
             </div>
           </div>
         </form>
-        <div className="stack">
+        <div className="directory-aside stack">
           <Preview
             contact={contact}
             problems={problems}

@@ -6,11 +6,11 @@ import {
   Chip,
   Dialog,
   ErrorNotice,
-  Field,
+  FileField,
+  ImportProblems,
   Notice,
   Table,
 } from "../../parts/index.js";
-import { ImportProblems } from "../customers/ImportProblems.jsx";
 import { CONTACTS } from "./paths.js";
 
 const TONES = { added: "success", changed: "info", removed: "warning" };
@@ -45,11 +45,11 @@ function Plan({ plan, busy, onApply }) {
     { header: t("import.column"), cell: ({ column }) => column },
     {
       header: t("import.from"),
-      cell: ({ from }) => <span className="typed muted">{from}</span>,
+      cell: ({ from }) => from && <span className="typed muted">{from}</span>,
     },
     {
       header: t("import.to"),
-      cell: ({ to }) => <strong className="typed">{to}</strong>,
+      cell: ({ to }) => to && <strong className="typed">{to}</strong>,
     },
   ];
   return (
@@ -105,12 +105,9 @@ export function ImportDialog({ onClose }) {
     },
   );
 
-  async function choose({ target }) {
-    const [file] = target.files;
-    if (!file) return;
-    // A copy, so that what is applied is what was previewed, and the mended file can be chosen again.
+  async function choose(file) {
+    // A copy, so that what is applied is what was previewed.
     const copy = new File([await file.arrayBuffer()], file.name);
-    target.value = "";
     apply.reset();
     preview.mutate(copy);
   }
@@ -126,14 +123,11 @@ export function ImportDialog({ onClose }) {
         </Notice>
       ) : (
         <>
-          <Field
-            type="file"
-            accept=".csv,.txt,text/csv"
-            label={t("import.file")}
+          <FileField
             hint={t("import.hint")}
-            onChange={choose}
+            file={preview.variables}
+            onChoose={choose}
           />
-          {preview.variables && <h3>{preview.variables.name}</h3>}
           {preview.isPending && <p role="status">{t("loading")}</p>}
           <ImportProblems error={preview.error} />
           <ErrorNotice error={apply.error} ns="directory" />

@@ -6,9 +6,11 @@ import { CentreList } from "./CentreList.jsx";
 import { ContactList } from "./ContactList.jsx";
 import { CENTRES, CONTACTS } from "./paths.js";
 
-// The editors bring every country's numbering plan, which the queue should not wait for.
-const ContactEditor = lazy(() => import("./ContactEditor.jsx"));
-const CentreEditor = lazy(() => import("./CentreEditor.jsx"));
+// The editors bring every country's numbering plan, which the queue should not wait for. They are
+// fetched at once all the same: later the link may be down, or an upgrade may have replaced them.
+const whenLoaded = (loading) => lazy(() => loading);
+const ContactEditor = whenLoaded(import("./ContactEditor.jsx"));
+const CentreEditor = whenLoaded(import("./CentreEditor.jsx"));
 
 export function Contacts({ id }) {
   return (

@@ -37,6 +37,11 @@
   padding-block: 0.75rem;
   background: var(--ground);
   border-top: 1px solid var(--line);
+  /* A long conflict would otherwise cover the whole form. */
+  .notice:has(.button) {
+    max-height: 30dvh;
+    overflow-y: auto;
+  }
 }
 .directory-preview {
   overflow-wrap: anywhere;
@@ -59,6 +64,7 @@
 }
 .directory-period {
   display: inline-flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 0.25rem;
   input {
@@ -79,6 +85,15 @@
   column-gap: 1.25rem;
 }
 
+/* The preview stays in sight while the schedule, far down the form, is edited. */
+@media (width >= 68rem) {
+  .directory-aside {
+    position: sticky;
+    top: 0.75rem;
+    max-height: calc(100dvh - 5rem);
+    overflow-y: auto;
+  }
+}
 @media (width < 68rem) {
   .directory-editor {
     grid-template-columns: minmax(0, 1fr);

@@ -91,9 +91,11 @@ export function QueuePage({ id }) {
         {id ? (
           <EntryDetail key={id} id={id} justMerged={id === mergedId} />
         ) : (
-          <Empty icon={mdiLifebuoy} title={t("choose.title")}>
-            {t("choose.text")}
-          </Empty>
+          list.items.length > 0 && (
+            <Empty icon={mdiLifebuoy} title={t("choose.title")}>
+              {t("choose.text")}
+            </Empty>
+          )
         )}
       </div>
       {pasting && (
