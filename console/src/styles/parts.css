@@ -328,11 +328,12 @@
   margin: auto;
   padding: 1.25rem;
   color: inherit;
+  border-color: var(--outline);
   &[data-wide="true"] {
     width: 60rem;
   }
   &::backdrop {
-    background: rgb(6 18 32 / 55%);
+    background: var(--backdrop);
   }
   > h2 {
     margin: 0 2.5rem 1rem 0;

@@ -164,6 +164,9 @@
   .brand {
     margin-right: auto;
   }
+  .connection {
+    margin-inline: 0;
+  }
   .brand strong,
   .brand:has(.chip) .icon {
     display: none;

@@ -24,6 +24,7 @@
   --emergency-soft: light-dark(#fdecec, #301a21);
   --live: #6ee7a0;
 
+  --backdrop: rgb(6 18 32 / 55%);
   --sea: light-dark(#d5e7f4, #10283c);
   --radius: 6px;
 }

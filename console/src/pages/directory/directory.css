@@ -4,7 +4,7 @@
   overflow-wrap: anywhere;
   li {
     display: grid;
-    grid-template-columns: 3fr 2fr 2fr auto;
+    grid-template-columns: 7fr 4fr 6fr auto;
     align-items: center;
     gap: 0.25rem 1rem;
     padding-block: 0.5rem;
@@ -41,6 +41,11 @@
   .notice:has(.button) {
     max-height: 30dvh;
     overflow-y: auto;
+    .button {
+      position: sticky;
+      bottom: 0;
+      margin-left: auto;
+    }
   }
 }
 .directory-preview {
