@@ -4,7 +4,7 @@
   overflow-wrap: anywhere;
   li {
     display: grid;
-    grid-template-columns: 3fr 2fr 2fr auto;
+    grid-template-columns: 7fr 4fr 6fr auto;
     align-items: center;
     gap: 0.25rem 1rem;
     padding-block: 0.5rem;
@@ -37,6 +37,16 @@
   padding-block: 0.75rem;
   background: var(--ground);
   border-top: 1px solid var(--line);
+  /* A long conflict would otherwise cover the whole form. */
+  .notice:has(.button) {
+    max-height: 30dvh;
+    overflow-y: auto;
+    .button {
+      position: sticky;
+      bottom: 0;
+      margin-left: auto;
+    }
+  }
 }
 .directory-preview {
   overflow-wrap: anywhere;
@@ -59,6 +69,7 @@
 }
 .directory-period {
   display: inline-flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 0.25rem;
   input {
@@ -79,6 +90,15 @@
   column-gap: 1.25rem;
 }
 
+/* The preview stays in sight while the schedule, far down the form, is edited. */
+@media (width >= 68rem) {
+  .directory-aside {
+    position: sticky;
+    top: 0.75rem;
+    max-height: calc(100dvh - 5rem);
+    overflow-y: auto;
+  }
+}
 @media (width < 68rem) {
   .directory-editor {
     grid-template-columns: minmax(0, 1fr);
