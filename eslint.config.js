@@ -143,6 +143,10 @@ export default defineConfig([
       "react-hooks/rules-of-hooks": "off",
       "expo/no-dynamic-env-var": "off",
       "expo/no-env-var-destructuring": "off",
+      "no-restricted-imports": [
+        "error",
+        { patterns: [{ group: ["../**/core/*"], message: "Use #core/…" }] },
+      ],
     },
   },
   {

@@ -1,10 +1,10 @@
 import { readFileSync } from "node:fs";
 import { isIP } from "node:net";
 import { resolve } from "node:path";
-import demoProfile from "../core/insurer/demo.json" with { type: "json" };
+import demoProfile from "#core/insurer/demo.json" with { type: "json" };
 
-import { isEmail } from "../core/auth/schemas.js";
-import { checkProfile } from "../core/insurer/profile.js";
+import { isEmail } from "#core/auth/schemas.js";
+import { checkProfile } from "#core/insurer/profile.js";
 
 const text = (value) => value;
 

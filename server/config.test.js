@@ -3,7 +3,7 @@ import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { test } from "node:test";
 import { fileURLToPath } from "node:url";
-import { realProfile } from "../core/insurer/testing.js";
+import { realProfile } from "#core/insurer/testing.js";
 import { readConfig, SETTINGS } from "./config.js";
 import { freshEnvironment } from "./testing/environment.js";
 import { runCli } from "./testing/processes.js";

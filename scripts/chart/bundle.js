@@ -1,9 +1,9 @@
 // Draws the tiles that the app ships into mobile/src/assets/tiles.db. See docs/chart.md.
 import { writeFile } from "node:fs/promises";
 import { setImmediate } from "node:timers/promises";
-import { writePack } from "../../core/chart/pack.js";
-import { project } from "../../core/chart/projection.js";
-import { tileId } from "../../core/chart/tiles.js";
+import { writePack } from "#core/chart/pack.js";
+import { project } from "#core/chart/projection.js";
+import { tileId } from "#core/chart/tiles.js";
 import drawTile from "../../server/tiles/draw.js";
 
 const FILE = new URL("../../mobile/src/assets/tiles.db", import.meta.url);

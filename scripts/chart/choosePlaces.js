@@ -3,8 +3,8 @@ import {
   metresPerPoint,
   project,
   worldPoints,
-} from "../../core/chart/projection.js";
-import { MAX_TILE_ZOOM } from "../../core/chart/tiles.js";
+} from "#core/chart/projection.js";
+import { MAX_TILE_ZOOM } from "#core/chart/tiles.js";
 import { nameBox } from "../../server/tiles/names.js";
 import { ISLANDS } from "./islands.js";
 

@@ -1,8 +1,8 @@
 import GeoJSONVT from "geojson-vt";
-import { writePack } from "../../core/chart/pack.js";
-import { TILE_PIXELS } from "../../core/chart/png.js";
-import { metresPerPoint } from "../../core/chart/projection.js";
-import { MAX_TILE_ZOOM, tileId } from "../../core/chart/tiles.js";
+import { writePack } from "#core/chart/pack.js";
+import { TILE_PIXELS } from "#core/chart/png.js";
+import { metresPerPoint } from "#core/chart/projection.js";
+import { MAX_TILE_ZOOM, tileId } from "#core/chart/tiles.js";
 import { encodeCell, LEVELS, MARGIN_PIXELS } from "../../server/tiles/cells.js";
 
 // Smaller lakes only speckle the land.

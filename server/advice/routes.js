@@ -1,4 +1,4 @@
-import { bundledAdvice } from "../../core/advice/index.js";
+import { bundledAdvice } from "#core/advice/index.js";
 import { sendWithEtag } from "../web/etag.js";
 
 export default async function adviceRoutes(app) {

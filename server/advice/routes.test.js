@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { ADVICE_GROUPS } from "../../core/advice/index.js";
+import { ADVICE_GROUPS } from "#core/advice/index.js";
 import { startTestApp } from "../testing/testApp.js";
 
 test("anyone gets four or more articles a group, in both languages, and then a 304", async (t) => {

@@ -1,4 +1,4 @@
-import { isEmail, normaliseEmail } from "../../core/auth/schemas.js";
+import { isEmail, normaliseEmail } from "#core/auth/schemas.js";
 import { addOperator, listOperators, removeOperator } from "./operators.js";
 
 const ACTOR = "command line";

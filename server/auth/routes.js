@@ -2,7 +2,7 @@ import {
   codeAnswerSchema,
   codeRequestSchema,
   normaliseEmail,
-} from "../../core/auth/schemas.js";
+} from "#core/auth/schemas.js";
 import { recordAudit } from "../audit/trail.js";
 import { seedOnce } from "../db/seedOnce.js";
 import { httpError } from "../web/errors.js";

@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import { PHOTO_LIMITS } from "../../core/claims/schemas.js";
+import { PHOTO_LIMITS } from "#core/claims/schemas.js";
 import { httpError } from "../web/errors.js";
 
 const THUMBNAIL_PX = 400;

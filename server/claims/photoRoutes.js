@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import multipart from "@fastify/multipart";
-import { PHOTO_LIMITS, photoIdSchema } from "../../core/claims/schemas.js";
+import { PHOTO_LIMITS, photoIdSchema } from "#core/claims/schemas.js";
 import { httpError } from "../web/errors.js";
 import { preparePhoto } from "./image.js";
 import { getClaim, reviseClaim } from "./queries.js";

@@ -1,5 +1,5 @@
-import { shortReference } from "../../core/assistance/reference.js";
-import { claimProblems, tidyClaim } from "../../core/claims/rules.js";
+import { shortReference } from "#core/assistance/reference.js";
+import { claimProblems, tidyClaim } from "#core/claims/rules.js";
 import { matchKey } from "../policies/matching.js";
 import { httpError } from "../web/errors.js";
 import { paginate } from "../web/paging.js";

@@ -1,5 +1,5 @@
-import { CLAIM_STATUSES } from "../../core/claims/rules.js";
-import { CLAIM_TYPES, claimSchema } from "../../core/claims/schemas.js";
+import { CLAIM_STATUSES } from "#core/claims/rules.js";
+import { CLAIM_TYPES, claimSchema } from "#core/claims/schemas.js";
 import { auditTrail } from "../audit/trail.js";
 import { pageQuery } from "../web/paging.js";
 import photoRoutes from "./photoRoutes.js";

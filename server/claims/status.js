@@ -1,4 +1,4 @@
-import { CLAIM_STATUSES, nextStatuses } from "../../core/claims/rules.js";
+import { CLAIM_STATUSES, nextStatuses } from "#core/claims/rules.js";
 import { recordAudit } from "../audit/trail.js";
 import { httpError } from "../web/errors.js";
 import { getClaim, reviseClaim } from "./queries.js";

@@ -1,6 +1,6 @@
 import { parse } from "csv-parse/sync";
 
-import { squeezed } from "../../core/directory/fold.js";
+import { squeezed } from "#core/directory/fold.js";
 import { fileError } from "./errors.js";
 
 const SEPARATORS = [";", ",", "\t", "|"];

@@ -1,7 +1,7 @@
 // Reads what people type in a cell. Each reader throws a CellError, which says how to write it.
-import { squeezed } from "../../core/directory/fold.js";
-import { HOLIDAY_CALENDARS } from "../../core/directory/holidays.js";
-import { ALL_DAY } from "../../core/directory/schedule.js";
+import { squeezed } from "#core/directory/fold.js";
+import { HOLIDAY_CALENDARS } from "#core/directory/holidays.js";
+import { ALL_DAY } from "#core/directory/schedule.js";
 import { asSeen } from "../csv/invisible.js";
 
 export class CellError extends Error {

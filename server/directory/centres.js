@@ -1,6 +1,6 @@
 // Only corrections are stored, field by field, so that a release's own fixes still get through.
-import { cleanCorrection } from "../../core/directory/checks.js";
-import bundled from "../../core/rescue/centres.json" with { type: "json" };
+import { cleanCorrection } from "#core/directory/checks.js";
+import bundled from "#core/rescue/centres.json" with { type: "json" };
 import {
   changeList,
   changedFields,

@@ -1,5 +1,5 @@
 // Reads the dates of a contact's special closures, as people type them and spreadsheets rewrite them.
-import { fold, squeezed } from "../../core/directory/fold.js";
+import { fold, squeezed } from "#core/directory/fold.js";
 import { asSeen } from "../csv/invisible.js";
 import { CellError, listIn, pad, timeOf } from "./cellValues.js";
 

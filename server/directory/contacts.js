@@ -1,10 +1,7 @@
 // Each change takes an `editor`: { db, insurer, actor, live }, with no `live` in a command.
-import {
-  cleanContact,
-  directoryProblems,
-} from "../../core/directory/checks.js";
-import { DESK_ID, inDisplayOrder } from "../../core/directory/contacts.js";
-import { fold } from "../../core/directory/fold.js";
+import { cleanContact, directoryProblems } from "#core/directory/checks.js";
+import { DESK_ID, inDisplayOrder } from "#core/directory/contacts.js";
+import { fold } from "#core/directory/fold.js";
 import { httpError } from "../web/errors.js";
 import { auditEntries, compareContacts } from "./changes.js";
 import {

@@ -1,7 +1,7 @@
 import {
   centreCorrectionSchema,
   contactSchema,
-} from "../../core/directory/schemas.js";
+} from "#core/directory/schemas.js";
 import { acceptCsv } from "../csv/upload.js";
 import { httpError } from "../web/errors.js";
 import { centresToEdit, correctCentre } from "./centres.js";

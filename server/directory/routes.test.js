@@ -3,8 +3,8 @@ import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { test } from "node:test";
 
-import { realProfile } from "../../core/insurer/testing.js";
-import bundled from "../../core/rescue/centres.json" with { type: "json" };
+import { realProfile } from "#core/insurer/testing.js";
+import bundled from "#core/rescue/centres.json" with { type: "json" };
 import { auditTrail } from "../audit/trail.js";
 import { freshEnvironment } from "../testing/environment.js";
 import { eventually } from "../testing/eventually.js";

@@ -1,11 +1,8 @@
 import { setImmediate } from "node:timers/promises";
 
-import {
-  cleanContact,
-  directoryProblems,
-} from "../../core/directory/checks.js";
-import { inDisplayOrder } from "../../core/directory/contacts.js";
-import { MAX_CONTACTS } from "../../core/directory/schemas.js";
+import { cleanContact, directoryProblems } from "#core/directory/checks.js";
+import { inDisplayOrder } from "#core/directory/contacts.js";
+import { MAX_CONTACTS } from "#core/directory/schemas.js";
 import { ImportError } from "../csv/errors.js";
 import { readCsv } from "../csv/read.js";
 import { writeCsv } from "../csv/write.js";

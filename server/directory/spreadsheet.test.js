@@ -5,10 +5,10 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { cleanContact } from "../../core/directory/checks.js";
-import { weekOf } from "../../core/directory/schedule.js";
-import demo from "../../core/insurer/demo.json" with { type: "json" };
-import { checkProfile } from "../../core/insurer/profile.js";
+import { cleanContact } from "#core/directory/checks.js";
+import { weekOf } from "#core/directory/schedule.js";
+import demo from "#core/insurer/demo.json" with { type: "json" };
+import { checkProfile } from "#core/insurer/profile.js";
 import { runCli } from "../testing/processes.js";
 import { startTestApp } from "../testing/testApp.js";
 import { readCalendar, readNumber, readPeriods } from "./cellValues.js";

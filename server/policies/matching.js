@@ -1,4 +1,4 @@
-import { squeezed } from "../../core/directory/fold.js";
+import { squeezed } from "#core/directory/fold.js";
 
 /** A policy number or boat name without case, accents, spaces or punctuation. */
 export const matchKey = squeezed;

@@ -1,4 +1,4 @@
-import { POLICY_STATUSES } from "../../core/claims/rules.js";
+import { POLICY_STATUSES } from "#core/claims/rules.js";
 import { acceptCsv } from "../csv/upload.js";
 import { httpError } from "../web/errors.js";
 import { pageQuery, paginate } from "../web/paging.js";

@@ -1,5 +1,5 @@
-import { policyLinkSchema } from "../../core/claims/schemas.js";
-import { findProblems } from "../../core/validation.js";
+import { policyLinkSchema } from "#core/claims/schemas.js";
+import { findProblems } from "#core/validation.js";
 import { ImportError } from "../csv/errors.js";
 import { asSeen } from "../csv/invisible.js";
 import { readCsv } from "../csv/read.js";

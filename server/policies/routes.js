@@ -1,4 +1,4 @@
-import { policyLinkSchema } from "../../core/claims/schemas.js";
+import { policyLinkSchema } from "#core/claims/schemas.js";
 import { spendAttempt } from "../auth/limits.js";
 import { seedOnce } from "../db/seedOnce.js";
 import { httpError } from "../web/errors.js";

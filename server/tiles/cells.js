@@ -1,8 +1,8 @@
 // The coastline is stored in square cells, at four levels of detail. A cell is a list of rings,
 // each a flat list of x, y steps from the point before, as Brotli-compressed JSON.
 import { brotliCompressSync, brotliDecompressSync } from "node:zlib";
-import { TILE_PIXELS } from "../../core/chart/png.js";
-import { MAX_TILE_ZOOM } from "../../core/chart/tiles.js";
+import { TILE_PIXELS } from "#core/chart/png.js";
+import { MAX_TILE_ZOOM } from "#core/chart/tiles.js";
 
 export const COASTLINE_FILE = new URL("data/coastline.pack", import.meta.url);
 export const PLACES_FILE = new URL("data/places.json.br", import.meta.url);

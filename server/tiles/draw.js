@@ -2,14 +2,14 @@
 import { readFileSync } from "node:fs";
 import { deflateSync } from "node:zlib";
 import { createCanvas } from "@napi-rs/canvas";
-import { GROUND, INK, SHADES } from "../../core/chart/palette.js";
-import { pixelsFromRows, TILE_PIXELS } from "../../core/chart/png.js";
+import { GROUND, INK, SHADES } from "#core/chart/palette.js";
+import { pixelsFromRows, TILE_PIXELS } from "#core/chart/png.js";
 import {
   eastOf,
   project,
   TILE_POINTS,
   worldPoints,
-} from "../../core/chart/projection.js";
+} from "#core/chart/projection.js";
 import { decompressJson, PLACES_FILE } from "./cells.js";
 import { drawName } from "./names.js";
 import { shorelinesOf } from "./shoreline.js";

@@ -1,4 +1,4 @@
-import { isTile, MAX_TILE_ZOOM } from "../../core/chart/tiles.js";
+import { isTile, MAX_TILE_ZOOM } from "#core/chart/tiles.js";
 import { httpError } from "../web/errors.js";
 import { createTileCache } from "./tileCache.js";
 

@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
 import { LRUCache } from "lru-cache";
-import { readPack } from "../../core/chart/pack.js";
-import { TILE_PIXELS } from "../../core/chart/png.js";
-import { ancestorAt, tileId } from "../../core/chart/tiles.js";
+import { readPack } from "#core/chart/pack.js";
+import { TILE_PIXELS } from "#core/chart/png.js";
+import { ancestorAt, tileId } from "#core/chart/tiles.js";
 import { COASTLINE_FILE, decodeCell, LEVELS, MARGIN_PIXELS } from "./cells.js";
 
 const RING_OVERHEAD = 200;

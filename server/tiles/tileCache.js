@@ -1,8 +1,8 @@
 import { LRUCache } from "lru-cache";
 import Piscina from "piscina";
-import { DAY_COLOURS, makePalette } from "../../core/chart/palette.js";
-import { toPng } from "../../core/chart/png.js";
-import { tileId } from "../../core/chart/tiles.js";
+import { DAY_COLOURS, makePalette } from "#core/chart/palette.js";
+import { toPng } from "#core/chart/png.js";
+import { tileId } from "#core/chart/tiles.js";
 
 const CACHE_BYTES = 24 * 2 ** 20;
 // About ten seconds of drawing. Anyone further back would have given up.

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 import sharp from "sharp";
-import { DAY_COLOURS } from "../../core/chart/palette.js";
-import { pixelsFromPng } from "../../core/chart/png.js";
-import { project } from "../../core/chart/projection.js";
+import { DAY_COLOURS } from "#core/chart/palette.js";
+import { pixelsFromPng } from "#core/chart/png.js";
+import { project } from "#core/chart/projection.js";
 import { startTestApp } from "../testing/testApp.js";
 import { createTileCache } from "./tileCache.js";
 

@@ -1,5 +1,5 @@
-import { distanceM, KNOTS_PER_MS, wrap180, wrap360 } from "../../core/geo.js";
-import { isInTable } from "../../core/weather/snapshot.js";
+import { distanceM, KNOTS_PER_MS, wrap180, wrap360 } from "#core/geo.js";
+import { isInTable } from "#core/weather/snapshot.js";
 import { MASKED } from "./cycleFile.js";
 import { EAST, FIELDS, GUST, NORTH, PRESSURE, WAVE } from "./gfs.js";
 

@@ -1,8 +1,5 @@
 import { join } from "node:path";
-import {
-  snapshotSchema,
-  weatherQuerySchema,
-} from "../../core/weather/schemas.js";
+import { snapshotSchema, weatherQuerySchema } from "#core/weather/schemas.js";
 import { httpError } from "../web/errors.js";
 import { createWeather, NoForecastError } from "./service.js";
 import { noaaSource } from "./source.js";

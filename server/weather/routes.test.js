@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setTimeout as delay } from "node:timers/promises";
-import { findProblems } from "../../core/validation.js";
-import { snapshotSchema } from "../../core/weather/schemas.js";
+import { findProblems } from "#core/validation.js";
+import { snapshotSchema } from "#core/weather/schemas.js";
 import { runCli } from "../testing/processes.js";
 import { startTestApp } from "../testing/testApp.js";
 import { alertReply, startNoaa } from "./testing/noaa.js";

@@ -1,5 +1,5 @@
-import { destination, METRES_PER_NM } from "../../core/geo.js";
-import { isUnexpired } from "../../core/weather/snapshot.js";
+import { destination, METRES_PER_NM } from "#core/geo.js";
+import { isUnexpired } from "#core/weather/snapshot.js";
 import { createAlertSource, mayBeUsWaters } from "./alerts.js";
 import { createCycleKeeper } from "./cycleKeeper.js";
 import { stepsAt, watersAround } from "./forecast.js";

@@ -1,4 +1,4 @@
-import { describeError } from "../../core/validation.js";
+import { describeError } from "#core/validation.js";
 import { isUnavailable } from "../db/portable.js";
 
 /** An error that the client is told about: `{ message, ...details }` with this status. */

@@ -1,4 +1,4 @@
-import { createAjv } from "../../core/validation.js";
+import { createAjv } from "#core/validation.js";
 
 // The first fault is enough, and listing all of a large body's would cost more than reading it.
 const options = { allErrors: false, useDefaults: true };

@@ -1,4 +1,4 @@
-import { KNOTS_PER_MS, wrap180 } from "../../../core/geo.js";
+import { KNOTS_PER_MS, wrap180 } from "#core/geo.js";
 import { encodeMessage } from "./encodeGrib.js";
 
 /** Made-up weather: a moderate westerly that backs and freshens, and never reaches force 7. */
