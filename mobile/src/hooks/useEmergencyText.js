@@ -2,9 +2,10 @@ import { dialledNumber } from "#core/directory/phone.js";
 import { useEmergencyContacts } from "~/stores/emergencyContacts";
 import { sendText } from "~/stores/outgoing";
 
-/** The emergency contacts, and `send(text)`, which opens one message to them all and answers as `sendText` does. */
+/** The emergency contacts who have a number, and `send(text)`, which opens one message to them all and answers as `sendText` does. */
 export default function useEmergencyText() {
-  const contacts = useEmergencyContacts((state) => state.contacts);
+  const all = useEmergencyContacts((state) => state.contacts);
+  const contacts = all.filter(({ phone }) => phone);
   const numbers = new Set(contacts.map(({ phone }) => dialledNumber(phone)));
   return { contacts, send: (text) => sendText([...numbers], text) };
 }

@@ -35,7 +35,7 @@ export default function ContactDialog({ contact, onClose }) {
     schema: emergencyContactSchema,
     toRecord,
     errors: "settings:contacts.errors",
-    defaultValues: contact,
+    defaultValues: { name: contact.name, phone: contact.phone ?? "" },
   });
 
   const save = handleSubmit((record) => {

@@ -5,6 +5,7 @@ import { MAX_EMERGENCY_CONTACTS } from "#core/share/contacts.js";
 import Button from "~/components/Button";
 import Row from "~/components/Row";
 import Section from "~/components/Section";
+import Tag from "~/components/Tag";
 import Text from "~/components/Text";
 import { useEmergencyContacts } from "~/stores/emergencyContacts";
 
@@ -28,7 +29,9 @@ export default function EmergencyContacts() {
           description={contact.phone}
           accessibilityHint={t("edit")}
           onPress={() => setEdited(contact)}
-        />
+        >
+          {!contact.phone && <Tag tone="warning" label={t("noPhone")} />}
+        </Row>
       ))}
       {contacts.length < MAX_EMERGENCY_CONTACTS ? (
         <Button
@@ -36,7 +39,7 @@ export default function EmergencyContacts() {
           outlined
           icon="plus"
           label={t("add")}
-          onPress={() => setEdited({ name: "", phone: "" })}
+          onPress={() => setEdited({ name: "" })}
         />
       ) : (
         <Text variant="small" muted>

@@ -65,6 +65,34 @@ test("contacts and units from Settings outlive a restart and shape the text", as
   );
 });
 
+test("a contact without a number is kept, and is texted only once they have one", async () => {
+  await open();
+  await press("share-add-contacts");
+  await press("settings-contact-add");
+  await type("contact-name", "Yann");
+  await press("contact-save");
+  await kill();
+
+  await open();
+  expect(screen.queryByTestId("share-text")).toBeNull();
+  await press("share-add-contacts");
+  expect(screen.getByTestId("settings-contact")).toHaveTextContent(
+    /Yann.*No number/,
+  );
+  await press("settings-contact");
+  await type("contact-phone", "+33639980002");
+  await press("contact-save");
+  await press("settings-contact-add");
+  await type("contact-name", "Anne");
+  await press("contact-save");
+  await kill();
+
+  await open();
+  expect(screen.getByText(/Opens a text to Yann\./)).toBeOnTheScreen();
+  await press("share-text");
+  expect(sendSMSAsync.mock.calls[0][0]).toEqual(["+33639980002"]);
+});
+
 describe("live sharing", () => {
   async function start(minutes) {
     await open();
