@@ -21,7 +21,6 @@ export default function Notice({
   message,
   flush,
   children,
-  style,
   ...props
 }) {
   const { tones, largeText } = useAppTheme();
@@ -33,7 +32,6 @@ export default function Notice({
         styles.notice,
         flush ? styles.flush : styles.boxed,
         { backgroundColor: soft, borderColor: edge },
-        style,
       ]}
       {...props}
     >

@@ -5,11 +5,11 @@ import { SPACE, useAppTheme } from "~/theme";
 import Text from "./Text";
 
 /** A status chip. It is read, not pressed. */
-export default function Tag({ label, tone = "neutral", style, ...props }) {
+export default function Tag({ label, tone = "neutral", ...props }) {
   const { soft, edge } = useAppTheme().tones[tone];
   return (
     <View
-      style={[styles.tag, { backgroundColor: soft, borderColor: edge }, style]}
+      style={[styles.tag, { backgroundColor: soft, borderColor: edge }]}
       {...props}
     >
       <Text variant="label" tone={tone}>

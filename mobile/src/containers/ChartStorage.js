@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next";
 import { formatDecimal } from "#core/format/number.js";
 
 import Button from "~/components/Button";
-import Dialog from "~/components/Dialog";
 import Row from "~/components/Row";
 import Section from "~/components/Section";
 import { chartTiles } from "~/map/tiles";
 import { CACHE_LIMIT_BYTES } from "~/map/tiles/cache";
 import { showToast } from "~/stores/toast";
+
+import ConfirmAction from "./ConfirmAction";
 
 const MEGABYTE = 1e6;
 
@@ -27,7 +28,6 @@ export default function ChartStorage() {
   }, []);
 
   async function clear() {
-    setAsking(false);
     const { cache } = chartTiles();
     await cache.clear().catch(() => showToast(t("storage.failed")));
     setBytes(await cache.bytes());
@@ -59,22 +59,14 @@ export default function ChartStorage() {
         onPress={() => setAsking(true)}
       />
       {asking && (
-        <Dialog
+        <ConfirmAction
+          testID="chart-storage"
           title={t("storage.confirmTitle")}
           message={t("storage.confirm")}
-          onDismiss={() => setAsking(false)}
-        >
-          <Button
-            testID="chart-storage-confirm"
-            label={t("storage.clear")}
-            onPress={clear}
-          />
-          <Button
-            outlined
-            label={t("storage.keep")}
-            onPress={() => setAsking(false)}
-          />
-        </Dialog>
+          label={t("storage.clear")}
+          action={clear}
+          onClose={() => setAsking(false)}
+        />
       )}
     </Section>
   );

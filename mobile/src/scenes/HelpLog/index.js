@@ -4,8 +4,8 @@ import { FlatList } from "react-native";
 
 import { isOver } from "#core/assistance/progress.js";
 import Button from "~/components/Button";
-import Dialog from "~/components/Dialog";
 import EmptyState from "~/components/EmptyState";
+import ConfirmAction from "~/containers/ConfirmAction";
 import Screen, { CONTENT_STYLE } from "~/containers/Screen";
 import useNow from "~/hooks/useNow";
 import { forgetFinished, useHelpLog } from "~/stores/helpLog";
@@ -15,7 +15,6 @@ import EntryRow from "./EntryRow";
 function Clear() {
   const { t } = useTranslation("help", { keyPrefix: "log.clear" });
   const [asking, setAsking] = useState(false);
-  const close = () => setAsking(false);
   return (
     <>
       <Button
@@ -26,14 +25,14 @@ function Clear() {
         onPress={() => setAsking(true)}
       />
       {asking && (
-        <Dialog title={t("title")} message={t("message")} onDismiss={close}>
-          <Button
-            testID="log-clear-confirm"
-            label={t("confirm")}
-            onPress={forgetFinished}
-          />
-          <Button outlined label={t("keep")} onPress={close} />
-        </Dialog>
+        <ConfirmAction
+          testID="log-clear"
+          title={t("title")}
+          message={t("message")}
+          label={t("confirm")}
+          action={async () => forgetFinished()}
+          onClose={() => setAsking(false)}
+        />
       )}
     </>
   );
