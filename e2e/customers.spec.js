@@ -9,7 +9,12 @@ import {
   storedClaims,
   STORY,
 } from "./support/customers.js";
-import { expect, expectAccessible, test } from "./support/fixtures.js";
+import {
+  expect,
+  expectAccessible,
+  SMALL_PHONE,
+  test,
+} from "./support/fixtures.js";
 
 test("a draft and its photo survive a reload, and a lost answer makes no duplicate", async ({
   page,
@@ -98,4 +103,54 @@ test("an operator approves a link, and imports a register", async ({
   await expect(desk.getByRole("dialog")).toContainText(/Row 2.*required/);
   await importRows("PL-1;Aurore;anne@example.com\nPL-2;Iroise;");
   await expect(desk.getByText("2 policies, imported on")).toBeVisible();
+});
+
+test.describe("on a small phone", () => {
+  test.use({ viewport: SMALL_PHONE });
+
+  test("the date and time pickers show Done without scrolling", async ({
+    page,
+    phone,
+  }) => {
+    await phone.open("claims");
+    await page.getByTestId("claims-declare").click();
+    for (const picker of ["claim-date", "claim-time"]) {
+      await page.getByTestId(picker).click();
+      await expect(page.getByTestId("claim-when-done")).toBeInViewport({
+        ratio: 1,
+      });
+      await page.getByTestId("claim-when-done").click();
+    }
+  });
+
+  test("with large text the date and time are figures, and must exist", async ({
+    page,
+    phone,
+  }) => {
+    await page.clock.setFixedTime(new Date("2027-01-06T15:03:00+01:00"));
+    await phone.open("claims", { textScale: 2 });
+    await page.getByTestId("claims-declare").click();
+    const done = page.getByTestId("claim-when-done");
+
+    await page.getByTestId("claim-date").click();
+    await expect(done).toBeInViewport({ ratio: 1 });
+    await page.getByTestId("claim-when-year-fewer").click();
+    await page.getByTestId("claim-when-day").fill("31");
+    await page.getByTestId("claim-when-month-more").click();
+    await expect(page.getByText("That month has fewer days.")).toBeVisible();
+    await expect(done).toBeDisabled();
+    await expectAccessible(page);
+    await page.getByTestId("claim-when-month").fill("12");
+    await done.click();
+    await expect(page.getByTestId("claim-date")).toContainText("31 Dec 2026");
+
+    await page.getByTestId("claim-time").click();
+    await page.getByTestId("claim-when-hours").fill("24");
+    await expect(page.getByText("From 0 to 23.")).toBeVisible();
+    await page.getByTestId("claim-when-hours").fill("1");
+    await page.getByTestId("claim-when-hours-fewer").click();
+    await done.click();
+    await expect(page.getByTestId("claim-time")).toContainText("00:03");
+    await expect(page.getByTestId("claim-date")).toContainText("31 Dec 2026");
+  });
 });

@@ -6,11 +6,12 @@ import FieldFrame from "./FieldFrame";
 import IconButton from "./IconButton";
 import TextField from "./TextField";
 
-/** A whole number from 1 to `max`, held as text: stepped with large buttons, or typed. */
+/** A whole number from `min` to `max`, held as text: stepped with large buttons, or typed. */
 export default function CountField({
   label,
   error,
   value,
+  min = 1,
   max,
   onChangeText,
   fewerLabel,
@@ -20,7 +21,7 @@ export default function CountField({
 }) {
   const count = Number.parseInt(value, 10) || 0;
   const step = (by) =>
-    onChangeText(String(Math.min(max, Math.max(1, count + by))));
+    onChangeText(String(Math.min(max, Math.max(min, count + by))));
   return (
     <FieldFrame label={label} error={error}>
       <View style={styles.line}>
@@ -29,7 +30,7 @@ export default function CountField({
           tone="primary"
           icon="minus"
           label={fewerLabel}
-          disabled={count <= 1}
+          disabled={count <= min}
           style={styles.step}
           onPress={() => step(-1)}
         />

@@ -18,15 +18,16 @@ import Text from "./Text";
 const takeFocus = (view) => void view?.focus?.();
 
 /**
- * A dialog, shown while it is rendered; `children` end with its buttons. It is
- * not a native modal, which would cover the MOB button, and it steps aside
- * while another screen lies over its own.
+ * A dialog, shown while it is rendered; `children` end with its buttons, or a
+ * tall one has its `action` beside the title. It is not a native modal, which
+ * would cover the MOB button, and it steps aside while another screen lies over
+ * its own.
  */
 export default function Dialog(props) {
   return useIsFocused() ? <OpenDialog {...props} /> : null;
 }
 
-function OpenDialog({ title, message, onDismiss, children, testID }) {
+function OpenDialog({ title, message, action, onDismiss, children, testID }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
@@ -70,14 +71,18 @@ function OpenDialog({ title, message, onDismiss, children, testID }) {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            <Text
-              variant="heading"
-              role="heading"
-              aria-level={2}
-              aria-live="assertive"
-            >
-              {title}
-            </Text>
+            <View style={styles.head}>
+              <Text
+                style={styles.title}
+                variant="heading"
+                role="heading"
+                aria-level={2}
+                aria-live="assertive"
+              >
+                {title}
+              </Text>
+              {action}
+            </View>
             {message ? <Text>{message}</Text> : null}
             {children}
           </ScrollView>
@@ -102,8 +107,12 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.outline,
+    // A browser ignores the width of its own focus ring.
+    outlineStyle: "solid",
     outlineWidth: 0,
     backgroundColor: colors.surface,
   },
+  head: { flexDirection: "row", alignItems: "center", gap: SPACE.s },
+  title: { flex: 1 },
   content: { gap: SPACE.m, padding: SPACE.m },
 }));
