@@ -68,3 +68,37 @@ test("a request outlives the page, goes from the next one, and can be cancelled"
     { reason: "medical", lat: null, cancelledAt: expect.any(String) },
   ]);
 });
+
+test("with large text and no location, help comes first and a missing reason is in sight", async ({
+  page,
+  phone,
+}) => {
+  await phone.open("help", {
+    location: false,
+    textScale: 2,
+    settings: { language: "fr" },
+  });
+  await expect(page.getByTestId("position-unavailable")).toBeVisible();
+  await expect(page.getByTestId("help-distress")).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId("help-call-desk")).toBeInViewport({
+    ratio: 0.5,
+  });
+
+  await page.getByTestId("help-request").click();
+  await page.getByTestId("request-send").click();
+  await expect(page.getByText("Choisissez un motif.")).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test("a half-written request is there after a restart", async ({
+  page,
+  phone,
+}) => {
+  await phone.open("help/request");
+  await page.getByTestId("request-reason-towing").click();
+  await page.getByTestId("request-note").fill("Engine dead");
+  await page.reload();
+  await expect(page.getByTestId("request-note")).toHaveValue("Engine dead");
+  await expect(page.getByTestId("request-reason-towing")).toBeChecked();
+});

@@ -34,7 +34,7 @@ export default function Action({
           {title}
         </Text>
         {description ? (
-          <Text variant="small" color={onFill}>
+          <Text variant="small" maxScale={1.5} color={onFill}>
             {description}
           </Text>
         ) : null}

@@ -19,7 +19,7 @@ export default function Choice({
 }) {
   const { colors, tones } = useAppTheme();
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} error={error} errorFirst>
       <View role="radiogroup" aria-label={label} style={styles.options}>
         {options.map((option) => {
           const chosen = option.value === value;

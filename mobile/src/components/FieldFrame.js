@@ -6,17 +6,27 @@ import Text from "./Text";
 
 const FRAME = { gap: SPACE.xs };
 
-/** A field's label above it, and its error or hint below. */
-export default function FieldFrame({ label, hint, error, children, style }) {
+/** A field's label above it, and its error or hint below. A tall field has its `errorFirst`, where it stays in sight. */
+export default function FieldFrame({
+  label,
+  hint,
+  error,
+  errorFirst,
+  children,
+  style,
+}) {
+  const alert = error ? (
+    <Text variant="small" weight="semibold" tone="danger" role="alert">
+      {error}
+    </Text>
+  ) : null;
   return (
     <View style={[FRAME, style]}>
       {label ? <Text variant="strong">{label}</Text> : null}
+      {errorFirst && alert}
       {children}
-      {error ? (
-        <Text variant="small" weight="semibold" tone="danger" role="alert">
-          {error}
-        </Text>
-      ) : hint ? (
+      {!errorFirst && alert}
+      {hint && !error ? (
         <Text variant="small" muted>
           {hint}
         </Text>

@@ -11,6 +11,7 @@ import Screen from "~/containers/Screen";
 import { SeaRescueAction } from "~/containers/SeaRescue";
 import useGoTo from "~/hooks/useGoTo";
 import { useHelpLog } from "~/stores/helpLog";
+import { useAppTheme } from "~/theme";
 
 // The three actions share the screen's height, so each is hard to miss.
 const GROW = { flexGrow: 1 };
@@ -22,6 +23,9 @@ export default function Help() {
   const { t } = useTranslation("help", { keyPrefix: "hub" });
   const goTo = useGoTo();
   const call = useHelpLog(currentCall);
+  // With large text the notice fills a screen, and would hide every way to get help.
+  const { largeText } = useAppTheme();
+  const notice = <PositionNotice accessOnly />;
   const actions = (
     <>
       <Button
@@ -44,7 +48,7 @@ export default function Help() {
   );
   return (
     <Screen actions={actions}>
-      <PositionNotice accessOnly />
+      {!largeText && notice}
       <SeaRescueAction testID="help-distress" style={GROW} />
       <CallDesk testID="help-call-desk" when={t("callWhen")} style={GROW} />
       <Action
@@ -56,6 +60,7 @@ export default function Help() {
         style={GROW}
         onPress={() => goTo("Request")}
       />
+      {largeText && notice}
       {call && (
         <Row
           testID="help-call-card"

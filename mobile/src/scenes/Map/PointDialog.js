@@ -3,19 +3,22 @@ import { useTranslation } from "react-i18next";
 import {
   formatBearing,
   formatDistance,
-  formatPosition,
+  formatLat,
+  formatLon,
 } from "#core/format/index.js";
 import { bearingDeg, distanceM } from "#core/geo.js";
 import Button from "~/components/Button";
 import Dialog from "~/components/Dialog";
 import useFormat from "~/hooks/useFormat";
 import useGoTo from "~/hooks/useGoTo";
+import { useAppTheme } from "~/theme";
 
 /** A long-pressed point of the chart. */
 export default function PointDialog({ point, boat, onDismiss }) {
   const { t } = useTranslation("map");
   const format = useFormat();
   const goTo = useGoTo();
+  const { largeText } = useAppTheme();
   const fromBoat =
     boat &&
     t("point.fromBoat", {
@@ -31,7 +34,9 @@ export default function PointDialog({ point, boat, onDismiss }) {
   return (
     <Dialog
       testID="map-point"
-      title={formatPosition(point, format)}
+      title={[formatLat(point.lat, format), formatLon(point.lon, format)].join(
+        largeText ? "\n" : " ",
+      )}
       message={fromBoat}
       onDismiss={onDismiss}
     >
