@@ -48,6 +48,9 @@ test("the position is read out in degrees and minutes, whatever the settings", a
   expect(screen.getByTestId("distress-mayday")).toHaveTextContent(
     /Ma position est 48° 21,500' N 004° 47,250' O à 14:03 UTC/,
   );
+  expect(screen.getByText(/^Ma position est/).props.children).toContain(
+    "48°\u00a021,500'\u00a0N 004°\u00a047,250'\u00a0O",
+  );
 });
 
 test("off Saint-Malo, Jersey is nearest, Corsen is in charge and 196 leads", async () => {

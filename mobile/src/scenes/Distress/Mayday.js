@@ -16,6 +16,11 @@ const LANGUAGES = [
   { value: "en", label: "English" },
 ];
 
+// A latitude or a longitude is read in one breath, so it stays on one line.
+const COORDINATE = /\d+° [\d.,]+' [A-Z]/g;
+const keepWhole = (line) =>
+  line.replace(COORDINATE, (found) => found.replaceAll(" ", "\u00a0"));
+
 export default function Mayday() {
   const { t, i18n } = useTranslation("distress");
   const [language, setLanguage] = useState(i18n.language);
@@ -43,7 +48,7 @@ export default function Mayday() {
             variant="strong"
             size={18}
           >
-            {line}
+            {keepWhole(line)}
           </Text>
         ))}
       </Card>
