@@ -68,6 +68,17 @@ test("a number changed in the console is dialled by the phone, also with the ser
     .toEqual(["tel:+33199007788", "tel:+33199007788"]);
 });
 
+test("at night the search box has a red focus ring, not the browser's white one", async ({
+  page,
+  phone,
+}) => {
+  await phone.open("contacts", { settings: { night: true } });
+  const search = page.getByTestId("contacts-search");
+  await search.click();
+  await expect(search).toHaveCSS("outline-style", "solid");
+  await expect(search).toHaveCSS("outline-width", "2px");
+});
+
 test.describe("in Tahiti", () => {
   test.use({ timezoneId: "Pacific/Tahiti" });
 

@@ -26,9 +26,11 @@ export default function Button({
   style,
   ...props
 }) {
-  const { colors, tones } = useAppTheme();
+  const { colors, tones, largeText } = useAppTheme();
   const { fill, onFill, edge, text } = tones[tone];
   const color = outlined ? text : onFill;
+  // Large words need the whole width. Those of the bar do not grow.
+  const showsIcon = icon && (!largeText || size === "bar" || size === "tab");
   const look = {
     backgroundColor: outlined ? colors.surface : fill,
     borderColor: outlined ? colors.outline : edge,
@@ -44,7 +46,7 @@ export default function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Icon name={icon} size={SIZES[size].icon} color={color} />
+        showsIcon && <Icon name={icon} size={SIZES[size].icon} color={color} />
       )}
       <Text
         weight="bold"

@@ -1,10 +1,28 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { SPACE } from "~/theme";
+import { SPACE, useAppTheme } from "~/theme";
 
+import Icon from "./Icon";
 import Text from "./Text";
 
-const FRAME = { gap: SPACE.xs };
+// At night all text is red, so the icon is what tells an error from a hint.
+function FieldError({ message }) {
+  const { largeText } = useAppTheme();
+  return (
+    <View style={styles.error}>
+      <Icon name="alert-circle" size={largeText ? 32 : 20} tone="danger" />
+      <Text
+        variant="small"
+        weight="semibold"
+        tone="danger"
+        role="alert"
+        style={styles.message}
+      >
+        {message}
+      </Text>
+    </View>
+  );
+}
 
 /** A field's label above it, and its error or hint below. A tall field has its `errorFirst`, where it stays in sight. */
 export default function FieldFrame({
@@ -15,13 +33,9 @@ export default function FieldFrame({
   children,
   style,
 }) {
-  const alert = error ? (
-    <Text variant="small" weight="semibold" tone="danger" role="alert">
-      {error}
-    </Text>
-  ) : null;
+  const alert = error ? <FieldError message={error} /> : null;
   return (
-    <View style={[FRAME, style]}>
+    <View style={[styles.frame, style]}>
       {label ? <Text variant="strong">{label}</Text> : null}
       {errorFirst && alert}
       {children}
@@ -34,3 +48,9 @@ export default function FieldFrame({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { gap: SPACE.xs },
+  error: { flexDirection: "row", gap: SPACE.xs },
+  message: { flex: 1 },
+});

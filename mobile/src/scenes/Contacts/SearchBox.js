@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 
@@ -17,6 +18,13 @@ export default function SearchBox({ value, onChangeText, onFocus }) {
   const { t } = useTranslation("directory");
   const { colors, tones, dark, largeText } = useAppTheme();
   const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+
+  function focus() {
+    setFocused(true);
+    onFocus();
+  }
+
   return (
     <View style={styles.frame}>
       <TextInput
@@ -25,7 +33,8 @@ export default function SearchBox({ value, onChangeText, onFocus }) {
         placeholder={t(largeText ? "search.short" : "search.placeholder")}
         value={value}
         onChangeText={onChangeText}
-        onFocus={onFocus}
+        onFocus={focus}
+        onBlur={() => setFocused(false)}
         maxLength={100}
         autoCapitalize="none"
         autoCorrect={false}
@@ -34,7 +43,7 @@ export default function SearchBox({ value, onChangeText, onFocus }) {
         keyboardAppearance={dark ? "dark" : "light"}
         placeholderTextColor={colors.muted}
         cursorColor={tones.primary.text}
-        style={styles.input}
+        style={[styles.input, focused && styles.focused]}
       />
       <Icon name="magnify" color={colors.muted} style={styles.glass} />
       {value ? (
@@ -67,11 +76,15 @@ const useStyles = themedStyles(({ colors, tones, fontScale }) => ({
     borderWidth: 1.5,
     borderColor: colors.outline,
     outlineColor: tones.primary.text,
+    // The browser's own ring has a white halo, also at night.
+    outlineStyle: "solid",
+    outlineWidth: 0,
     backgroundColor: colors.surface,
     color: colors.text,
     fontFamily: FONTS.regular,
     fontSize: 17 * Math.min(fontScale, 1.5),
   },
+  focused: { outlineWidth: 2 },
   glass: { position: "absolute", left: SPACE.m + 12, pointerEvents: "none" },
   clear: { position: "absolute", right: SPACE.m },
 }));
