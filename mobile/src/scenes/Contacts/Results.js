@@ -55,9 +55,9 @@ function Results({ rows, filter, header }) {
       testID="contacts-list"
       data={rows}
       renderItem={renderItem}
-      initialNumToRender={4}
+      initialNumToRender={3}
       maxToRenderPerBatch={4}
-      windowSize={filter ? 3 : 9}
+      windowSize={filter ? 2 : 9}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}

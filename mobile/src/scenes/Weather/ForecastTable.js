@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -10,6 +10,9 @@ import { SPACE, themedStyles, useAppTheme } from "~/theme";
 
 import { dayTitle, isSameDay } from "./days";
 import StepRow, { COLUMNS, TABLE_TEXT_SCALE } from "./StepRow";
+
+// These fill a screen. The rest are drawn just after.
+const FIRST_STEPS = 6;
 
 function byDay(steps) {
   const days = [];
@@ -49,7 +52,8 @@ function ForecastTable({ steps, greyed }) {
   const { i18n } = useTranslation();
   const styles = useStyles();
   const { largeText } = useAppTheme();
-  return byDay(steps).map((day) => (
+  const shown = useDeferredValue(steps, steps.slice(0, FIRST_STEPS));
+  return byDay(shown).map((day) => (
     <Card
       key={day[0].time}
       testID={greyed ? "weather-day-greyed" : "weather-day"}
