@@ -23,9 +23,12 @@ function roundValues(from, to, pointsPerDegree) {
   return values;
 }
 
-/** `48° 20.500' N` becomes `48° 20.5' N`, and `48° 00.000' N` becomes `48° N`. */
+/** `48° 20.500' N` becomes `48° 20.5' N`, and `48° 00.000' N` becomes `48° N`. 0° and 180° have no side. */
 const shorten = (label) =>
-  label.replace(/[.,]?0{1,3}'/, "'").replace(" 00'", "");
+  label
+    .replace(/[.,]?0{1,3}'/, "'")
+    .replace(" 00'", "")
+    .replace(/^(0+|180)° [A-Z]$/, "$1°");
 
 /** The parallels (`{ y, label }`) and meridians (`{ x, label }`) that cross a view. */
 export function gridLines(view, { language }) {

@@ -83,7 +83,7 @@ test("fits a single point", () => {
 test("grid lines lie where their labels say, a few to a view", () => {
   const degrees = (label) => {
     const [, whole, minutes = 0, side] = label.match(
-      /^(\d+)°(?: ([\d.]+)')? ([NSEW])$/,
+      /^(\d+)°(?: ([\d.]+)')?(?: ([NSEW]))?$/,
     );
     return (Number(whole) + minutes / 60) * ("SW".includes(side) ? -1 : 1);
   };
@@ -104,7 +104,7 @@ test("grid labels cross 180° and speak French", () => {
   const view = { lat: -16.8, lon: 180, zoom: 13, width: 480, height: 100 };
   assert.deepEqual(
     gridLines(view, { language: "fr" }).meridians.map(({ label }) => label),
-    ["179° 58' E", "180° O", "179° 58' O"],
+    ["179° 58' E", "180°", "179° 58' O"],
   );
 });
 

@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xs,
   },
   home: { paddingLeft: SPACE.m },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACE.xs },
 });

@@ -16,7 +16,7 @@ import useCallContact from "~/hooks/useCallContact";
 import useGoTo from "~/hooks/useGoTo";
 import useInsurerClock from "~/hooks/useInsurerClock";
 import { emailContact } from "~/stores/reachContact";
-import { SPACE } from "~/theme";
+import { SPACE, useAppTheme } from "~/theme";
 
 import ContactAlternative from "../ContactAlternative";
 import DemoTag from "../DemoTag";
@@ -25,6 +25,7 @@ import Addresses from "./Addresses";
 import Hours from "./Hours";
 
 const local = (number) => shownNumber(number, build.insurer.country);
+const unbroken = (text) => text.replaceAll(" ", "\u00a0");
 
 function HaveReady({ text }) {
   const { t } = useTranslation("directory");
@@ -62,11 +63,14 @@ export default function ContactDetails({ contact }) {
   const { t } = useTranslation("directory");
   const clock = useInsurerClock();
   const callContact = useCallContact();
+  const { largeText } = useAppTheme();
   if (!contact) return <Missing />;
   const { phone, secondPhone, email, haveReady } = contact;
   const { language } = clock;
   const name = contact.title[language];
   const rescue = contact.group === "rescue";
+  // In large text it would push the call button off the screen.
+  const purpose = <Text muted>{contact.purpose[language]}</Text>;
 
   return (
     <>
@@ -74,7 +78,7 @@ export default function ContactDetails({ contact }) {
         <Text variant="title" role="heading" aria-level={2}>
           {name}
         </Text>
-        <Text muted>{contact.purpose[language]}</Text>
+        {!largeText && purpose}
         <OpenState
           testID="contact-page-state"
           variant="body"
@@ -94,13 +98,14 @@ export default function ContactDetails({ contact }) {
         />
       )}
       <DeskCallNote contact={contact} />
+      {largeText && purpose}
       <ContactAlternative contact={contact} clock={clock} />
       {secondPhone && (
         <Button
           testID="contact-page-second"
           outlined
           icon="phone"
-          label={t("callSecond", { number: local(secondPhone) })}
+          label={t("callSecond", { number: unbroken(local(secondPhone)) })}
           onPress={() => callContact(contact, secondPhone)}
         />
       )}

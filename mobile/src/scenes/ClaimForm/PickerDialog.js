@@ -24,9 +24,10 @@ registerTranslation(LOCALES.fr, fr);
 // Paper's own icons are announced as images with no name.
 const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
 
-// The calendar writes its days in Paper's 12-point font, and its month in a 14-point one.
+// The calendar writes its days in Paper's 12-point font, and its month in a faded 14-point one.
 const withLegibleDays = (theme) => ({
   ...theme,
+  colors: { ...theme.colors, onSurfaceVariant: theme.colors.text },
   fonts: {
     ...theme.fonts,
     bodySmall: theme.fonts.bodyLarge,
