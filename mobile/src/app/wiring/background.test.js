@@ -20,7 +20,7 @@ test("a request that could not go is delivered while the app is put away", async
   server.on("POST /assistance", () => ({ status: 503 }));
   await launch({ path: "help/request" });
   await writeRequest();
-  await wait(20_000);
+  await wait(5000);
 
   const desk = openDesk();
   await turnInBackground();

@@ -145,7 +145,7 @@ test("a contact closes on the minute, offers its alternative, and can still be c
 test("the rescue group follows the boat", async () => {
   server.on("GET /contacts", () => ({ data: { ...NEWER, items: [desk] } }));
   await launch({ path: "contacts" });
-  await wait(100);
+  await showAllRows();
   expect(
     screen.getByText(/once the boat’s position is known/),
   ).toBeOnTheScreen();
