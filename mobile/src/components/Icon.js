@@ -1,6 +1,6 @@
-import GLYPHS from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json";
 import { Text } from "react-native";
 
+import GLYPHS from "~/assets/glyphs.json";
 import { FONTS, sharedStyle, useAppTheme } from "~/theme";
 
 const look = sharedStyle((size, color) => ({
@@ -23,7 +23,7 @@ export default function Icon({ name, size = 24, color, tone, style }) {
       allowFontScaling={false}
       style={[look(size, color ?? tones[tone]?.text ?? colors.text), style]}
     >
-      {String.fromCodePoint(GLYPHS[name] ?? GLYPHS.help)}
+      {String.fromCodePoint(GLYPHS[name] ?? GLYPHS["help-box"])}
     </Text>
   );
 }

@@ -11,6 +11,9 @@ const settled = createSignal();
 export const noteFirstScreen = () =>
   setTimeout(settled.emit, AFTER_FIRST_SCREEN_MS);
 
+/** Calls back once, shortly after the first screen. */
+export const onFirstScreenSettled = settled.listen;
+
 /**
  * Calls `attempt` whenever the server may have become reachable: shortly after the
  * first screen, when the link returns, and when the app comes back to the front.
@@ -18,7 +21,7 @@ export const noteFirstScreen = () =>
 export function onChanceToSync(attempt) {
   let online = true;
   const stops = [
-    settled.listen(attempt),
+    onFirstScreenSettled(attempt),
     onReturn(attempt),
     onLinkChange((connected) => {
       if (connected && !online) attempt();

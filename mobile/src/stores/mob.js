@@ -2,6 +2,7 @@ import uuid from "react-native-uuid";
 import { create } from "zustand";
 
 import * as rules from "#core/mob/event.js";
+import { guidanceFor } from "#core/mob/guidance.js";
 import * as logbook from "#core/mob/logbook.js";
 import { bestFix } from "#core/mob/marks.js";
 import { steadyNow } from "~/device/clock";
@@ -76,6 +77,12 @@ export function pressMob() {
   const after = logbook.press(before, readTap());
   commit(after);
   calls.emit({ alarm: after.active.marks !== before.active?.marks });
+}
+
+/** Works out a press and throws it away, so that a real one does not wait for its code to load. */
+export function rehearsePress() {
+  const { active } = logbook.press(logbook.EMPTY_LOGBOOK, readTap());
+  guidanceFor(active, boatFix(active.clock));
 }
 
 export function startDrill() {

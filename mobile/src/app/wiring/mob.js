@@ -12,9 +12,11 @@ import {
   stopBackgroundTracking,
 } from "~/location/background";
 import { navigate, navigationRef } from "~/navigation/ref";
+import { onFirstScreenSettled } from "~/network/opportunities";
 import {
   onGuidanceCalled,
   pressMob,
+  rehearsePress,
   syncMob,
   takeFix,
   tickMob,
@@ -149,6 +151,7 @@ export default function wireMob() {
     ...returnToGuidance(),
     onGuidanceCalled(showGuidance),
     onReturn(syncMob),
+    onFirstScreenSettled(rehearsePress),
   ];
   onBackgroundReading(receiveReading);
   syncMob();

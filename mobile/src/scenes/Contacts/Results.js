@@ -55,7 +55,8 @@ function Results({ rows, filter, header }) {
       testID="contacts-list"
       data={rows}
       renderItem={renderItem}
-      initialNumToRender={3}
+      // The heading and the desk. The others follow as the screen slides in.
+      initialNumToRender={2}
       maxToRenderPerBatch={4}
       windowSize={filter ? 2 : 9}
       keyboardShouldPersistTaps="handled"
