@@ -70,10 +70,12 @@ test("a refresh changes the desk's number for good, and no bad answer undoes it"
     headers: { etag: 'W/"one"' },
   }));
   await launch({ path: "contacts" });
+  await wait(400);
   expect(row("assistance-desk").getByText("01 99 00 77 77")).toBeOnTheScreen();
   await kill();
 
   await launch({ path: "contacts" });
+  await wait(400);
   expect(server.received("GET /contacts").at(-1).headers["If-None-Match"]).toBe(
     'W/"one"',
   );
@@ -107,6 +109,7 @@ test("an answer older than the bundled copy is refused", async () => {
     data: answer("+33199000000", "2025-01-01T00:00:00.000Z"),
   }));
   await launch({ path: "contacts" });
+  await wait(400);
   expect(server.received("GET /contacts")).not.toHaveLength(0);
   expect(getDesk().phone).toBe("+33199001234");
 });

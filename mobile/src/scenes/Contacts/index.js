@@ -11,6 +11,8 @@ import Shortcuts from "./Shortcuts";
 import useListing from "./useListing";
 
 const TYPING_PAUSE_MS = 700;
+// Once the screen has slid in: storing the answer holds the thread.
+const REFRESH_AFTER_MS = 400;
 
 export default function Contacts() {
   const { t } = useTranslation("directory");
@@ -22,7 +24,8 @@ export default function Contacts() {
   const filter = query || situation;
 
   useEffect(() => {
-    useDirectory.refresh();
+    const timer = setTimeout(useDirectory.refresh, REFRESH_AFTER_MS);
+    return () => clearTimeout(timer);
   }, []);
 
   useEffect(() => {
