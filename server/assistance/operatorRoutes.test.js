@@ -3,6 +3,7 @@ import { test } from "node:test";
 
 import { shortReference } from "#core/assistance/reference.js";
 
+import { up as spellOutLigatures } from "../db/migrations/011-search-ligatures.js";
 import { aRequest, secondsAgo, startDesk } from "./testing.js";
 
 const ids = (entries) => entries.map(({ id }) => id);
@@ -132,7 +133,7 @@ test("impossible actions are refused with their cause", async (t) => {
 
 test("search finds a reference, a boat or a number however it is typed", async (t) => {
   const { send, queue } = await startDesk(t);
-  await send({ id: "other", boat: { name: "Albatros" } });
+  await send({ id: "other", boat: { name: "Cœur de Lion" } });
   await send({ id: "national", callbackNumber: "06 39 98 55 44" });
   await send({
     id: "wanted",
@@ -156,8 +157,18 @@ test("search finds a reference, a boat or a number however it is typed", async (
   ];
   for (const q of queries) assert.deepEqual(await search(q), ["wanted"], q);
   assert.deepEqual(await search("+33639985544"), ["national"]);
+  for (const q of ["coeur", "CŒUR"])
+    assert.deepEqual(await search(q), ["other"]);
   for (const q of ["%", "_", "' or 1=1 --"])
     assert.deepEqual(await search(q), []);
+});
+
+test("an entry stored with a ligature in its search words is found once migrated", async (t) => {
+  const { db, send, queue } = await startDesk(t);
+  await send({ id: "stored" });
+  await db.updateTable("assistance").set({ search: "lætitiacœur" }).execute();
+  await spellOutLigatures(db);
+  assert.deepEqual(ids(await queue("?q=Laetitia-Coeur")), ["stored"]);
 });
 
 test("an entry names the nearest centre, and the one in charge when that differs", async (t) => {

@@ -1,9 +1,10 @@
+import { squeezed } from "#core/directory/fold.js";
 import { dialledNumber } from "#core/directory/phone.js";
 
 import { auditTrail } from "../audit/trail.js";
 import { httpError } from "../web/errors.js";
 import { paginate } from "../web/paging.js";
-import { folded, STAGE } from "./rows.js";
+import { STAGE } from "./rows.js";
 
 const TRACK_POINTS = 1500;
 
@@ -13,7 +14,17 @@ const notFound = () =>
   httpError(404, "There is no such request or call", { code: "not_found" });
 
 // An SMS that was merged into its request is still found under the id it had.
-const named = (id) => (eb) => eb.or([eb("id", "=", id), eb("smsId", "=", id)]);
+const named = (id) => (eb) =>
+  eb(
+    "id",
+    "=",
+    eb
+      .selectFrom("assistance")
+      .select("id")
+      .where((is) => is("id", "=", id).or("smsId", "=", id))
+      .orderBy((is) => is("id", "=", id), "desc")
+      .limit(1),
+  );
 
 export const findEntry = (db, id) =>
   db
@@ -42,9 +53,9 @@ export const findOwnEntry = (db, id, installationId) =>
 
 // A number is matched without its prefix, so that 06 39… finds +33 6 39… and the reverse.
 function searchTerm(text) {
-  if (!/^[\d\s+().-]+$/.test(text)) return folded(text);
+  if (!/^[\d\s+().-]+$/.test(text)) return squeezed(text);
   const number = dialledNumber(text);
-  return folded(
+  return squeezed(
     number.length > 9 ? number.slice(-9) : number.replace(/^0(?=\d{3})/, ""),
   );
 }

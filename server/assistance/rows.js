@@ -5,6 +5,7 @@ import { createHash } from "node:crypto";
 import { assistHeading } from "#core/assistance/assistText.js";
 import { shortReference } from "#core/assistance/reference.js";
 import { BOAT_FIELDS } from "#core/assistance/schemas.js";
+import { squeezed } from "#core/directory/fold.js";
 import { dialledNumber } from "#core/directory/phone.js";
 
 import { httpError } from "../web/errors.js";
@@ -16,7 +17,7 @@ export const STAGE = { unseen: 2, inHand: 1, closed: 0 };
 const CLOCK_TOLERANCE_MS = 30_000;
 const MAX_DELAY_S = 2 ** 31 - 1;
 
-/** Letters and digits alone, without case or accents: how texts are compared. */
+/** Letters and digits alone, without case or accents: how notes are compared. Stored SMS ids derive from it. */
 export const folded = (text) =>
   text
     .normalize("NFKD")
@@ -54,7 +55,9 @@ export function positionColumns(body, now) {
 /** The words that an operator may search for, from texts that may be missing. */
 export const searchWords = (texts) =>
   [
-    ...new Set(texts.filter(Boolean).map((text) => folded(text).slice(0, 60))),
+    ...new Set(
+      texts.filter(Boolean).map((text) => squeezed(text).slice(0, 60)),
+    ),
   ].join(" ");
 
 function senderColumns({ id, boat, policyNumber, callbackNumber }, policies) {

@@ -43,6 +43,13 @@ const rowsHeaded = (db, heading) =>
     .where("heading", "=", heading)
     .execute();
 
+/** Each wording that the desk has been sent, less any that a longer one holds. */
+function bothNotes(kept, pasted) {
+  if (kept === null) return pasted;
+  if (folded(kept).includes(folded(pasted))) return kept;
+  return folded(pasted).includes(folded(kept)) ? pasted : `${kept} / ${pasted}`;
+}
+
 /** Gives the entry `id` what `sms` knows, and what operators have done about it. */
 async function absorb(trx, id, sms) {
   const row = await lockEntry(trx, id);
@@ -60,7 +67,7 @@ async function absorb(trx, id, sms) {
           "closedAt",
         ].map(either),
       ),
-      smsNote: sms.smsNote,
+      smsNote: bothNotes(row.smsNote, sms.smsNote),
       stage: Math.min(row.stage, sms.stage),
       search: searchWords(`${row.search} ${sms.search}`.split(" ")),
     })
@@ -112,7 +119,11 @@ export async function mergeTwins(app, rows) {
 export async function fileSms(app, parsed, { senderNumber, operator }) {
   const sms = newSmsRow(parsed, senderNumber);
   const filed = await app.db.transaction().execute(async (trx) => {
-    const twin = twinOf(sms, await rowsHeaded(trx, sms.heading));
+    const rows = await rowsHeaded(trx, sms.heading);
+    const twin =
+      rows.find(({ id }) => id === sms.id) ??
+      rows.find(({ smsId }) => smsId === sms.id) ??
+      twinOf(sms, rows);
     let known = Boolean(twin);
     if (twin) {
       await absorb(trx, twin.id, sms);

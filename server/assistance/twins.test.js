@@ -103,6 +103,48 @@ test("a text cut short or added to is still the twin, and its words are kept", a
   );
 });
 
+test("no later paste takes away what an earlier one said", async (t) => {
+  const { send, paste } = await start(t);
+  const text = assistText(await send());
+  const noteAfter = async (words) => (await paste(text + words)).sms.note;
+
+  assert.equal(await noteAfter(""), "engine dead");
+  assert.equal(await noteAfter(" child hurt"), "engine dead child hurt");
+  assert.equal(await noteAfter(""), "engine dead child hurt");
+  assert.equal(
+    await noteAfter(" taking water"),
+    "engine dead child hurt / engine dead taking water",
+  );
+});
+
+test("a merged text that is pasted again after the closing is still that entry", async (t) => {
+  const { send, paste, mark, queue } = await start(t);
+  const request = await send();
+  const text = `${assistText(request)} and tide falling`;
+  await paste(text, FROM);
+  await mark(request.id, "closed");
+
+  const again = await paste(text, FROM);
+  assert.deepEqual([again.id, again.merged], [request.id, true]);
+  assert.deepEqual(await queue("?view=open"), []);
+});
+
+test("an entry answers to its own id before one that holds its text", async (t) => {
+  const { db, send, paste, mark, queue, entry } = await start(t);
+  const request = await send({ reason: "grounding" });
+  await mark(request.id, "closed");
+  const sms = await paste(assistText(aRequest()));
+  await db
+    .updateTable("assistance")
+    .set({ smsId: sms.id })
+    .where("id", "=", request.id)
+    .execute();
+
+  assert.equal((await entry(sms.id)).id, sms.id);
+  await mark(sms.id, "closed");
+  assert.deepEqual(await queue("?view=open"), []);
+});
+
 test("a new call for help from a stuck GPS never vanishes into a closed entry", async (t) => {
   const { db, send, paste, mark, queue } = await start(t);
   const fixAt = secondsAgo(7200);
