@@ -97,6 +97,20 @@ test("each move reaches the owner alone, once, and is audited", async () => {
   assert.equal((await move(id, "in_review")).body.status, "in_review");
 });
 
+test("a click on a page that is out of date does not reopen a claim", async () => {
+  const { id } = (await submit()).body;
+  await move(id, "closed");
+  const review = (from) =>
+    call("PATCH", `/operator/claims/${id}`, {
+      as: operator,
+      body: { status: "in_review", from },
+    });
+
+  const { status, body } = await review("submitted");
+  assert.deepEqual([status, body.code], [409, "status_moved_on"]);
+  assert.equal((await review("closed")).body.status, "in_review");
+});
+
 test("operators filter and page the claims", async () => {
   const { id, reference } = (await submit({ type: "theft" })).body;
   const find = (query) => idsAt(`/operator/claims?${query}`, operator);

@@ -72,10 +72,12 @@ export default async function claimRoutes(app) {
       body: {
         type: "object",
         required: ["status"],
-        properties: { status: { enum: CLAIM_STATUSES.slice(1) } },
+        properties: {
+          status: { enum: CLAIM_STATUSES.slice(1) },
+          from: { enum: CLAIM_STATUSES },
+        },
       },
     }),
-    ({ params, body, user }) =>
-      moveClaim(app, params.id, body.status, user.email),
+    ({ params, body, user }) => moveClaim(app, params.id, body, user.email),
   );
 }

@@ -20,7 +20,9 @@ function Progress({ claim }) {
   const { t } = useTranslation("customers");
   const move = useAction(
     (status) =>
-      api("PATCH", `/operator/claims/${claim.id}`, { body: { status } }),
+      api("PATCH", `/operator/claims/${claim.id}`, {
+        body: { status, from: claim.status },
+      }),
     { refreshes: ["/operator/claims"] },
   );
   const submission = {
