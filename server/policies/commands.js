@@ -1,4 +1,8 @@
 import { readFile } from "node:fs/promises";
+import { publisher } from "../push/bus.js";
+import { createLive } from "../push/live.js";
+import { createPush } from "../push/messages.js";
+import { announceNewMatches } from "./decisions.js";
 import { importRegister } from "./register.js";
 
 export default function policyCommands(program, context) {
@@ -12,12 +16,19 @@ export default function policyCommands(program, context) {
     .argument("<file>", "the whole register")
     .action(async (file) => {
       const bytes = await readFile(file);
-      const { count, replaced } = await context.withDatabase(({ db }) =>
-        importRegister(db, bytes, {
+      await context.withDatabase(async ({ db }) => {
+        const { count, replaced } = await importRegister(db, bytes, {
           actor: "command line",
           onProgress: (count) => context.progress(`${count} policies stored`),
-        }),
-      );
-      context.print(`Imported ${count} policies in place of ${replaced}.`);
+        });
+        context.print(`Imported ${count} policies in place of ${replaced}.`);
+        const bus = publisher(db);
+        const verified = await announceNewMatches({
+          db,
+          push: createPush(db, bus),
+          live: createLive(bus),
+        });
+        context.print(`Waiting links now verified: ${verified}.`);
+      });
     });
 }

@@ -39,52 +39,44 @@ export const currentEntries = (db) =>
         .limit(1),
     );
 
-/**
- * Verifies the waiting links, of one user or of all, whose number, boat and
- * address are all in the register. Returns them.
- */
-export function verifyMatchingLinks(db, userId) {
-  // Starting from the links keeps the cost apart from the register's size.
-  const registered = (column) =>
-    currentEntries(db)
-      .select(`entry.${column}`)
-      .whereRef("entry.numberKey", "=", "policies.numberKey")
-      .whereRef("entry.boatKey", "=", "policies.boatKey")
-      .where("entry.holderEmail", "=", (query) =>
-        query
-          .selectFrom("users")
-          .select("email")
-          .whereRef("users.id", "=", "policies.userId"),
-      )
-      .limit(1);
-  return db
-    .updateTable("policies")
-    .set({
-      status: "verified",
-      policyNumber: registered("policyNumber"),
-      boatName: registered("boatName"),
-    })
+// Starting from the links keeps the cost apart from the register's size.
+const registered = (db, column) =>
+  currentEntries(db)
+    .select(`entry.${column}`)
+    .whereRef("entry.numberKey", "=", "policies.numberKey")
+    .whereRef("entry.boatKey", "=", "policies.boatKey")
+    .where("entry.holderEmail", "=", (query) =>
+      query
+        .selectFrom("users")
+        .select("email")
+        .whereRef("users.id", "=", "policies.userId"),
+    )
+    .limit(1);
+
+/** Narrows `links` to those that wait, and whose number, boat and address are all in the register. */
+export const vouchedFor = (db, links) =>
+  links
     .where("status", "=", "pending")
-    .$if(Boolean(userId), (links) => links.where("userId", "=", userId))
-    .where(({ exists }) => exists(registered("numberKey")))
-    .returningAll()
-    .execute();
-}
+    .where(({ exists }) => exists(registered(db, "numberKey")));
+
+/** A query that verifies those links, and gives them the register's spelling. */
+export const verifyLinks = (db) =>
+  vouchedFor(db, db.updateTable("policies")).set({
+    status: "verified",
+    policyNumber: registered(db, "policyNumber"),
+    boatName: registered(db, "boatName"),
+  });
 
 /** Links a policy, or finds the link again. It waits for an operator unless the register vouches for it. */
 export function linkPolicy(db, userId, typed) {
   const link = withKeys(typed);
   return db.transaction().execute(async (trx) => {
-    const sameNumber = (query) =>
+    const thisLink = (query) =>
       query
         .where("userId", "=", userId)
-        .where("numberKey", "=", link.numberKey);
+        .where("numberKey", "=", link.numberKey)
+        .where("boatKey", "=", link.boatKey);
 
-    // Another boat name for a number that still waits is a correction.
-    await sameNumber(trx.deleteFrom("policies"))
-      .where("boatKey", "!=", link.boatKey)
-      .where("status", "!=", "verified")
-      .execute();
     await trx
       .insertInto("policies")
       .values({
@@ -101,12 +93,11 @@ export function linkPolicy(db, userId, typed) {
         code: "too_many_policies",
       });
     }
-    await verifyMatchingLinks(trx, userId);
+    await thisLink(verifyLinks(trx)).execute();
 
     return toPolicy(
-      await sameNumber(trx.selectFrom("policies"))
+      await thisLink(trx.selectFrom("policies"))
         .selectAll()
-        .where("boatKey", "=", link.boatKey)
         .executeTakeFirstOrThrow(),
     );
   });

@@ -5,7 +5,7 @@ import { httpError } from "../web/errors.js";
 import { announceNewMatches } from "./decisions.js";
 import { withKeys } from "./matching.js";
 import operatorRoutes from "./operatorRoutes.js";
-import { linkPolicy, policiesOf, verifyMatchingLinks } from "./queries.js";
+import { linkPolicy, policiesOf } from "./queries.js";
 import {
   addEntries,
   describeRegister,
@@ -41,11 +41,9 @@ export default async function policyRoutes(app) {
   });
   await app.register(operatorRoutes);
 
-  app.get("/policies", route("My linked policies"), async ({ user }) => {
-    // The command that imports a register cannot tell a running server.
-    await verifyMatchingLinks(db, user.id);
-    return { items: await policiesOf(db, user.id) };
-  });
+  app.get("/policies", route("My linked policies"), async ({ user }) => ({
+    items: await policiesOf(db, user.id),
+  }));
 
   app.post(
     "/policies/link",

@@ -7,6 +7,17 @@ const MAX_EVENT_BYTES = 7999;
 /** The topic on which this server hears that it may have missed events. */
 export const BUS_LOST = "bus.lost";
 
+/** The half of the bus that a command has too. On SQLite, no other process hears it. */
+export const publisher = (db) => ({
+  /** With a transaction, the event is heard only if it commits. */
+  async publish(topic, payload, trx = db) {
+    const text = JSON.stringify([topic, payload]);
+    if (Buffer.byteLength(text) > MAX_EVENT_BYTES)
+      throw new Error(`The ${topic} event is too large: send an id`);
+    await sql`select pg_notify(${CHANNEL}, ${text})`.execute(trx);
+  },
+});
+
 /** Tells every server on this database, this one included, of a change once it is committed. */
 export async function startBus({ db, listen }, log) {
   const subscribers = new Map();
@@ -18,18 +29,11 @@ export async function startBus({ db, listen }, log) {
   };
 
   const bus = {
+    ...publisher(db),
     connected: false,
 
     subscribe(topic, subscriber) {
       subscribers.set(topic, [...(subscribers.get(topic) ?? []), subscriber]);
-    },
-
-    /** With a transaction, the event is heard only if it commits. */
-    async publish(topic, payload, trx = db) {
-      const text = JSON.stringify([topic, payload]);
-      if (Buffer.byteLength(text) > MAX_EVENT_BYTES)
-        throw new Error(`The ${topic} event is too large: send an id`);
-      await sql`select pg_notify(${CHANNEL}, ${text})`.execute(trx);
     },
   };
 

@@ -24,8 +24,6 @@ export async function refreshPolicies() {
 export async function linkPolicy(typed) {
   const policy = await inSession(() => postLink(typed));
   notePolicy(policy);
-  // The server drops a waiting link that this one corrects.
-  refreshPolicies();
   return policy;
 }
 
