@@ -21,11 +21,17 @@ const codeHash = (email, code) => digest(`${email} ${code}`);
 export const unlockEmail = (db, email) =>
   forgetAttempts(db, [`codes:${email}`, `guesses:${email}`]);
 
-/** Makes a six-digit code for this email, in place of any earlier one. */
-export async function issueCode(db, { email, address }) {
+/** Makes a six-digit code for this email. It replaces any earlier one once `send(code)` has succeeded. */
+export async function issueCode(db, { email, address }, send) {
   await spendAttempt(db, `codes:${address}`, CODES_PER_ADDRESS);
   await spendAttempt(db, `codes:${email}`, CODES_PER_EMAIL);
   const code = String(randomInt(1_000_000)).padStart(6, "0");
+  try {
+    await send(code);
+  } catch (error) {
+    await refundAttempt(db, `codes:${email}`);
+    throw error;
+  }
   const fields = {
     codeHash: codeHash(email, code),
     tries: 0,
@@ -36,7 +42,6 @@ export async function issueCode(db, { email, address }) {
     .values({ email, ...fields })
     .onConflict((conflict) => conflict.column("email").doUpdateSet(fields))
     .execute();
-  return code;
 }
 
 /** Trades a code, once, for `{ token, user }`. */

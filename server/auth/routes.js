@@ -42,22 +42,19 @@ export default async function authRoutes(app) {
     route("public", "Mail a sign-in code", codeRequestSchema),
     async (request) => {
       const email = normaliseEmail(request.body.email);
-      const code = await issueCode(db, {
-        email,
-        address: clientAddress(request),
-      });
-      try {
-        await app.sendMail(
-          codeMail({ email, code, insurer, language: languageOf(request) }),
-        );
-      } catch (error) {
-        request.log.error({ err: error }, "sign-in mail not sent");
-        throw httpError(
-          503,
-          "The mail could not be sent. Check the address and try again.",
-          { code: "mail_failed" },
-        );
-      }
+      const language = languageOf(request);
+      await issueCode(db, { email, address: clientAddress(request) }, (code) =>
+        app
+          .sendMail(codeMail({ email, code, insurer, language }))
+          .catch((error) => {
+            request.log.error({ err: error }, "sign-in mail not sent");
+            throw httpError(
+              503,
+              "The mail could not be sent. Check the address and try again.",
+              { code: "mail_failed" },
+            );
+          }),
+      );
       return {};
     },
   );

@@ -80,6 +80,22 @@ test("a code comes through an SMTP server, in the user's language, and signs in 
   assert.deepEqual([refused.status, refused.body.code], [503, "mail_failed"]);
 });
 
+test("mail that fails costs neither a try nor the code already sent", async (t) => {
+  const { app, ask, verify } = await start(t);
+  await ask("anne@example.com");
+  await ask("yann@example.com");
+  const outage = t.mock.method(app, "sendMail", () =>
+    Promise.reject(new Error("down")),
+  );
+  for (let tries = 0; tries < 6; tries++)
+    for (const email of ["anne@example.com", "yann@example.com"])
+      assert.equal((await ask(email)).status, 503);
+  outage.mock.restore();
+
+  assert.equal((await verify("anne@example.com")).status, 200);
+  assert.equal((await ask("yann@example.com")).status, 200);
+});
+
 test("the demo saves its mail, knows its operator, and stores neither code nor token", async (t) => {
   const { ask, verify, codeFor, env, db } = await start(t);
   await ask("operator@example.com");
