@@ -1,6 +1,6 @@
 import { Socket } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
-import { PostgresDialect, PostgresQueryCompiler } from "kysely";
+import { CompiledQuery, PostgresDialect, PostgresQueryCompiler } from "kysely";
 import pg from "pg";
 import { withPortableParameters } from "./portable.js";
 
@@ -9,6 +9,11 @@ const Compiler = withPortableParameters(PostgresQueryCompiler);
 const CONNECT_TIMEOUT_MS = 5000;
 const PROBE_INTERVAL_MS = 5000;
 const RECONNECT_DELAY_MS = 500;
+
+// The locks of a server that has frozen or lost power would otherwise stop the others for hours.
+const END_ABANDONED_TRANSACTIONS = CompiledQuery.raw(
+  "set idle_in_transaction_session_timeout = '5s'",
+);
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -66,8 +71,14 @@ export function postgres(connectionString) {
     .on("error", ignore)
     .on("connect", (client) => client.on("error", ignore));
 
+  const dialect = new PostgresDialect({
+    pool,
+    onCreateConnection: (connection) =>
+      connection.executeQuery(END_ABANDONED_TRANSACTIONS),
+  });
+
   return {
-    dialect: Object.assign(new PostgresDialect({ pool }), {
+    dialect: Object.assign(dialect, {
       createQueryCompiler: () => new Compiler(),
     }),
     /** Resolves, with a function that stops it, once the first attempt is settled. */

@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import { chmod, mkdir, mkdtemp, open, rename, rm } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import Database from "better-sqlite3";
+import { sql } from "kysely";
 import { sqliteFile, withDatabase } from "../db/connect.js";
 import { copyRows, listTables } from "./copy.js";
 
@@ -52,6 +53,8 @@ const dumpPostgres = (config, scratch, progress) =>
               copyRows({ source, target, tables, progress }),
             ),
         );
+      // In WAL mode, the file could not be read from a read-only folder.
+      await sql`pragma journal_mode = DELETE`.execute(copy);
     }),
   );
 

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { readdir, stat, writeFile } from "node:fs/promises";
+import { readdir, readFile, stat, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { test } from "node:test";
 import { aRequest } from "../assistance/testing.js";
@@ -45,6 +45,8 @@ test("a backup taken while requests arrive restores everything answered before i
   await backup;
   assert.deepEqual(await readdir(join(file, "..")), ["monday.sqlite"]);
   assert.equal((await stat(file)).mode & 0o077, 0);
+  // A file in WAL mode, which this byte of its header tells, cannot be opened in a read-only folder.
+  assert.equal((await readFile(file))[18], 1);
 
   const env = await newEnvironment(t);
   await succeeds(["restore", file], env);

@@ -5,6 +5,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { aRequest } from "../assistance/testing.js";
 import { openSession } from "../auth/sessions.js";
 import { openDatabase } from "../db/connect.js";
+import { createPush } from "../push/messages.js";
 import { freshEnvironment } from "../testing/environment.js";
 import { eventually } from "../testing/eventually.js";
 import { httpCaller } from "../testing/http.js";
@@ -153,6 +154,27 @@ describe("two servers, started together on one PostgreSQL", { skip }, () => {
       ),
     );
     assert.deepEqual(statuses.sort(), [200, 200, 200, 200, 200, 429, 429, 429]);
+  });
+
+  test("go on when another freezes in the middle of a push", async () => {
+    const frozen = await db.startTransaction().execute();
+    try {
+      const push = createPush(db, { publish: async () => {} });
+      await push.send({ installationId: "any" }, { type: "test" }, frozen);
+      const { status } = await Promise.race([
+        second.call("PATCH", "/operator/assistance/across", {
+          as: operator,
+          body: { status: "closed" },
+        }),
+        sleep(30_000, { status: "no answer" }, { ref: false }),
+      ]);
+      assert.equal(status, 200);
+    } finally {
+      await frozen
+        .rollback()
+        .execute()
+        .catch(() => {});
+    }
   });
 
   test("lose no answered request when one is killed and PostgreSQL then crashes, under load", async (t) => {

@@ -57,6 +57,9 @@ async function* batches(source, { name, columns }) {
  * how many there are. A PostgreSQL source must be a transaction too.
  */
 export async function copyRows({ source, target, tables, progress }) {
+  // Each side waits for the other, whose disk may be slow.
+  for (const side of [source, target].filter(isPostgres))
+    await sql`set local idle_in_transaction_session_timeout = 0`.execute(side);
   for (const { name } of tables.toReversed())
     await target.deleteFrom(name).execute();
   let total = 0;
