@@ -54,10 +54,7 @@ async function upload(photo) {
   }
 }
 
-/** Tries each waiting photo once, one at a time so that a weak link finishes some. */
-export async function uploadPhotos() {
-  await whenClaimsLoaded();
-  if (!(await sessionToken()) || useClaimDrafts.getState().uploading) return;
+async function uploadInTurn() {
   const tried = new Set();
   const next = () => waitingPhotos().find(({ id }) => !tried.has(id));
   for (let photo = next(); photo; photo = next()) {
@@ -66,6 +63,16 @@ export async function uploadPhotos() {
     change(photo.id, await upload(photo));
   }
   useClaimDrafts.setState({ uploading: null });
+}
+
+let pass;
+
+/** Tries each waiting photo once, one at a time so that a weak link finishes some. A call meanwhile joins that pass. */
+export async function uploadPhotos() {
+  await whenClaimsLoaded();
+  if (!(await sessionToken())) return;
+  if (!useClaimDrafts.getState().uploading) pass = uploadInTurn();
+  await pass;
 }
 
 /** Adds a compressed picture to a draft or claim. A rejection's `code` is `tooLarge` over 10 MB. */

@@ -1,48 +1,84 @@
-import { act } from "@testing-library/react-native";
 import { BackgroundTaskResult } from "expo-background-task";
 import { __choose } from "expo-image-picker";
 
 import { draftClaim, serveCustomer } from "#testing/customers";
 import { openDesk, writeRequest } from "#testing/help";
-import { launch, press, server, setAppState, wait } from "#testing/phone";
+import {
+  launch,
+  press,
+  server,
+  setAppState,
+  setOnline,
+  wait,
+} from "#testing/phone";
 import { runBackgroundTasks } from "#testing/push";
 import { useClaimDrafts } from "~/stores/claimDrafts";
 import { useHelpLog } from "~/stores/helpLog";
 
-/** Puts the app away, where its timers stop, and lets the system give it a turn. */
-async function turnInBackground() {
+const UPLOAD = "POST /claims/:id/photos";
+
+const after = (ms, answer) =>
+  new Promise((resolve) => setTimeout(resolve, ms, answer));
+const storeSlowly = ({ params }) =>
+  after(3000, { data: { id: params.photoId } });
+const requestStatus = () => useHelpLog.getState().entries[0].status;
+const photoState = () => useClaimDrafts.getState().photos[0].uploadState;
+
+/** Puts the app away and gives it a turn. Answers what `read` gives as the turn ends, when the system may suspend it. */
+async function turnInBackground(read, meanwhile) {
   await setAppState("background");
-  jest.clearAllTimers();
-  expect(await act(runBackgroundTasks)).toEqual([BackgroundTaskResult.Success]);
+  const ended = jest.fn();
+  runBackgroundTasks().then((results) => ended(results, read()));
+  await wait();
+  await meanwhile?.();
+  await wait(8000);
+  const [[results, found]] = ended.mock.calls;
+  expect(results).toEqual([BackgroundTaskResult.Success]);
+  return found;
 }
 
-test("a request that could not go is delivered while the app is put away", async () => {
+async function failToSendRequest() {
   server.on("POST /assistance", () => ({ status: 503 }));
   await launch({ path: "help/request" });
   await writeRequest();
   await wait(5000);
+}
 
-  const desk = openDesk();
-  await turnInBackground();
-  const [{ id, status }] = useHelpLog.getState().entries;
-  expect([...desk.keys()]).toEqual([id]);
-  expect(status).toBe("sent");
-});
-
-test("so is a claim's photo", async () => {
+async function submitWithPhoto(upload) {
   serveCustomer();
-  server.on("POST /claims/:id/photos", () => ({ status: 503 }));
+  server.on(UPLOAD, upload);
   await draftClaim();
   __choose([{ width: 4000, height: 3000 }]);
   await press("claim-photo-gallery");
   await press("claim-submit");
-  const states = () =>
-    useClaimDrafts.getState().photos.map(({ uploadState }) => uploadState);
-  expect(states()).toEqual(["failed"]);
+}
 
-  server.on("POST /claims/:id/photos", ({ params }) => ({
-    data: { id: params.photoId },
-  }));
-  await turnInBackground();
-  expect(states()).toEqual(["done"]);
+test("a request that could not go is delivered while the app is put away", async () => {
+  await failToSendRequest();
+  const desk = openDesk();
+  expect(await turnInBackground(requestStatus)).toBe("sent");
+  expect([...desk.keys()]).toEqual([useHelpLog.getState().entries[0].id]);
+});
+
+test("the turn also waits for an attempt that replaces its own", async () => {
+  await failToSendRequest();
+  server.on("POST /assistance", ({ body: { id } }) =>
+    after(3000, { data: { id, status: "sent" } }),
+  );
+  const relink = () => setOnline(false).then(() => setOnline(true));
+  expect(await turnInBackground(requestStatus, relink)).toBe("sent");
+});
+
+test("a claim's photo that failed is sent too", async () => {
+  await submitWithPhoto(() => ({ status: 503 }));
+  expect(photoState()).toBe("failed");
+  server.on(UPLOAD, storeSlowly);
+  expect(await turnInBackground(photoState)).toBe("done");
+});
+
+test("so is one whose upload was under way, and breaks", async () => {
+  await submitWithPhoto(() => after(3000, { status: 503 }));
+  expect(photoState()).toBe("pending");
+  server.on(UPLOAD, storeSlowly);
+  expect(await turnInBackground(photoState)).toBe("done");
 });

@@ -90,7 +90,12 @@ export default function wireCustomers() {
       syncAccount();
       useAdvice.refresh();
     }),
-    onBackgroundTurn(uploadPhotos),
+    onBackgroundTurn(async () => {
+      // An upload that was under way when the app was put away has probably broken.
+      if (useClaimDrafts.getState().uploading) await uploadPhotos();
+      await uploadPhotos();
+      await useClaimDrafts.whenSaved();
+    }),
     useClaimDrafts.subscribe(followDeadlines),
     whileState(
       useClaimDrafts,

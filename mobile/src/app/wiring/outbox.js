@@ -75,13 +75,14 @@ const JOBS = { deliver, follow, cancel };
 function repeat(id, job, beforeEach) {
   let timer;
   let controller;
+  let latest;
 
   function stop() {
     clearTimeout(timer);
     controller?.abort();
   }
 
-  async function attempt(burst) {
+  async function run(burst) {
     stop();
     controller = new AbortController();
     const { signal } = controller;
@@ -92,6 +93,12 @@ function repeat(id, job, beforeEach) {
     );
     if (answer) receiveStatus(id, answer);
     if (!signal.aborted) timer = setTimeout(attempt, PAUSE_MS[job], false);
+  }
+
+  /** Resolves once this attempt has ended, and any that replaced it. */
+  async function attempt(burst) {
+    latest = run(burst);
+    for (let awaited; awaited !== latest;) await (awaited = latest);
   }
 
   return { job, stop, attempt };
@@ -129,10 +136,11 @@ export default function runOutbox() {
   return [
     useHelpLog.subscribe(assign),
     onChanceToSync(() => attemptAll(true)),
-    // No burst: its pauses are timers, which stop in the background.
-    onBackgroundTurn(() =>
-      useHelpLog.whenLoaded().then(() => attemptAll(false)),
-    ),
+    onBackgroundTurn(async () => {
+      await useHelpLog.whenLoaded();
+      await attemptAll(false);
+      await useHelpLog.whenSaved();
+    }),
     () => workers.forEach(({ stop }) => stop()),
   ];
 }
