@@ -16,10 +16,10 @@ async function load() {
   ]);
   const { user, expired } = useAccount.getState();
   // The keychain outlives an uninstall on iOS, and is left behind by a restored backup.
-  if (user && !expired) {
-    if (token) useSession.setState({ token });
-    else useAccount.setState({ expired: true });
-  }
+  if (!user) return;
+  useSession.setState({ token });
+  // A refused token is erased, so one that is there was only unreadable at an earlier start.
+  if (expired !== !token) useAccount.setState({ expired: !token });
 }
 
 /** The token, once the keychain has been read; null when nobody is signed in. */

@@ -3,7 +3,7 @@ import { disk } from "expo-file-system";
 import { __read } from "expo-image-manipulator";
 import { __choose } from "expo-image-picker";
 import { tray } from "expo-notifications";
-import { keychain } from "expo-secure-store";
+import { getItemAsync, keychain } from "expo-secure-store";
 
 import {
   draftClaim,
@@ -161,4 +161,25 @@ test("the good reflexes open with no server and no account", async () => {
   await launch({ path: "advice", settings: { language: "fr" } });
   await press("advice-fire");
   expect(screen.getByText("base des flammes")).toBeOnTheScreen();
+});
+
+test("a keychain that fails at one start does not end the session", async () => {
+  serveCustomer();
+  await draftClaim();
+  const restart = async () => {
+    await kill();
+    await launch({ path: "account" });
+    await wait(2000);
+  };
+
+  await getItemAsync.withImplementation(
+    () => Promise.reject(new Error("Could not decrypt the value")),
+    restart,
+  );
+  expect(screen.getByTestId("sign-in-submit")).toBeOnTheScreen();
+  await restart();
+  expect(screen.queryByTestId("sign-in-submit")).toBeNull();
+  expect(server.received("GET /claims").at(-1).headers.Authorization).toBe(
+    "Bearer token-1",
+  );
 });
