@@ -1,4 +1,5 @@
 import { NavigationContainer } from "@react-navigation/native";
+import { hide } from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo } from "react";
 import { useColorScheme, View } from "react-native";
@@ -14,6 +15,16 @@ import { noteFirstScreen } from "~/network/opportunities";
 import { useSettings } from "~/stores/settings";
 import makeTheme from "~/theme/makeTheme";
 import useSystemFontScale from "~/theme/useSystemFontScale";
+
+const LONGEST_SPLASH_MS = 700;
+
+// The splash covers the moment before the stored theme is known: no white flash at night.
+// Android holds it once in a process, so a start with no screen must not lift it.
+function liftSplash() {
+  const timer = setTimeout(hide, LONGEST_SPLASH_MS);
+  useSettings.whenLoaded().then(hide);
+  return () => clearTimeout(timer);
+}
 
 function useChosenTheme() {
   const chosen = useSettings(({ night, theme }) => (night ? "night" : theme));
@@ -32,6 +43,7 @@ export default function Providers({ children }) {
   const theme = useChosenTheme();
   const { background } = theme.colors;
 
+  useEffect(() => liftSplash(), []);
   useEffect(() => {
     setBackgroundColorAsync(background).catch(() => {});
   }, [background]);

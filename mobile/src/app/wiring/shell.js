@@ -1,4 +1,4 @@
-import { hide, preventAutoHideAsync } from "expo-splash-screen";
+import { preventAutoHideAsync } from "expo-splash-screen";
 
 import i18n, { deviceLanguage } from "~/i18n";
 import { navigate } from "~/navigation/ref";
@@ -11,25 +11,15 @@ import { useHealth } from "~/stores/health";
 import { useRescueCentres } from "~/stores/rescueCentres";
 import { useSettings } from "~/stores/settings";
 
-const LONGEST_SPLASH_MS = 700;
-
 function applyLanguage({ language }) {
   const code = language === "auto" ? deviceLanguage() : language;
   if (i18n.language !== code) i18n.changeLanguage(code);
   globalThis.document?.documentElement.setAttribute("lang", code);
 }
 
-// The splash covers the moment before the stored theme is known: no white flash at night.
-function holdSplash() {
-  preventAutoHideAsync().catch(() => {});
-  const timer = setTimeout(hide, LONGEST_SPLASH_MS);
-  useSettings.whenLoaded().then(hide);
-  return () => clearTimeout(timer);
-}
-
 export default function wireShell() {
+  preventAutoHideAsync().catch(() => {});
   return [
-    holdSplash(),
     useSettings.subscribe(applyLanguage),
     onWrite((written) => useHealth.setState({ storageFailing: !written })),
     onLinkChange((online) => useHealth.setState({ online })),
