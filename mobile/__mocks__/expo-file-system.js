@@ -51,9 +51,6 @@ export class Directory extends Entry {
       ...inside(disk.files.keys()).map((path) => new File(path)),
     ];
   }
-  info() {
-    return { exists: true, files: this.list().map(({ name }) => name) };
-  }
   delete() {
     this.list().forEach((entry) => entry.delete());
     disk.folders.delete(this.path);

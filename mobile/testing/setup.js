@@ -6,6 +6,7 @@ import { join } from "node:path";
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+jest.mock("expo-file-system/legacy", () => require("./legacyFiles"));
 jest.mock("@react-native-community/netinfo", () => require("./netInfo"));
 jest.mock(
   "react-native-safe-area-context",

@@ -98,10 +98,9 @@ export function createCache(files, limitBytes = CACHE_LIMIT_BYTES) {
 
     async clear() {
       await open();
-      for (const entry of [...entries.values()]) {
-        await files.remove(nameOf(entry));
-        forget(entry);
-      }
+      const cleared = [...entries.values()];
+      await files.removeAll();
+      cleared.forEach(forget);
     },
   };
 }

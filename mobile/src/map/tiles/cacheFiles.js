@@ -1,10 +1,12 @@
 import { Directory, File, Paths } from "expo-file-system";
+// The newer API lists and deletes a folder on the JavaScript thread, which MOB would then wait for.
+import { deleteAsync, readDirectoryAsync } from "expo-file-system/legacy";
 
 const folder = () => new Directory(Paths.cache, "chart-v1");
 
 /** The cache's files, by name. */
 export const cacheFiles = {
-  names: async () => (folder().exists ? (folder().info().files ?? []) : []),
+  names: async () => (folder().exists ? readDirectoryAsync(folder().uri) : []),
   read: (name) => new File(folder(), name).bytes(),
   async write(name, bytes) {
     folder().create({ idempotent: true });
@@ -14,4 +16,5 @@ export const cacheFiles = {
     const file = new File(folder(), name);
     if (file.exists) file.delete();
   },
+  removeAll: () => deleteAsync(folder().uri, { idempotent: true }),
 };

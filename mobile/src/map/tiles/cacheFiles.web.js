@@ -13,4 +13,5 @@ export const cacheFiles = {
   read: async (name) => (await database()).get(STORE, name),
   write: async (name, bytes) => (await database()).put(STORE, bytes, name),
   remove: async (name) => (await database()).delete(STORE, name),
+  removeAll: async () => (await database()).clear(STORE),
 };
