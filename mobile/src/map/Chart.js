@@ -16,7 +16,7 @@ import { useTiles } from "./useTiles";
 // The figures come first: the chart starts just after them, or when no position seems to come.
 const START_MS = { withBoat: 50, without: 1000 };
 
-function SizedChart({ size, overlays, onLongPress }) {
+function SizedChart({ size, overlays, hidden, onLongPress }) {
   const { view, following, move, zoomBy, recentre } = useCamera(overlays, size);
   const found = useTiles(view);
   const onHold = useCallback(
@@ -34,6 +34,7 @@ function SizedChart({ size, overlays, onLongPress }) {
         view={view}
         overlays={overlays}
         found={found}
+        hidden={hidden}
         move={move}
         onLongPress={onLongPress}
         fallback={plot}
@@ -52,7 +53,7 @@ function SizedChart({ size, overlays, onLongPress }) {
 
 /**
  * The home map, which fills its parent and follows the boat until the user pans: the phone's
- * own map where it can show our tiles, else the plot.
+ * own map where it can show our tiles, else the plot. It is `hidden` while another screen covers it.
  */
 export default function Chart(props) {
   const { t } = useTranslation("chart");

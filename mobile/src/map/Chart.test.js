@@ -315,6 +315,34 @@ describe("with a map that the phone can show", () => {
     expect(screen.getByTestId("map-point")).toHaveTextContent(/48° 30\.000' N/);
   });
 
+  test("on Android, shapes are only ever added after the last one", async () => {
+    await openNativeMap({ ...OFF_BREST, speed: 0.01 });
+    const children = () =>
+      map().findAll(({ type }) => /^(Marker|Polyline|MapCircle)$/.test(type));
+    const inserted = [];
+    for (const [lon, speed, course] of [
+      [-4.7875, 3, 90],
+      [-4.787, 3, 90],
+      [-4.7865, 3, 140],
+      [-4.7865, 0.01, 140],
+    ]) {
+      const before = children();
+      await wait(1000);
+      await gpsFix({ ...OFF_BREST, lon, speed, course });
+      const kept = children().map((child) => before.includes(child));
+      inserted.push(kept.join().includes("false,true"));
+    }
+    expect(inserted.includes(true)).toBe(Platform.OS === "ios");
+  });
+
+  test("on Android, the map is made afresh after another screen", async () => {
+    await openNativeMap(OFF_BREST);
+    await press("map-help");
+    expect(drawn("native-map") === null).toBe(Platform.OS === "android");
+    await press("header-back");
+    expect(map().props.initialRegion.latitude).toBeCloseTo(OFF_BREST.lat, 2);
+  });
+
   test("across 180°, no line goes round the world and a pan keeps the zoom", async () => {
     serveTiles();
     await openNativeMap({ lat: -16.8, lon: 179.999 });

@@ -91,15 +91,14 @@ function TiledMap({ view, overlays, unpacked, move, onLongPress }) {
   );
 }
 
-function MapOrFallback({ found, fallback, ...props }) {
+function MapOrFallback({ found, fallback, hidden, ...props }) {
   const unpacked = useUnpacked(props.view, found);
   // Android reads `userInterfaceStyle` only as the map is made.
   const { dark } = useAppTheme();
-  return unpacked ? (
-    <TiledMap key={dark} unpacked={unpacked} {...props} />
-  ) : (
-    fallback
-  );
+  if (!unpacked) return fallback;
+  // Back from under another screen, Android's map would draw the shapes that it had as it left.
+  if (hidden && Platform.OS === "android") return null;
+  return <TiledMap key={dark} unpacked={unpacked} {...props} />;
 }
 
 /** The phone's own map under our tiles, or the `fallback` where it would crash or stay blank. */

@@ -1,3 +1,4 @@
+import { Fragment } from "react";
 import { Platform } from "react-native";
 import { Circle, Marker, Polyline } from "react-native-maps";
 import Svg, { G } from "react-native-svg";
@@ -53,26 +54,27 @@ function BoatPin({ boat, colours }) {
   );
 }
 
-const Line = ({ points, colour, width = 2, ...props }) =>
+const line = (name, points, colour, props) =>
   splitAt180(points).map((part, at) => (
     <Polyline
-      key={at}
+      key={`${name} ${at}`}
       coordinates={part.map(toCoordinate)}
       strokeColor={colour}
-      strokeWidth={width}
+      strokeWidth={2}
       {...props}
     />
   ));
 
-const Accuracy = ({ position, metres, colour }) =>
-  metres > 0 ? (
+const circle = (name, position, metres, colour) =>
+  metres > 0 && (
     <Circle
+      key={`circle ${name}`}
       center={toCoordinate(position)}
       radius={metres}
       fillColor={`${colour}1a`}
       strokeColor={`${colour}73`}
     />
-  ) : null;
+  );
 
 /** What the plot's Overlays draws, as the native map's own shapes. */
 export default function NativeOverlays({ zoom, overlays, colours }) {
@@ -86,43 +88,37 @@ export default function NativeOverlays({ zoom, overlays, colours }) {
       vectorPoints(boat, zoom) * metresPerPoint(boat.lat, zoom),
       course,
     );
+  const shapes = [
+    line("track", thinTrack(track), colours.track, { strokeWidth: 2.5 }),
+    ahead && line("vector", [boat, ahead], colours.boat),
+    target &&
+      line(
+        "target",
+        [boat, target],
+        boat.stale ? colours.old : markColour(target, colours),
+        { lineDashPattern: [6, 5] },
+      ),
+    boat && circle("boat", boat, boat.accuracyM, boatColour(boat, colours)),
+    ...marks.map((mark) => [
+      circle(mark.id, mark, mark.radiusM, markColour(mark, colours)),
+      <Pin
+        key={`${mark.id} ${mark.label} ${colours.halo}`}
+        position={mark}
+        width={96}
+        height={64}
+      >
+        <MarkSymbol mark={mark} colours={colours} />
+      </Pin>,
+    ]),
+  ]
+    .flat()
+    .filter(Boolean);
+  // On Android a shape inserted before another takes its slot, and the other can never be removed
+  // (react-native-maps issue 5977). So a new set replaces them all, and the boat's pin comes last.
   return (
-    <>
-      <Line points={thinTrack(track)} colour={colours.track} width={2.5} />
-      {ahead && <Line points={[boat, ahead]} colour={colours.boat} />}
-      {target && (
-        <Line
-          points={[boat, target]}
-          colour={boat.stale ? colours.old : markColour(target, colours)}
-          lineDashPattern={[6, 5]}
-        />
-      )}
-      {boat && (
-        <>
-          <Accuracy
-            position={boat}
-            metres={boat.accuracyM}
-            colour={boatColour(boat, colours)}
-          />
-          <BoatPin boat={boat} colours={colours} />
-        </>
-      )}
-      {marks.flatMap((mark) => [
-        <Accuracy
-          key={mark.id}
-          position={mark}
-          metres={mark.radiusM}
-          colour={markColour(mark, colours)}
-        />,
-        <Pin
-          key={`${mark.id} ${mark.label} ${colours.halo}`}
-          position={mark}
-          width={96}
-          height={64}
-        >
-          <MarkSymbol mark={mark} colours={colours} />
-        </Pin>,
-      ])}
-    </>
+    <Fragment key={ANDROID && shapes.map(({ key }) => key).join()}>
+      {shapes}
+      {boat && <BoatPin boat={boat} colours={colours} />}
+    </Fragment>
   );
 }

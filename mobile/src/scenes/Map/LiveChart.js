@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 
@@ -10,6 +11,7 @@ import { usePosition } from "~/stores/position";
 import PointDialog from "./PointDialog";
 
 export default function LiveChart() {
+  const focused = useIsFocused();
   const boat = useBoatOverlay();
   const track = useWhileFocused(usePosition, (state) => state.track);
   const mobMarks = useMobMarks();
@@ -27,7 +29,7 @@ export default function LiveChart() {
   return (
     // The figures matter more than the picture, and outlive it.
     <ErrorBoundary fallback={null}>
-      <Chart overlays={overlays} onLongPress={setPoint} />
+      <Chart overlays={overlays} hidden={!focused} onLongPress={setPoint} />
       {point && (
         <PointDialog
           point={point}
