@@ -1,5 +1,7 @@
 // A request or a call as the phone keeps it. `message` is what the desk receives;
 // `madeAt`, `deliveredAt`, `textedAt` and `withdrawnAt` are milliseconds on the phone's clock.
+import { bestFix, errorM } from "../position/error.js";
+import { GOOD_ACCURACY_M } from "../position/pipeline.js";
 import { assistText } from "./assistText.js";
 
 const DESK_TIMES = [
@@ -67,17 +69,25 @@ export const textOf = (
     fix && !stale ? Date.parse(fix.timestamp) + ageMs : now - clockLeadMs,
   );
 
+function isBetter(fix, message) {
+  if (message.lat === null) return true;
+  const gapMs = Date.parse(fix.timestamp) - Date.parse(message.fixAt);
+  if (gapMs > FRESH_ENOUGH_MS) return fix.accuracyM < errorM(message, gapMs);
+  return (
+    message.accuracyM > GOOD_ACCURACY_M && fix.accuracyM < message.accuracyM / 2
+  );
+}
+
 /**
- * Gives an entry the live fix if its own position is missing or old. A text is
- * the only word that the desk may get, so this is worth the risk that it no
- * longer matches a twin whose reply was lost.
+ * Gives an entry a better fix if its own position is missing, old or coarse. A text
+ * tells no accuracy and is the only word that the desk may get, so this is worth the
+ * risk that it no longer matches a twin whose reply was lost.
  */
-export function withUsablePosition(entry, { fix, stale }) {
-  const { fixAt } = entry.message;
+export function withUsablePosition(entry, { fix, goodFix, stale }) {
   if (!fix || stale) return entry;
-  if (Date.parse(fix.timestamp) - Date.parse(fixAt) <= FRESH_ENOUGH_MS)
-    return entry;
-  return { ...entry, message: { ...entry.message, ...positionFields(fix) } };
+  const best = bestFix([fix, goodFix], fix.receivedAt);
+  if (!isBetter(best, entry.message)) return entry;
+  return { ...entry, message: { ...entry.message, ...positionFields(best) } };
 }
 
 /** Takes in a status from the desk. Statuses may come in any order, and nothing is ever undone. */

@@ -77,6 +77,27 @@ test("a text takes the live fix only when the request's own is missing or old", 
   assert.equal(latitude(unplaced, { ...live(1000), stale: true }), null);
 });
 
+test("a text never carries a coarse position when a better one is at hand", () => {
+  const fix = (ms, lat, accuracyM) => ({
+    ...fixAt(NOW + ms, lat),
+    accuracyM,
+    receivedAt: ms,
+  });
+  const texted = (own, position) =>
+    withUsablePosition(anEntry({ position: { fix: own, ageMs: 0 } }), position)
+      .message.lat;
+  const coarse = fix(0, 48, 2500);
+
+  assert.equal(texted(coarse, { fix: fix(15_000, 49, 5) }), 49);
+  assert.equal(texted(coarse, { fix: fix(15_000, 49, 2000) }), 48);
+  assert.equal(
+    texted(coarse, { fix: coarse, goodFix: fix(-20_000, 47, 5) }),
+    47,
+  );
+  assert.equal(texted(fix(0, 48, 5), { fix: fix(70_000, 49, 2500) }), 48);
+  assert.equal(texted(fix(0, 48, 5), { fix: fix(3600_000, 49, 2500) }), 49);
+});
+
 test("statuses give the same result in any order, however often repeated", () => {
   const seen = { status: "acknowledged", acknowledgedAt: iso(NOW + 1000) };
   const passed = { ...seen, passedToRescueAt: iso(NOW + 2000) };

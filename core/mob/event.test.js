@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { bestFix } from "../position/error.js";
 import {
   addSighting,
   advance,
@@ -9,7 +10,7 @@ import {
   takeFix,
   wake,
 } from "./event.js";
-import { bestFix, markDoubt } from "./marks.js";
+import { markDoubt } from "./marks.js";
 import {
   SPLASH,
   START,
@@ -109,6 +110,19 @@ test("guidance follows the fix that comes as a pocketed phone is unlocked", () =
   const slow = fixArrives(eventAt(fixAt(-110)), 20, east(390));
   assert.equal(followedMark(slow), slow.marks[0]);
   assert.equal(slow.offeredId, slow.marks[1].id);
+});
+
+test("so it does when the boat was stopped as the phone was pocketed", () => {
+  const stopped = eventAt(fixAt(-90, { speedMs: 0 }));
+  const underWay = fixArrives(stopped, 1, { ...east(455), speedMs: 5 });
+  assert.equal(followedMark(underWay).lon, east(455).lon);
+  assert.equal(fixArrives(stopped, 1, { speedMs: 0 }).marks.length, 1);
+});
+
+test("where the boat stops after running on is not offered as the splash", () => {
+  const event = eventAt(fixAt(-12, { speedMs: 5 }));
+  const later = fixArrives(event, 60, { ...east(350), speedMs: 0 });
+  assert.equal(later.marks.length, 1);
 });
 
 test("a fix long after the press is no better than an old mark", () => {

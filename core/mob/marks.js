@@ -1,3 +1,5 @@
+import { distanceM } from "../geo.js";
+import { errorM } from "../position/error.js";
 import {
   GOOD_ACCURACY_M,
   STALE_AFTER_MS,
@@ -8,26 +10,6 @@ import {
 const RECENT_MS = 600_000;
 // A smaller error is not worth troubling the helm with another mark.
 const TOLERABLE_ERROR_M = 100;
-// What we allow for the boat's movement when its speed is unknown, or was nil.
-const USUAL_SPEED_MS = 3;
-const LEAST_SPEED_MS = 1;
-
-/** How far from the truth a fix may be, `gapMs` before or after it was taken. */
-function errorM(fix, gapMs) {
-  const speed = Math.max(fix.speedMs ?? USUAL_SPEED_MS, LEAST_SPEED_MS);
-  return fix.accuracyM + (speed * Math.abs(gapMs)) / 1000;
-}
-
-/** The fix that is likely nearest to the boat now, so a coarse one never hides a good one. */
-export function bestFix(fixes, steady) {
-  const score = (fix) => errorM(fix, fixAgeMs(fix, steady));
-  return fixes
-    .filter(Boolean)
-    .reduce(
-      (best, fix) => (best && score(best) <= score(fix) ? best : fix),
-      null,
-    );
-}
 
 /**
  * Gives a mark its position. `gapMs` is the time from the press to the fix:
@@ -63,12 +45,16 @@ export function markDoubt(mark) {
   return mark.accuracyM > GOOD_ACCURACY_M ? "coarse" : null;
 }
 
+const isMuchBetter = (fixErrorM, markErrorM) =>
+  markErrorM > TOLERABLE_ERROR_M && fixErrorM < markErrorM / 2;
+
 /** Whether a later fix is a much better guess at the splash than a doubtful mark. */
 export function improves(fix, mark, gapMs) {
-  return (
-    markDoubt(mark) !== null &&
-    fix.accuracyM <= GOOD_ACCURACY_M &&
-    mark.errorM > TOLERABLE_ERROR_M &&
-    errorM(fix, gapMs) < mark.errorM / 2
-  );
+  if (markDoubt(mark) === null || fix.accuracyM > GOOD_ACCURACY_M) return false;
+  if (isMuchBetter(errorM(fix, gapMs), mark.errorM)) return true;
+  // The boat may have gathered way since the mark's fix: the run between the two tells.
+  const runM = distanceM(mark, fix) - mark.accuracyM - fix.accuracyM;
+  const beforePressM = (runM * mark.fixAgeMs) / (mark.fixAgeMs + gapMs);
+  const sincePressM = fix.accuracyM + runM - beforePressM;
+  return isMuchBetter(Math.max(errorM(fix, gapMs), sincePressM), beforePressM);
 }

@@ -5,6 +5,8 @@ export const FASTEST_BOAT_MS = 60;
 export const MOTION_WINDOW_MS = 30_000;
 const SHORTEST_LEG_MS = 900;
 const STOPPED_AFTER_MS = 10_000;
+const CRAWL_SPEED_MS = 1;
+const STOPPED = { speedMs: 0, courseDeg: null };
 const NORTHERLY_DEG = 30;
 const UNKNOWN = { speedMs: null, courseDeg: null };
 
@@ -21,7 +23,7 @@ function derive(fix, recent) {
         : { speedMs, courseDeg: bearingDeg(from, fix) };
     }
     if (index === 0 && ms >= STOPPED_AFTER_MS && !isUnderWay(speedMs)) {
-      return { speedMs: 0, courseDeg: null };
+      return STOPPED;
     }
   }
   return UNKNOWN;
@@ -29,14 +31,36 @@ function derive(fix, recent) {
 
 const given = (value) => (Number.isFinite(value) && value >= 0 ? value : null);
 
+const isBlank = ({ speed, heading }, platform) =>
+  platform === "android" && heading === 0 && speed === 0;
+
+/** The speed that the receiver gave, or null. */
+export const givenSpeed = (coords, platform) =>
+  isBlank(coords, platform) ? null : given(coords.speed);
+
+/** Whether the receiver's last speed was low, and the boat has stayed within the GPS error since. */
+function hasStopped(fix, recent) {
+  const last = recent
+    .filter(({ givenSpeedMs }) => givenSpeedMs !== null)
+    .at(-1);
+  return (
+    last?.givenSpeedMs <= CRAWL_SPEED_MS &&
+    distanceM(last, fix) < last.accuracyM + fix.accuracyM
+  );
+}
+
 /**
  * Speed and course of a reading. "Unknown" is −1 on iOS, null in browsers and
  * 0 on Android, where it looks like due north; what is unknown is derived from
- * `recent` good fixes (`{ lat, lon, accuracyM, at }`), or stays null.
+ * `recent` good fixes (`{ lat, lon, accuracyM, at, givenSpeedMs }`), or stays null.
  */
-export function readMotion({ speed, heading }, platform, fix, recent) {
+export function readMotion(coords, platform, fix, recent) {
+  // Android gives a stop as it gives "unknown", and the last 30 s would still show way on.
+  if (isBlank(coords, platform) && hasStopped(fix, recent)) return STOPPED;
+
+  const { speed, heading } = coords;
   const zeroHeading = platform === "android" && heading === 0;
-  const speedMs = zeroHeading && speed === 0 ? null : given(speed);
+  const speedMs = givenSpeed(coords, platform);
   const courseDeg = zeroHeading ? null : given(heading);
   if (speedMs != null && courseDeg != null)
     return {

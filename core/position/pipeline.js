@@ -1,5 +1,10 @@
 import { distanceM } from "../geo.js";
-import { FASTEST_BOAT_MS, MOTION_WINDOW_MS, readMotion } from "./motion.js";
+import {
+  FASTEST_BOAT_MS,
+  givenSpeed,
+  MOTION_WINDOW_MS,
+  readMotion,
+} from "./motion.js";
 import { timeReading } from "./timing.js";
 
 /** A fix older than this means that the GPS is lost. */
@@ -84,7 +89,11 @@ export function acceptReading(state, reading, now) {
   const recent = state.recent.filter(
     (earlier) => earlier.at < at && at - earlier.at <= MOTION_WINDOW_MS,
   );
-  const sample = { ...place, at };
+  const sample = {
+    ...place,
+    at,
+    givenSpeedMs: givenSpeed(coords, now.platform),
+  };
   const fix = {
     ...place,
     ...readMotion(coords, now.platform, sample, good ? recent : []),
@@ -101,6 +110,8 @@ export function acceptReading(state, reading, now) {
 
 /** A fix kept from an earlier run, placed on this run's steady clock. It is never live. */
 export function reviveFix({ fix, savedAt }, now) {
-  const ageMs = Math.max(now.wall - savedAt, STALE_AFTER_MS + 1);
+  // With the clock set back since, it may be of any age.
+  const oldMs = now.wall < savedAt ? OBSOLETE_AFTER_MS : STALE_AFTER_MS;
+  const ageMs = Math.max(now.wall - savedAt, oldMs + 1);
   return { ...fix, receivedAt: now.steady - ageMs };
 }

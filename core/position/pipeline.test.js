@@ -11,6 +11,7 @@ import {
   fixAgeMs,
   isStale,
   NO_POSITION,
+  OBSOLETE_AFTER_MS,
   reviveFix,
 } from "./pipeline.js";
 import { extendTrack } from "./track.js";
@@ -90,6 +91,17 @@ test("Android's course 0 is north only when the track agrees", () => {
   }
 });
 
+test("on Android, a boat that slows to a stop reads stopped at once, until it moves", () => {
+  const { at } = phone({ platform: "android" });
+  let metres = 0;
+  [...Array(30).fill(3), 2.5, 2, 1.5, 1, 0.5].forEach((speed, second) =>
+    at(second, { ...east((metres += speed)), speed, heading: 90 }),
+  );
+  for (let second = 35; second < 100; second++)
+    assert.deepEqual(shown(at(second, east(metres))), ["0.0 kn", "—"]);
+  assert.equal(formatCourse(at(104, east(metres + 20))), "090°");
+});
+
 test("a coarse or jumping fix does not displace a fresh one, until that one ages", () => {
   const { at } = phone();
   const good = at(0, HERE);
@@ -132,12 +144,12 @@ test("a fix cached by the system is old, and never replaces a newer one", () => 
   assert.equal(at(2, cached), live);
 });
 
-test("a fix from an earlier run is old even if the clock was set back", () => {
+test("a fix from an earlier run is of no use if the clock was set back", () => {
   const revived = reviveFix(
     { fix: HERE, savedAt: START + 60_000 },
     { wall: START, steady: 0 },
   );
-  assert.ok(isStale(revived, 0));
+  assert.ok(fixAgeMs(revived, 0) > OBSOLETE_AFTER_MS);
 });
 
 test("a week rollover is undone", () => {

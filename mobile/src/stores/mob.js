@@ -4,7 +4,7 @@ import { create } from "zustand";
 import * as rules from "#core/mob/event.js";
 import { guidanceFor } from "#core/mob/guidance.js";
 import * as logbook from "#core/mob/logbook.js";
-import { bestFix } from "#core/mob/marks.js";
+import { bestFix } from "#core/position/error.js";
 import { steadyNow } from "~/device/clock";
 import createSignal from "~/device/createSignal";
 import { createEventWriter, readEvents } from "~/storage/mobEvents";
