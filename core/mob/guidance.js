@@ -1,6 +1,6 @@
 import { validCourse } from "../format/units.js";
 import { bearingDeg, distanceM, wrap180 } from "../geo.js";
-import { fixAgeMs, isStale } from "../position/pipeline.js";
+import { fixAgeMs, GOOD_ACCURACY_M, isStale } from "../position/pipeline.js";
 import { estimateDrift } from "./drift.js";
 import { followedMark, sightingsOf } from "./event.js";
 import { isPlaced } from "./marks.js";
@@ -11,6 +11,8 @@ export const CLOSE_M = 1000;
 const NO_DIRECTION_M = 1;
 const ALONGSIDE_M = 15;
 const TURN_STEP_DEG = 5;
+// Nearer than this many times its error, a fix can put the bearing out by 15° or more.
+const ERRORS_AWAY = 4;
 
 /** Where the helm may steer for the casualty being followed: `{ mark, sighting, estimate }`. */
 function destinations(event) {
@@ -38,7 +40,7 @@ export function helmOrder(turnDeg) {
 
 /**
  * The way from the boat to a point, or null without both. `turnDeg` (negative to
- * the left) is null unless the fix is live and has a course.
+ * the left) is null unless the fix is live, has a course and is not `vague`.
  */
 export function guide(point, fix, steady) {
   if (!fix || !isPlaced(point)) return null;
@@ -46,14 +48,19 @@ export function guide(point, fix, steady) {
   const bearing = metres < NO_DIRECTION_M ? null : bearingDeg(fix, point);
   const old = isStale(fix, steady);
   const course = validCourse(fix);
-  const alongside = !old && metres < ALONGSIDE_M;
-  const steerable = !old && !alongside && course !== null;
+  const { accuracyM } = fix;
+  const vague = accuracyM > GOOD_ACCURACY_M && metres < ERRORS_AWAY * accuracyM;
+  const sure = !old && !vague;
+  const alongside = sure && metres < ALONGSIDE_M;
+  const steerable = sure && !alongside && course !== null;
   return {
     distanceM: metres,
     bearingDeg: bearing,
     turnDeg: steerable ? wrap180(bearing - course) : null,
     alongside,
     old,
+    vague,
+    accuracyM,
     ageMs: fixAgeMs(fix, steady),
   };
 }

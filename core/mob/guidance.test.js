@@ -77,6 +77,14 @@ test("a fix 11 s old gives old figures and no turn", () => {
   );
 });
 
+test("a coarse fix gives no turn and is never alongside, unless the mark is far beyond its error", () => {
+  const coarse = { accuracyM: 300 };
+  const { vague, alongside, turnDeg } = from(8, coarse);
+  assert.deepEqual([vague, alongside, turnDeg], [true, false, null]);
+  assert.equal(from(600, coarse).turnDeg, null);
+  assert.notEqual(from(2000, coarse).turnDeg, null);
+});
+
 test("on the mark itself there is no direction", () => {
   const { bearingDeg, turnDeg, alongside } = from(0);
   assert.deepEqual([bearingDeg, turnDeg, alongside], [null, null, true]);

@@ -10,10 +10,11 @@ const LONGEST_MS = 30_000;
 // Time to finish a sentence before a change of situation is announced.
 const SHORTEST_MS = 5000;
 
-/** What there is to say: "unknown", "old", "alongside" or "steer". */
+/** What there is to say: "unknown", "old", "vague", "alongside" or "steer". */
 export function situation(guidance) {
   if (!guidance) return "unknown";
   if (guidance.old) return "old";
+  if (guidance.vague) return "vague";
   return guidance.alongside ? "alongside" : "steer";
 }
 

@@ -134,6 +134,16 @@ test("after a sleep with no fix the figures are old at once, and the voice says 
   expect(sentences()).toEqual([expect.stringMatching(/^GPS lost/)]);
 });
 
+test("when only coarse fixes come, the screen and the voice say so", async () => {
+  await fallOverboard();
+  await sailTo(100);
+  sleep(200_000);
+  await gpsFix({ ...OFF_BREST, accuracy: 300 });
+  await wait(1100);
+  expect(shown("mob-state-vague")).toHaveTextContent(/Weak GPS.*±300 m/);
+  expect(sentences().at(-1)).toMatch(/^Weak GPS/);
+});
+
 test("leaving the screen keeps everything running, and the end stops everything", async () => {
   await fallOverboard();
   await press("header-back");

@@ -42,6 +42,7 @@ function sentence(event, { way, kind }) {
   const words = {
     unknown: () => [t("unknown")],
     old: () => [t("old"), ...figures(way)],
+    vague: () => [t("vague"), ...figures(way)],
     alongside: () => [t("alongside")],
     steer: () => figures(way),
   }[situation(way)]();

@@ -2,6 +2,7 @@ import { useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import {
+  formatAccuracy,
   formatAge,
   formatBearing,
   formatDistance,
@@ -27,6 +28,7 @@ function Banner() {
           ? formatMetres(way.distanceM)
           : formatDistance(way.distanceM, options),
         kind === "estimate" && t("target.estimate"),
+        way.vague && formatAccuracy(way.accuracyM, options),
         way.old && t("banner.old", { age: formatAge(way.ageMs, options) }),
       ]
     : [t("helm.unknown")];

@@ -2,7 +2,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { formatAge, formatElapsed } from "#core/format/index.js";
+import {
+  formatAccuracy,
+  formatAge,
+  formatElapsed,
+} from "#core/format/index.js";
 import { helmOrder } from "#core/mob/guidance.js";
 import { situation } from "#core/mob/voice.js";
 import Icon from "~/components/Icon";
@@ -14,6 +18,7 @@ const ARROW = 48;
 const STATES = {
   unknown: { icon: "satellite-variant", tone: "warning" },
   old: { icon: "crosshairs-off", tone: "warning" },
+  vague: { icon: "crosshairs-off", tone: "warning" },
   alongside: { icon: "eye", tone: "success" },
   steer: { icon: "compass-outline", tone: "neutral" },
 };
@@ -37,6 +42,7 @@ function Arrow({ turnDeg, color }) {
 export default function Helm({ way, elapsedMs }) {
   const { t, i18n } = useTranslation("mob");
   const { tones } = useAppTheme();
+  const format = { language: i18n.language };
   const order = way?.turnDeg != null && helmOrder(way.turnDeg);
   const state = situation(way);
   const tone = order ? "primary" : STATES[state].tone;
@@ -59,7 +65,8 @@ export default function Helm({ way, elapsedMs }) {
           {order
             ? t(`helm.${order.side}`, order)
             : t(`helm.${state}`, {
-                age: formatAge(way?.ageMs, { language: i18n.language }),
+                age: formatAge(way?.ageMs, format),
+                accuracy: formatAccuracy(way?.accuracyM, format),
               })}
         </Text>
       </View>

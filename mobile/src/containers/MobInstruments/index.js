@@ -26,7 +26,7 @@ export default function MobInstruments({ guidance }) {
   const width = useContentWidth();
 
   const { event, kind, way } = guidance;
-  const muted = way?.old;
+  const muted = way?.old || way?.vague;
   const miles = formatDistance(way?.distanceM, { language: i18n.language });
   const close = Boolean(way) && way.distanceM < CLOSE_M;
   const target = kind === "mark" && event.marks.length > 1 ? "numbered" : kind;
