@@ -164,6 +164,18 @@ test("special closures, from a time of day or for whole days", () => {
   );
 });
 
+test("what a closure leaves of a night is listed on its own day", () => {
+  const schedule = weekdays(["22:00-06:00"], {
+    closures: [{ from: "2027-01-08", to: "2027-01-08" }],
+  });
+  assert.deepEqual(
+    describeComingWeek(schedule, at("2027-01-07T08:00Z"))
+      .slice(0, 3)
+      .map(({ day, periods }) => `${day} ${periods}`),
+    ["Thursday 22:00–24:00", "Friday Closed", "Saturday 00:00–06:00"],
+  );
+});
+
 test("a boat in Tahiti gets the insurer's day, and its own time too", () => {
   process.env.TZ = "Pacific/Tahiti";
   assert.deepEqual(describeOpening(OFFICE, at("2027-01-10T12:00-10:00")), {

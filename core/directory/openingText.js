@@ -132,10 +132,14 @@ export function describeComingWeek(schedule, { now, timeZone, language }) {
   const words = WORDS[language];
   const today = dayOf(toWall(now, timeZone));
   return WEEKDAYS.map((_, index) => {
-    const { spans, reason } = openingsOn(schedule, today + index);
-    const periods = spans.map((span) => spanText(span, words));
+    const day = today + index;
+    const { spans, reason } = openingsOn(schedule, day);
+    // What a closure leaves of a night may start on the next day.
+    const periods = [...openingsOn(schedule, day - 1).spans, ...spans]
+      .filter(([start]) => dayOf(start) === day)
+      .map((span) => spanText(span, words));
     return {
-      day: weekdayName(weekdayOfDay(today + index), language),
+      day: weekdayName(weekdayOfDay(day), language),
       periods: periods.length > 0 ? periods : [words.shut],
       note: reason && words[reason],
     };

@@ -81,6 +81,23 @@ test("reads numbers as typed, and as a spreadsheet leaves them", () => {
   }
 });
 
+test("an overseas number keeps its own calling code, wherever in France it is typed", () => {
+  for (const home of ["FR", "MQ", "GP", "YT"]) {
+    for (const [typed, number] of [
+      ["05 96 70 92 92", "+596596709292"],
+      ["269612345", "+262269612345"],
+      ["0263 01 23 45", "+262263012345"],
+      ["05 08 41 12 34", "+508411234"],
+      ["01 99 00 12 34", "+33199001234"],
+    ]) {
+      assert.equal(readTypedNumber(typed, home), number);
+      assert.equal(readTypedNumber(shownNumber(number, home), home), number);
+    }
+  }
+  const voip = "+590976123456";
+  assert.equal(readTypedNumber(shownNumber(voip, "GP"), "GP"), voip);
+});
+
 test("every bundled rescue number is valid, and none is fiction", () => {
   for (const { phone, country } of centres.items.filter(
     (centre) => centre.phone,

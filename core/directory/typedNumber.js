@@ -5,7 +5,21 @@ import { dialledNumber } from "./phone.js";
 const PHONE_CHARACTERS = /^[\d\s+().\-‐-―/]+$/;
 const SHORT_NUMBER = /^[1-9]\d{1,3}$|^11\d{4}$/;
 // One national plan, but several calling codes: 0262… written in Paris is +262 262….
-const FRENCH_PLAN = ["FR", "RE", "GP", "MQ", "GF"];
+const FRENCH_PLAN = ["FR", "RE", "YT", "GP", "MQ", "GF"];
+// Overseas landlines, which libphonenumber also accepts under +33.
+const OVERSEAS = [
+  [/^0?(26[39]\d{6})$/, "+262$1"],
+  [/^0?(596\d{6})$/, "+596$1"],
+  [/^0?508(\d{6})$/, "+508$1"],
+];
+
+/** The `[digits, country]` pairs that a number may be read as, the likeliest first. */
+function readingsOf(number, country) {
+  if (!FRENCH_PLAN.includes(country)) return [[number, country]];
+  const overseas = OVERSEAS.find(([pattern]) => pattern.test(number));
+  if (overseas) return [[number.replace(...overseas)]];
+  return [country, ...FRENCH_PLAN].map((where) => [number, where]);
+}
 
 /**
  * Reads a number as people type it and as spreadsheets spoil it (no leading zero, no plus).
@@ -18,10 +32,9 @@ export function readTypedNumber(typed, country) {
   const number = dialledNumber(text);
   if (SHORT_NUMBER.test(number)) return number;
 
-  const countries = FRENCH_PLAN.includes(country) ? FRENCH_PLAN : [country];
   // With fewer digits, a national number with a typo could pass for a foreign one.
   const lostItsPlus = /^[1-9]\d{10,}$/.test(number);
-  const readings = countries.map((where) => [number, where]);
+  const readings = readingsOf(number, country);
   if (lostItsPlus) readings.push([`+${number}`]);
   for (const [digits, where] of readings) {
     const parsed = parsePhoneNumberFromString(digits, where);

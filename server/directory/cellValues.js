@@ -69,6 +69,15 @@ export function timeOf(hour, minute = 0, half) {
   return `${pad(half ? (hour % 12) + afternoon : Number(hour))}:${pad(minute)}`;
 }
 
+/** "9-5", "2-6pm", "1pm-5" and "1:30-5" mean afternoons; a night is written 22:00-06:00. */
+function mayMeanAfternoon(typed, parts, from, to) {
+  const [fromHour, , fromHalf, toHour, , toHalf] = parts;
+  if (toHalf) return !fromHalf;
+  if (to === "00:00" || to >= "12:00" || toHour.startsWith("0")) return false;
+  if (to < from) return from < "13:00" || Boolean(fromHalf);
+  return /^[1-6]$/.test(fromHour) && !fromHalf && !typed.includes("h");
+}
+
 /** A day's periods, from such as `09:00-12:30, 14:00-18:00`, `9h à 18h`, `24h` or `closed`. */
 export function readPeriods(text) {
   const word = squeezed(text);
@@ -79,18 +88,11 @@ export function readPeriods(text) {
   const rest = text
     .toLowerCase()
     .replace(/\s+/g, " ")
-    .replace(PERIOD, (_, ...parts) => {
+    .replace(PERIOD, (typed, ...parts) => {
       const [from, to] = [parts.slice(0, 3), parts.slice(3, 6)].map((part) =>
         timeOf(...part),
       );
-      // "9-5" and "2-6pm" mean afternoons; a night is written 22:00-06:00.
-      const morning = (time) => time > "00:00" && time < "12:00";
-      ambiguous ||= parts[5]
-        ? !parts[2]
-        : from < "13:00" &&
-          morning(to) &&
-          to < from &&
-          !parts[3].startsWith("0");
+      ambiguous ||= mayMeanAfternoon(typed, parts, from, to);
       periods.push(`${from}-${to}`);
       return "";
     });

@@ -60,11 +60,12 @@ function readClosure(typed) {
   }
   const text = withMonthNumbers(asSeen(typed).toLowerCase());
   const moments = [...text.matchAll(MOMENT)].map(momentOf);
-  const rest = squeezed(text.replace(MOMENT, ""));
+  const rest = text.replace(MOMENT, "");
+  // Two dates with nothing of the kind between them may be two days, and not all those between.
+  const isRange = moments.length === 2 && /to|au|[-–—→]/.test(rest);
   if (
-    moments.length === 0 ||
-    moments.length > 2 ||
-    !/^(from|du|le)?(to|au)?$/.test(rest)
+    (moments.length !== 1 && !isRange) ||
+    !/^(from|du|le)?(to|au)?$/.test(squeezed(rest))
   ) {
     throw new CellError(
       typed,

@@ -118,6 +118,11 @@ export function toCells(contact, country) {
   return Object.fromEntries(cells);
 }
 
+const CLOSURES_NEED_HOURS = {
+  en: "A closure needs weekly hours. Fill in the days, or empty this cell.",
+  fr: "Une fermeture suppose des horaires. Remplissez les jours, ou videz cette cellule.",
+};
+
 /** The reverse: `{ input, problems }`, with a `{ column, message }` for each cell that cannot be read. */
 export function fromCells(cells, country) {
   const input = {};
@@ -138,6 +143,10 @@ export function fromCells(cells, country) {
     if (path[1] === "week" && text) scheduled = true;
   }
   // With all seven days blank, the contact has no schedule: that is not the same as never open.
-  if (!scheduled) input.schedule = null;
+  if (!scheduled) {
+    if (input.schedule.closures?.length)
+      problems.push({ column: "closures", message: CLOSURES_NEED_HOURS });
+    input.schedule = null;
+  }
   return { input, problems };
 }

@@ -3,7 +3,7 @@ import { readFile, rename, stat, writeFile } from "node:fs/promises";
 import { Option } from "commander";
 
 import { guardAgainstMixing } from "../db/demoGuard.js";
-import { readContacts, seedContacts } from "./contacts.js";
+import { hasContacts, readContacts, seedContacts } from "./contacts.js";
 import {
   MAX_FILE_BYTES,
   applyImport,
@@ -91,7 +91,13 @@ export default function directoryCommands(program, { withDatabase, print }) {
     )
     .argument("[file]", "where to write the profile; INSURER_FILE if left out")
     .action((given) =>
-      withDirectory(async ({ db, config, insurer }) => {
+      withDatabase(async ({ db, config, insurer }) => {
+        await guardAgainstMixing(db, config.demo);
+        // A new database would date the old profile today, and phones would prefer it to the server's list.
+        if (!(await hasContacts(db)))
+          throw new Error(
+            `${config.databaseUrl ? "DATABASE_URL" : "DATA_DIR"}: this database has no directory. Name the one that the service uses.`,
+          );
         const file = given ?? config.insurerFile;
         if (!file) throw new Error("Name a file, or set INSURER_FILE.");
         const { version, items } = await readContacts(db);

@@ -2,6 +2,7 @@
 import { cleanContact, directoryProblems } from "#core/directory/checks.js";
 import { DESK_ID, inDisplayOrder } from "#core/directory/contacts.js";
 import { fold } from "#core/directory/fold.js";
+import { isSeeded } from "../db/seedOnce.js";
 import { httpError } from "../web/errors.js";
 import { auditEntries, compareContacts } from "./changes.js";
 import {
@@ -23,6 +24,9 @@ export const seedContacts = (db, { contacts, contactsVersion }) =>
     version: versionAfter(contactsVersion),
     content: contacts,
   });
+
+/** Whether the database has a directory yet. */
+export const hasContacts = (db) => isSeeded(db, LIST);
 
 /** `{ version, items }` as they are stored. */
 export const readContacts = listReader(LIST, ({ version, content }) => ({

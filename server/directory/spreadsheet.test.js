@@ -9,10 +9,12 @@ import { cleanContact } from "#core/directory/checks.js";
 import { weekOf } from "#core/directory/schedule.js";
 import demo from "#core/insurer/demo.json" with { type: "json" };
 import { checkProfile } from "#core/insurer/profile.js";
+import { freshEnvironment } from "../testing/environment.js";
 import { runCli } from "../testing/processes.js";
 import { startTestApp } from "../testing/testApp.js";
 import { readCalendar, readNumber, readPeriods } from "./cellValues.js";
 import { readClosures } from "./closures.js";
+import { fromCells } from "./columns.js";
 import { editContacts } from "./contacts.js";
 import { exportContacts, planImport } from "./spreadsheet.js";
 
@@ -136,11 +138,20 @@ test("cells are read as people type them, and never guessed", () => {
     ["9:00 – 12:30 / 14 h à 18 h", ["09:00-12:30", "14:00-18:00"]],
     ["9am to 5.30pm", ["09:00-17:30"]],
     ["22h-6h", ["22:00-06:00"]],
+    ["6h-10h", ["06:00-10:00"]],
+    ["01:30-05:00", ["01:30-05:00"]],
     ["24/7", ["00:00-24:00"]],
   ]) {
     assert.deepEqual(readPeriods(text), periods);
   }
-  for (const text of ["9-5", "2-6pm", "9:00", "9-18 by appointment"]) {
+  for (const text of [
+    "9-5",
+    "2-6pm",
+    "1pm-5",
+    "9:00-12:30, 1:30-5:00",
+    "9:00",
+    "9-18 by appointment",
+  ]) {
     assert.throws(() => readPeriods(text), /write hours as/, text);
   }
   assert.deepEqual(readClosures("du 24/12/2027 12h au 12/26/2027; 2027-8-16"), [
@@ -148,7 +159,13 @@ test("cells are read as people type them, and never guessed", () => {
     { from: "2027-08-16", to: "2027-08-16" },
   ]);
   assert.throws(() => readClosures("01/02/2027"), /either way round/);
-  assert.throws(() => readClosures("Christmas"), /write closures as/);
+  for (const text of ["Christmas", "2027-08-16 / 2027-11-02"])
+    assert.throws(() => readClosures(text), /write closures as/, text);
+  assert.equal(readClosures("2027-08-16 – 2027-11-02")[0].to, "2027-11-02");
+  assert.match(
+    fromCells({ closures: "2027-08-16" }, "FR").problems.at(-1).message.en,
+    /needs weekly hours/,
+  );
   assert.deepEqual(
     ["Oui", "non", "fr alsace"].map((text) => readCalendar(text, "FR")),
     ["FR", null, "FR-ALSACE"],
@@ -252,6 +269,15 @@ test("the commands export, import and write the profile, beside a running server
     [written.contactsVersion, written.contacts[0].phone],
     [version, "+33199005555"],
   );
+});
+
+test("no profile is written from a database that the service never used", async (t) => {
+  const { env, remove } = await freshEnvironment();
+  t.after(remove);
+  const profile = join(env.DATA_DIR, "insurer.json");
+  const { stderr } = await runCli(["contacts", "write-profile", profile], env);
+  assert.match(stderr, /DATA\w+: this database has no directory/);
+  await assert.rejects(readFile(profile), { code: "ENOENT" });
 });
 
 test("a closure may name its month, and a date that became a number is explained", () => {
