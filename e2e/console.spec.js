@@ -2,7 +2,7 @@ import { assistText } from "#core/assistance/assistText.js";
 import { shortReference } from "#core/assistance/reference.js";
 
 import { aRequest, secondsAgo } from "../server/assistance/testing.js";
-import { DESK_SCREEN, openConsole } from "./support/console.js";
+import { DESK_SCREEN, holdBack, openConsole } from "./support/console.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 
 test.use(DESK_SCREEN);
@@ -182,6 +182,58 @@ test("notes, sea rescue, closing and search; markup stays text", async ({
     "Towed to Camaret",
   );
   await expect(page.locator("tbody tr").nth(2)).toContainText(markup);
+});
+
+test("a hidden tab rings even if its first look at the queue fails", async ({
+  page,
+  standIn,
+}) => {
+  await openConsole(page, standIn);
+  await expect(page.getByText("Nobody is waiting")).toBeVisible();
+  await page.waitForTimeout(1000);
+  await page.evaluate(() => {
+    Object.defineProperty(document, "visibilityState", { value: "hidden" });
+    document.dispatchEvent(new Event("visibilitychange", { bubbles: true }));
+  });
+  standIn.fault({ method: "GET", path: /assistance/, status: 502, times: 1 });
+  await send(standIn);
+  await expect(page).toHaveTitle(/^1 unseen/);
+});
+
+test("a position's age is right on a computer whose clock is slow", async ({
+  page,
+  standIn,
+}) => {
+  await page.clock.setSystemTime(Date.now() - 600_000);
+  const { id } = await send(standIn, { fixAt: secondsAgo(540) });
+  await openConsole(page, standIn, { path: `/queue/${id}` });
+  await expect(page.getByTestId("entry")).toContainText("Old position");
+  await expect(page.getByTestId("entry")).toContainText("9 min ago");
+});
+
+test("a note being typed outlives the sending of the last, and is its writer's alone", async ({
+  page,
+  standIn,
+}) => {
+  const { id } = await send(standIn);
+  await openConsole(page, standIn, { path: `/queue/${id}` });
+  const note = page.getByLabel("New note");
+  const release = await holdBack(page, "POST");
+  await note.fill("Tug called.");
+  await note.press("Control+Enter");
+  await note.pressSequentially(" ETA 15:40");
+  await release();
+  await expect(note).toHaveValue("ETA 15:40");
+
+  await standIn.signInOperator("second@example.com");
+  await button(page, "Sign out").click();
+  await page.getByLabel("Email address").fill("second@example.com");
+  await button(page, "Send me a code").click();
+  const code = page.getByLabel("6-digit code");
+  await code.waitFor();
+  await code.fill(standIn.codeFor("second@example.com"));
+  await button(page, "Sign in").click();
+  await expect(note).toHaveValue("");
 });
 
 test("the slower of two operators is told who took it", async ({

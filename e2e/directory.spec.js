@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { openConsole } from "./support/console.js";
+import { holdBack, openConsole } from "./support/console.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 
 const SATURDAY_NOON = new Date("2027-01-09T12:00:00+01:00");
@@ -178,7 +178,9 @@ test("two editors of one contact both keep their changes", async ({
   await field(first, "Phone").fill("01 99 00 66 66");
   await button(first, "Save").click();
 
-  await expect(second.getByTestId("conflict")).toContainText("+33199006666");
+  await expect(second.getByTestId("conflict")).toContainText(
+    "+33 1 99 00 66 66",
+  );
   await button(second, "Save").click();
   await expect(
     second.getByText("someone else changed this record first"),
@@ -189,6 +191,51 @@ test("two editors of one contact both keep their changes", async ({
     "01 99 00 66 66stolen@example.com",
   );
   await Promise.all([first, second].map((page) => page.context().close()));
+});
+
+test("so do two editors of different days and languages", async ({
+  browser,
+  standIn,
+}) => {
+  const path = "/contacts/claims-service";
+  const first = await operatorPage(browser, standIn, path);
+  const second = await operatorPage(browser, standIn, path, {
+    email: "second@example.com",
+  });
+  await field(second, "Label, in French").fill("Sinistres");
+  await field(second, "Monday, closes at").fill("17:00");
+  await field(first, "Label, in English").fill("Claims");
+  await field(first, "Tuesday, closes at").fill("16:00");
+  await button(first, "Save").click();
+
+  await button(second, "Bring them in").click();
+  await button(second, "Save").click();
+  await second.getByTestId("contact-claims-service").waitFor();
+  expect(await published(standIn, "/contacts", "claims-service")).toMatchObject(
+    {
+      title: { fr: "Sinistres", en: "Claims" },
+      schedule: { week: { mon: ["09:00-17:00"], tue: ["09:00-16:00"] } },
+    },
+  );
+  await Promise.all([first, second].map((page) => page.context().close()));
+});
+
+test("a slow save leaves the operator where they have gone", async ({
+  page,
+  standIn,
+}) => {
+  await openConsole(page, standIn, { path: "/contacts/theft-line" });
+  const release = await holdBack(page, "PUT");
+  await field(page, "Email").fill("stolen@example.com");
+  await button(page, "Save").click();
+  await page.getByRole("navigation").getByRole("link").first().click();
+
+  await release();
+  await page.waitForTimeout(500);
+  await expect(page).toHaveURL(/queue/);
+  await page.goBack();
+  await field(page, "Email").waitFor();
+  await expect(page.getByText("Your unsaved changes")).toBeHidden();
 });
 
 test("an export is edited and imported back, and a rescue centre is corrected", async ({

@@ -21,3 +21,21 @@ export async function openConsole(
   await page.locator('[data-testid="connection"][data-state="live"]').waitFor();
   return operator;
 }
+
+/** Holds back the console's calls of one method. Returns `release()`, which resolves once one is answered. */
+export async function holdBack(page, method) {
+  let letGo;
+  const released = new Promise((resolve) => (letGo = resolve));
+  await page.route("**/operator/**", async (route) => {
+    if (route.request().method() === method) await released;
+    await route.continue();
+  });
+  return async () => {
+    const answered = page.waitForEvent(
+      "requestfinished",
+      (request) => request.method() === method,
+    );
+    letGo();
+    await answered;
+  };
+}

@@ -1,3 +1,4 @@
+import { setClockBy } from "./clock.js";
 import { endSession, useSession } from "./session.js";
 
 const TIMEOUT_MS = 20_000;
@@ -48,8 +49,10 @@ export async function api(method, path, { body, query = {}, blob } = {}) {
   if (!response.ok) {
     throw new ApiError(response.status, await response.json().catch(() => {}));
   }
-  if (response.status === 204) return null;
-  return blob ? response.blob() : response.json();
+  // A file may come from the browser's cache, with its old date.
+  if (blob) return response.blob();
+  setClockBy(response);
+  return response.status === 204 ? null : response.json();
 }
 
 /** Saves an operators-only file, which a plain link could not fetch. */

@@ -1,5 +1,6 @@
 import {
   QueryClient,
+  focusManager,
   keepPreviousData,
   useInfiniteQuery,
   useMutation,
@@ -7,6 +8,9 @@ import {
 } from "@tanstack/react-query";
 
 import { api } from "./client.js";
+
+// Retries otherwise wait for a hidden tab to be shown, and one failed fetch would silence the alarm.
+focusManager.setFocused(true);
 
 export const queryClient = new QueryClient({
   defaultOptions: {

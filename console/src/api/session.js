@@ -15,3 +15,7 @@ export const startSession = ({ token, user }) =>
 
 export const endSession = ({ expired = false } = {}) =>
   useSession.setState({ token: null, email: null, expired });
+
+/** The key of an unsaved text about `subject`. It is the operator's own, as they may share a computer. */
+export const useDraftKey = (subject) =>
+  useSession(({ email }) => `${email} ${subject}`);

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { useLocation } from "wouter";
 
 import { cleanCorrection } from "#core/directory/checks.js";
 import { shownNumber } from "#core/directory/phone.js";
@@ -23,20 +22,16 @@ const toValues = ({ name, phone, lat, lon, coverageNote, coverageNoteFr }) => ({
 
 export default function CentreEditor({ centre }) {
   const { t } = useTranslation("directory");
-  const [, navigate] = useLocation();
   const subject = `centre:${centre.id}`;
   const editing = useRecordForm({
-    key: subject,
+    subject,
     latest: centre,
     toValues,
     check: (values) => cleanCorrection(values, centre).problems,
   });
   const { form, field, revision } = editing;
 
-  function close() {
-    editing.forget();
-    navigate("/rescue-centres");
-  }
+  const close = () => editing.leave("/rescue-centres");
   const save = useAction(
     (values) =>
       api("PUT", `${CENTRES}/${centre.id}`, {

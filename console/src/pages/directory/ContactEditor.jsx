@@ -1,7 +1,7 @@
 import { mdiTrashCanOutline } from "@mdi/js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Link, useLocation } from "wouter";
+import { Link } from "wouter";
 
 import { cleanContact } from "#core/directory/checks.js";
 import { BLANK_FIELDS, DESK_ID } from "#core/directory/contacts.js";
@@ -81,7 +81,6 @@ function RemoveDialog({ contact, revision, directory, onRemoved, onClose }) {
 
 function Form({ saved, removed, directory }) {
   const { t, i18n } = useTranslation("directory");
-  const [, navigate] = useLocation();
   const [removing, setRemoving] = useState(false);
   const { id } = saved;
   const stored = Boolean(id) && !removed;
@@ -92,7 +91,7 @@ function Form({ saved, removed, directory }) {
       { country: directory.country, allowDemo: directory.demo },
     );
   const editing = useRecordForm({
-    key: `contact:${id ?? NEW}`,
+    subject: `contact:${id ?? NEW}`,
     latest: saved,
     toValues: (contact) => valuesOf(contact, directory.country),
     check: (values) => clean(values).problems,
@@ -100,10 +99,8 @@ function Form({ saved, removed, directory }) {
   const { form, revision } = editing;
   const { contact, problems } = clean(editing.values);
 
-  function leave(done) {
-    editing.forget();
-    navigate(done ? `/contacts?done=${done}` : "/contacts");
-  }
+  const leave = (done) =>
+    editing.leave(done ? `/contacts?done=${done}` : "/contacts");
   const save = useAction(
     () =>
       stored

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { GROUPS, SITUATIONS } from "#core/directory/contacts.js";
+import { shownNumber } from "#core/directory/phone.js";
 
 import { useResource } from "../../api/index.js";
 import { CONTACTS } from "./paths.js";
@@ -17,6 +18,7 @@ export function useValueText() {
   };
   return (field, value) => {
     if (value == null || value.length === 0) return "—";
+    if (/phone$/i.test(field)) return shownNumber(value);
     if (value.fr) return `${value.fr} / ${value.en}`;
     return [value]
       .flat()

@@ -3,14 +3,15 @@ import { useTranslation } from "react-i18next";
 
 import { describeOpening } from "#core/directory/openingText.js";
 
+import { serverNow } from "../../api/index.js";
 import { Chip } from "../../parts/index.js";
 
 /** `{ now, timeZone, language }` for core's opening hours, kept current. */
 export function useInsurerClock(timeZone) {
   const { language } = useTranslation().i18n;
-  const [now, setNow] = useState(Date.now);
+  const [now, setNow] = useState(serverNow);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), 30_000);
+    const timer = setInterval(() => setNow(serverNow()), 30_000);
     return () => clearInterval(timer);
   }, []);
   return useMemo(

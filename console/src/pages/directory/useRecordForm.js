@@ -1,10 +1,27 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { get, set, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useLocation } from "wouter";
+
+import { useDraftKey } from "../../api/index.js";
 
 const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 const differing = (a, b) =>
   Object.keys(a).filter((field) => !same(a[field], b[field]));
+
+const isRecord = (value) => value?.constructor === Object;
+
+/** Their changes and mine, part by part: each language, each weekday. Where both changed one, mine. */
+function joined(base, mine, theirs) {
+  if (same(base, mine)) return theirs;
+  if (![base, mine, theirs].every(isRecord)) return mine;
+  return Object.fromEntries(
+    Object.keys(mine).map((part) => [
+      part,
+      joined(base[part], mine[part], theirs[part]),
+    ]),
+  );
+}
 
 // What was typed and not saved, by record: an operator may leave at any moment to answer a request.
 const drafts = new Map();
@@ -15,9 +32,11 @@ const drafts = new Map();
  *
  * `theirs` lists the fields that someone else has changed since the form was opened, and
  * `takeTheirs()` brings in those that were not edited here. Until then `revision` is the old one,
- * so the server refuses the save.
+ * so the server refuses the save. `leave(path)` drops the draft and goes there.
  */
-export function useRecordForm({ key, latest, toValues, check }) {
+export function useRecordForm({ subject, latest, toValues, check }) {
+  const key = useDraftKey(subject);
+  const [, navigate] = useLocation();
   const { language } = useTranslation().i18n;
   const [draft] = useState(() => drafts.get(key));
   const [base, setBase] = useState(draft?.base ?? latest);
@@ -32,8 +51,13 @@ export function useRecordForm({ key, latest, toValues, check }) {
     },
   });
   const values = useWatch({ control: form.control });
-  const mine = differing(toValues(base), values);
-  const dirty = mine.length > 0;
+  const dirty = differing(toValues(base), values).length > 0;
+
+  const shown = useRef(false);
+  useEffect(() => {
+    shown.current = true;
+    return () => void (shown.current = false);
+  }, []);
 
   useEffect(() => {
     if (!dirty) return void drafts.delete(key);
@@ -58,12 +82,13 @@ export function useRecordForm({ key, latest, toValues, check }) {
     }),
     theirs: differing(toValues(base), toValues(latest)),
     takeTheirs() {
-      form.reset({
-        ...toValues(latest),
-        ...Object.fromEntries(mine.map((name) => [name, values[name]])),
-      });
+      form.reset(joined(toValues(base), values, toValues(latest)));
       setBase(latest);
     },
-    forget: () => drafts.delete(key),
+    leave(path) {
+      drafts.delete(key);
+      // A slow save must not pull the operator off the request that they went to.
+      if (shown.current) navigate(path);
+    },
   };
 }

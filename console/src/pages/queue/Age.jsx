@@ -3,8 +3,10 @@ import { create } from "zustand";
 
 import { formatAge } from "#core/format/index.js";
 
-const useNow = create(() => Date.now());
-setInterval(() => useNow.setState(Date.now()), 1000);
+import { serverNow } from "../../api/index.js";
+
+const useNow = create(() => serverNow());
+setInterval(() => useNow.setState(serverNow()), 1000);
 
 // A running app reports several times in this long.
 const OLD_AFTER_MS = 120_000;

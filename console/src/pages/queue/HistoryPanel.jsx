@@ -3,6 +3,7 @@ import { create } from "zustand";
 
 import { MAX_OPERATOR_TEXT } from "#core/assistance/schemas.js";
 
+import { useDraftKey } from "../../api/index.js";
 import {
   AuditList,
   Button,
@@ -17,12 +18,15 @@ const useDrafts = create(() => ({}));
 
 export function HistoryPanel({ entry }) {
   const { t } = useTranslation("queue");
-  const setDraft = (text) => useDrafts.setState({ [`of ${entry.id}`]: text });
-  const draft = useDrafts(
-    (drafts) => drafts[`of ${entry.id}`] ?? drafts[`of ${entry.sms?.id}`] ?? "",
-  );
+  const key = useDraftKey(entry.id);
+  const keyAsSms = useDraftKey(entry.sms?.id);
+  const draftIn = (drafts) => drafts[key] ?? drafts[keyAsSms] ?? "";
+  const draft = useDrafts(draftIn);
+  const setDraft = (text) => useDrafts.setState({ [key]: text });
   const add = useEntryAction("POST", `${entry.id}/notes`, {
-    onSuccess: () => setDraft(""),
+    // What was typed while the note was on its way stays.
+    onSuccess: (_entry, { note }) =>
+      setDraft(draftIn(useDrafts.getState()).replace(note, "").trimStart()),
   });
 
   function submit(event) {
