@@ -43,12 +43,7 @@ test("a draft and its photo survive a reload, and a lost answer makes no duplica
   );
 
   // A refresh that came after the upload would learn that the photo is stored.
-  await Promise.all([
-    page.waitForResponse(
-      (response) => response.url() === `${standIn.url}/claims`,
-    ),
-    page.reload(),
-  ]);
+  await Promise.all([page.waitForResponse(/\/claims\?limit=/), page.reload()]);
   await expect(page.getByTestId("claim-description")).toHaveValue(STORY);
   await page.getByTestId("claim-date").click();
   await page.getByTestId("mob-button").click({ trial: true });
