@@ -7,4 +7,5 @@ export {
 export { formatDecimal, UNKNOWN } from "./number.js";
 export { spellDigits, spokenPosition } from "./spoken.js";
 export * from "./time.js";
+export { unbroken } from "./unbroken.js";
 export * from "./units.js";

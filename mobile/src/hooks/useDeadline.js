@@ -1,5 +1,5 @@
 import { declarationDeadline } from "#core/claims/deadline.js";
-import { formatDate } from "#core/format/index.js";
+import { formatDate, unbroken } from "#core/format/index.js";
 import { build } from "~/device/build";
 
 import useFormat from "./useFormat";
@@ -11,6 +11,6 @@ export default function useDeadline(draft) {
   // Without a zone, noon is local, so the day is the same on any phone.
   return {
     ...deadline,
-    date: formatDate(`${deadline.date}T12:00:00`, useFormat()),
+    date: unbroken(formatDate(`${deadline.date}T12:00:00`, useFormat())),
   };
 }

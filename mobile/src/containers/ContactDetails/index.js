@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { describeOpening } from "#core/directory/openingText.js";
 import { shownNumber } from "#core/directory/phone.js";
+import { unbroken } from "#core/format/index.js";
 import Action from "~/components/Action";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
@@ -25,7 +26,6 @@ import Addresses from "./Addresses";
 import Hours from "./Hours";
 
 const local = (number) => shownNumber(number, build.insurer.country);
-const unbroken = (text) => text.replaceAll(" ", "\u00a0");
 
 function HaveReady({ text }) {
   const { t } = useTranslation("directory");

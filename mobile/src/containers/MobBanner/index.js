@@ -7,6 +7,7 @@ import {
   formatBearing,
   formatDistance,
   formatMetres,
+  unbroken,
 } from "#core/format/index.js";
 import { CLOSE_M } from "#core/mob/guidance.js";
 import Strip from "~/components/Strip";
@@ -28,7 +29,7 @@ function Banner() {
           ? formatMetres(way.distanceM)
           : formatDistance(way.distanceM, options),
         kind === "estimate" && t("target.estimate"),
-        way.vague && formatAccuracy(way.accuracyM, options),
+        way.vague && unbroken(formatAccuracy(way.accuracyM, options)),
         way.old && t("banner.old", { age: formatAge(way.ageMs, options) }),
       ]
     : [t("helm.unknown")];

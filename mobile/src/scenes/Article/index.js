@@ -7,6 +7,7 @@ import Text from "~/components/Text";
 import Screen from "~/containers/Screen";
 import { useAdvice } from "~/stores/advice";
 import { RADIUS, SPACE, themedStyles } from "~/theme";
+import { FONTS } from "~/theme/fonts";
 
 const isIn = (parents, type) => parents.some((parent) => parent.type === type);
 const weightIn = (parents) => (isIn(parents, "strong") ? "bold" : undefined);
@@ -61,6 +62,7 @@ const useStyles = themedStyles(({ colors, tones }) => {
   const marker = {
     marginLeft: 0,
     color: colors.text,
+    fontFamily: FONTS.regular,
     fontSize: 16,
     lineHeight: 22,
   };

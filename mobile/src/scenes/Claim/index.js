@@ -1,7 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { formatDateTime, formatPosition, UNKNOWN } from "#core/format/index.js";
+import {
+  formatDateTime,
+  formatPosition,
+  unbroken,
+  UNKNOWN,
+} from "#core/format/index.js";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import EmptyState from "~/components/EmptyState";
@@ -54,7 +59,7 @@ function Details({ claim }) {
       <Card>
         <Text variant="heading" role="heading" aria-level={2}>
           {t("claim.reference", {
-            reference: claim.reference.replace(" ", "\u00a0"),
+            reference: unbroken(claim.reference),
           })}
         </Text>
         <ClaimStatus testID="claim-status" status={claim.status} />

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { unbroken } from "#core/format/index.js";
 import { maydayScript } from "#core/rescue/mayday.js";
 import Card from "~/components/Card";
 import Choice from "~/components/Choice";
@@ -18,8 +19,7 @@ const LANGUAGES = [
 
 // A latitude or a longitude is read in one breath, so it stays on one line.
 const COORDINATE = /\d+° [\d.,]+' [A-Z]/g;
-const keepWhole = (line) =>
-  line.replace(COORDINATE, (found) => found.replaceAll(" ", "\u00a0"));
+const keepWhole = (line) => line.replace(COORDINATE, unbroken);
 
 export default function Mayday() {
   const { t, i18n } = useTranslation("distress");

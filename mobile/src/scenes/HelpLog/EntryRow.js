@@ -2,7 +2,11 @@ import { useTranslation } from "react-i18next";
 
 import { isOpen } from "#core/assistance/progress.js";
 import { shortReference } from "#core/assistance/reference.js";
-import { formatDateTime, formatPosition } from "#core/format/index.js";
+import {
+  formatDateTime,
+  formatPosition,
+  unbroken,
+} from "#core/format/index.js";
 import Row from "~/components/Row";
 import Tag from "~/components/Tag";
 import Text from "~/components/Text";
@@ -30,7 +34,7 @@ export default function EntryRow({ entry, now }) {
       }
       description={t("log.when", {
         time: formatDateTime(madeAt, format),
-        reference: shortReference(id).replace(" ", "\u00a0"),
+        reference: unbroken(shortReference(id)),
       })}
       onPress={!isCall || isOpen(entry, now) ? open : undefined}
     >
