@@ -6,8 +6,7 @@ import EmptyState from "~/components/EmptyState";
 import Text from "~/components/Text";
 import Screen from "~/containers/Screen";
 import { useAdvice } from "~/stores/advice";
-import { RADIUS, SPACE, themedStyles } from "~/theme";
-import { FONTS } from "~/theme/fonts";
+import { FONTS, RADIUS, SPACE, themedStyles } from "~/theme";
 
 const isIn = (parents, type) => parents.some((parent) => parent.type === type);
 const weightIn = (parents) => (isIn(parents, "strong") ? "bold" : undefined);
