@@ -2,7 +2,12 @@ import { assistText } from "#core/assistance/assistText.js";
 import { shortReference } from "#core/assistance/reference.js";
 
 import { aRequest, secondsAgo } from "../server/assistance/testing.js";
-import { DESK_SCREEN, holdBack, openConsole } from "./support/console.js";
+import {
+  button,
+  DESK_SCREEN,
+  holdBack,
+  openConsole,
+} from "./support/console.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 
 test.use(DESK_SCREEN);
@@ -46,32 +51,32 @@ async function send(standIn, changes, as) {
   return body;
 }
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
+async function askForCode(page, standIn, email) {
+  await page.getByLabel("Email address").fill(email);
+  await button(page, "Send me a code").click();
+  await page.getByLabel("6-digit code").waitFor();
+  return standIn.codeFor(email);
+}
+
+async function answer(page, code) {
+  await page.getByLabel("6-digit code").fill(code);
+  await button(page, "Sign in").click();
+}
 
 test("an operator signs in by code, and a boater cannot", async ({
   page,
   standIn,
 }) => {
-  async function askForCode(email) {
-    await page.getByLabel("Email address").fill(email);
-    await button(page, "Send me a code").click();
-    await page.getByLabel("6-digit code").waitFor();
-    return standIn.codeFor(email);
-  }
-  async function answer(code) {
-    await page.getByLabel("6-digit code").fill(code);
-    await button(page, "Sign in").click();
-  }
   await page.goto(`${standIn.url}/console/`);
-  await answer(await askForCode("skipper@example.com"));
+  await answer(page, await askForCode(page, standIn, "skipper@example.com"));
   await expect(page.getByText("not on the operators' list")).toBeVisible();
 
   await button(page, "Get a new code or change address").click();
-  const code = await askForCode("operator@example.com");
-  await answer(code === "000000" ? "111111" : "000000");
+  const code = await askForCode(page, standIn, "operator@example.com");
+  await answer(page, code === "000000" ? "111111" : "000000");
   await expect(page.getByText("This code is wrong")).toBeVisible();
   await expectAccessible(page);
-  await answer(`${code.slice(0, 3)} ${code.slice(3)} `);
+  await answer(page, `${code.slice(0, 3)} ${code.slice(3)} `);
   await expect(page.getByText("Nobody is waiting")).toBeVisible();
 
   await button(page, "Français").click();
@@ -227,12 +232,7 @@ test("a note being typed outlives the sending of the last, and is its writer's a
 
   await standIn.signInOperator("second@example.com");
   await button(page, "Sign out").click();
-  await page.getByLabel("Email address").fill("second@example.com");
-  await button(page, "Send me a code").click();
-  const code = page.getByLabel("6-digit code");
-  await code.waitFor();
-  await code.fill(standIn.codeFor("second@example.com"));
-  await button(page, "Sign in").click();
+  await answer(page, await askForCode(page, standIn, "second@example.com"));
   await expect(note).toHaveValue("");
 });
 

@@ -5,12 +5,10 @@ import {
   asUpload,
   insuredSkipper,
 } from "../server/claims/testing.js";
-import { DESK_SCREEN, openConsole } from "./support/console.js";
+import { button, DESK_SCREEN, openConsole } from "./support/console.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 
 test.use(DESK_SCREEN);
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 const chooseFile = (page, text) =>
   page.locator("[type=file]").setInputFiles({

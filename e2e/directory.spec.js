@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { holdBack, openConsole } from "./support/console.js";
+import { button, holdBack, openConsole } from "./support/console.js";
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 
 const SATURDAY_NOON = new Date("2027-01-09T12:00:00+01:00");
@@ -13,7 +13,6 @@ async function operatorPage(browser, standIn, path, options) {
   await openConsole(page, standIn, { path, ...options });
   return page;
 }
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const field = (page, label) => page.getByLabel(label, { exact: true });
 const published = async (standIn, path, id) =>
   (await standIn.call("GET", path)).body.items.find((item) => item.id === id);
@@ -165,15 +164,18 @@ test("an operator adds a contact with a schedule, moves it and removes it", asyn
   await desk.context().close();
 });
 
+const twoEditors = async (browser, standIn, id) => [
+  await operatorPage(browser, standIn, `/contacts/${id}`),
+  await operatorPage(browser, standIn, `/contacts/${id}`, {
+    email: "second@example.com",
+  }),
+];
+
 test("two editors of one contact both keep their changes", async ({
   browser,
   standIn,
 }) => {
-  const path = "/contacts/theft-line";
-  const first = await operatorPage(browser, standIn, path);
-  const second = await operatorPage(browser, standIn, path, {
-    email: "second@example.com",
-  });
+  const [first, second] = await twoEditors(browser, standIn, "theft-line");
   await field(second, "Email").fill("stolen@example.com");
   await field(first, "Phone").fill("01 99 00 66 66");
   await button(first, "Save").click();
@@ -197,11 +199,7 @@ test("so do two editors of different days and languages", async ({
   browser,
   standIn,
 }) => {
-  const path = "/contacts/claims-service";
-  const first = await operatorPage(browser, standIn, path);
-  const second = await operatorPage(browser, standIn, path, {
-    email: "second@example.com",
-  });
+  const [first, second] = await twoEditors(browser, standIn, "claims-service");
   await field(second, "Label, in French").fill("Sinistres");
   await field(second, "Monday, closes at").fill("17:00");
   await field(first, "Label, in English").fill("Claims");

@@ -1,5 +1,8 @@
 export const DESK_SCREEN = { viewport: { width: 1366, height: 800 } };
 
+export const button = (page, name) =>
+  page.getByRole("button", { name, exact: true });
+
 /** Opens the console in `page`, signed in as an operator of the stand-in `server`. */
 export async function openConsole(
   page,
