@@ -69,13 +69,19 @@ const dayName = (weekday, words) =>
 export const weekdayName = (weekday, language) =>
   capital(dayName(weekday, WORDS[language]));
 
+const nameOfMonth = (month, words) => words.months.split(" ")[month - 1];
+
+/** A month, from 1 to 12, as it is written in a date. */
+export const monthName = (month, language) =>
+  nameOfMonth(month, WORDS[language]);
+
 function momentText(wall, today, words) {
   const day = dayOf(wall);
   if (day - today < 7) {
     return words.on(dayName(weekdayOfDay(day), words), timeOf(wall));
   }
   const [year, month, date] = dateOfDay(day).split("-").map(Number);
-  const name = words.months.split(" ")[month - 1];
+  const name = nameOfMonth(month, words);
   const text = words.date(date === 1 ? words.first : date, name);
   return words.on(day - today > 300 ? `${text} ${year}` : text, timeOf(wall));
 }

@@ -52,7 +52,7 @@ function hasStopped(fix, recent) {
 /**
  * Speed and course of a reading. "Unknown" is −1 on iOS, null in browsers and
  * 0 on Android, where it looks like due north; what is unknown is derived from
- * `recent` good fixes (`{ lat, lon, accuracyM, at, givenSpeedMs }`), or stays null.
+ * `recent` good fixes, or stays null. They and `fix` are `{ lat, lon, accuracyM, at, givenSpeedMs }`.
  */
 export function readMotion(coords, platform, fix, recent) {
   // Android gives a stop as it gives "unknown", and the last 30 s would still show way on.
@@ -60,7 +60,7 @@ export function readMotion(coords, platform, fix, recent) {
 
   const { speed, heading } = coords;
   const zeroHeading = platform === "android" && heading === 0;
-  const speedMs = givenSpeed(coords, platform);
+  const speedMs = fix.givenSpeedMs;
   const courseDeg = zeroHeading ? null : given(heading);
   if (speedMs != null && courseDeg != null)
     return {

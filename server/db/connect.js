@@ -9,6 +9,10 @@ import { sqlite } from "./sqlite.js";
 export const sqliteFile = (config) =>
   config.sqliteFile ?? join(config.dataDir, "marine-assistance.sqlite");
 
+/** The setting that names the database, for a message about it. */
+export const databaseSetting = (config) =>
+  config.databaseUrl ? "DATABASE_URL" : "DATA_DIR";
+
 /**
  * Opens and migrates the database that the settings name.
  * `listen` hears what `pg_notify` sends, on either engine.
@@ -26,9 +30,8 @@ export async function openDatabase(config) {
     return { db, listen };
   } catch (error) {
     await db?.destroy();
-    const setting = config.databaseUrl ? "DATABASE_URL" : "DATA_DIR";
     throw new Error(
-      `${setting}: cannot open the database (${error.message || error.code})`,
+      `${databaseSetting(config)}: cannot open the database (${error.message || error.code})`,
       { cause: error },
     );
   }

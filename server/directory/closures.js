@@ -1,12 +1,11 @@
 // Reads the dates of a contact's special closures, as people type them and spreadsheets rewrite them.
 import { fold, squeezed } from "#core/directory/fold.js";
+import { monthName } from "#core/directory/openingText.js";
 import { asSeen } from "../csv/invisible.js";
 import { CellError, listIn, pad, timeOf } from "./cellValues.js";
 
-const MONTHS = Array.from({ length: 12 }, (_, month) =>
-  ["fr", "en"].map((language) =>
-    fold(new Date(2000, month).toLocaleString(language, { month: "long" })),
-  ),
+const MONTHS = Array.from({ length: 12 }, (_, index) =>
+  ["fr", "en"].map((language) => fold(monthName(index + 1, language))),
 );
 
 const NAMED_MONTH = /\b(\d\d?)(?:er)?[ -](\p{L}{3,})\.?[ -](\d{4})/gu;

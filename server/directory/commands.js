@@ -2,6 +2,7 @@ import { readFile, rename, stat, writeFile } from "node:fs/promises";
 
 import { Option } from "commander";
 
+import { databaseSetting } from "../db/connect.js";
 import { guardAgainstMixing } from "../db/demoGuard.js";
 import { hasContacts, readContacts, seedContacts } from "./contacts.js";
 import {
@@ -96,7 +97,7 @@ export default function directoryCommands(program, { withDatabase, print }) {
         // A new database would date the old profile today, and phones would prefer it to the server's list.
         if (!(await hasContacts(db)))
           throw new Error(
-            `${config.databaseUrl ? "DATABASE_URL" : "DATA_DIR"}: this database has no directory. Name the one that the service uses.`,
+            `${databaseSetting(config)}: this database has no directory. Name the one that the service uses.`,
           );
         const file = given ?? config.insurerFile;
         if (!file) throw new Error("Name a file, or set INSURER_FILE.");

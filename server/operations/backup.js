@@ -3,7 +3,7 @@ import { chmod, mkdir, mkdtemp, open, rename, rm } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import Database from "better-sqlite3";
 import { sql } from "kysely";
-import { sqliteFile, withDatabase } from "../db/connect.js";
+import { databaseSetting, sqliteFile, withDatabase } from "../db/connect.js";
 import { copyRows, listTables } from "./copy.js";
 
 /** Gives `use` the settings of a SQLite database in a private folder under `parent`, deleted afterwards. */
@@ -90,7 +90,7 @@ const refuseUnlessNew = (config, target, tables) =>
       for (const { name } of tables)
         if ((await countRows(target, name)) > (await countRows(blank, name)))
           throw new Error(
-            `${config.databaseUrl ? "DATABASE_URL" : "DATA_DIR"}: this database is in use, and nothing is ever overwritten. Name a new, empty one.`,
+            `${databaseSetting(config)}: this database is in use, and nothing is ever overwritten. Name a new, empty one.`,
           );
     },
   );

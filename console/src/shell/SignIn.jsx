@@ -44,7 +44,7 @@ function CodeStep({ email, onBack }) {
   const verify = useAction(
     ({ code }) =>
       api("POST", "/auth/verify", {
-        body: { email, code: code.replace(/\s/g, "") },
+        body: { email, code },
       }),
     { onSuccess: (answer) => answer.user.operator && startSession(answer) },
   );

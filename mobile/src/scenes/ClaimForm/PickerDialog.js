@@ -17,6 +17,8 @@ import Icon from "~/components/Icon";
 import useFormat from "~/hooks/useFormat";
 import { SPACE, useAppTheme } from "~/theme";
 
+import { FIGURES } from "./figures";
+
 const LOCALES = { en: "en-GB", fr: "fr" };
 registerTranslation(LOCALES.en, enGB);
 registerTranslation(LOCALES.fr, fr);
@@ -71,7 +73,7 @@ function ClockPicker({ time, locale, onChange }) {
   function choose({ hours, minutes, focused: next }) {
     if (next) setFocused(next);
     // The dial calls midnight 24, which would move to the next day.
-    onChange(new Date(new Date(time).setHours(hours % 24, minutes, 0, 0)));
+    onChange(FIGURES.time.write(time, { hours: hours % 24, minutes }));
   }
   return (
     <View style={styles.clock}>
