@@ -1,4 +1,4 @@
-import { fold } from "../directory/fold.js";
+import { comparableWords } from "../text/comparable.js";
 import { BOAT_FIELDS } from "./schemas.js";
 
 // A head count from another outing would mislead rescuers.
@@ -6,7 +6,8 @@ const COUNT_LIFE_MS = 12 * 3600_000;
 
 // With several linked boats and nothing to choose by, or a card for another boat, none is assumed.
 function policyFor({ name, policyNumber }, policies) {
-  const agrees = (typed, linked) => !typed || fold(typed) === fold(linked);
+  const agrees = (typed, linked) =>
+    !typed || comparableWords(typed) === comparableWords(linked);
   const matches = policies.filter(
     (policy) =>
       agrees(name, policy.boatName) &&

@@ -7,7 +7,7 @@ const clean = (text = "") =>
     .replace(/[\u2010-\u2015]/g, "-")
     .trim();
 
-const squeezed = (text) => clean(text).replace(/[\s.-]/g, "");
+const withoutSeparators = (text) => clean(text).replace(/[\s.-]/g, "");
 
 /** A number with either decimal mark. Anything else stays text, which the schema then refuses. */
 const number = (text) =>
@@ -35,8 +35,8 @@ export const readBoatCard = (typed) =>
     type: clean(typed.type),
     lengthM: number(clean(typed.lengthM).replace(/(\d)\s*m$/i, "$1")),
     colour: clean(typed.colour),
-    mmsi: squeezed(typed.mmsi),
-    callSign: squeezed(typed.callSign).toUpperCase(),
+    mmsi: withoutSeparators(typed.mmsi),
+    callSign: withoutSeparators(typed.callSign).toUpperCase(),
     usualCrew: number(clean(typed.usualCrew)),
     callbackNumber: clean(typed.callbackNumber),
     policyNumber: clean(typed.policyNumber),

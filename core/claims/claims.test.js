@@ -6,7 +6,7 @@ import insurer from "../insurer/demo.json" with { type: "json" };
 import { declarationDeadline } from "./deadline.js";
 import { claimFromDraft, draftProblems } from "./draft.js";
 import { nextStatuses } from "./rules.js";
-import { parseCoordinate } from "./typedCoordinate.js";
+import { parseCoordinate } from "../position/typedCoordinate.js";
 
 const NOW = Date.parse("2027-01-06T12:00:00Z");
 const draft = {

@@ -1,5 +1,5 @@
-import { isPublicHoliday } from "../directory/holidays.js";
-import { toWall } from "../directory/wallClock.js";
+import { isPublicHoliday } from "../time/holidays.js";
+import { toWall } from "../time/wallClock.js";
 
 const DAY_MS = 86_400_000;
 

@@ -1,5 +1,5 @@
 import { claimProblems, tidyClaim } from "./rules.js";
-import { parseCoordinate } from "./typedCoordinate.js";
+import { parseCoordinate } from "../position/typedCoordinate.js";
 
 /** The claim that a draft would submit. A draft keeps its position as typed. */
 export const claimFromDraft = (draft) =>

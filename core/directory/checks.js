@@ -1,8 +1,8 @@
 // Every way into the directory (profile, console, CSV) passes through these checks.
 import { findProblems } from "../validation.js";
 import { BLANK_FIELDS, DESK_ID, findDesk } from "./contacts.js";
-import { isFictionNumber } from "./phone.js";
-import { onePerField, problem, schemaProblem } from "./problems.js";
+import { isFictionNumber } from "../phone/numbers.js";
+import { onePerField, problem, schemaProblem } from "../problems.js";
 import { WEEKDAYS, closureMinutes, periodMinutes } from "./schedule.js";
 import {
   MAX_CONTACTS,
@@ -10,7 +10,7 @@ import {
   centreCorrectionSchema,
   contactSchema,
 } from "./schemas.js";
-import { readTypedNumber } from "./typedNumber.js";
+import { readTypedNumber } from "../phone/typedNumber.js";
 
 const EXAMPLE_EMAIL = /[@.]example\.(com|org|net)$/i;
 const OPTIONAL_TEXTS = [

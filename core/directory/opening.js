@@ -1,4 +1,4 @@
-import { isPublicHoliday } from "./holidays.js";
+import { isPublicHoliday } from "../time/holidays.js";
 import {
   MINUTES_A_DAY,
   closureMinutes,
@@ -6,7 +6,7 @@ import {
   periodMinutes,
   weekdayOfDay,
 } from "./schedule.js";
-import { isTimeZone, toInstant, toWall } from "./wallClock.js";
+import { isTimeZone, toInstant, toWall } from "../time/wallClock.js";
 
 // How far ahead to look for the next opening, and for the end of the present one.
 const DAYS_TO_OPENING = 800;

@@ -3,7 +3,7 @@ import { beforeEach, test } from "node:test";
 
 import fc from "fast-check";
 
-import { isPublicHoliday } from "./holidays.js";
+import { isPublicHoliday } from "../time/holidays.js";
 import { findAlternative, openingState } from "./opening.js";
 import {
   describeComingWeek,

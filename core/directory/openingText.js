@@ -6,7 +6,7 @@ import {
   dateOfDay,
   weekdayOfDay,
 } from "./schedule.js";
-import { isTimeZone, toWall } from "./wallClock.js";
+import { isTimeZone, toWall } from "../time/wallClock.js";
 
 // In core, so that the console's preview says exactly what phones say.
 const WORDS = {

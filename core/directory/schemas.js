@@ -1,5 +1,5 @@
 import { GROUPS, SITUATIONS } from "./contacts.js";
-import { HOLIDAY_CALENDARS } from "./holidays.js";
+import { HOLIDAY_CALENDARS } from "../time/holidays.js";
 import { weekOf } from "./schedule.js";
 
 /** The most that a directory may hold. A phone stores it as one entry, which Android caps at 2 MB. */

@@ -1,7 +1,7 @@
 import uFuzzy from "@leeoniya/ufuzzy";
 
 import { GROUPS, SITUATIONS } from "./contacts.js";
-import { fold } from "./fold.js";
+import { comparableWords } from "../text/comparable.js";
 
 const MAX_TERMS = 8;
 const MAX_TERM_LENGTH = 30;
@@ -24,7 +24,7 @@ const typos = uFuzzy({
 
 // Both languages count, whichever is shown: crews are often mixed.
 const wordsOf = (texts) =>
-  ` ${fold(texts.map((text) => (text ? `${text.fr} ${text.en}` : "")).join(" "))}`;
+  ` ${comparableWords(texts.map((text) => (text ? `${text.fr} ${text.en}` : "")).join(" "))}`;
 
 function entryOf(contact) {
   const title = wordsOf([contact.title]);
@@ -69,7 +69,7 @@ function pointsFor(entries, term) {
 }
 
 function byWords(entries, query) {
-  const terms = fold(query).split(" ").slice(0, MAX_TERMS);
+  const terms = comparableWords(query).split(" ").slice(0, MAX_TERMS);
   const points = terms.map((term) => pointsFor(entries, term));
   return entries
     .map(({ contact }, index) => {

@@ -9,7 +9,7 @@ function utf8Length(character) {
 }
 
 // RFC 2425 folds long lines by bytes, and never inside a character.
-function folded(line) {
+function wrapLine(line) {
   let result = "";
   let bytes = 0;
   for (const character of line) {
@@ -46,5 +46,5 @@ export function toVCard(contact, { language, organisation }) {
     property("NOTE", note),
     "END:VCARD",
   ];
-  return `${lines.filter(Boolean).map(folded).join("\r\n")}\r\n`;
+  return `${lines.filter(Boolean).map(wrapLine).join("\r\n")}\r\n`;
 }

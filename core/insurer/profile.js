@@ -6,8 +6,8 @@ import {
   directoryProblems,
 } from "../directory/checks.js";
 import { inDisplayOrder } from "../directory/contacts.js";
-import { schemaProblem } from "../directory/problems.js";
-import { isTimeZone } from "../directory/wallClock.js";
+import { schemaProblem } from "../problems.js";
+import { isTimeZone } from "../time/wallClock.js";
 import { findProblems } from "../validation.js";
 
 const workingDays = { type: "integer", minimum: 1, maximum: 365 };

@@ -7,7 +7,7 @@ import {
   operatorNoteSchema,
   pastedSmsSchema,
 } from "#core/assistance/schemas.js";
-import { dialledNumber } from "#core/directory/phone.js";
+import { dialledNumber } from "#core/phone/numbers.js";
 import { rankCentres, shortlist } from "#core/rescue/ranking.js";
 
 import { listCentres } from "../directory/centres.js";

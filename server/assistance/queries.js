@@ -1,5 +1,5 @@
-import { squeezed } from "#core/directory/fold.js";
-import { dialledNumber } from "#core/directory/phone.js";
+import { comparableKey } from "#core/text/comparable.js";
+import { dialledNumber } from "#core/phone/numbers.js";
 
 import { auditTrail } from "../audit/trail.js";
 import { httpError } from "../web/errors.js";
@@ -53,9 +53,9 @@ export const findOwnEntry = (db, id, installationId) =>
 
 // A number is matched without its prefix, so that 06 39… finds +33 6 39… and the reverse.
 function searchTerm(text) {
-  if (!/^[\d\s+().-]+$/.test(text)) return squeezed(text);
+  if (!/^[\d\s+().-]+$/.test(text)) return comparableKey(text);
   const number = dialledNumber(text);
-  return squeezed(
+  return comparableKey(
     number.length > 9 ? number.slice(-9) : number.replace(/^0(?=\d{3})/, ""),
   );
 }

@@ -5,8 +5,8 @@ import { createHash } from "node:crypto";
 import { assistHeading } from "#core/assistance/assistText.js";
 import { shortReference } from "#core/assistance/reference.js";
 import { BOAT_FIELDS } from "#core/assistance/schemas.js";
-import { squeezed } from "#core/directory/fold.js";
-import { dialledNumber } from "#core/directory/phone.js";
+import { comparableKey } from "#core/text/comparable.js";
+import { dialledNumber } from "#core/phone/numbers.js";
 
 import { httpError } from "../web/errors.js";
 
@@ -56,7 +56,7 @@ export function positionColumns(body, now) {
 export const searchWords = (texts) =>
   [
     ...new Set(
-      texts.filter(Boolean).map((text) => squeezed(text).slice(0, 60)),
+      texts.filter(Boolean).map((text) => comparableKey(text).slice(0, 60)),
     ),
   ].join(" ");
 

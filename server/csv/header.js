@@ -1,6 +1,6 @@
 import { parse } from "csv-parse/sync";
 
-import { squeezed } from "#core/directory/fold.js";
+import { comparableKey } from "#core/text/comparable.js";
 import { fileError } from "./errors.js";
 
 const SEPARATORS = [";", ",", "\t", "|"];
@@ -18,7 +18,7 @@ export const DIALECT = {
 function* candidates(text, columns) {
   const keyByName = new Map(
     Object.entries(columns).flatMap(([key, { aliases = [] }]) =>
-      [key, ...aliases].map((name) => [squeezed(name), key]),
+      [key, ...aliases].map((name) => [comparableKey(name), key]),
     ),
   );
   for (const separator of SEPARATORS) {
@@ -29,7 +29,7 @@ function* candidates(text, columns) {
       skip_records_with_error: true,
     });
     for (const [index, names] of rows.entries()) {
-      const keys = names.map((name) => keyByName.get(squeezed(name)));
+      const keys = names.map((name) => keyByName.get(comparableKey(name)));
       const known = new Set(keys.filter(Boolean)).size;
       yield { separator, row: index + 1, names, keys, known };
     }

@@ -1,6 +1,6 @@
 // Reads what people type in a cell. Each reader throws a CellError, which says how to write it.
-import { squeezed } from "#core/directory/fold.js";
-import { HOLIDAY_CALENDARS } from "#core/directory/holidays.js";
+import { comparableKey } from "#core/text/comparable.js";
+import { HOLIDAY_CALENDARS } from "#core/time/holidays.js";
 import { ALL_DAY } from "#core/directory/schedule.js";
 import { asSeen } from "../csv/invisible.js";
 
@@ -25,7 +25,7 @@ export const listIn = (text) =>
 /** A key of `choices`, given as itself or by its name in either language, singular or plural. */
 export function readChoice(text, choices) {
   if (Object.hasOwn(choices, text)) return text;
-  const stem = (name) => squeezed(name).replace(/s$/, "");
+  const stem = (name) => comparableKey(name).replace(/s$/, "");
   const keys = Object.keys(choices);
   const key = keys.find((candidate) =>
     [candidate, ...Object.values(choices[candidate])]
@@ -80,7 +80,7 @@ function mayMeanAfternoon(typed, parts, from, to) {
 
 /** A day's periods, from such as `09:00-12:30, 14:00-18:00`, `9h à 18h`, `24h` or `closed`. */
 export function readPeriods(text) {
-  const word = squeezed(text);
+  const word = comparableKey(text);
   if (/^(closed|fermee?|)$/.test(word)) return [];
   if (/^24(h|hours|h24|24|7)$/.test(word)) return [ALL_DAY];
   const periods = [];
@@ -96,7 +96,7 @@ export function readPeriods(text) {
       periods.push(`${from}-${to}`);
       return "";
     });
-  if (ambiguous || !/^(and|et|de|from|puis)*$/.test(squeezed(rest))) {
+  if (ambiguous || !/^(and|et|de|from|puis)*$/.test(comparableKey(rest))) {
     throw new CellError(
       text,
       "write hours as 09:00-12:30, 14:00-18:00, or “closed”.",
@@ -112,7 +112,8 @@ const CALENDARS = Object.fromEntries(
 
 /** A holiday calendar, by its code. "Yes" is the calendar of the insurer's `country`. */
 export function readCalendar(text, country) {
-  if (/^(no|non|none|aucun|open|ouvert|)$/.test(squeezed(text))) return null;
-  const closed = /^(yes|oui|closed|ferme)$/.test(squeezed(text));
+  if (/^(no|non|none|aucun|open|ouvert|)$/.test(comparableKey(text)))
+    return null;
+  const closed = /^(yes|oui|closed|ferme)$/.test(comparableKey(text));
   return readChoice(closed ? country : text, CALENDARS);
 }

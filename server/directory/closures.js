@@ -1,11 +1,13 @@
 // Reads the dates of a contact's special closures, as people type them and spreadsheets rewrite them.
-import { fold, squeezed } from "#core/directory/fold.js";
+import { comparableWords, comparableKey } from "#core/text/comparable.js";
 import { monthName } from "#core/directory/openingText.js";
 import { asSeen } from "../csv/invisible.js";
 import { CellError, listIn, pad, timeOf } from "./cellValues.js";
 
 const MONTHS = Array.from({ length: 12 }, (_, index) =>
-  ["fr", "en"].map((language) => fold(monthName(index + 1, language))),
+  ["fr", "en"].map((language) =>
+    comparableWords(monthName(index + 1, language)),
+  ),
 );
 
 const NAMED_MONTH = /\b(\d\d?)(?:er)?[ -](\p{L}{3,})\.?[ -](\d{4})/gu;
@@ -16,7 +18,7 @@ const MOMENT =
 const withMonthNumbers = (text) =>
   text.replace(NAMED_MONTH, (date, day, name, year) => {
     const fitting = MONTHS.filter((names) =>
-      names.some((full) => full.startsWith(fold(name))),
+      names.some((full) => full.startsWith(comparableWords(name))),
     );
     return fitting.length === 1
       ? `${year}-${MONTHS.indexOf(fitting[0]) + 1}-${day}`
@@ -64,7 +66,7 @@ function readClosure(typed) {
   const isRange = moments.length === 2 && /to|au|[-–—→]/.test(rest);
   if (
     (moments.length !== 1 && !isRange) ||
-    !/^(from|du|le)?(to|au)?$/.test(squeezed(rest))
+    !/^(from|du|le)?(to|au)?$/.test(comparableKey(rest))
   ) {
     throw new CellError(
       typed,

@@ -1,6 +1,6 @@
 import { GROUPS, SITUATIONS } from "#core/directory/contacts.js";
 import { weekdayName } from "#core/directory/openingText.js";
-import { shownNumber } from "#core/directory/phone.js";
+import { shownNumber } from "#core/phone/numbers.js";
 import { WEEKDAYS } from "#core/directory/schedule.js";
 import { asSeen } from "../csv/invisible.js";
 import {

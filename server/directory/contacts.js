@@ -1,7 +1,7 @@
 // Each change takes an `editor`: { db, insurer, actor, live }, with no `live` in a command.
 import { cleanContact, directoryProblems } from "#core/directory/checks.js";
 import { DESK_ID, inDisplayOrder } from "#core/directory/contacts.js";
-import { fold } from "#core/directory/fold.js";
+import { comparableWords } from "#core/text/comparable.js";
 import { isSeeded } from "../db/seedOnce.js";
 import { httpError } from "../web/errors.js";
 import { auditEntries, compareContacts } from "./changes.js";
@@ -49,7 +49,7 @@ export const rulesOf = ({ country, demo }) => ({ country, allowDemo: demo });
 
 /** An id made from a label, which `taken` (a Set) lacks. */
 export function newId(label, taken) {
-  const words = fold(label)
+  const words = comparableWords(label)
     .slice(0, 50)
     .match(/[a-z\d]+/g);
   const stem = words?.join("-") ?? "contact";

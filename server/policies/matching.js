@@ -1,7 +1,7 @@
-import { squeezed } from "#core/directory/fold.js";
+import { comparableKey } from "#core/text/comparable.js";
 
 /** A policy number or boat name without case, accents, spaces or punctuation. */
-export const matchKey = squeezed;
+export const matchKey = comparableKey;
 
 /** A policy's number and boat, with the keys that they are compared by. */
 export const withKeys = ({ policyNumber, boatName }) => ({

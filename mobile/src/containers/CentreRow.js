@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { shownNumber } from "#core/directory/phone.js";
+import { shownNumber } from "#core/phone/numbers.js";
 import { formatDistance } from "#core/format/index.js";
 import IconButton from "~/components/IconButton";
 import Row from "~/components/Row";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { shownNumber } from "#core/directory/phone.js";
+import { shownNumber } from "#core/phone/numbers.js";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import Dialog from "~/components/Dialog";

@@ -1,6 +1,6 @@
 import { openURL } from "expo-linking";
 
-import { dialledNumber } from "#core/directory/phone.js";
+import { dialledNumber } from "#core/phone/numbers.js";
 
 import createSignal from "./createSignal";
 

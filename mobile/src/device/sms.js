@@ -1,6 +1,6 @@
 import { sendSMSAsync } from "expo-sms";
 
-import { dialledNumber } from "#core/directory/phone.js";
+import { dialledNumber } from "#core/phone/numbers.js";
 
 /** Opens the composer. iOS answers `sent` or `cancelled`, Android always `unknown`; else `failed`. */
 export const composeSms = (numbers, body) =>

@@ -1,4 +1,4 @@
-import { dialledNumber } from "#core/directory/phone.js";
+import { dialledNumber } from "#core/phone/numbers.js";
 import { useEmergencyContacts } from "~/stores/emergencyContacts";
 import { sendText } from "~/stores/outgoing";
 

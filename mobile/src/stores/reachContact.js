@@ -1,4 +1,4 @@
-import { fold } from "#core/directory/fold.js";
+import { comparableWords } from "#core/text/comparable.js";
 import { toVCard } from "#core/directory/vcard.js";
 import { build } from "~/device/build";
 import { shareAsFile } from "~/device/shareSheet";
@@ -16,7 +16,10 @@ function knownBoat() {
   const { boat, policyNumber } = getBoatFacts();
   const { policies } = useAccount.getState();
   const linked = boat?.name
-    ? policies.find(({ boatName }) => fold(boatName) === fold(boat.name))
+    ? policies.find(
+        ({ boatName }) =>
+          comparableWords(boatName) === comparableWords(boat.name),
+      )
     : policies.length === 1 && policies[0];
   return {
     boatName: boat?.name ?? linked?.boatName,

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { cleanCorrection } from "#core/directory/checks.js";
-import { shownNumber } from "#core/directory/phone.js";
+import { shownNumber } from "#core/phone/numbers.js";
 
 import { api, useAction } from "../../api/index.js";
 import { Button, Dialog, ErrorNotice, Field } from "../../parts/index.js";

@@ -2,8 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "wouter";
 
-import { fold } from "#core/directory/fold.js";
-import { shownNumber } from "#core/directory/phone.js";
+import { comparableWords } from "#core/text/comparable.js";
+import { shownNumber } from "#core/phone/numbers.js";
 
 import { Chip, Empty, Page, SearchField, Table } from "../../parts/index.js";
 
@@ -14,9 +14,9 @@ export function CentreList({ centres }) {
   const coverage = (centre) =>
     (i18n.language === "fr" && centre.coverageNoteFr) || centre.coverageNote;
   const found = centres.filter((centre) =>
-    fold(
+    comparableWords(
       `${centre.name} ${countries.of(centre.country)} ${coverage(centre)}`,
-    ).includes(fold(query)),
+    ).includes(comparableWords(query)),
   );
   const columns = [
     {

@@ -5,7 +5,7 @@ import { Link } from "wouter";
 
 import { cleanContact } from "#core/directory/checks.js";
 import { BLANK_FIELDS, DESK_ID } from "#core/directory/contacts.js";
-import { shownNumber } from "#core/directory/phone.js";
+import { shownNumber } from "#core/phone/numbers.js";
 
 import { api, useAction } from "../../api/index.js";
 import {

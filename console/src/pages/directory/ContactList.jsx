@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 import { Link, useSearch } from "wouter";
 
 import { DESK_ID, GROUPS } from "#core/directory/contacts.js";
-import { shownNumber } from "#core/directory/phone.js";
+import { shownNumber } from "#core/phone/numbers.js";
 import { createSearch } from "#core/directory/search.js";
 
 import { api, download, useAction } from "../../api/index.js";

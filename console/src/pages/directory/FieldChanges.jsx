@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { GROUPS, SITUATIONS } from "#core/directory/contacts.js";
-import { shownNumber } from "#core/directory/phone.js";
+import { shownNumber } from "#core/phone/numbers.js";
 
 import { useResource } from "../../api/index.js";
 import { CONTACTS } from "./paths.js";

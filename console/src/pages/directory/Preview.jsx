@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { describeComingWeek } from "#core/directory/openingText.js";
-import { shownNumber } from "#core/directory/phone.js";
+import { shownNumber } from "#core/phone/numbers.js";
 
 import { Facts, Icon, Panel, Tabs } from "../../parts/index.js";
 import { OpenChip, useInsurerClock } from "./OpenChip.jsx";

@@ -1,7 +1,7 @@
 import { mdiClose, mdiContentDuplicate, mdiPlus } from "@mdi/js";
 import { useTranslation } from "react-i18next";
 
-import { HOLIDAY_CALENDARS } from "#core/directory/holidays.js";
+import { HOLIDAY_CALENDARS } from "#core/time/holidays.js";
 import { weekdayName } from "#core/directory/openingText.js";
 import { ALL_DAY, WEEKDAYS, weekOf } from "#core/directory/schedule.js";
 

@@ -1,6 +1,6 @@
 import { mdiPhone } from "@mdi/js";
 
-import { dialledNumber, shownNumber } from "#core/directory/phone.js";
+import { dialledNumber, shownNumber } from "#core/phone/numbers.js";
 
 import { Icon } from "../../parts/index.js";
 

@@ -1,4 +1,4 @@
-import { isTimeZone } from "#core/directory/wallClock.js";
+import { isTimeZone } from "#core/time/wallClock.js";
 import { build } from "~/device/build";
 import { onChanceToSync, onFirstScreenSettled } from "~/network/opportunities";
 import { useDirectory } from "~/stores/directory";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { shownNumber } from "#core/directory/phone.js";
+import { shownNumber } from "#core/phone/numbers.js";
 import Button from "~/components/Button";
 import IconButton from "~/components/IconButton";
 import Row from "~/components/Row";

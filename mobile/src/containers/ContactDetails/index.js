@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { describeOpening } from "#core/directory/openingText.js";
-import { shownNumber } from "#core/directory/phone.js";
+import { shownNumber } from "#core/phone/numbers.js";
 import { unbroken } from "#core/format/index.js";
 import Action from "~/components/Action";
 import Button from "~/components/Button";

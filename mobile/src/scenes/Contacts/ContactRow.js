@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { DESK_ID } from "#core/directory/contacts.js";
 import { describeOpening } from "#core/directory/openingText.js";
-import { shownNumber } from "#core/directory/phone.js";
+import { shownNumber } from "#core/phone/numbers.js";
 import Card from "~/components/Card";
 import IconButton from "~/components/IconButton";
 import OpenState from "~/components/OpenState";

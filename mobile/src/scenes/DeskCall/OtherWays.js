@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { shownNumber } from "#core/directory/phone.js";
+import { shownNumber } from "#core/phone/numbers.js";
 import Row from "~/components/Row";
 import Section from "~/components/Section";
 import CallDesk from "~/containers/CallDesk";

@@ -7,7 +7,7 @@ import Card from "~/components/Card";
 import Choice from "~/components/Choice";
 import Section from "~/components/Section";
 import Text from "~/components/Text";
-import useCasualty from "~/hooks/useCasualty";
+import useCasualty from "./useCasualty";
 import useRadioBoat from "~/hooks/useRadioBoat";
 import useWhileFocused from "~/hooks/useWhileFocused";
 import { usePosition } from "~/stores/position";

@@ -4,7 +4,7 @@ import { shortNumbers } from "#core/rescue/ranking.js";
 import Button from "~/components/Button";
 import Notice from "~/components/Notice";
 import BoatPosition from "~/containers/BoatPosition";
-import Casualty from "~/containers/Casualty";
+import Casualty from "./Casualty";
 import PositionNotice from "~/containers/PositionNotice";
 import Screen from "~/containers/Screen";
 import useRankedCentres from "~/hooks/useRankedCentres";

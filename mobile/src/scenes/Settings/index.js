@@ -1,5 +1,5 @@
-import ChartStorage from "~/containers/ChartStorage";
-import DeskSettings from "~/containers/DeskSettings";
+import ChartStorage from "./ChartStorage";
+import DeskSettings from "./DeskSettings";
 import Screen from "~/containers/Screen";
 import SignOut from "~/containers/SignOut";
 

@@ -10,7 +10,7 @@ import { chartTiles } from "~/map/tiles";
 import { CACHE_LIMIT_BYTES } from "~/map/tiles/cache";
 import { showToast } from "~/stores/toast";
 
-import ConfirmAction from "./ConfirmAction";
+import ConfirmAction from "~/containers/ConfirmAction";
 
 const MEGABYTE = 1e6;
 

@@ -6,7 +6,7 @@ import examples from "libphonenumber-js/mobile/examples";
 import { getExampleNumber } from "libphonenumber-js/max";
 
 import centres from "../rescue/centres.json" with { type: "json" };
-import { dialledNumber, isFictionNumber, shownNumber } from "./phone.js";
+import { dialledNumber, isFictionNumber, shownNumber } from "./numbers.js";
 import { readTypedNumber } from "./typedNumber.js";
 
 test("dials in international form, and short numbers as they are", () => {

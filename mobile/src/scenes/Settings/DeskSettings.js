@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { shownNumber } from "#core/directory/phone.js";
+import { shownNumber } from "#core/phone/numbers.js";
 import Card from "~/components/Card";
 import Row from "~/components/Row";
 import Section from "~/components/Section";
@@ -11,7 +11,7 @@ import { useBoatFacts } from "~/stores/boatCard";
 import { useDesk } from "~/stores/directory";
 import { setCallNotice, useHelpLog } from "~/stores/helpLog";
 
-import DemoTag from "./DemoTag";
+import DemoTag from "~/containers/DemoTag";
 
 /** The desk's part of Settings: its numbers, the call notice's switch and the boat card. */
 export default function DeskSettings() {

@@ -1,5 +1,5 @@
 /** Text as it is compared: lower case, no accents, one space between words. */
-export const fold = (text) =>
+export const comparableWords = (text) =>
   text
     .normalize("NFKD")
     .toLowerCase()
@@ -9,5 +9,6 @@ export const fold = (text) =>
     .replace(/[^a-z\d\u00c0-\u1fff\u3040-\uffff]+/g, " ")
     .trim();
 
-/** Folded text without its spaces, to compare a keyword, a header or a number. */
-export const squeezed = (text) => fold(text).replaceAll(" ", "");
+/** The same without its spaces, to compare a keyword, a header or a number. */
+export const comparableKey = (text) =>
+  comparableWords(text).replaceAll(" ", "");

@@ -1,6 +1,6 @@
 import { parsePhoneNumberFromString } from "libphonenumber-js/max";
 
-import { dialledNumber } from "./phone.js";
+import { dialledNumber } from "./numbers.js";
 
 const PHONE_CHARACTERS = /^[\d\s+().\-‐-―/]+$/;
 const SHORT_NUMBER = /^[1-9]\d{1,3}$|^11\d{4}$/;
