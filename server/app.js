@@ -25,6 +25,7 @@ import { forbidSniffing } from "./web/headers.js";
 import { loggingOptions } from "./web/logging.js";
 import { limitRates } from "./web/rateLimit.js";
 import { publishReference } from "./web/reference.js";
+import { compileSerializer } from "./web/replies.js";
 import siteRoutes from "./web/sites.js";
 import { compileValidator } from "./web/validation.js";
 
@@ -77,6 +78,7 @@ export async function buildApp(config, { showMail, logStream, sites }) {
     schemaErrorFormatter: invalidInput,
   });
   app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw httpError(404, "There is no such route or file.", {

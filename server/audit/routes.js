@@ -1,5 +1,6 @@
 import { pageQuery, paginate } from "../web/paging.js";
-import { toAuditEntry } from "./trail.js";
+import { pageOf } from "../web/replies.js";
+import { auditEntry, toAuditEntry } from "./trail.js";
 
 export default async function auditRoutes(app) {
   app.get(
@@ -16,6 +17,7 @@ export default async function auditRoutes(app) {
             subject: { type: "string", maxLength: 300 },
           },
         },
+        response: { 200: pageOf(auditEntry) },
       },
     },
     async ({ query: { subject, cursor, limit } }) => {

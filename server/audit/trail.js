@@ -1,4 +1,15 @@
 import { randomBytes } from "node:crypto";
+import { orNull, record, text, time } from "../web/replies.js";
+
+/** The schema of one entry. What `detail` holds depends on the action. */
+export const auditEntry = record({
+  id: text,
+  at: time,
+  actor: text,
+  action: text,
+  subject: text,
+  detail: orNull({ type: "object" }),
+});
 
 let lastTick = 0;
 

@@ -1,4 +1,5 @@
 import { httpError } from "../web/errors.js";
+import { flag, oneOf, record } from "../web/replies.js";
 
 // Anyone may ask, so asking must not keep the disk busy.
 const PROBE_INTERVAL_MS = 250;
@@ -23,6 +24,7 @@ export default async function healthRoutes(app) {
       schema: {
         tags: ["Service"],
         summary: "200 while the server can store a request, else 503",
+        response: { 200: record({ status: oneOf(["ok"]), demo: flag }) },
       },
     },
     async (_request, reply) => {

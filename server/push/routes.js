@@ -1,3 +1,12 @@
+import {
+  flag,
+  integer,
+  listOf,
+  orNull,
+  record,
+  text,
+  time,
+} from "../web/replies.js";
 import { servePhones } from "./hub.js";
 import {
   accountOf,
@@ -9,6 +18,12 @@ import {
 
 const MESSAGE_DAYS = 30;
 const DEVICE_DAYS = 365;
+
+const pushMessage = {
+  ...record({ id: integer, sentAt: time, type: text }),
+  description: "Its other fields depend on `type`.",
+  additionalProperties: true,
+};
 
 const daysBefore = (date, days) =>
   new Date(date - days * 86_400_000).toISOString();
@@ -41,6 +56,7 @@ export default async function pushRoutes(app) {
           type: "object",
           properties: { platform: { enum: ["ios", "android", "web"] } },
         },
+        response: { 200: record({ signedIn: flag }) },
       },
     },
     async ({ installationId, sessionId, body }) => {
@@ -78,6 +94,7 @@ export default async function pushRoutes(app) {
             },
           },
         },
+        response: { 200: listOf(pushMessage, { next: orNull(integer) }) },
       },
     },
     async ({ installationId, query: { cursor } }) => {

@@ -32,7 +32,12 @@ export function socketRoute(app, url, { pingMs, greet }) {
   // Each socket, and whether it answered the last ping.
   const answered = new Map();
 
-  app.get(url, { websocket: true, config: { access: "public" } }, (socket) => {
+  const options = {
+    websocket: true,
+    config: { access: "public" },
+    schema: { hide: true },
+  };
+  app.get(url, options, (socket) => {
     if (!app.bus.connected) return socket.close(TRY_AGAIN_LATER);
     const patience = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS);
     answered.set(socket, true);

@@ -6,6 +6,7 @@ import { openSession } from "../auth/sessions.js";
 import { readConfig } from "../config.js";
 import { LIVE_TOPIC } from "../push/live.js";
 import { toMessage } from "../push/messages.js";
+import { checkReplies } from "./checkReplies.js";
 import { freshEnvironment } from "./environment.js";
 
 /** A phone that has never been seen. */
@@ -111,6 +112,7 @@ export async function startTestApp(
       showMail: (mail) => mails.push(mail),
       ...options,
     });
+    checkReplies(app);
     await app.ready();
   } catch (error) {
     await close();

@@ -2,6 +2,7 @@ import swagger from "@fastify/swagger";
 import swaggerUi from "@fastify/swagger-ui";
 import manifest from "../../package.json" with { type: "json" };
 import { securePages } from "./headers.js";
+import { failure } from "./replies.js";
 
 const SECURITY = {
   installation: [{ installation: [] }],
@@ -38,7 +39,11 @@ export async function publishReference(app) {
     },
     transform: ({ schema, url, route }) => ({
       url,
-      schema: { security: SECURITY[route.config?.access], ...schema },
+      schema: {
+        security: SECURITY[route.config?.access],
+        ...schema,
+        response: { ...schema?.response, default: failure },
+      },
     }),
   });
   await app.register(async (docs) => {
