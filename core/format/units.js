@@ -47,10 +47,12 @@ export function formatDistance(metres, { language = "en" } = {}) {
 export const formatMetres = (metres) =>
   metres == null ? UNKNOWN : `${Math.round(metres)} m`;
 
+/** `5 m`, or `2.4 km` from a kilometre up. */
+export const formatLength = (metres, { language = "en" } = {}) =>
+  Math.round(metres) < 1000
+    ? formatMetres(Math.max(1, metres))
+    : `${formatDecimal(metres / 1000, 1, language)} km`;
+
 /** `±5 m`, or `±2.4 km` for an approximate position. */
-export function formatAccuracy(metres, { language = "en" } = {}) {
-  if (metres == null) return UNKNOWN;
-  return Math.round(metres) < 1000
-    ? `±${formatMetres(Math.max(1, metres))}`
-    : `±${formatDecimal(metres / 1000, 1, language)} km`;
-}
+export const formatAccuracy = (metres, options) =>
+  metres == null ? UNKNOWN : `±${formatLength(metres, options)}`;

@@ -98,6 +98,7 @@ export function acceptReading(state, reading, now) {
     ...place,
     ...readMotion(coords, now.platform, sample, good ? recent : []),
     timestamp: new Date(at).toISOString(),
+    ...(reading.simulated && { simulated: true }),
   };
   return {
     fix,

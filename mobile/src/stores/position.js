@@ -9,6 +9,7 @@ import {
   reviveFix,
 } from "#core/position/pipeline.js";
 import { extendTrack } from "#core/position/track.js";
+import { trustOf } from "#core/position/trust.js";
 import { build } from "~/device/build";
 import { steadyNow } from "~/device/clock";
 
@@ -29,6 +30,13 @@ const aged = (fix, steady) => ({
   stale: isStale(fix, steady),
 });
 
+/** The boat's position at this moment, outside a screen: `{ fix, trust }`. */
+export function readBoat() {
+  const { fix } = usePosition.getState();
+  const ageMs = fix ? fixAgeMs(fix, steadyNow()) : 0;
+  return { fix, trust: trustOf(fix, { ageMs }) };
+}
+
 function accept(reading) {
   const state = usePosition.getState();
   const now = { wall: Date.now(), steady: steadyNow(), platform: Platform.OS };
@@ -45,7 +53,8 @@ export function receiveReading(reading) {
 }
 
 export function receiveSimulatedReading(reading) {
-  if (usePosition.getState().simulating) accept(reading);
+  if (usePosition.getState().simulating)
+    accept({ ...reading, simulated: true });
 }
 
 /** Brings `ageMs` and `stale` up to date. */
