@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import createSignal from "~/device/createSignal";
+import reportError from "~/device/reportError";
 
 const writes = createSignal();
 
@@ -10,43 +11,52 @@ export const onWrite = writes.listen;
 // Keys that the phone would not read. What they hold may be whole, so they are not written over.
 const unread = new Set();
 
-const writeText = (key, text) =>
-  AsyncStorage.setItem(key, text).then(
-    () => true,
-    () => false,
-  );
-
-async function readText(key) {
+/** The text under a key, or null. A read that fails is tried once more. It never throws. */
+export async function readText(key) {
   try {
     const text = await AsyncStorage.getItem(key).catch(() =>
       AsyncStorage.getItem(key),
     );
     unread.delete(key);
     return text;
-  } catch {
+  } catch (error) {
     unread.add(key);
+    reportError(`reading ${key}`, error);
     return null;
   }
 }
 
-/**
- * Reads an entry and returns `decode(json)`, or null when there is none. An
- * entry that cannot be decoded is set aside under another key, not destroyed.
- */
-export async function readEntry(key, decode) {
-  const text = await readText(key);
+/** The value that a stored text holds, or null when there is none or it is damaged. */
+export function parseEntry(key, text) {
   try {
-    return text == null ? null : decode(JSON.parse(text));
+    return JSON.parse(text ?? "null");
   } catch {
-    await writeText(`${key}.unreadable`, text);
+    // The parser's own message quotes the text, which may be private.
+    reportError(`reading ${key}`, new Error("The entry is not JSON"));
+    return null;
+  }
+}
+
+export async function readEntry(key, decode) {
+  const entry = parseEntry(key, await readText(key));
+  try {
+    return entry && decode(entry);
+  } catch {
     return null;
   }
 }
 
 /** Writes an entry, and answers whether it is on disk. It never throws. */
 export async function writeEntry(key, value) {
-  const written =
-    !unread.has(key) && (await writeText(key, JSON.stringify(value)));
+  let written = false;
+  try {
+    if (!unread.has(key)) {
+      await AsyncStorage.setItem(key, JSON.stringify(value));
+      written = true;
+    }
+  } catch (error) {
+    reportError("writing to storage", error);
+  }
   writes.emit(written);
   return written;
 }

@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-// A browser has no keychain.
-const keyOf = (name) => `marine-assistance/secret/${name}`;
+import { browserSecretKey } from "./keys";
 
-export const readSecret = (name) => AsyncStorage.getItem(keyOf(name));
-export const writeSecret = (name, value) =>
-  AsyncStorage.setItem(keyOf(name), value);
-export const removeSecret = (name) => AsyncStorage.removeItem(keyOf(name));
+export const readSecret = (key) => AsyncStorage.getItem(browserSecretKey(key));
+export const writeSecret = (key, value) =>
+  AsyncStorage.setItem(browserSecretKey(key), value);
+export const removeSecret = (key) =>
+  AsyncStorage.removeItem(browserSecretKey(key));
