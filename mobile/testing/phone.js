@@ -123,10 +123,9 @@ beforeEach(async () => {
     return { remove: () => stateListeners.delete(listener) };
   };
   // The app's socket never opens here.
-  global.WebSocket = class {
+  global.WebSocket = class extends EventTarget {
     send() {}
     close() {}
-    addEventListener() {}
   };
   setConnected(true);
   server.reset();
