@@ -16,6 +16,7 @@ function Controls({ canZoomIn, canZoomOut, following, zoomBy, recentre }) {
         label={t("zoomOut")}
         disabled={!canZoomOut}
         style={styles.button}
+        repeats
         onPress={() => zoomBy(-1)}
       />
       <IconButton
@@ -24,6 +25,7 @@ function Controls({ canZoomIn, canZoomOut, following, zoomBy, recentre }) {
         label={t("zoomIn")}
         disabled={!canZoomIn}
         style={styles.button}
+        repeats
         onPress={() => zoomBy(1)}
       />
       {!following && (

@@ -30,6 +30,7 @@ export default function MobButton() {
         testID="mob-button"
         aria-label={t("button.label")}
         accessibilityHint={t("button.hint")}
+        urgent
         onPress={pressMob}
         pressRetentionOffset={SLIDE}
         style={[
