@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 export const PHONE = {
   viewport: { width: 390, height: 780 },
   locale: "en-GB",
@@ -28,11 +30,30 @@ function preparePage({ stored, textScale }) {
   }
 }
 
+const BETWEEN_TAPS_MS = 510;
+const lastTapAt = new WeakMap();
+let clickAtOnce;
+
+/** The app takes a quicker second tap for a bounce, so `locator.click()` on a phone keeps a person's pace. */
+function paceClicks(page) {
+  lastTapAt.set(page, 0);
+  if (clickAtOnce) return;
+  const locators = Object.getPrototypeOf(page.locator("body"));
+  clickAtOnce = locators.click;
+  locators.click = async function (options) {
+    const last = lastTapAt.get(this.page());
+    if (last) await sleep(Math.max(0, last + BETWEEN_TAPS_MS - Date.now()));
+    await clickAtOnce.call(this, options);
+    if (last !== undefined) lastTapAt.set(this.page(), Date.now());
+  };
+}
+
 /**
  * Drives a page as a phone that uses the server at `url`.
  * - `open(path, { fix, firstRun, location, settings, stored, textScale })`: `fix: null` gives no
  *   position, and `stored` are storage entries that an earlier run left.
  * - `gps({ lat, lon, speed, course, accuracy })` delivers one fix; `holdGps` repeats one each second.
+ * - `doubleTap(testId)` taps twice on one spot, as a bouncing finger does.
  * - `links` are the tel:, sms: and mailto: links opened; `errors` what the page threw.
  */
 export async function attachPhone(page, url) {
@@ -40,6 +61,7 @@ export async function attachPhone(page, url) {
   const links = [];
   const errors = [];
   let held;
+  paceClicks(page);
   await page.exposeFunction("noteLink", (link) => links.push(link));
   page.on("pageerror", (error) => errors.push(error));
   page.on("close", () => clearInterval(held));
@@ -86,7 +108,14 @@ export async function attachPhone(page, url) {
     await page.goto(`${url}/app/${path}`);
   }
 
+  async function doubleTap(testId) {
+    await sleep(BETWEEN_TAPS_MS);
+    await page.getByTestId(testId).last().dblclick({ delay: 30 });
+    lastTapAt.set(page, Date.now());
+  }
+
   return {
+    doubleTap,
     page,
     cdp,
     links,

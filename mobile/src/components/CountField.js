@@ -28,6 +28,7 @@ export default function CountField({
         <IconButton
           testID={`${testID}-fewer`}
           tone="primary"
+          repeats
           icon="minus"
           label={fewerLabel}
           disabled={count <= min}
@@ -50,6 +51,7 @@ export default function CountField({
         <IconButton
           testID={`${testID}-more`}
           tone="primary"
+          repeats
           icon="plus"
           label={moreLabel}
           disabled={count >= max}

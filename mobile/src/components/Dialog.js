@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BAR, RADIUS, SPACE, themedStyles } from "~/theme";
 
+import oncePerTap from "./oncePerTap";
 import Text from "./Text";
 
 const takeFocus = (view) => void view?.focus?.();
@@ -56,7 +57,7 @@ function OpenDialog({ title, message, action, onDismiss, children, testID }) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onDismiss}
+          onPress={oncePerTap(onDismiss)}
           style={StyleSheet.absoluteFill}
         />
         <View

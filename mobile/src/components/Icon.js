@@ -1,7 +1,7 @@
 import { Text } from "react-native";
 
-import GLYPHS from "~/assets/glyphs.json";
 import { FONTS, sharedStyle, useAppTheme } from "~/theme";
+import ICONS from "~/theme/icons";
 
 const look = sharedStyle((size, color) => ({
   width: size,
@@ -17,13 +17,15 @@ const look = sharedStyle((size, color) => ({
 /** A decorative Material Community icon. Its font is built into the app, so it shows in the first frame. */
 export default function Icon({ name, size = 24, color, tone, style }) {
   const { colors, tones } = useAppTheme();
+  if (__DEV__ && !ICONS[name])
+    throw new Error(`Add the icon "${name}" to theme/icons.js.`);
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
       style={[look(size, color ?? tones[tone]?.text ?? colors.text), style]}
     >
-      {String.fromCodePoint(GLYPHS[name] ?? GLYPHS["help-box"])}
+      {String.fromCodePoint(ICONS[name] ?? ICONS["help-box"])}
     </Text>
   );
 }

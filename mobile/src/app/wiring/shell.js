@@ -2,7 +2,6 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 
 import i18n, { deviceLanguage } from "~/i18n";
 import { navigate } from "~/navigation/ref";
-import { prefetchScenes } from "~/navigation/routes/secondaryScene";
 import { onLinkChange } from "~/network/connectivity";
 import { onChanceToSync } from "~/network/opportunities";
 import { onNotificationOpened } from "~/notifications/local";
@@ -23,7 +22,6 @@ export default function wireShell() {
     useSettings.subscribe(applyLanguage),
     onWrite((written) => useHealth.setState({ storageFailing: !written })),
     onLinkChange((online) => useHealth.setState({ online })),
-    onChanceToSync(prefetchScenes),
     onChanceToSync(() => useRescueCentres.refresh()),
     onNotificationOpened(({ name, params }) => navigate(name, params)),
   ];
