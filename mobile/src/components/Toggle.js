@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
+import { Switch } from "react-native-paper";
 
-import { SPACE, TOUCH } from "~/theme";
+import { SPACE, TOUCH, useAppTheme } from "~/theme";
 
-import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
@@ -14,6 +14,8 @@ export default function Toggle({
   onChange,
   ...props
 }) {
+  const { colors, tones } = useAppTheme();
+  const thumb = value ? tones.primary.text : colors.outline;
   return (
     <Touchable
       role="switch"
@@ -32,11 +34,15 @@ export default function Toggle({
           </Text>
         ) : null}
       </View>
-      <Icon
-        name={value ? "toggle-switch" : "toggle-switch-off-outline"}
-        size={TOUCH}
-        tone={value ? "primary" : "neutral"}
-      />
+      <View aria-hidden inert style={styles.switch}>
+        <Switch
+          value={value}
+          color={thumb}
+          thumbColor={thumb}
+          trackColor={{ true: colors.border, false: colors.border }}
+          ios_backgroundColor={colors.border}
+        />
+      </View>
     </Touchable>
   );
 }
@@ -48,5 +54,6 @@ const styles = StyleSheet.create({
     gap: SPACE.m,
     minHeight: TOUCH,
   },
+  switch: { pointerEvents: "none" },
   words: { flex: 1, gap: 2 },
 });
