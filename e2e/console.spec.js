@@ -359,3 +359,27 @@ for (const [language, dark, width] of [
     ).toBe(width);
   });
 }
+
+test("a row stays put under a moving pointer, and a click that nobody meant does nothing", async ({
+  page,
+  standIn,
+}) => {
+  await send(standIn, { boat: { name: "Aimed at" } });
+  await openConsole(page, standIn);
+  const rows = page.getByTestId("queue-entry");
+  await rows.hover({ position: { x: 40, y: 10 } });
+  await send(standIn, { reason: "medical", boat: { name: "Newcomer" } });
+  await expect(rows).toHaveText([/Aimed at/, /Newcomer/]);
+
+  await page.waitForFunction(() =>
+    document
+      .querySelector("[data-testid=queue-entry]:hover")
+      ?.textContent.includes("Newcomer"),
+  );
+  await page.mouse.down();
+  await page.mouse.up();
+  await expect(page).toHaveURL(/queue$/);
+
+  await button(page, "Dark theme").dblclick();
+  await expect(page.locator("html")).toHaveAttribute("data-theme", "dark");
+});

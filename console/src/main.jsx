@@ -10,8 +10,10 @@ import { createRoot } from "react-dom/client";
 import { startI18n } from "./i18n/index.js";
 import { App } from "./shell/App.jsx";
 import { subjects } from "./shell/subjects.js";
+import { ignoreStrayClicks } from "./steadyClicks.js";
 
 startI18n(subjects);
+ignoreStrayClicks();
 
 createRoot(document.getElementById("root")).render(
   <StrictMode>

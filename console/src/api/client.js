@@ -5,8 +5,8 @@ const TIMEOUT_MS = 20_000;
 
 /** A failed call: `status` (0 with no answer), `code`, and the server's whole `body`. */
 class ApiError extends Error {
-  constructor(status, body = {}) {
-    super(body.message ?? `HTTP ${status}`);
+  constructor(status, body = {}, cause) {
+    super(body.message ?? `HTTP ${status}`, { cause });
     Object.assign(this, { status, code: body.code, body });
   }
 }
@@ -35,8 +35,8 @@ export async function api(method, path, { body, query = {}, blob } = {}) {
       // Files take as long as they take.
       signal: isFile || blob ? undefined : AbortSignal.timeout(TIMEOUT_MS),
     });
-  } catch {
-    throw new ApiError(0);
+  } catch (cause) {
+    throw new ApiError(0, {}, cause);
   }
 
   if (
@@ -47,7 +47,9 @@ export async function api(method, path, { body, query = {}, blob } = {}) {
     endSession({ expired: true });
   }
   if (!response.ok) {
-    throw new ApiError(response.status, await response.json().catch(() => {}));
+    // A proxy's error page is not JSON.
+    const isJson = response.headers.get("content-type")?.includes("json");
+    throw new ApiError(response.status, isJson ? await response.json() : {});
   }
   // A file may come from the browser's cache, with its old date.
   if (blob) return response.blob();

@@ -15,7 +15,7 @@ const outline = (strings, path = "") =>
 
 const files = readdirSync(SOURCES, { recursive: true });
 for (const english of files.filter((file) => file.endsWith("en.json"))) {
-  test(`${english} has its French twin`, () => {
+  test(`${english} has the same keys and values in French`, () => {
     const french = english.replace("en.json", "fr.json");
     assert.deepEqual(
       new Set(outline(read(french))),

@@ -7,8 +7,7 @@ export const Icon = ({ path }) => (
 
 /**
  * `variant` is "primary", "plain", "quiet" or "emergency". With an icon alone, `label` names it.
- * A `busy` button ignores presses but keeps the keyboard's focus. One that can be busy also ignores
- * the second half of a double click, which would land on whatever action has taken its place.
+ * A `busy` button ignores presses but keeps the keyboard's focus.
  */
 export function Button({
   variant = "plain",
@@ -20,8 +19,7 @@ export function Button({
   ...rest
 }) {
   function press(event) {
-    const repeated = busy !== undefined && event.detail > 1;
-    if (busy || repeated) event.preventDefault();
+    if (busy) event.preventDefault();
     else onClick?.(event);
   }
   return (

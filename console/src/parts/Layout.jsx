@@ -1,5 +1,7 @@
 // Pages share one scrolling area, which would otherwise stay where the last one left it.
-const startAtTop = (page) => void page?.closest("main").scrollTo(0, 0);
+function startAtTop(page) {
+  page?.closest("main").scrollTo(0, 0);
+}
 
 /** A page: its heading, its main `actions`, then its content. */
 export const Page = ({ title, actions, children }) => (

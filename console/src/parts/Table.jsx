@@ -1,3 +1,5 @@
+import { useSteadyRows } from "./useSteadyRows.js";
+
 /** `columns` are `{ header, cell(row) }`. With no rows it shows `empty`. */
 export function Table({
   label,
@@ -6,7 +8,8 @@ export function Table({
   rowKey = (row) => row.id,
   empty,
 }) {
-  if (rows.length === 0) return empty;
+  const steady = useSteadyRows(rows, rowKey);
+  if (steady.rows.length === 0) return empty;
   return (
     // Focusable, so that a keyboard can scroll a table wider than the window.
     <div className="table" role="region" aria-label={label} tabIndex={0}>
@@ -20,9 +23,9 @@ export function Table({
             ))}
           </tr>
         </thead>
-        <tbody>
-          {rows.map((row) => (
-            <tr key={rowKey(row)}>
+        <tbody {...steady.listProps}>
+          {steady.rows.map((row) => (
+            <tr key={rowKey(row)} inert={steady.hasLeft(row)}>
               {columns.map(({ header, cell }) => (
                 <td key={header} data-header={header}>
                   <div>{cell(row)}</div>

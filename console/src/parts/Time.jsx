@@ -2,17 +2,42 @@ import { useTranslation } from "react-i18next";
 
 import { formatClock, formatDateTime } from "#core/format/index.js";
 
-const isToday = (time) =>
-  new Date(time).toDateString() === new Date().toDateString();
+import { serverNow } from "../api/index.js";
 
-/** An instant in the operator's time zone, with its date unless that is today. */
-export function Time({ value }) {
+const isToday = (time) =>
+  new Date(time).toDateString() === new Date(serverNow()).toDateString();
+
+/** `UTC−4`, `UTC+5:30` or `UTC` */
+function offsetName(minutes) {
+  if (minutes === 0) return "UTC";
+  const hours = Math.floor(Math.abs(minutes) / 60);
+  const rest = Math.abs(minutes) % 60;
+  return `UTC${minutes < 0 ? "−" : "+"}${hours}${rest ? `:${rest}` : ""}`;
+}
+
+/** The date and time that a clock `minutes` ahead of UTC showed, with that offset. */
+function formatAtOffset(time, minutes, language) {
+  const text = new Date(+new Date(time) + minutes * 60_000).toLocaleString(
+    language === "fr" ? "fr-FR" : "en-GB",
+    { dateStyle: "medium", timeStyle: "short", timeZone: "UTC" },
+  );
+  return `${text} ${offsetName(minutes)}`;
+}
+
+/**
+ * An instant in the operator's time zone, with its date unless that is today. `zone` adds the date
+ * and names the zone. `offsetMinutes` (east of UTC) does so in the zone where it happened.
+ */
+export function Time({ value, zone, offsetMinutes }) {
   const { language } = useTranslation().i18n;
+  const offset =
+    offsetMinutes ?? (zone ? -new Date(value).getTimezoneOffset() : null);
+  let text = formatClock(value);
+  if (offset !== null) text = formatAtOffset(value, offset, language);
+  else if (!isToday(value)) text = formatDateTime(value, { language });
   return (
     <time dateTime={value} title={value}>
-      {isToday(value)
-        ? formatClock(value)
-        : formatDateTime(value, { language })}
+      {text}
     </time>
   );
 }

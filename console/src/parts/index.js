@@ -1,5 +1,6 @@
 export { AuditList, useAuditWords } from "./AuditList.jsx";
 export { Button, Icon } from "./Button.jsx";
+export { checkedBy } from "./checkedBy.js";
 export { Chip, Tabs } from "./Chip.jsx";
 export { Dialog } from "./Dialog.jsx";
 export { Checkbox, Field, SearchField } from "./Field.jsx";
@@ -10,3 +11,4 @@ export { Loaded, MoreButton } from "./Loaded.jsx";
 export { Banner, Empty, ErrorNotice, Notice } from "./Notice.jsx";
 export { Table } from "./Table.jsx";
 export { Time } from "./Time.jsx";
+export { useSteadyRows } from "./useSteadyRows.js";

@@ -7,6 +7,7 @@ import { api } from "../api/client.js";
 import { useConnection } from "../api/live.js";
 import { endSession, useSession } from "../api/session.js";
 import { Button, Icon, Notice } from "../parts/index.js";
+import { reportError } from "../reportError.js";
 import { Header } from "./Header.jsx";
 import { pages, subjects } from "./subjects.js";
 import { useLiveUpdates } from "./useLiveUpdates.js";
@@ -14,7 +15,9 @@ import { CutOffWarning, SoundWarning } from "./Warnings.jsx";
 
 function signOut() {
   // A shared computer must forget the token even when the server is out of reach.
-  api("POST", "/auth/sign-out").catch(() => {});
+  api("POST", "/auth/sign-out").catch((error) =>
+    reportError("signing out", error),
+  );
   endSession();
 }
 

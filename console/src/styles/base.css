@@ -59,6 +59,10 @@ legend {
 [tabindex="-1"]:focus-visible {
   outline: none;
 }
+/* A row that has left its list, and keeps its place while the pointer is near. */
+[inert] {
+  opacity: 0.4;
+}
 
 .stack {
   display: flex;

@@ -30,6 +30,7 @@ function LiveMap({ position, track, old }) {
     <div
       className="drift-map"
       data-old={old}
+      data-repeats
       role="group"
       aria-label={t("map.label")}
     >

@@ -10,7 +10,7 @@ import { Link } from "wouter";
 
 import { formatPosition } from "#core/format/index.js";
 
-import { Icon } from "../../parts/index.js";
+import { Icon, useSteadyRows } from "../../parts/index.js";
 import { Age, useIsOld } from "./Age.jsx";
 import { boatName, entryPath, isUnseen } from "./entries.js";
 import { EntryChips, summary } from "./EntryChips.jsx";
@@ -32,11 +32,11 @@ function iconOf({ kind, channel, reason }) {
   return channel === "sms" ? mdiMessageTextOutline : mdiLifebuoy;
 }
 
-const Row = memo(function Row({ entry, open }) {
+const Row = memo(function Row({ entry, open, hasLeft }) {
   const { t, i18n } = useTranslation("queue");
   const old = useIsOld(entry.position) && !entry.closedAt;
   return (
-    <li>
+    <li inert={hasLeft}>
       <Link
         href={entryPath(entry)}
         className="entry-row"
@@ -67,14 +67,18 @@ const Row = memo(function Row({ entry, open }) {
   );
 });
 
-export const EntryList = ({ entries, openId }) => (
-  <ul onKeyDown={moveFocus}>
-    {entries.map((entry) => (
-      <Row
-        key={entry.id}
-        entry={entry}
-        open={Boolean(openId) && [entry.id, entry.sms?.id].includes(openId)}
-      />
-    ))}
-  </ul>
-);
+export function EntryList({ entries, openId }) {
+  const { rows, hasLeft, listProps } = useSteadyRows(entries);
+  return (
+    <ul onKeyDown={moveFocus} {...listProps}>
+      {rows.map((entry) => (
+        <Row
+          key={entry.id}
+          entry={entry}
+          hasLeft={hasLeft(entry)}
+          open={Boolean(openId) && [entry.id, entry.sms?.id].includes(openId)}
+        />
+      ))}
+    </ul>
+  );
+}
