@@ -1,3 +1,40 @@
+import { destination } from "../geo.js";
+import { acceptReading, NO_POSITION } from "./pipeline.js";
+
+export const START = Date.parse("2023-11-30T16:59:55Z");
+export const HERE = { lat: 48, lon: -5 };
+/** How each platform says that it has no speed or course. */
+export const UNKNOWN = { ios: -1, android: 0, web: null };
+export const east = (metres) => destination(HERE, metres, 90);
+
+/** A phone whose clock is `fastMs` ahead. `at(second, …)` delivers a reading and returns the fix shown. */
+export function phone({ platform = "ios", fastMs = 0 } = {}) {
+  const self = { state: NO_POSITION, fastMs };
+  self.at = (
+    second,
+    {
+      lat,
+      lon,
+      accuracy = 5,
+      speed = UNKNOWN[platform],
+      heading = UNKNOWN[platform],
+      timestamp = START + second * 1000,
+    },
+  ) => {
+    const reading = {
+      timestamp,
+      coords: { latitude: lat, longitude: lon, accuracy, speed, heading },
+    };
+    self.state = acceptReading(self.state, reading, {
+      wall: START + self.fastMs + second * 1000,
+      steady: second * 1000,
+      platform,
+    });
+    return self.state.fix;
+  };
+  return self;
+}
+
 /** The recorded tracks that tests replay, when ../shared holds them. */
 export const RECORDED_TRACKS = [
   "brittany-cold-start",
