@@ -15,6 +15,8 @@ export function reset() {
   Object.assign(system, {
     status: "granted",
     answer: "granted",
+    // Android may ask again after a first refusal, and after "Only this time" has expired.
+    asksLeftAfterRefusal: 0,
     precise: true,
     switchedOn: true,
     watchers: new Set(),
@@ -22,6 +24,13 @@ export function reset() {
   });
 }
 reset();
+
+/** Lets an "Only this time" (on iOS, "Allow once") grant run out. */
+export function expireOneTimeGrant() {
+  const android = Platform.OS === "android";
+  system.status = android ? "denied" : "undetermined";
+  system.asksLeftAfterRefusal = android ? 1 : 0;
+}
 
 function permission() {
   const status =
@@ -39,7 +48,7 @@ function permission() {
   return {
     status,
     granted,
-    canAskAgain: status !== "denied",
+    canAskAgain: status !== "denied" || system.asksLeftAfterRefusal > 0,
     expires: "never",
     [Platform.OS]: details,
   };
@@ -54,7 +63,13 @@ export const hasServicesEnabledAsync = async () => system.switchedOn;
 export const getForegroundPermissionsAsync = async () => permission();
 
 export const requestForegroundPermissionsAsync = jest.fn(async () => {
-  if (system.status === "undetermined") system.status = system.answer;
+  const { status, canAskAgain } = permission();
+  if (status !== "granted" && canAskAgain) {
+    const isFirstAnswer = status === "undetermined";
+    system.asksLeftAfterRefusal =
+      isFirstAnswer && Platform.OS === "android" ? 1 : 0;
+    system.status = system.answer;
+  }
   return permission();
 });
 

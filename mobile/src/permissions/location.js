@@ -1,25 +1,38 @@
 import * as Location from "expo-location";
 import { Linking, Platform } from "react-native";
 
-async function accessOf({ granted, status, android, ios }) {
+import reportError from "~/device/reportError";
+
+async function accessOf(permission, justRefused) {
+  const { granted, status, canAskAgain, android, ios } = permission;
   // With location switched off, iOS reports every app as refused.
   if (!(await Location.hasServicesEnabledAsync())) return "off";
-  if (!granted) return status === "undetermined" ? "unasked" : "refused";
+  if (status === "undetermined") return "unasked";
+  // On Android an expired "Only this time" is `denied` too, but the app may ask again.
+  if (!granted) return canAskAgain && !justRefused ? "unasked" : "refused";
   return android?.accuracy === "coarse" || ios?.accuracy === "reduced"
     ? "approximate"
     : "granted";
 }
 
-/** `granted`, `approximate`, `refused`, `off` (for the whole phone) or `unasked`. */
-export const readLocationAccess = () =>
+function failed(error) {
+  reportError("reading the location permission", error);
+  return "refused";
+}
+
+/**
+ * `granted`, `approximate`, `refused`, `off` (for the whole phone) or `unasked` (the app may ask).
+ * `before` is the last answer: someone who has just refused is not asked again in the same run.
+ */
+export const readLocationAccess = (before) =>
   Location.getForegroundPermissionsAsync()
-    .then(accessOf)
-    .catch(() => "refused");
+    .then((permission) => accessOf(permission, before === "refused"))
+    .catch(failed);
 
 export const askLocationAccess = () =>
   Location.requestForegroundPermissionsAsync()
-    .then(accessOf)
-    .catch(() => "refused");
+    .then((permission) => accessOf(permission, true))
+    .catch(failed);
 
 /** Opens the system's page that can change `access`, and answers whether it opened. */
 export function openLocationSettings(access) {
@@ -29,6 +42,9 @@ export function openLocationSettings(access) {
       : Linking.openSettings();
   return opening.then(
     () => true,
-    () => false,
+    (error) => {
+      reportError("opening the location settings", error);
+      return false;
+    },
   );
 }

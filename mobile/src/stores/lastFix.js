@@ -1,17 +1,17 @@
+import { create } from "zustand";
+import { persist } from "zustand/middleware";
+
 import { STORAGE_KEYS } from "~/storage/keys";
 
-import createStoredStore from "./createStoredStore";
+import { onPhone } from "./persistence";
+
+const isSavedFix = ({ fix, savedAt }) =>
+  [fix.lat, fix.lon, savedAt, Date.parse(fix.timestamp)].every(Number.isFinite);
 
 /** The last real fix, for the next start: `saved` is `{ fix, savedAt }`, with the phone's time of the fix. */
-export const useLastFix = createStoredStore({
-  key: STORAGE_KEYS.lastFix,
-  initial: { saved: null },
-  isSound: ({ saved }) =>
-    saved === null ||
-    [
-      saved.fix.lat,
-      saved.fix.lon,
-      saved.savedAt,
-      Date.parse(saved.fix.timestamp),
-    ].every(Number.isFinite),
-});
+export const useLastFix = create(
+  persist(
+    () => ({ saved: null }),
+    onPhone(STORAGE_KEYS.lastFix, { saved: isSavedFix }),
+  ),
+);

@@ -7,7 +7,7 @@ import {
 import { setAccess, usePosition } from "./position";
 
 export const checkLocationAccess = async () =>
-  setAccess(await readLocationAccess());
+  setAccess(await readLocationAccess(usePosition.getState().access));
 
 export const requestLocationAccess = async () =>
   setAccess(await askLocationAccess());

@@ -18,11 +18,13 @@ const NOWHERE = { ...NO_POSITION, track: [], ageMs: null, stale: false };
 /**
  * `fix` is the position to show, with its `ageMs` and whether it is `stale`.
  * `access` is what the system allows (see permissions/location), null until read.
+ * While `simulating` names a scenario, `real` keeps the state from before it.
  */
 export const usePosition = create(() => ({
   ...NOWHERE,
   access: null,
   simulating: false,
+  real: null,
 }));
 
 const aged = (fix, steady) => ({
@@ -74,7 +76,19 @@ export function restoreFix(saved) {
 
 export const setAccess = (access) => usePosition.setState({ access });
 
-/** Starts or stops the simulated voyage, which only a demo has. Real and simulated fixes never mix. */
-export function setSimulating(simulating) {
-  if (build.demo) usePosition.setState({ ...NOWHERE, simulating });
+/**
+ * Starts the simulation of a scenario of core/position/voyage.js, which only a demo has, or stops
+ * it with `false`. Real and simulated fixes never mix: the real ones wait until it stops.
+ */
+export function setSimulating(scenario) {
+  const state = usePosition.getState();
+  if (!build.demo || !(scenario || state.simulating)) return;
+  const real = state.real ?? state;
+  if (scenario)
+    return usePosition.setState({ ...NOWHERE, simulating: scenario, real });
+  usePosition.setState({
+    ...real,
+    ...(real.fix && aged(real.fix, steadyNow())),
+    access: state.access,
+  });
 }

@@ -4,6 +4,7 @@ import { atNextSecond, every } from "~/device/timers";
 import { watchPosition } from "~/location/watch";
 import { useLastFix } from "~/stores/lastFix";
 import { checkLocationAccess } from "~/stores/locationAccess";
+import { whenStorageLoaded } from "~/stores/persistence";
 import {
   receiveReading,
   receiveSimulatedReading,
@@ -12,6 +13,8 @@ import {
   usePosition,
 } from "~/stores/position";
 import whileState from "~/stores/whileState";
+
+import wireTracking from "./tracking";
 
 const RECHECK_ACCESS_MS = 2000;
 const SAVE_FIX_MS = 30_000;
@@ -36,17 +39,18 @@ function keepLastFix() {
   let savedAt = -Infinity;
   function save() {
     refreshAge();
-    const { fix, ageMs, simulating, reading } = usePosition.getState();
-    if (reading && !simulating)
+    const { fix, ageMs, simulating, sample } = usePosition.getState();
+    if (sample && !simulating)
       useLastFix.setState({ saved: { fix, savedAt: Date.now() - ageMs } });
   }
-  useLastFix.whenLoaded().then(() => {
+  whenStorageLoaded().then(() => {
     const { saved } = useLastFix.getState();
     if (saved) restoreFix(saved);
   });
   return [
-    usePosition.subscribe(({ fix, reading }) => {
-      if (!reading || fix.receivedAt - savedAt < SAVE_FIX_MS) return;
+    usePosition.subscribe(({ fix, sample }) => {
+      // A fix without a sample is the last one of an earlier run.
+      if (!sample || fix.receivedAt - savedAt < SAVE_FIX_MS) return;
       savedAt = fix.receivedAt;
       save();
     }),
@@ -59,6 +63,7 @@ export default function wirePosition() {
   return [
     ...keepAge(),
     ...keepLastFix(),
+    ...wireTracking(),
     onReturn(refreshAge),
     onReturn(checkLocationAccess),
     ...["granted", "approximate"].map((allowed) =>
