@@ -19,6 +19,7 @@ const SOURCES = {
     "mobile/app.config.js",
     "mobile/babel.config.js",
     "mobile/metro.config.js",
+    "patches",
     "package-lock.json",
   ],
   console: [
