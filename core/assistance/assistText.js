@@ -1,3 +1,4 @@
+import { shortReference } from "./reference.js";
 import { MAX_PERSONS, REASONS } from "./schemas.js";
 
 const OLD_FIX_MS = 60_000;
@@ -12,7 +13,7 @@ const timeOf = ({ lat, fixAt, createdAt }) =>
 
 /**
  * The text up to its note. A request and the SMS written from it have the same
- * heading, which is how the desk recognises them as twins.
+ * heading, which is how the desk knows that they are one.
  */
 export function assistHeading(request) {
   const { reason, lat, lon, personsOnBoard } = request;
@@ -128,3 +129,7 @@ export function parseAssistText(pasted) {
     note: rest,
   };
 }
+
+/** The reference under which the desk files a text, until the phone that wrote it gets through. */
+export const textReference = (text) =>
+  shortReference(assistHeading(parseAssistText(text)));

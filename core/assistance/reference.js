@@ -1,5 +1,5 @@
 /**
- * Six digits that stand for a request or call, such as "482 173". Digits carry
+ * Six digits that stand for a case, such as "482 173". Digits carry
  * over a bad line in any language, and the phone knows them before the server does.
  */
 export function shortReference(id) {
