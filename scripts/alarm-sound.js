@@ -1,11 +1,8 @@
-// Synthesises the man-overboard alarm: node scripts/alarm-sound.js
+// Synthesises the man-overboard alarm, and a second of silence: node scripts/alarm-sound.js
 import { writeFile } from "node:fs/promises";
 import { ALARM_MS } from "#core/mob/voice.js";
 
-const TARGET = new URL(
-  "../mobile/src/assets/sounds/alarm.wav",
-  import.meta.url,
-);
+const FOLDER = new URL("../mobile/src/assets/sounds/", import.meta.url);
 const RATE = 16_000;
 // Three long blasts are the letter O, the signal for a man overboard.
 const BLASTS = 3;
@@ -47,4 +44,8 @@ const samples = Uint8Array.from(
   { length: (RATE * ALARM_MS) / 1000 },
   (_, index) => Math.round(128 + 127 * sampleAt(index / RATE)),
 );
-await writeFile(TARGET, wav(samples));
+await writeFile(new URL("alarm.wav", FOLDER), wav(samples));
+await writeFile(
+  new URL("silence.wav", FOLDER),
+  wav(new Uint8Array(RATE).fill(128)),
+);

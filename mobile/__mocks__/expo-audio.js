@@ -1,10 +1,46 @@
+// Follows AudioModule.kt and AudioModule.swift, with the "duckOthers" mode that the app uses.
 import { Platform } from "react-native";
 
-/** What a test can see of the loudspeaker. */
-export const speaker = {};
+const players = new Set();
+// Jest gives every asset the same value, so the siren is known by its volume: only it sets one.
+const isSiren = (player) => "volume" in player;
+const audible = () => [...players].filter(isSiren);
+
+/** What a test can see of the loudspeaker. `playing`, `looping` and `volume` are the siren's. */
+export const speaker = {
+  get playing() {
+    return audible().some(({ playing }) => playing);
+  },
+  get looping() {
+    return audible().some(({ playing, loop }) => playing && loop);
+  },
+  get volume() {
+    return audible().at(-1)?.volume;
+  },
+};
+
+/** The phone's line, as a test uses it. */
+export const line = {
+  busy: false,
+  ring() {
+    line.busy = true;
+    for (const player of players) {
+      player.interrupted = player.playing;
+      player.playing = false;
+    }
+  },
+  hangUp() {
+    line.busy = false;
+    // Android resumes what it paused. iOS only gives it its volume back.
+    if (Platform.OS !== "android") return;
+    for (const player of players) player.playing ||= player.interrupted;
+  },
+};
 
 export function reset() {
-  Object.assign(speaker, { mode: {}, active: null, playing: false, plays: 0 });
+  Object.assign(speaker, { mode: {}, active: null, plays: 0 });
+  for (const player of players) player.playing = false;
+  line.busy = false;
 }
 reset();
 
@@ -13,33 +49,40 @@ export async function setAudioModeAsync(mode) {
 }
 
 export async function setIsAudioActiveAsync(active) {
+  if (active && line.busy && Platform.OS === "ios")
+    throw new Error("Session activation failed");
   speaker.active = active;
-  if (!active) speaker.playing = false;
+  if (!active) for (const player of players) player.playing = false;
 }
 
 export function createAudioPlayer(_source, { keepAudioSessionActive } = {}) {
   const player = {
     currentTime: 0,
+    loop: false,
+    playing: false,
+    isBuffering: false,
     async seekTo(seconds) {
       player.currentTime = seconds;
     },
     play() {
+      if (Platform.OS === "ios" && line.busy)
+        throw new Error("Session activation failed");
       // Android stays silent once audio is switched off; iOS opens the session again.
       if (Platform.OS === "android" && speaker.active === false) return;
       // A player that has reached its end plays nothing until it is rewound.
       if (player.currentTime > 0) return;
-      player.currentTime = Infinity;
-      Object.assign(speaker, {
-        active: true,
-        playing: true,
-        plays: speaker.plays + 1,
-      });
+      if (!player.loop) player.currentTime = Infinity;
+      player.playing = true;
+      speaker.active = true;
+      if (isSiren(player)) speaker.plays += 1;
     },
     pause() {
-      speaker.playing = false;
+      player.playing = player.interrupted = false;
       if (Platform.OS === "ios" && !keepAudioSessionActive)
         speaker.active = false;
     },
+    remove: () => players.delete(player),
   };
+  players.add(player);
   return player;
 }

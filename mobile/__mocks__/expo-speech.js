@@ -1,14 +1,40 @@
-/** What a test can hear: `spoken` is every `{ text, language }`, `queue` those not yet stopped. */
-export const voice = { spoken: [], queue: [] };
+// Follows SpeechModule.kt and SpeechModule.swift: a sentence is queued behind those before it.
+const MS_PER_CHARACTER = 60;
 
-export const reset = () => Object.assign(voice, { spoken: [], queue: [] });
+let utterances = [];
+let timer;
 
-// Both platforms queue a sentence behind those before it.
-export function speak(text, { language } = {}) {
-  voice.spoken.push({ text, language });
-  voice.queue.push(text);
+/** What a test can hear: `spoken` is every `{ text, language }`, `queue` those not yet over. */
+export const voice = {
+  spoken: [],
+  get queue() {
+    return utterances.map(({ text }) => text);
+  },
+};
+
+export function reset() {
+  voice.spoken = [];
+  utterances = [];
+}
+
+function startFirst() {
+  const { text, onStart, onDone } = utterances[0];
+  onStart?.();
+  timer = setTimeout(() => {
+    utterances.shift();
+    if (utterances.length > 0) startFirst();
+    onDone?.();
+  }, text.length * MS_PER_CHARACTER);
+}
+
+export function speak(text, options = {}) {
+  voice.spoken.push({ text, language: options.language });
+  if (utterances.push({ text, ...options }) === 1) startFirst();
 }
 
 export async function stop() {
-  voice.queue = [];
+  clearTimeout(timer);
+  const stopped = utterances.splice(0);
+  await null;
+  stopped.forEach(({ onStopped }) => onStopped?.());
 }

@@ -1,22 +1,63 @@
+// One siren for the whole app. Each `owner` ("mob", "watch", "case") starts and stops
+// only its own share of it.
 import { Vibration } from "react-native";
-import { inOrder } from "./inOrder";
-import { closeAudio, openAudio, playSiren, stopSiren } from "./siren";
 
-// Three pulses, in step with the sound. Neither repeats, so neither needs a timer to stop it.
-const VIBRATION_MS = [0, 1200, 300, 1200, 300, 1200];
+import { inOrder } from "./inOrder";
+import {
+  closeAudio,
+  openAudio,
+  playSiren,
+  setSirenVolume,
+  stopSiren,
+} from "./siren";
+import { followDialling } from "./speechCalls";
+
+// Three pulses, in step with the sound.
+const VIBRATION_MS = [0, 1200, 300, 1200, 300, 1200, 300];
+const VOLUME_UNDER_VOICE = 0.2;
 
 const run = inOrder();
+const holders = new Set();
+const lastingAlarms = new Set();
+let lastShortAlarm = null;
+let stopFollowingDialling = null;
 
-/** Takes the loudspeaker for the alarm and the voice, or gives it back. */
-export const holdAudio = (held) => run(held ? openAudio : closeAudio);
-
-/** Sounds and vibrates once. A phone that cannot play the sound still vibrates. */
-export function soundAlarm() {
-  Vibration.vibrate(VIBRATION_MS);
-  run(playSiren);
+/**
+ * Takes the loudspeaker for the alarm and the voice, or gives it back once no owner holds it.
+ * Other apps play more quietly meanwhile, so hold it only while there is something to say.
+ */
+export function holdAudio(owner, held) {
+  if (held) {
+    holders.add(owner);
+    stopFollowingDialling ??= followDialling();
+    run(openAudio);
+  } else if (holders.delete(owner) && holders.size === 0) {
+    stopFollowingDialling();
+    stopFollowingDialling = null;
+    run(closeAudio);
+  }
 }
 
-export function silenceAlarm() {
+/**
+ * Sounds and vibrates: once, or with `lasting` until it is silenced, which needs no timer.
+ * A phone that cannot play the sound still vibrates.
+ */
+export function soundAlarm(owner, { lasting = false } = {}) {
+  if (lasting) lastingAlarms.add(owner);
+  else lastShortAlarm = owner;
+  const loop = lastingAlarms.size > 0;
+  Vibration.vibrate(VIBRATION_MS, loop);
+  run(() => playSiren({ loop }));
+}
+
+export function silenceAlarm(owner) {
+  const wasSounding = lastingAlarms.delete(owner) || lastShortAlarm === owner;
+  if (!wasSounding || lastingAlarms.size > 0) return;
+  lastShortAlarm = null;
   Vibration.cancel();
   run(stopSiren);
 }
+
+/** Lets a sentence be heard over the siren. */
+export const lowerAlarm = (lowered) =>
+  setSirenVolume(lowered ? VOLUME_UNDER_VOICE : 1);

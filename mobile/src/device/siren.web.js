@@ -1,16 +1,24 @@
-import sound from "~/assets/sounds/alarm.wav";
+import alarm from "~/assets/sounds/alarm.wav";
 
-let player = null;
+import reportError from "./reportError";
 
-// A browser has no audio session to open or close.
+let siren = null;
+
+// A browser has no audio session, and cannot tell when a call takes the loudspeaker.
 export const openAudio = () => {};
 export const closeAudio = () => {};
+export const takeAudioBack = () => true;
+export const isAudioTaken = () => false;
 
-export function playSiren() {
-  player ??= new Audio(sound);
-  player.currentTime = 0;
-  // Not awaited: it stays pending until the file has loaded, and fails offline.
-  player.play().catch(() => {});
+export function playSiren({ loop }) {
+  siren ??= new Audio(alarm);
+  Object.assign(siren, { loop, volume: 1, currentTime: 0 });
+  // Not awaited: it stays pending until the file has loaded.
+  siren.play().catch((error) => reportError("sounding the alarm", error));
 }
 
-export const stopSiren = () => player?.pause();
+export function setSirenVolume(volume) {
+  if (siren) siren.volume = volume;
+}
+
+export const stopSiren = () => siren?.pause();

@@ -7,13 +7,8 @@ import useWhileFocused from "./useWhileFocused";
 
 /** The active `event` with its guidance (`places`, `kind`, `way`), or null when there is none. */
 export default function useGuidance() {
-  // While guidance is opening, the screen that it covers has nothing to redraw.
-  const event = useWhileFocused(useMob, (state) =>
-    state.opening ? null : state.active,
-  );
-  const boat = useWhileFocused(useMob, (state) =>
-    state.opening ? null : state.boat,
-  );
+  const event = useWhileFocused(useMob, (state) => state.active);
+  const boat = useWhileFocused(useMob, (state) => state.boat);
   return useMemo(
     () => event && { event, ...guidanceFor(event, boat) },
     [event, boat],

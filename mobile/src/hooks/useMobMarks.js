@@ -10,8 +10,8 @@ import useWhileFocused from "./useWhileFocused";
 export default function useMobMarks() {
   const label = useTranslation("mob").t("target.estimate");
   // Compared as text: the event changes every second, and a map should be redrawn only when its marks do.
-  const text = useWhileFocused(useMob, ({ active, opening }) =>
-    JSON.stringify(active && !opening ? guidanceMarks(active, label) : []),
+  const text = useWhileFocused(useMob, ({ active }) =>
+    JSON.stringify(active ? guidanceMarks(active, label) : []),
   );
   return useMemo(() => JSON.parse(text), [text]);
 }

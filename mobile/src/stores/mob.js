@@ -2,7 +2,6 @@ import uuid from "react-native-uuid";
 import { create } from "zustand";
 
 import * as rules from "#core/mob/event.js";
-import { guidanceFor } from "#core/mob/guidance.js";
 import * as logbook from "#core/mob/logbook.js";
 import { bestFix } from "#core/position/error.js";
 import { steadyNow } from "~/device/clock";
@@ -14,13 +13,11 @@ import { usePosition } from "./position";
 
 /**
  * The logbook (`active`, `past`, `loaded`), with `boat`, the fix that guidance starts from,
- * `opening`, true between a press and the guidance screen, and `foregroundOnly`, true when
- * the system refused to track behind other apps.
+ * and `foregroundOnly`, true when the system refused to track behind other apps.
  */
 export const useMob = create(() => ({
   ...logbook.EMPTY_LOGBOOK,
   boat: null,
-  opening: false,
   foregroundOnly: false,
   write: createEventWriter(),
 }));
@@ -77,12 +74,6 @@ export function pressMob() {
   const after = logbook.press(before, readTap());
   commit(after);
   calls.emit({ alarm: after.active.marks !== before.active?.marks });
-}
-
-/** Works out a press and throws it away, so that a real one does not wait for its code to load. */
-export function rehearsePress() {
-  const { active } = logbook.press(logbook.EMPTY_LOGBOOK, readTap());
-  guidanceFor(active, boatFix(active.clock));
 }
 
 export function startDrill() {

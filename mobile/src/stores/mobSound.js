@@ -4,35 +4,43 @@ import { ALARM_MS } from "#core/mob/voice.js";
 import { silenceAlarm, soundAlarm } from "~/device/alarm";
 import { steadyNow } from "~/device/clock";
 import { stopSpeaking } from "~/device/speech";
+import { speakOverCall } from "~/device/speechCalls";
 
-const READY = { alarmUntil: null, muted: false, paused: false };
+/** The name under which an event holds the siren, the voice, the screen and the GPS. */
+export const MOB = "mob";
+
+const READY = { alarmUntil: null, muted: false, onCall: false };
 
 /**
- * `alarmUntil` is on the steady clock, and `paused` is for the length of a call.
+ * `alarmUntil` is on the steady clock, and `onCall` is true while a phone call keeps the voice quiet.
  * None of it is stored: every event and every restart begins with the voice on.
  */
 export const useMobSound = create(() => READY);
 
 export function raiseAlarm() {
-  stopSpeaking();
-  soundAlarm();
+  stopSpeaking(MOB);
+  soundAlarm(MOB);
   useMobSound.setState({ alarmUntil: steadyNow() + ALARM_MS });
 }
 
-/** Stops the alarm and the sentence being spoken, with any other `changes` to the state. */
-export function hush(changes) {
-  silenceAlarm();
-  stopSpeaking();
-  useMobSound.setState({ alarmUntil: null, ...changes });
+/** Stops the alarm and the sentence being spoken. The next sentence comes as usual. */
+export function stopSound() {
+  silenceAlarm(MOB);
+  stopSpeaking(MOB);
+  useMobSound.setState({ alarmUntil: null });
 }
 
-export const resetSound = () => hush(READY);
+export function resetSound() {
+  stopSound();
+  useMobSound.setState(READY);
+}
 
-export const muteVoice = () => hush({ muted: true });
+export function muteVoice() {
+  stopSound();
+  useMobSound.setState({ muted: true });
+}
 
-export const unmuteVoice = () =>
-  useMobSound.setState({ muted: false, paused: false });
-
-export const pauseVoice = () => hush({ paused: true });
-
-export const resumeVoice = () => useMobSound.setState({ paused: false });
+export function unmuteVoice() {
+  speakOverCall();
+  useMobSound.setState({ muted: false, onCall: false });
+}

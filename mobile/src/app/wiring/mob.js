@@ -1,4 +1,4 @@
-import { Keyboard, Platform } from "react-native";
+import { Keyboard } from "react-native";
 
 import { holdAudio } from "~/device/alarm";
 import { isInFront, onReturn } from "~/device/appState";
@@ -12,17 +12,15 @@ import {
   stopBackgroundTracking,
 } from "~/location/background";
 import { navigate, navigationRef } from "~/navigation/ref";
-import { onFirstScreenSettled } from "~/network/opportunities";
 import {
   onGuidanceCalled,
   pressMob,
-  rehearsePress,
   syncMob,
   takeFix,
   tickMob,
   useMob,
 } from "~/stores/mob";
-import { raiseAlarm } from "~/stores/mobSound";
+import { MOB, raiseAlarm } from "~/stores/mobSound";
 import { extendTrail, openTrail } from "~/stores/mobTrail";
 import { dismissFailure } from "~/stores/outgoing";
 import { receiveReading, usePosition } from "~/stores/position";
@@ -32,8 +30,8 @@ import speakGuidance from "./mobVoice";
 /** Takes the screen, the loudspeaker and the GPS. A call or a spell in the background can cost each of them. */
 async function holdDevice() {
   const { drill } = useMob.getState().active;
-  holdScreenOn(true);
-  holdAudio(true);
+  holdScreenOn(MOB, true);
+  holdAudio(MOB, true);
   const tracking = await startBackgroundTracking({
     title: i18n.t(drill ? "mob:drill.title" : "mob:title"),
     body: i18n.t("mob:tracking"),
@@ -43,8 +41,8 @@ async function holdDevice() {
 }
 
 function releaseDevice() {
-  holdScreenOn(false);
-  holdAudio(false);
+  holdScreenOn(MOB, false);
+  holdAudio(MOB, false);
   stopBackgroundTracking();
 }
 
@@ -91,31 +89,14 @@ function followEvents() {
     if (active) stops = runEvent();
     else releaseDevice();
   });
-  return [unsubscribe, stop];
-}
-
-/** A browser draws only between scripts; a phone draws on a thread of its own. */
-function afterPaint(action) {
-  if (Platform.OS === "web")
-    requestAnimationFrame(() => requestAnimationFrame(action));
-  else setTimeout(action);
+  return [unsubscribe, stop, () => holdAudio(MOB, false)];
 }
 
 function showGuidance({ alarm }) {
   if (alarm) raiseAlarm();
-  const open = () => {
-    useMob.setState({ opening: false });
-    Keyboard.dismiss();
-    dismissFailure();
-    navigate("Mob");
-  };
-  // Mounting a screen takes a slow phone a while, so the figures are drawn first.
-  const mustMount =
-    navigationRef.isReady() &&
-    navigationRef.getRootState().routes.every(({ name }) => name !== "Mob");
-  if (!mustMount || useMob.getState().active?.drill !== false) return open();
-  useMob.setState({ opening: true });
-  afterPaint(open);
+  Keyboard.dismiss();
+  dismissFailure();
+  navigate("Mob");
 }
 
 /** After a restart the guidance comes back, unless a link asked for another screen. */
@@ -151,7 +132,6 @@ export default function wireMob() {
     ...returnToGuidance(),
     onGuidanceCalled(showGuidance),
     onReturn(syncMob),
-    onFirstScreenSettled(rehearsePress),
   ];
   onBackgroundReading(receiveReading);
   syncMob();

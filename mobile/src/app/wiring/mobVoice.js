@@ -6,18 +6,12 @@ import {
 import { METRES_PER_NM } from "#core/geo.js";
 import { CLOSE_M, guidanceFor, helmOrder } from "#core/mob/guidance.js";
 import { isSpeechDue, situation, spokenMetres } from "#core/mob/voice.js";
-import { onReturn } from "~/device/appState";
 import { steadyNow } from "~/device/clock";
-import { onDial } from "~/device/dialer";
 import { say } from "~/device/speech";
+import { isOnCall, onCallStart } from "~/device/speechCalls";
 import i18n from "~/i18n";
 import { useMob } from "~/stores/mob";
-import {
-  pauseVoice,
-  resetSound,
-  resumeVoice,
-  useMobSound,
-} from "~/stores/mobSound";
+import { MOB, resetSound, stopSound, useMobSound } from "~/stores/mobSound";
 
 const t = (key, values) => i18n.t(`mob:speech.${key}`, values);
 
@@ -65,24 +59,25 @@ export default function speakGuidance() {
   function speakIfDue({ active, boat }, before) {
     // An event's first moment belongs to the alarm.
     if (active?.id !== before.active?.id) return;
-    const { alarmUntil, muted, paused } = useMobSound.getState();
+    const { alarmUntil, muted } = useMobSound.getState();
+    const onCall = isOnCall();
+    useMobSound.setState({ onCall });
     const steady = steadyNow();
     if (alarmUntil !== null && steady >= alarmUntil)
       useMobSound.setState({ alarmUntil: null });
-    if (!active || muted || paused || steady < alarmUntil) {
+    if (!active || muted || onCall || steady < alarmUntil) {
       last = null;
       return;
     }
     const guidance = guidanceFor(active, boat);
     if (!isSpeechDue(guidance.way, last, steady)) return;
     last = { steady, situation: situation(guidance.way) };
-    say(sentence(active, guidance), i18n.language);
+    say(MOB, sentence(active, guidance), i18n.language);
   }
 
   const stops = [
     useMob.subscribe(speakIfDue),
-    onDial(pauseVoice),
-    onReturn(resumeVoice),
+    onCallStart(stopSound),
     resetSound,
   ];
   return () => stops.forEach((stop) => stop());

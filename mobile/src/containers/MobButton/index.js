@@ -1,13 +1,10 @@
-import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
-import { pressMob, useMob } from "~/stores/mob";
+import { pressMob } from "~/stores/mob";
 import { BAR, RADIUS, themedStyles, useAppTheme } from "~/theme";
-
-import FirstFigures from "./FirstFigures";
 
 // A thumb that slides on a wet screen still counts.
 const SLIDE = 60;
@@ -17,41 +14,33 @@ export default function MobButton() {
   const { t } = useTranslation("mob");
   const styles = useStyles();
   const color = useAppTheme().tones.danger.onFill;
-  const opening = useMob((state) => state.opening);
   const { bottom, right } = useSafeAreaInsets();
   return (
-    <>
-      {opening && (
-        <ErrorBoundary fallback={null}>
-          <FirstFigures />
-        </ErrorBoundary>
-      )}
-      <Touchable
-        testID="mob-button"
-        aria-label={t("button.label")}
-        accessibilityHint={t("button.hint")}
-        urgent
-        onPress={pressMob}
-        pressRetentionOffset={SLIDE}
-        style={[
-          styles.button,
-          { bottom: bottom + BAR.padding, right: right + BAR.padding },
-        ]}
+    <Touchable
+      testID="mob-button"
+      aria-label={t("button.label")}
+      accessibilityHint={t("button.hint")}
+      urgent
+      onPress={pressMob}
+      pressRetentionOffset={SLIDE}
+      style={[
+        styles.button,
+        { bottom: bottom + BAR.padding, right: right + BAR.padding },
+      ]}
+    >
+      <Text size={24} maxScale={1} weight="bold" color={color}>
+        MOB
+      </Text>
+      <Text
+        size={10}
+        maxScale={1}
+        weight="semibold"
+        numberOfLines={1}
+        color={color}
       >
-        <Text size={24} maxScale={1} weight="bold" color={color}>
-          MOB
-        </Text>
-        <Text
-          size={10}
-          maxScale={1}
-          weight="semibold"
-          numberOfLines={1}
-          color={color}
-        >
-          {t("title")}
-        </Text>
-      </Touchable>
-    </>
+        {t("title")}
+      </Text>
+    </Touchable>
   );
 }
 

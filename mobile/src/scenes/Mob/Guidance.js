@@ -7,9 +7,9 @@ import FirstActions from "~/containers/FirstActions";
 import MobInstruments from "~/containers/MobInstruments";
 import PositionNotice from "~/containers/PositionNotice";
 import Screen, { CONTENT_STYLE } from "~/containers/Screen";
+import { forgetDialling } from "~/device/speechCalls";
 import useGuidance from "~/hooks/useGuidance";
 import { useMob } from "~/stores/mob";
-import { resumeVoice } from "~/stores/mobSound";
 import { SPACE } from "~/theme";
 
 import CallRescue from "./CallRescue";
@@ -55,7 +55,7 @@ export default function Guidance() {
   }, [offeredId]);
 
   // A dialer that never hid the app reports no return; coming back here is one.
-  useFocusEffect(resumeVoice);
+  useFocusEffect(forgetDialling);
 
   const actions = (
     <>

@@ -4,7 +4,12 @@ import { StyleSheet, View } from "react-native";
 import Button from "~/components/Button";
 import useGoTo from "~/hooks/useGoTo";
 import { recordSighting } from "~/stores/mob";
-import { hush, muteVoice, unmuteVoice, useMobSound } from "~/stores/mobSound";
+import {
+  muteVoice,
+  stopSound,
+  unmuteVoice,
+  useMobSound,
+} from "~/stores/mobSound";
 import { usePosition } from "~/stores/position";
 import { showToast } from "~/stores/toast";
 
@@ -14,7 +19,7 @@ const SOUND = {
     testID: "mob-silence",
     icon: "bell-off",
     tone: "warning",
-    onPress: () => hush(),
+    onPress: stopSound,
   },
   on: {
     testID: "mob-mute",
@@ -30,9 +35,9 @@ const SOUND = {
   },
 };
 
-function soundState({ alarmUntil, muted, paused }) {
+function soundState({ alarmUntil, muted, onCall }) {
   if (alarmUntil !== null) return "alarm";
-  return muted || paused ? "off" : "on";
+  return muted || onCall ? "off" : "on";
 }
 
 export default function Tools() {
