@@ -1,0 +1,28 @@
+import { trustOfMark } from "../position/trust.js";
+import { estimateDrift } from "./drift.js";
+import { followedMark, sightingsOf } from "./event.js";
+
+/**
+ * @typedef {object} Casualty  What rescuers are told of an event.
+ * @property {string} at      When the alarm was raised.
+ * @property {number} count   How many people are in the water.
+ * @property {{ lat: ?number, lon: ?number, at: string, seen: boolean, trust: object }} last
+ *   The last known position: the mark, or with `seen` a later sighting.
+ * @property {?{ lat: number, lon: number, radiusM: number, setDeg: ?number, driftMs: number }} estimate
+ *   Where the measured drift has carried them by now. `setDeg` is null when they are not drifting.
+ * @property {boolean} ended  The event is over, and the person may be back on board.
+ */
+
+export function casualtyOf(event) {
+  const mark = followedMark(event);
+  const last = sightingsOf(event, mark.id).at(-1) ?? mark;
+  const drift = estimateDrift(event, mark.id);
+  const { lat, lon, at } = last;
+  return {
+    at: mark.at,
+    count: 1,
+    last: { lat, lon, at, seen: last !== mark, trust: trustOfMark(last) },
+    estimate: drift && { ...drift, driftMs: drift.speedMs },
+    ended: event.status === "ended",
+  };
+}
