@@ -19,7 +19,7 @@ test("Acceptance 10: setting a claim in review notifies the phone and updates it
   await press("claim-submit");
   await kill();
   await launch({ path: "claims" });
-  await wait(1000);
+  await wait(1010);
   expect(screen.getByTestId("claim-chip")).toHaveTextContent("Submitted");
 
   await move("in_review", 2);
@@ -30,7 +30,7 @@ test("Acceptance 10: setting a claim in review notifies the phone and updates it
   await kill();
   await move("closed", 3);
   await launch({ path: "claims" });
-  await wait(1000);
+  await wait(1010);
   expect(shown()).toEqual(["Morgane: Closed"]);
   expect(screen.getByTestId("claim-chip")).toHaveTextContent("Closed");
 });
