@@ -1,6 +1,8 @@
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 
+import reportError from "~/device/reportError";
+
 // Phones remember a task by its name.
 const TASK = "push-poll";
 // The shortest that Android allows. Both systems take it as a hint.
@@ -24,7 +26,7 @@ export function onBackgroundTurn(job) {
     defineTask(TASK, runJobs);
     // If the system refuses, the work waits until the app is opened.
     registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES }).catch(
-      () => {},
+      (error) => reportError("asking for background turns", error),
     );
   }
   jobs.add(job);

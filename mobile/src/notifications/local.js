@@ -1,14 +1,16 @@
 import * as Notifications from "expo-notifications";
 
+import reportError from "~/device/reportError";
 import i18n from "~/i18n";
 
 const CHANNEL = "default";
 
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
+  handleNotification: async ({ request }) => ({
+    shouldShowBanner: !request.content.data?.quiet,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android shows no banner for a notification that may not sound.
+    shouldPlaySound: true,
     shouldSetBadge: false,
   }),
 });
@@ -26,14 +28,18 @@ export const askToNotify = () =>
     .then(() => Notifications.requestPermissionsAsync())
     .then(
       ({ granted }) => granted,
-      () => false,
+      (error) => {
+        reportError("asking to notify", error);
+        return false;
+      },
     );
 
 /**
  * Shows a notification now, or `at` a time in milliseconds; the same `id`
- * replaces it. A tap opens `route`, `{ name, params }`. It never rejects.
+ * replaces it. A tap opens `route`, `{ name, params }`. A `quiet` one goes to the
+ * list with no banner or sound. It never rejects.
  */
-export async function notify({ id, title, body, route, at }) {
+export async function notify({ id, title, body, route, at, quiet }) {
   const when = at && {
     type: Notifications.SchedulableTriggerInputTypes.DATE,
     date: at,
@@ -42,11 +48,18 @@ export async function notify({ id, title, body, route, at }) {
     await openChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: { route } },
+      content: {
+        title,
+        body,
+        data: { route, quiet },
+        sound: !quiet,
+        interruptionLevel: quiet ? "passive" : "active",
+      },
       trigger: { channelId: CHANNEL, ...when },
     });
     return true;
-  } catch {
+  } catch (error) {
+    reportError("showing a notification", error);
     return false;
   }
 }

@@ -1,4 +1,5 @@
 import createSignal from "~/device/createSignal";
+import reportError from "~/device/reportError";
 
 const taps = createSignal();
 // A page can only keep timers: what is scheduled goes with it.
@@ -7,13 +8,16 @@ const withdrawals = new Map();
 export const askToNotify = async () =>
   (await window.Notification?.requestPermission()) === "granted";
 
-function show({ id, title, body, route }) {
+function show({ id, title, body, route, quiet }) {
+  if (window.Notification?.permission !== "granted") return false;
   try {
-    const notification = new Notification(title, { body, tag: id });
+    const options = { body, tag: id, silent: Boolean(quiet) };
+    const notification = new Notification(title, options);
     notification.onclick = () => route && taps.emit(route);
     withdrawals.set(id, () => notification.close());
-    return Notification.permission === "granted";
-  } catch {
+    return true;
+  } catch (error) {
+    reportError("showing a notification", error);
     return false;
   }
 }

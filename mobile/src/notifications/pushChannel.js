@@ -1,15 +1,13 @@
 import { Platform } from "react-native";
 
 import createSignal from "~/device/createSignal";
-import { inOrder } from "~/device/inOrder";
-import { http } from "~/network/http";
+import reportError from "~/device/reportError";
+import { callServer } from "~/network/client";
 import { installationSecret } from "~/network/installation";
+import { createRetry } from "~/network/retry";
 
 import { createInbox } from "./pushInbox";
-import { openPushSocket } from "./pushSocket";
-
-const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 30_000;
+import { createPushSocket } from "./pushSocket";
 
 const handlers = new Set();
 const registrations = createSignal();
@@ -36,70 +34,51 @@ const deliver = (message) =>
       try {
         await handler(message);
       } catch (error) {
-        console.error(error);
+        reportError("handling a push message", error);
       }
     }),
   );
 
+const postDevice = (signal) =>
+  callServer({
+    method: "post",
+    url: "/devices",
+    data: { platform: Platform.OS },
+    signal,
+  });
+
 /** Runs the channel. It waits for a first `connect()`, and then reconnects by itself until `stop()`. */
 export function runPushChannel() {
   const inbox = createInbox(deliver);
-  // A sign-out's registration must not overtake the sign-in's.
-  const run = inOrder();
   let registered = false;
-  let failures = 0;
-  let attempt = 0;
-  let closeSocket;
-  let retryTimer;
+  let socket;
+  // `start` lets an attempt end before the next, so a sign-out never overtakes its sign-in.
+  const registration = createRetry("registering for push", async (signal) => {
+    await postDevice(signal);
+    registered = true;
+  });
+  const catchUp = createRetry("fetching push messages", inbox.poll, {
+    firstMs: 60_000,
+    longestMs: 60_000,
+  });
 
-  function hangUp() {
-    attempt += 1;
-    clearTimeout(retryTimer);
-    closeSocket?.();
-    closeSocket = null;
-  }
-
-  function retryLater() {
-    const delay = Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS);
-    failures += 1;
-    // Spread out, because every phone loses a restarted server at the same moment.
-    retryTimer = setTimeout(connect, delay * (0.5 + Math.random() / 2));
-  }
-
-  async function open(isCurrent) {
-    if (!registered && isCurrent()) {
-      const { data } = await http.post("/devices", { platform: Platform.OS });
-      // A Wi-Fi sign-in page answers 200 to anything.
-      if (typeof data.signedIn !== "boolean")
-        throw new Error("The answer is not the server's");
-      registered = isCurrent();
-    }
-    const hello = {
-      installation: await installationSecret(),
-      cursor: await inbox.readCursor(),
-    };
-    if (!isCurrent()) return;
-    closeSocket = openPushSocket(hello, {
+  function connect() {
+    if (!registered) registration.start();
+    socket ??= createPushSocket({
+      hello: async () => ({
+        installation: await installationSecret(),
+        cursor: await inbox.readCursor(),
+      }),
       onItems: inbox.receive,
-      onReady: () => (failures = 0),
-      onLost() {
-        // Some networks let requests through but no socket.
-        if (failures > 0) inbox.poll().catch(() => {});
-        retryLater();
-      },
+      // Some networks let requests through but no socket.
+      onBlocked: catchUp.start,
     });
-  }
-
-  async function connect() {
-    hangUp();
-    const mine = attempt;
-    const isCurrent = () => mine === attempt;
-    if (!(await run(() => open(isCurrent))) && isCurrent()) retryLater();
+    socket.reconnect();
   }
 
   const stopListening = registrations.listen(() => {
     registered = false;
-    connect();
+    registration.start();
   });
 
   return {
@@ -107,7 +86,9 @@ export function runPushChannel() {
     poll: inbox.poll,
     stop() {
       stopListening();
-      hangUp();
+      socket?.close();
+      registration.stop();
+      catchUp.stop();
     },
   };
 }

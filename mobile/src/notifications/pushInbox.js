@@ -1,5 +1,5 @@
 import { inOrder } from "~/device/inOrder";
-import { http } from "~/network/http";
+import { callServer } from "~/network/client";
 import { readEntry, writeEntry } from "~/storage/entries";
 import { STORAGE_KEYS } from "~/storage/keys";
 
@@ -36,7 +36,8 @@ export function createInbox(deliver) {
   async function poll() {
     let next = await readCursor();
     do {
-      const { data } = await http.get("/push/messages", {
+      const { data } = await callServer({
+        url: "/push/messages",
         params: { cursor: next },
       });
       await receive(data.items);

@@ -1,38 +1,51 @@
+import ReconnectingWebSocket from "partysocket/ws";
+
 import { build } from "~/device/build";
 
-const FIRST_ANSWER_MS = 15_000;
 // The server pings every 25 s, so this much silence is a dead link that never closed.
 const SILENCE_MS = 60_000;
 
 /**
- * Opens the server's push socket and says `hello`. `onLost` is called once, when it
- * closes or falls silent. Returns the function that closes it without that.
+ * The server's push socket, which reconnects by itself once `reconnect()` has opened it.
+ * `hello()` resolves to its first message. `onBlocked` is called while it keeps failing.
  */
-export function openPushSocket(hello, { onItems, onReady, onLost }) {
-  const socket = new WebSocket(
-    `${build.serverUrl.replace(/^http/, "ws")}/push/socket`,
-  );
-  let timer = setTimeout(lose, FIRST_ANSWER_MS);
+export function createPushSocket({ hello, onItems, onBlocked }) {
+  // partysocket copies each message into a MessageEvent, which React Native does not make global.
+  globalThis.MessageEvent ??= class extends Event {
+    constructor(type, { data }) {
+      super(type);
+      this.data = data;
+    }
+  };
+  const url = `${build.serverUrl.replace(/^http/, "ws")}/push/socket`;
+  const socket = new ReconnectingWebSocket(url, null, {
+    startClosed: true,
+    connectionTimeout: 15_000,
+    // Spread out, because every phone loses a restarted server at the same moment.
+    minReconnectionDelay: 500 + Math.random() * 1000,
+    reconnectionDelayGrowFactor: 2,
+    maxReconnectionDelay: 30_000,
+    maxEnqueuedMessages: 0,
+  });
+  let silence;
 
-  function close() {
-    clearTimeout(timer);
-    socket.onopen = socket.onmessage = socket.onclose = null;
-    socket.close();
+  function expectMore() {
+    clearTimeout(silence);
+    silence = setTimeout(() => socket.reconnect(), SILENCE_MS);
   }
 
-  function lose() {
-    close();
-    onLost();
-  }
-
-  socket.onopen = () => socket.send(JSON.stringify(hello));
-  socket.onclose = lose;
+  socket.onopen = async () => {
+    expectMore();
+    socket.send(JSON.stringify(await hello()));
+  };
   socket.onmessage = ({ data }) => {
-    clearTimeout(timer);
-    timer = setTimeout(lose, SILENCE_MS);
+    expectMore();
     const { type, items } = JSON.parse(data);
     if (type === "messages") onItems(items);
-    if (type === "ready") onReady();
   };
-  return close;
+  socket.onclose = () => {
+    clearTimeout(silence);
+    if (socket.retryCount > 1) onBlocked();
+  };
+  return socket;
 }

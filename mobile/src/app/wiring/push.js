@@ -1,5 +1,5 @@
 import { onBackgroundTurn } from "~/network/backgroundTurn";
-import { onChanceToSync } from "~/network/opportunities";
+import { onChanceToSync } from "~/network/whenToSync";
 import { pushChannel, runPushChannel } from "~/notifications/pushChannel";
 import { useSession } from "~/stores/session";
 
