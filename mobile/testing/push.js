@@ -14,12 +14,17 @@ export const sockets = { open: new Set(), blocked: false };
 
 const after = (cursor) => messages.filter(({ id }) => id > cursor);
 
-class Socket {
+class Socket extends EventTarget {
+  readyState = 0;
+
   constructor(url) {
+    super();
     this.url = url;
-    Promise.resolve().then(() =>
-      isConnected() && !sockets.blocked ? this.onopen?.() : this.onclose?.(),
-    );
+    Promise.resolve().then(() => {
+      const opens = isConnected() && !sockets.blocked;
+      this.readyState = opens ? 1 : 3;
+      this.dispatchEvent(new Event(opens ? "open" : "close"));
+    });
   }
 
   send(text) {
@@ -30,10 +35,13 @@ class Socket {
   }
 
   hear(frame) {
-    if (isConnected()) this.onmessage?.({ data: JSON.stringify(frame) });
+    const data = JSON.stringify(frame);
+    if (isConnected())
+      this.dispatchEvent(Object.assign(new Event("message"), { data }));
   }
 
   close() {
+    this.readyState = 3;
     sockets.open.delete(this);
   }
 }
@@ -61,6 +69,8 @@ beforeEach(() => {
   sockets.open.clear();
   sockets.blocked = false;
   global.WebSocket = Socket;
+  // Node has this global, and React Native does not.
+  delete global.MessageEvent;
   server.on("POST /devices", ({ headers }) => ({
     data: { signedIn: Boolean(headers.Authorization) },
   }));

@@ -6,7 +6,7 @@ import { setConnected } from "#testing/netInfo";
 import { runBackgroundTasks, sendPush, sockets } from "#testing/push";
 import { server } from "#testing/server";
 import { setTokenSource } from "~/network/credentials";
-import { noteFirstScreen } from "~/network/opportunities";
+import { noteFirstScreen } from "~/network/whenToSync";
 import { pushChannel } from "~/notifications/pushChannel";
 import { STORAGE_KEYS } from "~/storage/keys";
 import { dropToken, keepToken, useSession } from "~/stores/session";
@@ -29,7 +29,7 @@ const kill = () => stops.forEach((stop) => stop());
 async function launch() {
   start();
   noteFirstScreen();
-  await wait(1000);
+  await wait(1010);
 }
 
 beforeEach(async () => {
@@ -66,7 +66,7 @@ test("catches up after a gap and after a kill, and repeats nothing", async () =>
   await sendPush({ type: "while offline" });
   expect(heard).toEqual(["first"]);
   setConnected(true);
-  await wait();
+  await wait(10);
   expect(heard).toEqual(["first", "while offline"]);
 
   kill();
@@ -144,7 +144,7 @@ test("a sign-in during the first registration is registered after it", async () 
 });
 
 test("neither a failing handler nor a corrupt cursor stops messages", async () => {
-  const logged = jest.spyOn(console, "error").mockImplementation(() => {});
+  const logged = jest.spyOn(console, "warn").mockImplementation(() => {});
   await AsyncStorage.setItem(
     STORAGE_KEYS.push,
     '{"version":1,"state":{"cursor":"x"}}',
