@@ -49,6 +49,8 @@ class Socket extends EventTarget {
 /** Stores a message. The app gets it now if it is connected, which it is 1 s after its launch, else when it next connects. */
 export const sendPush = (fields) =>
   act(async () => {
+    // The socket opens a moment after it is asked to.
+    await jest.advanceTimersByTimeAsync(1);
     const message = {
       ...fields,
       id: messages.length + 1,

@@ -1,8 +1,8 @@
 import { getRandomBytes } from "expo-crypto";
 
+import reportError from "~/device/reportError";
+import { SECRET_KEYS } from "~/storage/keys";
 import { readSecret, writeSecret } from "~/storage/secrets";
-
-const NAME = "installation";
 
 const makeSecret = () =>
   Array.from(getRandomBytes(32), (byte) =>
@@ -10,14 +10,18 @@ const makeSecret = () =>
   ).join("");
 
 async function load() {
-  const stored = await readSecret(NAME);
+  const stored = await readSecret(SECRET_KEYS.installation);
   if (stored) return stored;
   const made = makeSecret();
-  await writeSecret(NAME, made);
+  await writeSecret(SECRET_KEYS.installation, made);
   return made;
 }
 
 let secret;
 
 /** What proves to the server that a request is this phone's. A broken keychain gives one for this run alone. */
-export const installationSecret = () => (secret ??= load().catch(makeSecret));
+export const installationSecret = () =>
+  (secret ??= load().catch((error) => {
+    reportError("reading the installation's secret", error);
+    return makeSecret();
+  }));

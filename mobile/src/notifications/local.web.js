@@ -9,13 +9,13 @@ export const askToNotify = async () =>
   (await window.Notification?.requestPermission()) === "granted";
 
 function show({ id, title, body, route, quiet }) {
-  if (window.Notification?.permission !== "granted") return false;
+  if (!window.Notification) return false;
   try {
     const options = { body, tag: id, silent: Boolean(quiet) };
     const notification = new Notification(title, options);
     notification.onclick = () => route && taps.emit(route);
     withdrawals.set(id, () => notification.close());
-    return true;
+    return Notification.permission === "granted";
   } catch (error) {
     reportError("showing a notification", error);
     return false;

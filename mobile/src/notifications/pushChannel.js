@@ -48,8 +48,8 @@ const postDevice = (signal) =>
   });
 
 /** Runs the channel. It waits for a first `connect()`, and then reconnects by itself until `stop()`. */
-export function runPushChannel() {
-  const inbox = createInbox(deliver);
+export function runPushChannel(cursor) {
+  const inbox = createInbox(deliver, cursor);
   let registered = false;
   let socket;
   // `start` lets an attempt end before the next, so a sign-out never overtakes its sign-in.
@@ -67,7 +67,7 @@ export function runPushChannel() {
     socket ??= createPushSocket({
       hello: async () => ({
         installation: await installationSecret(),
-        cursor: await inbox.readCursor(),
+        cursor: await cursor.read(),
       }),
       onItems: inbox.receive,
       // Some networks let requests through but no socket.
