@@ -19,6 +19,7 @@ const project = (platform) => ({
     "^#testing/(.*)$": "<rootDir>/testing/$1",
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
+  runtime: "<rootDir>/testing/runtime.js",
   setupFilesAfterEnv: ["<rootDir>/testing/setup.js"],
 });
 

@@ -4,11 +4,9 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import * as Location from "expo-location";
 import { runTask } from "expo-task-manager";
 import { AppState, Linking, Platform } from "react-native";
-import { stores } from "zustand";
 
 import App from "~/app";
 import startWiring from "~/app/wiring";
-import i18n from "~/i18n";
 import { STORAGE_KEYS } from "~/storage/keys";
 
 import { setConnected } from "./netInfo";
@@ -28,6 +26,16 @@ export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 export async function press(testID) {
   fireEvent.press(screen.getByTestId(testID));
   await wait();
+}
+
+/** A finger that bounces: it presses `first`, then `second` at the same spot 100 ms later. */
+export async function doubleTap(first, second = first) {
+  for (const testID of [first, second]) {
+    fireEvent.press(screen.getByTestId(testID), {
+      nativeEvent: { pageX: 1, pageY: 1, timestamp: performance.now() },
+    });
+    await wait(100);
+  }
 }
 
 export async function type(testID, text) {
@@ -50,20 +58,21 @@ export async function launch({ path, settings, firstRun } = {}) {
     path ? `marineassistance://${path}` : null,
   );
   AppState.currentState = "active";
-  for (const store of stores) store.persist?.rehydrate();
   running = { stopWiring: startWiring(), view: render(<App />) };
   await wait();
 }
 
-/** Ends the process: memory and timers go, and only what was already on disk stays. */
+/** Ends the process: every module's memory and every timer go, and only what was already on disk stays. */
 export async function kill() {
   const disk = { ...AsyncStorage.__INTERNAL_MOCK_STORAGE__ };
   running?.view.unmount();
   running?.stopWiring();
   running = null;
   await wait();
-  for (const store of stores) store.setState(store.getInitialState(), true);
   jest.clearAllTimers();
+  server.dropSockets();
+  stateListeners.clear();
+  global.forgetAppModules();
   AsyncStorage.__INTERNAL_MOCK_STORAGE__ = disk;
 }
 
@@ -122,16 +131,9 @@ beforeEach(async () => {
     stateListeners.add(listener);
     return { remove: () => stateListeners.delete(listener) };
   };
-  // The app's socket never opens here.
-  global.WebSocket = class extends EventTarget {
-    send() {}
-    close() {}
-  };
   setConnected(true);
-  server.reset();
   await kill();
   AsyncStorage.__INTERNAL_MOCK_STORAGE__ = {};
-  await i18n.changeLanguage("en");
 });
 
 afterEach(kill);

@@ -3,6 +3,8 @@ import "react-native-gesture-handler/jestSetup";
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
 
+import { server } from "./server";
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -27,5 +29,6 @@ for (const file of MOCKS)
 /** Each test starts on a new phone: a mock that holds state exports `reset`. */
 beforeEach(() => {
   jest.clearAllMocks();
+  server.reset();
   for (const file of MOCKS) require(file.replace(/\.js$/, "")).reset?.();
 });

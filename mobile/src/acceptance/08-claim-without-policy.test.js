@@ -1,9 +1,8 @@
-import { draftClaim, serveCustomer } from "#testing/customers";
+import { draftClaim } from "#testing/customers";
 import { kill, launch, press, screen, server } from "#testing/phone";
 
 test("Acceptance 8: with no policy, submitting asks to link one and the claim stays a draft", async () => {
-  serveCustomer([]);
-  await draftClaim();
+  await draftClaim({ linked: false });
   await press("claim-submit");
   expect(screen.getByText("Link a policy first")).toBeOnTheScreen();
   expect(server.received("POST /claims")).toEqual([]);

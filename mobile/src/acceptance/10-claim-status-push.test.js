@@ -1,19 +1,14 @@
 import { tray } from "expo-notifications";
 
-import { draftClaim, serveCustomer } from "#testing/customers";
-import { kill, launch, press, screen, wait } from "#testing/phone";
-import { sendPush } from "#testing/push";
+import { draftClaim } from "#testing/customers";
+import { kill, launch, press, screen, server, wait } from "#testing/phone";
 
 test("Acceptance 10: setting a claim in review notifies the phone and updates its chip", async () => {
-  const { claims } = serveCustomer();
-  const move = (status, revision) =>
-    sendPush({
-      type: "claim.status",
-      claimId: claims[0].id,
-      boatName: "Morgane",
-      status,
-      revision,
-    });
+  async function move(status) {
+    const [{ id }] = server.rows("claims");
+    server.operator("PATCH", `/operator/claims/${id}`, { status });
+    await wait();
+  }
   const shown = () => tray.shown().map(({ content }) => content.title);
   await draftClaim();
   await press("claim-submit");
@@ -22,13 +17,13 @@ test("Acceptance 10: setting a claim in review notifies the phone and updates it
   await wait(1010);
   expect(screen.getByTestId("claim-chip")).toHaveTextContent("Submitted");
 
-  await move("in_review", 2);
+  await move("in_review");
   expect(shown()).toEqual(["Morgane: In review"]);
   expect(screen.getByTestId("claim-chip")).toHaveTextContent("In review");
 
-  // A change made while the app is closed arrives when it opens; the list's older answer does not undo it.
+  // A change made while the app is closed arrives when it opens.
   await kill();
-  await move("closed", 3);
+  await move("closed");
   await launch({ path: "claims" });
   await wait(1010);
   expect(shown()).toEqual(["Morgane: Closed"]);

@@ -7,35 +7,22 @@ import reportError from "~/device/reportError";
 import { parseEntry, readText, writeEntry } from "~/storage/entries";
 import { STORAGE_KEYS } from "~/storage/keys";
 
-const useStartUp = create(() => ({
-  reading: null,
-  texts: null,
-  loaded: false,
-}));
+const useStartUp = create(() => ({ loaded: false }));
 
-// One promise for each store that was created before storage had been read.
+// The stored text by key, once it has been read.
+let texts = null;
+const reading = Promise.all(
+  Object.values(STORAGE_KEYS).map(async (key) => [key, await readText(key)]),
+).then((entries) => (texts = new Map(entries)));
+
+// One promise for each store that was created before then.
 const hydrations = [];
-
-async function readStorage() {
-  const texts = await Promise.all(
-    Object.values(STORAGE_KEYS).map(async (key) => [key, await readText(key)]),
-  );
-  useStartUp.setState({ texts: new Map(texts) });
-}
-
-function startReading() {
-  if (!useStartUp.getState().reading) {
-    const reading = readStorage();
-    const loading = reading
-      .then(() => Promise.all(hydrations.splice(0)))
-      .then(() => useStartUp.setState({ loaded: true }));
-    useStartUp.setState({ reading, loading });
-  }
-  return useStartUp.getState();
-}
+const loading = reading
+  .then(() => Promise.all(hydrations))
+  .then(() => useStartUp.setState({ loaded: true }));
 
 /** Resolves once every store holds what was stored. It never rejects. */
-export const whenStorageLoaded = () => startReading().loading;
+export const whenStorageLoaded = () => loading;
 export const isStorageLoaded = () => useStartUp.getState().loaded;
 export const useStorageLoaded = () => useStartUp((state) => state.loaded);
 
@@ -93,7 +80,6 @@ export function onPhone(name, checks, options) {
   let saving = Promise.resolve(true);
 
   function getItem() {
-    const { texts, reading } = startReading();
     return texts ? parseEntry(name, texts.get(name)) : reading.then(getItem);
   }
 
@@ -117,8 +103,6 @@ export function onPhone(name, checks, options) {
   function onRehydrateStorage() {
     let finish;
     hydrations.push(new Promise((resolve) => (finish = resolve)));
-    hydrated = false;
-    changedEarly = false;
     return (state, error) => {
       hydrated = true;
       if (error) reportError(`reading ${name}`, error);

@@ -4,6 +4,8 @@ import { persist } from "zustand/middleware";
 
 import { STORAGE_KEYS } from "~/storage/keys";
 
+import { onPhone, whenStorageLoaded } from "./persistence";
+
 const KEY = STORAGE_KEYS.boatCard;
 const put = (version, state) =>
   AsyncStorage.setItem(KEY, JSON.stringify({ version, state }));
@@ -11,18 +13,16 @@ const stored = async () => JSON.parse(await AsyncStorage.getItem(KEY));
 
 /** A new run of the app, whose `open` creates a store. */
 function start() {
-  let persistence;
-  jest.doMock("@react-native-async-storage/async-storage", () => AsyncStorage);
-  jest.isolateModules(() => (persistence = require("./persistence")));
+  global.forgetAppModules();
   const checks = { crew: Number.isFinite, notes: [({ text }) => text.length] };
   const open = (options) =>
     create(
       persist(
         () => ({ crew: 1, notes: [], busy: false }),
-        persistence.onPhone(KEY, checks, options),
+        onPhone(KEY, checks, options),
       ),
     );
-  return { open, loaded: persistence.whenStorageLoaded };
+  return { open, loaded: whenStorageLoaded };
 }
 
 async function openLoaded(options) {
