@@ -35,7 +35,7 @@ const COMMANDS = {
   },
 
   async openSocket({ id, path }) {
-    const socket = await standIn.app.injectWS(path);
+    const socket = await standIn.app.injectWS(path, { socket: { remoteAddress: "127.0.0.1" } });
     sockets.set(id, socket);
     socket.on("message", (data) =>
       socketEvents.push({ id, type: "message", data: String(data) }),
