@@ -152,7 +152,8 @@ function readHalves(first, gap, second) {
 }
 
 // Where two halves may meet: at a separator, or where a letter touches a figure or another letter.
-const GAPS = / ?[,;/] ?| - |(?<=[NSEW])-| |(?<=[NSEW])(?=\d)|(?<=[\d'"°])(?=[NSEW]\d)/g;
+const GAPS =
+  / ?[,;/] ?| - |(?<=[NSEW])-| |(?<=[NSEW])(?=\d)|(?<=[\d'"°])(?=[NSEW]\d)/g;
 
 /**
  * Reads a whole position, such as `48.3583, -4.7875` or `48°21,5' N 004°47,25' W`. Answers
@@ -172,8 +173,8 @@ export function readPosition(text) {
     return refuse("halfMissing");
   // Most wrong cuts give an unreadable half, so the other causes say more.
   const telling = ["ambiguous", "overSixty", "outOfRange", "noHemisphere"];
-  const cause = [...telling, "twoSigns", "wrongAxis", "halfMissing"].find((one) =>
-    readings.some((reading) => reading.cause === one),
+  const cause = [...telling, "twoSigns", "wrongAxis", "halfMissing"].find(
+    (one) => readings.some((reading) => reading.cause === one),
   );
   return refuse(cause ?? "unreadable");
 }

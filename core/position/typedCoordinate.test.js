@@ -9,7 +9,10 @@ import {
 } from "./typedCoordinate.js";
 
 const shown = (reading) =>
-  reading.cause ?? Object.values(reading).map((n) => n.toFixed(5)).join(" ");
+  reading.cause ??
+  Object.values(reading)
+    .map((n) => n.toFixed(5))
+    .join(" ");
 
 function expectAll(read, cases) {
   for (const [expected, texts] of Object.entries(cases))
@@ -20,7 +23,13 @@ test("a coordinate is read as sailors write it, or refused with its cause", () =
   expectAll((text) => readCoordinate(text, "lat"), {
     48.35833: [
       ...["48°21',500 N", "48-21.5N", "48 21.5 Nord", "N 48° 21.500'"],
-      ...["48º21’30’’n", "48 21 30 north", "48,35833", "4821.5N", "48°21'500 N"],
+      ...[
+        "48º21’30’’n",
+        "48 21 30 north",
+        "48,35833",
+        "4821.5N",
+        "48°21'500 N",
+      ],
       ...["Lat. : 48 deg 21,5 min N", "48°,35833", "48\u00a021,5\u202fN"],
     ],
     "-48.35833": ["48 21.5 Sud", "-48 21.5"],
@@ -70,14 +79,24 @@ test("a position pasted into either field fills both, and a coordinate does not"
 });
 
 test("whatever the app shows is read back", () => {
-  const degrees = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
+  const degrees = (limit) =>
+    fc.double({ min: -limit, max: limit, noNaN: true });
   const formats = fc.record({
     coordFormat: fc.constantFrom(...COORD_FORMATS),
     language: fc.constantFrom("en", "fr"),
   });
-  const property = fc.property(degrees(90), degrees(179), formats, (lat, lon, format) => {
-    const read = readPosition(`${formatLat(lat, format)} ${formatLon(lon, format)}`);
-    assert.ok(Math.abs(read.lat - lat) < 2e-4 && Math.abs(read.lon - lon) < 2e-4);
-  });
+  const property = fc.property(
+    degrees(90),
+    degrees(179),
+    formats,
+    (lat, lon, format) => {
+      const read = readPosition(
+        `${formatLat(lat, format)} ${formatLon(lon, format)}`,
+      );
+      assert.ok(
+        Math.abs(read.lat - lat) < 2e-4 && Math.abs(read.lon - lon) < 2e-4,
+      );
+    },
+  );
   fc.assert(property, { seed: 43, numRuns: 300 });
 });

@@ -10,7 +10,8 @@ const SOURCE = join(__dirname, "../src");
 // It holds only what was fixed at build time, which some tests change.
 const BUILD_SETTINGS = join(SOURCE, "device/build.js");
 
-const isTest = (file) => file.endsWith(".test.js") || file.startsWith(__dirname);
+const isTest = (file) =>
+  file.endsWith(".test.js") || file.startsWith(__dirname);
 const isApp = (file) => file.startsWith(SOURCE) && !isTest(file);
 
 module.exports = class Runtime extends JestRuntime {

@@ -87,10 +87,9 @@ function answer(config) {
     if (timeout) setTimeout(fail, timeout, AxiosError.ECONNABORTED);
     signal?.addEventListener("abort", () => fail(AxiosError.ERR_CANCELED));
     const onUploadProgress = (loaded) => config.onUploadProgress?.({ loaded });
-    Promise.resolve(faults.get(route)({ ...request, onUploadProgress }, real)).then(
-      resolve,
-      () => fail(AxiosError.ERR_NETWORK),
-    );
+    Promise.resolve(
+      faults.get(route)({ ...request, onUploadProgress }, real),
+    ).then(resolve, () => fail(AxiosError.ERR_NETWORK));
   });
 }
 

@@ -35,12 +35,16 @@ const COMMANDS = {
   },
 
   async openSocket({ id, path }) {
-    const socket = await standIn.app.injectWS(path, { socket: { remoteAddress: "127.0.0.1" } });
+    const socket = await standIn.app.injectWS(path, {
+      socket: { remoteAddress: "127.0.0.1" },
+    });
     sockets.set(id, socket);
     socket.on("message", (data) =>
       socketEvents.push({ id, type: "message", data: String(data) }),
     );
-    socket.on("close", (code) => socketEvents.push({ id, type: "close", code }));
+    socket.on("close", (code) =>
+      socketEvents.push({ id, type: "close", code }),
+    );
   },
   sendOnSocket: ({ id, text }) => void sockets.get(id)?.send(text),
   closeSocket: ({ id }) => void sockets.get(id)?.terminate(),

@@ -168,9 +168,7 @@ describe.each(readdirSync(SAMPLES))("the storage of %s", (name) => {
 
       expect(shown("distress-call-short")).toBeOnTheScreen();
       const others = keys.filter((key) => key !== corrupt);
-      expect(
-        others.filter((key) => !entries[key]),
-      ).toEqual([]);
+      expect(others.filter((key) => !entries[key])).toEqual([]);
       await kill();
     }
   });
