@@ -1,5 +1,5 @@
 import { findProblems } from "../validation.js";
-import { findDesk } from "./contacts.js";
+import { LATER_FIELDS, findDesk } from "./contacts.js";
 import { contactSchema } from "./schemas.js";
 
 // An installed app must keep getting new numbers from a later server, with its new fields and choices.
@@ -16,6 +16,7 @@ const listSchema = {
   type: "array",
   items: {
     ...lenient,
+    required: lenient.required.filter((field) => !(field in LATER_FIELDS)),
     properties: { ...lenient.properties, phone: number, secondPhone: number },
   },
 };

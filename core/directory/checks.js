@@ -1,16 +1,17 @@
 // Every way into the directory (profile, console, CSV) passes through these checks.
 import { findProblems } from "../validation.js";
-import { BLANK_FIELDS, DESK_ID, findDesk } from "./contacts.js";
+import { BLANK_FIELDS, DESK_ID, KINDS, findClaimsService, findDesk, isLocal } from "./contacts.js";
 import { isFictionNumber } from "../phone/numbers.js";
 import { onePerField, problem, schemaProblem } from "../problems.js";
-import { WEEKDAYS, closureMinutes, periodMinutes } from "./schedule.js";
+import { WEEKDAYS, closureMinutes, isAlwaysOpen, periodMinutes } from "./schedule.js";
 import {
   MAX_CONTACTS,
   MAX_DIRECTORY_CHARACTERS,
   centreCorrectionSchema,
   contactSchema,
 } from "./schemas.js";
-import { readTypedNumber } from "../phone/typedNumber.js";
+import { hasExtension, readTypedNumber } from "../phone/typedNumber.js";
+import { isTimeZone, toWall } from "../time/wallClock.js";
 
 const EXAMPLE_EMAIL = /[@.]example\.(com|org|net)$/i;
 const OPTIONAL_TEXTS = [
@@ -19,6 +20,9 @@ const OPTIONAL_TEXTS = [
   "email",
   "alternativeId",
   "coverageNoteFr",
+  "searchWords",
+  "kind",
+  "port",
 ];
 const TRANSLATED = ["title", "purpose", "hoursText", "haveReady"];
 
@@ -51,7 +55,7 @@ export function cleanNumber(record, field, { country, allowDemo }) {
   const typed = record[field];
   if (typeof typed !== "string") return [];
   const number = readTypedNumber(typed, country);
-  if (!number) return [problem(field, "phone", typed.slice(0, 40))];
+  if (!number) return [problem(field, hasExtension(typed) ? "extension" : "phone", typed.slice(0, 40))];
   record[field] = number;
   return !allowDemo && isFictionNumber(number)
     ? [problem(field, "fiction")]
@@ -81,8 +85,29 @@ function* scheduleProblems({ week, closures }) {
   }
 }
 
+// Brittany is 1.3 hours of sun behind the clocks of Paris in winter, and Mayotte 2 ahead.
+const FARTHEST_FROM_ITS_ZONE_H = 1.75;
+const MIDWINTER = Date.UTC(2027, 0, 1);
+
+function* zoneProblems({ schedule, lon }, { timeZone }) {
+  const field = "schedule.timeZone";
+  if (schedule.timeZone) {
+    if (!isTimeZone(schedule.timeZone)) yield problem(field, "timeZone");
+  } else if (lon != null && !isAlwaysOpen(schedule)) {
+    const offsetH = (toWall(MIDWINTER, timeZone) - MIDWINTER / 60_000) / 60;
+    if (Math.abs(lon / 15 - offsetH) > FARTHEST_FROM_ITS_ZONE_H)
+      yield problem(field, "farFromZone", timeZone);
+  }
+}
+
 function* ruleProblems(contact, { allowDemo }) {
-  const { id, group, phone, secondPhone, email } = contact;
+  const { id, group, phone, secondPhone, email, lat, lon } = contact;
+  if ((lat == null) !== (lon == null))
+    yield problem(lat == null ? "lat" : "lon", "halfPosition");
+  if (id === DESK_ID || contact.claimsService) {
+    if (contact.deskOnly) yield problem("deskOnly", "mustBeShown");
+    if (isLocal(contact)) yield problem("kind", "notLocal");
+  }
   if (id === DESK_ID) {
     if (!phone) yield problem("phone", "deskNumber");
     if (/^\d/.test(phone)) yield problem("phone", "fullNumber");
@@ -94,11 +119,26 @@ function* ruleProblems(contact, { allowDemo }) {
     yield problem("email", "exampleEmail");
 }
 
+/** A local business has one name for both languages, and its kind gives its group and its purpose. */
+function withLocalDefaults(input) {
+  if (!Object.hasOwn(KINDS, input.kind)) return input;
+  const { group, fr, en } = KINDS[input.kind];
+  const { title, purpose } = input;
+  return {
+    ...input,
+    group: input.group || group,
+    title: { fr: title?.fr || title?.en, en: title?.en || title?.fr },
+    purpose: { fr: purpose?.fr || fr, en: purpose?.en || en },
+  };
+}
+
 /**
  * Returns `{ contact, problems }`: the contact as it is stored (texts trimmed, numbers in dialled
- * form, optional fields filled in), and what is wrong with it. `rules` is `{ country, allowDemo }`.
+ * form, optional fields filled in), and what is wrong with it. `rules` is
+ * `{ country, timeZone, allowDemo }`.
  */
-export function cleanContact(input, rules) {
+export function cleanContact(given, rules) {
+  const input = withLocalDefaults(given);
   const { id, group, title, purpose } = input;
   const contact = tidied({
     id,
@@ -116,9 +156,18 @@ export function cleanContact(input, rules) {
   ];
   const wellFormed = !problems.some(({ field }) => /^schedule/.test(field));
   if (contact.schedule && wellFormed) {
-    problems.push(...scheduleProblems(contact.schedule));
+    problems.push(...scheduleProblems(contact.schedule), ...zoneProblems(contact, rules));
   }
   return { contact, problems: onePerField(problems) };
+}
+
+/** As `cleanContact`, for a contact that an editor saves: the app promises a desk that never closes. */
+export function cleanEditedContact(input, rules) {
+  const { contact, problems } = cleanContact(input, rules);
+  const { id, schedule } = contact;
+  if (id === DESK_ID && schedule && problems.length === 0 && !isAlwaysOpen(schedule))
+    problems.push(problem("schedule.week.mon", "deskHours"));
+  return { contact, problems };
 }
 
 /** What is wrong with clean contacts taken together. A problem has the `index` of its contact, if any. */
@@ -126,13 +175,19 @@ export function directoryProblems(contacts) {
   if (contacts.length > MAX_CONTACTS)
     return [problem("", "tooMany", MAX_CONTACTS)];
   const problems = [];
-  const ids = new Set(contacts.map(({ id }) => id));
+  const byId = new Map(contacts.map((contact) => [contact.id, contact]));
+  const claimsService = findClaimsService(contacts);
   const seen = new Set();
-  for (const [index, { id, alternativeId }] of contacts.entries()) {
+  for (const [index, contact] of contacts.entries()) {
+    const { id, alternativeId } = contact;
+    if (contact.claimsService && contact !== claimsService)
+      problems.push({ index, ...problem("claimsService", "secondClaimsService", claimsService.id) });
+    if (!contact.deskOnly && byId.get(alternativeId)?.deskOnly)
+      problems.push({ index, ...problem("alternativeId", "hiddenAlternative", alternativeId) });
     if (seen.has(id))
       problems.push({ index, ...problem("id", "duplicateId", id) });
     seen.add(id);
-    if (alternativeId && (alternativeId === id || !ids.has(alternativeId))) {
+    if (alternativeId && (alternativeId === id || !byId.has(alternativeId))) {
       problems.push({
         index,
         ...problem("alternativeId", "alternative", alternativeId),

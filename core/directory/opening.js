@@ -46,7 +46,8 @@ export function openingsOn(schedule, day) {
  * Whether a schedule is `open` at `now` (ms), and `until` when (ms). `until` is null when it stays
  * open all week or has no opening in sight. Null when there is no schedule, or no way to tell.
  */
-export function openingState(schedule, now, timeZone) {
+export function openingState(schedule, now, insurerZone) {
+  const timeZone = schedule?.timeZone ?? insurerZone;
   if (!schedule || !isTimeZone(timeZone)) return null;
   const today = Math.floor(toWall(now, timeZone) / MINUTES_A_DAY);
   let closes = null;

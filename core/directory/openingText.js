@@ -86,6 +86,10 @@ function momentText(wall, today, words) {
   return words.on(day - today > 300 ? `${text} ${year}` : text, timeOf(wall));
 }
 
+/** The clock by which a schedule runs: the insurer's, unless the schedule names its own zone. */
+export const clockOf = (schedule, clock) =>
+  schedule?.timeZone ? { ...clock, timeZone: schedule.timeZone } : clock;
+
 /** "Paris time", or null when the device's clock shows the same time at that instant. */
 export function zoneNote(instant, { timeZone, language }) {
   if (toWall(instant, timeZone) === toWall(instant)) return null;
@@ -96,7 +100,8 @@ export function zoneNote(instant, { timeZone, language }) {
  * A contact's state in words: `{ open, text, ownTime }`, such as "Closed, opens Monday 09:00".
  * `ownTime` gives that moment on the device's clock when it differs. Null without a schedule.
  */
-export function describeOpening(schedule, { now, timeZone, language }) {
+export function describeOpening(schedule, clock) {
+  const { now, timeZone, language } = clockOf(schedule, clock);
   const state = openingState(schedule, now, timeZone);
   if (!state) return null;
   const { open, until } = state;
@@ -131,13 +136,14 @@ function spanText([start, end], words) {
 
 /**
  * The seven days from today as they will really be, holidays and closures included:
- * `[{ day, periods, note }]`, all text.
+ * `[{ day, periods, note }]`, all text. Seven days that are alike make one row, "Every day".
  */
-export function describeComingWeek(schedule, { now, timeZone, language }) {
+export function describeComingWeek(schedule, clock) {
+  const { now, timeZone, language } = clockOf(schedule, clock);
   if (!isTimeZone(timeZone)) return [];
   const words = WORDS[language];
   const today = dayOf(toWall(now, timeZone));
-  return WEEKDAYS.map((_, index) => {
+  const days = WEEKDAYS.map((_, index) => {
     const day = today + index;
     const { spans, reason } = openingsOn(schedule, day);
     // What a closure leaves of a night may start on the next day.
@@ -150,6 +156,10 @@ export function describeComingWeek(schedule, { now, timeZone, language }) {
       note: reason && words[reason],
     };
   });
+  const [first] = days;
+  const isLikeFirst = ({ periods, note }) =>
+    String(periods) === String(first.periods) && note === first.note;
+  return days.every(isLikeFirst) ? [{ ...first, day: words.everyDay }] : days;
 }
 
 /** A usual week in one sentence, which an editor can take as a contact's `hoursText`. */
@@ -175,3 +185,14 @@ export function summariseSchedule({ week, holidays }, language) {
   if (holidays) parts.push(words.exceptHolidays);
   return capital(parts.join(words.next));
 }
+
+/** The languages in which a contact's schedule has changed since `before`, but not its written hours. */
+export const languagesLeftBehind = (before, after) =>
+  Object.keys(WORDS).filter(
+    (language) =>
+      after.schedule &&
+      before.hoursText &&
+      after.hoursText?.[language] === before.hoursText[language] &&
+      summariseSchedule(after.schedule, language) !==
+        (before.schedule && summariseSchedule(before.schedule, language)),
+  );

@@ -34,3 +34,9 @@ export const weekdayOfDay = (day) => WEEKDAYS[(day + 3) % 7];
 /** A week in which `periodsOf(weekday)` gives each day's periods. */
 export const weekOf = (periodsOf) =>
   Object.fromEntries(WEEKDAYS.map((day) => [day, periodsOf(day)]));
+
+/** Whether a schedule never closes. */
+export const isAlwaysOpen = ({ week, holidays, closures }) =>
+  !holidays &&
+  closures.length === 0 &&
+  WEEKDAYS.every((day) => week[day].includes(ALL_DAY));

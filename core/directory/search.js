@@ -1,94 +1,148 @@
-import uFuzzy from "@leeoniya/ufuzzy";
+import { DESK_ID, isLocal } from "./contacts.js";
+import { createIndex, readQuery, withOneSlip } from "./readQuery.js";
 
-import { GROUPS, SITUATIONS } from "./contacts.js";
-import { comparableWords } from "../text/comparable.js";
-
-const MAX_TERMS = 8;
-const MAX_TERM_LENGTH = 30;
 const LOOKS_LIKE_A_NUMBER = /^[\d\s+().-]+$/;
-const POINTS = { title: 4, elsewhere: 2, typo: 1 };
-
-// One wrong, missing, extra or swapped letter, in words long enough to stay recognisable.
-const typos = uFuzzy({
-  intraMode: 1,
-  interLft: 2,
-  compare: () => 0,
-  intraRules: ({ length }) => ({
-    intraSlice: [length > 4 ? 0 : 1, Infinity],
-    intraTrn: Number(length > 2),
-    intraIns: Number(length > 3),
-    intraSub: Number(length > 3),
-    intraDel: Number(length > 3),
-  }),
-});
+const SHORTEST_PART_OF_A_NUMBER = 4;
+const BOOST = { needs: 4, title: 3, searchWords: 3, port: 2, purpose: 1 };
+const TEXT_FIELDS = Object.keys(BOOST).filter((field) => field !== "needs");
+const ADDED_AT_ONCE = 40;
 
 // Both languages count, whichever is shown: crews are often mixed.
-const wordsOf = (texts) =>
-  ` ${comparableWords(texts.map((text) => (text ? `${text.fr} ${text.en}` : "")).join(" "))}`;
+const bothLanguages = ({ fr, en }) => (fr === en ? fr : `${fr} ${en}`);
 
-function entryOf(contact) {
-  const title = wordsOf([contact.title]);
-  const rest = wordsOf([
-    contact.purpose,
-    GROUPS[contact.group],
-    ...contact.situations.map((situation) => SITUATIONS[situation]),
-  ]);
-  const numbers = [contact.phone, contact.secondPhone]
-    .filter(Boolean)
-    .join(" ");
-  return { contact, title, numbers, all: `${title}${rest} ${numbers}` };
+function needsOf({ id, group, situations, kind, claimsService }) {
+  if (kind) return [kind, ...situations];
+  if (id === DESK_ID) return ["assistance", "tow", ...situations];
+  // A directory that names no situations is still found through its groups.
+  if (claimsService) return ["claims", "damage", ...situations];
+  if (group === "subscriptions" && situations.length === 0) return ["policy"];
+  return situations;
 }
 
-function byNumber(entries, query) {
-  const digits = query.replace("(0)", "").replace(/\D/g, "");
+const contactDocument = (contact, id) => ({
+  id,
+  needs: needsOf(contact).join(" "),
+  title: bothLanguages(contact.title),
+  purpose: bothLanguages(contact.purpose),
+  searchWords: contact.searchWords,
+  port: contact.port,
+});
+
+const centreDocument = (centre, id) => ({
+  id,
+  title: centre.name,
+  purpose: `${centre.coverageNote} ${centre.coverageNoteFr ?? ""}`,
+});
+
+/** Records with their index, which `fill` builds a few at a time. */
+function createShelf(records, toDocument) {
+  const index = createIndex(Object.keys(BOOST), { searchOptions: { boost: BOOST } });
+  const isFull = () => index.documentCount === records.length;
+  return {
+    isFull,
+    fill() {
+      const from = index.documentCount;
+      const some = records.slice(from, from + ADDED_AT_ONCE);
+      index.addAll(some.map((record, at) => toDocument(record, from + at)));
+    },
+    has: (word, prefix) =>
+      index.search(word, { prefix, fields: TEXT_FIELDS }).length > 0,
+    find: (combineWith, queries) =>
+      index.search({ combineWith, queries }).map(({ id }) => records[id]),
+  };
+}
+
+const inNames = ({ word, match }) => ({
+  fields: TEXT_FIELDS,
+  ...(match === "slip"
+    ? withOneSlip(word)
+    : { combineWith: "AND", queries: [word], prefix: match === "start" }),
+});
+
+const inNamesOrNeeds = (term) => ({
+  combineWith: "OR",
+  queries: [inNames(term), { fields: ["needs"], queries: term.needs }],
+});
+
+function byAddress(query) {
+  if (query.includes("@"))
+    return ({ email }) => email?.toLowerCase().startsWith(query.toLowerCase());
+  if (!LOOKS_LIKE_A_NUMBER.test(query)) return null;
   // Numbers are kept in international form, which has no leading 0 or 00.
-  const wanted = digits.replace(/^00?/, "");
-  return entries.filter(
-    ({ numbers, title }) =>
-      (numbers && numbers.includes(wanted)) || title.includes(` ${digits}`),
-  );
-}
-
-function pointsFor(entries, term) {
-  // Short terms must start a word, or "car" would find "Madagascar".
-  const needle = term.length > 3 || /^\d/.test(term) ? term : ` ${term}`;
-  const points = entries.map(({ title, all }) => {
-    if (title.includes(needle)) return POINTS.title;
-    return all.includes(needle) ? POINTS.elsewhere : 0;
-  });
-  if (points.some(Boolean) || term.length > MAX_TERM_LENGTH) return points;
-  for (const [field, worth] of [
-    ["all", POINTS.typo],
-    ["title", POINTS.elsewhere],
-  ]) {
-    const haystack = entries.map((entry) => entry[field]);
-    for (const index of typos.filter(haystack, term) ?? [])
-      points[index] = worth;
-  }
-  return points;
-}
-
-function byWords(entries, query) {
-  const terms = comparableWords(query).split(" ").slice(0, MAX_TERMS);
-  const points = terms.map((term) => pointsFor(entries, term));
-  return entries
-    .map(({ contact }, index) => {
-      const own = points.map((list) => list[index]);
-      const total = own.reduce((sum, worth) => sum + worth, 0);
-      return { contact, score: own.includes(0) ? 0 : total };
-    })
-    .filter(({ score }) => score > 0)
-    .sort((a, b) => b.score - a.score);
+  const digits = query.replace("(0)", "").replace(/\D/g, "").replace(/^00?/, "");
+  const fits = (number) =>
+    digits.length < SHORTEST_PART_OF_A_NUMBER
+      ? number === digits || (query[0] === "0" && number?.includes(digits))
+      : number?.includes(digits);
+  return ({ phone, secondPhone }) => fits(phone) || fits(secondPhone);
 }
 
 /**
- * Returns `search(query)`, which gives the contacts that match by label, purpose, situation or
- * number, best first. Case and accents do not count, and a word that is nowhere may hold one typo.
+ * Searches by what a boater means. `find(query)` gives `{ danger, own, local, centres }`: whether
+ * the words are those of a danger, then the insurer's own contacts, the local ones and the rescue
+ * centres that fit, each best first.
+ *
+ * Each call of `prepare()` indexes a few more records, the insurer's own first, and answers whether
+ * all are done. A screen spreads those calls over frames, so that a large directory never holds up typing.
  */
-export function createSearch(contacts) {
-  const entries = contacts.map(entryOf);
-  return (query) => {
-    const match = LOOKS_LIKE_A_NUMBER.test(query) ? byNumber : byWords;
-    return match(entries, query).map(({ contact }) => contact);
+export function createSearch(contacts, centres = []) {
+  const own = contacts.filter((contact) => !isLocal(contact));
+  const local = contacts.filter(isLocal);
+  const shelves = {
+    own: createShelf(own, contactDocument),
+    local: createShelf(local, contactDocument),
+    centres: createShelf(centres, centreDocument),
   };
+  const all = Object.values(shelves);
+
+  function prepare() {
+    all.find((shelf) => !shelf.isFull())?.fill();
+    return all.every((shelf) => shelf.isFull());
+  }
+
+  const isName = (word, orItsStart) =>
+    shelves.own.has(word, orItsStart) ||
+    shelves.local.has(word, orItsStart) ||
+    shelves.centres.has(word, false);
+
+  function find(query) {
+    const fits = byAddress(query);
+    const terms = readQuery(query, isName);
+    const danger = terms.some(({ needs }) => needs.includes("danger"));
+    if (fits) {
+      const isShort = terms.length === 1;
+      return {
+        danger: danger && isShort,
+        own: own.filter(fits),
+        local: local.filter(fits),
+        centres: centres.filter(fits),
+      };
+    }
+    const anyOf = terms.map(inNamesOrNeeds);
+    const withEveryWord = shelves.local.find("AND", anyOf);
+    const needs = terms.flatMap((term) => term.needs);
+    // A centre is found by its own name alone: "tow" is not the start of Cape Town.
+    const names = terms.filter(
+      ({ needs, match }) => needs.length === 0 && match !== "slip",
+    );
+    return {
+      danger,
+      own: shelves.own.find("OR", anyOf),
+      local:
+        withEveryWord.length > 0
+          ? withEveryWord
+          : shelves.local.find("OR", [{ fields: ["needs"], queries: needs }]),
+      centres: shelves.centres.find("AND", names.map(inNames)),
+    };
+  }
+
+  return { prepare, find };
+}
+
+/** The same search with its whole index built at once: `find(query)`. */
+export function createFinder(contacts, centres) {
+  const { prepare, find } = createSearch(contacts, centres);
+  let ready = false;
+  while (!ready) ready = prepare();
+  return find;
 }

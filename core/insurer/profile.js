@@ -2,11 +2,13 @@ import { isSupportedCountry } from "libphonenumber-js/max";
 
 import {
   cleanContact,
+  cleanCorrection,
   cleanNumber,
   directoryProblems,
 } from "../directory/checks.js";
-import { inDisplayOrder } from "../directory/contacts.js";
+import { inDisplayOrder, isLocal, isShownToBoaters, withEveryField } from "../directory/contacts.js";
 import { schemaProblem } from "../problems.js";
+import centres from "../rescue/centres.json" with { type: "json" };
 import { isTimeZone } from "../time/wallClock.js";
 import { findProblems } from "../validation.js";
 
@@ -37,6 +39,7 @@ const profileSchema = {
     },
     contactsVersion: { type: "string", format: "date-time" },
     contacts: { type: "array", items: { type: "object" } },
+    centreCorrections: { type: "object", additionalProperties: { type: "object" } },
   },
 };
 
@@ -51,6 +54,24 @@ function refuseAny(problems, within = "") {
     [within, index, field].filter((part) => part || part === 0).join("."),
     message.en,
   );
+}
+
+/** The corrected fields of rescue centres, by id. A centre that a later release dropped is passed over. */
+function checkCorrections(corrections = {}) {
+  const checked = {};
+  for (const centre of centres.items.filter(({ id }) => corrections[id])) {
+    const { name, phone, lat, lon, coverageNote, coverageNoteFr = null } = centre;
+    const given = corrections[centre.id];
+    const { correction, problems } = cleanCorrection(
+      { name, phone, lat, lon, coverageNote, coverageNoteFr, ...given },
+      centre,
+    );
+    refuseAny(problems, `centreCorrections.${centre.id}`);
+    checked[centre.id] = Object.fromEntries(
+      Object.keys(given).map((field) => [field, correction[field]]),
+    );
+  }
+  return checked;
 }
 
 /**
@@ -76,18 +97,30 @@ export function checkProfile(input, { allowDemo = false } = {}) {
     );
   }
 
-  const rules = { country, allowDemo };
+  const rules = { country, timeZone, allowDemo };
   const profile = {
     ...input,
     demo,
     contactsVersion: new Date(contactsVersion).toISOString(),
   };
   refuseAny(cleanNumber(profile, "smsNumber", rules));
-  const contacts = input.contacts.map((given, index) => {
+  const contacts = withEveryField(input.contacts).map((given, index) => {
     const { contact, problems } = cleanContact(given, rules);
     refuseAny(problems, `contacts.${index}`);
     return contact;
   });
   refuseAny(directoryProblems(contacts), "contacts");
-  return { ...profile, contacts: inDisplayOrder(contacts) };
+  const centreCorrections = checkCorrections(input.centreCorrections);
+  return { ...profile, contacts: inDisplayOrder(contacts), centreCorrections };
 }
+
+/**
+ * A checked profile as boaters get it, without the contacts kept for the desk. A web page also
+ * leaves out the local ones, which may be thousands and which it fetches anyway.
+ */
+export const profileForBoaters = (profile, { inPage = false } = {}) => ({
+  ...profile,
+  contacts: profile.contacts.filter(
+    (contact) => isShownToBoaters(contact) && !(inPage && isLocal(contact)),
+  ),
+});

@@ -7,7 +7,7 @@ import { getExampleNumber } from "libphonenumber-js/max";
 
 import centres from "../rescue/centres.json" with { type: "json" };
 import { dialledNumber, isFictionNumber, shownNumber } from "./numbers.js";
-import { readTypedNumber } from "./typedNumber.js";
+import { hasExtension, readTypedNumber } from "./typedNumber.js";
 
 test("dials in international form, and short numbers as they are", () => {
   for (const typed of [
@@ -29,7 +29,7 @@ test("shows numbers in local style at home, and in full elsewhere", () => {
   for (const [number, country, shown] of [
     ["+33199001234", "FR", "01 99 00 12 34"],
     ["+33199001234", undefined, "+33 1 99 00 12 34"],
-    ["+33800123456", "FR", "0800 12 34 56"],
+    ["+33800123456", "FR", "0 800 12 34 56"],
     ["+262262434343", "RE", "0262 43 43 43"],
     ["+68940541616", "FR", "+689 40 54 16 16"],
     ["+12025550123", "FR", "+1 202 555 0123"],
@@ -79,6 +79,23 @@ test("reads numbers as typed, and as a spreadsheet leaves them", () => {
   ]) {
     assert.equal(readTypedNumber(typed, "FR"), null, typed);
   }
+});
+
+test("reads a pasted label or link, and an overseas number written under +33", () => {
+  for (const [typed, number] of [
+    ["Tél. : 01 99 00 12 34", "+33199001234"],
+    ["tel:+33199001234", "+33199001234"],
+    ["+33 690 00 12 34", "+590690001234"],
+    ["+33 (0)5 96 70 92 92", "+596596709292"],
+  ])
+    assert.equal(readTypedNumber(typed, "FR"), number, typed);
+  assert.ok(hasExtension("01 99 00 12 34 poste 12"));
+  assert.ok(!hasExtension("01 99 00 12 34"));
+});
+
+test("what a spreadsheet computed from a number is no short number", () => {
+  for (const typed of ["-97", "-112", "97", "1.96", "2345", "-199001234"])
+    assert.equal(readTypedNumber(typed, "FR"), null, typed);
 });
 
 test("an overseas number keeps its own calling code, wherever in France it is typed", () => {

@@ -1,7 +1,7 @@
 const { readFileSync } = require("node:fs");
 
 const demoProfile = require("../../core/insurer/demo.json");
-const { checkProfile } = require("../../core/insurer/profile.js");
+const { checkProfile, profileForBoaters } = require("../../core/insurer/profile.js");
 
 const DEMO_DEFAULTS = {
   SERVER_URL: "http://127.0.0.1:8080",
