@@ -66,9 +66,9 @@ test("a directory too large for a phone is refused", () => {
     })),
   ];
   const long = { haveReady: { fr: "x".repeat(800), en: "x".repeat(800) } };
-  assert.deepEqual(directoryProblems(many(992)), []);
-  assert.match(directoryProblems(many(993))[0].message.en, /at most 1000/);
-  assert.match(directoryProblems(many(900, long))[0].message.en, /too large/);
+  assert.deepEqual(directoryProblems(many(5000 - demo.contacts.length)), []);
+  assert.match(directoryProblems(many(5001 - demo.contacts.length))[0].message.en, /at most 5000/);
+  assert.match(directoryProblems(many(3000, long))[0].message.en, /too large/);
 });
 
 test("any value in any field gives problems, never an exception", () => {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { withEveryField } from "../directory/contacts.js";
 import demo from "./demo.json" with { type: "json" };
 import { checkProfile } from "./profile.js";
 import { realProfile } from "./testing.js";
@@ -12,7 +13,7 @@ const changed = (change) => {
 };
 
 test("the demo profile is already clean, and passes only as a demo", () => {
-  assert.deepEqual(checkProfile(demo, { allowDemo: true }), demo);
+  assert.deepEqual(checkProfile(demo, { allowDemo: true }), {...demo, contacts: withEveryField(demo.contacts), centreCorrections: {}});
   assert.throws(() => checkProfile(demo), /demo profile/);
 });
 

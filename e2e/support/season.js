@@ -48,12 +48,12 @@ export const pastRequests = (count) => ({
   requests: { version: 1, state: { entries: many(count, finishedRequest) } },
 });
 
-/** Adds local offices, named after stretches of coast, to the demo's contacts: `count` in all. */
+/** Adds offices and local businesses, named after stretches of coast, to the demo's contacts: `count` in all. */
 export function growDirectory({ db }, count) {
-  const models = demo.contacts.slice(1, -1);
+  const models = demo.contacts.filter(({ id, group }) => id !== "assistance-desk" && group !== "rescue");
   const offices = many(count - demo.contacts.length, (index) => {
     const model = models[index % models.length];
-    const { name } = centres.items[index % centres.items.length];
+    const { name, lat, lon } = centres.items[index % centres.items.length];
     const title = (language) =>
       `${model.title[language]} ${name}`.slice(0, 80).trim();
     return {
@@ -61,6 +61,7 @@ export function growDirectory({ db }, count) {
       id: `office-${index}`,
       title: { fr: title("fr"), en: title("en") },
       phone: `+3319900${5000 + index}`,
+      ...(model.kind && { lat, lon, port: name.slice(0, 80) }),
     };
   });
   return editContacts({ db, actor: "test" }, () => [

@@ -34,10 +34,10 @@ module.exports = function readBuildSettings(env) {
   }
   return {
     demo,
-    insurer: checkProfile(
+    insurer: profileForBoaters(checkProfile(
       demo ? demoProfile : JSON.parse(readFileSync(env.INSURER_FILE, "utf8")),
       { allowDemo: demo },
-    ),
+    )),
     serverUrl: settings.SERVER_URL.replace(/\/+$/, ""),
     appId: settings.APP_ID,
     googleMapsKey: env.GOOGLE_MAPS_KEY,

@@ -28,7 +28,7 @@ export function readChoice(text, choices) {
   const stem = (name) => comparableKey(name).replace(/s$/, "");
   const keys = Object.keys(choices);
   const key = keys.find((candidate) =>
-    [candidate, ...Object.values(choices[candidate])]
+    [candidate, choices[candidate].fr ?? candidate, choices[candidate].en ?? candidate]
       .map(stem)
       .includes(stem(text)),
   );
@@ -55,6 +55,13 @@ export function readNumber(text) {
       "le tableur a arrondi ce numéro. Ressaisissez-le avec des espaces.",
     );
   }
+  if (/^[-−]\d+([.,]\d+)?$/.test(text)) {
+    throw new CellError(
+      text,
+      "the spreadsheet worked this number out as a sum. Type it again with spaces.",
+      "le tableur a calculé ce numéro comme une soustraction. Ressaisissez-le avec des espaces.",
+    );
+  }
   return asSeen(text)
     .replace(/^'|^="(.*)"$/, "$1")
     .replace(/^(\d+)[.,]0+$/, "$1");
@@ -78,9 +85,28 @@ function mayMeanAfternoon(typed, parts, from, to) {
   return /^[1-6]$/.test(fromHour) && !fromHalf && !typed.includes("h");
 }
 
+/** The words of a cell. A tick, a ditto mark or another sign has none, and is no blank cell; a dash is. */
+function wordIn(text) {
+  const word = comparableKey(text);
+  if (word || /^[-–—]*$/.test(asSeen(text))) return word;
+  throw new CellError(
+    text,
+    "a sign could mean several things. Write the value in words or figures.",
+    "un signe peut avoir plusieurs sens. Écrivez la valeur en mots ou en chiffres.",
+  );
+}
+
+/** Yes or no, in either language or as a spreadsheet writes it. Blank is no. */
+export function readFlag(text) {
+  const word = wordIn(text);
+  if (/^(yes|y|oui|o|true|vrai|1|x)$/.test(word)) return true;
+  if (/^(no|n|non|false|faux|0|)$/.test(word)) return false;
+  throw new CellError(text, "write yes or no.", "écrivez oui ou non.");
+}
+
 /** A day's periods, from such as `09:00-12:30, 14:00-18:00`, `9h à 18h`, `24h` or `closed`. */
 export function readPeriods(text) {
-  const word = comparableKey(text);
+  const word = wordIn(text);
   if (/^(closed|fermee?|)$/.test(word)) return [];
   if (/^24(h|hours|h24|24|7)$/.test(word)) return [ALL_DAY];
   const periods = [];
@@ -112,8 +138,8 @@ const CALENDARS = Object.fromEntries(
 
 /** A holiday calendar, by its code. "Yes" is the calendar of the insurer's `country`. */
 export function readCalendar(text, country) {
-  if (/^(no|non|none|aucun|open|ouvert|)$/.test(comparableKey(text)))
+  if (/^(no|non|none|aucun|open|ouvert|false|faux|)$/.test(wordIn(text)))
     return null;
-  const closed = /^(yes|oui|closed|ferme)$/.test(comparableKey(text));
+  const closed = /^(yes|oui|closed|ferme|true|vrai)$/.test(comparableKey(text));
   return readChoice(closed ? country : text, CALENDARS);
 }

@@ -1,5 +1,6 @@
 // Only corrections are stored, field by field, so that a release's own fixes still get through.
 import { cleanCorrection } from "#core/directory/checks.js";
+import { withCorrections } from "#core/directory/corrections.js";
 import bundled from "#core/rescue/centres.json" with { type: "json" };
 import {
   changeList,
@@ -14,12 +15,15 @@ import {
 
 const LIST = "centreCorrections";
 
-/** A new database starts with no corrections. */
-export const seedCentres = (db) =>
-  seedList(db, LIST, { version: bundled.version, content: {} });
+/** A new database starts with the profile's corrections. */
+export const seedCentres = (db, { centreCorrections }) =>
+  seedList(db, LIST, { version: bundled.version, content: centreCorrections });
+
+/** The corrected fields, by centre id. */
+export const readCorrections = listReader(LIST, ({ content }) => content);
 
 const corrected = (corrections) =>
-  bundled.items.map((centre) => ({ ...centre, ...corrections[centre.id] }));
+  withCorrections(bundled.items, corrections);
 
 /** `{ version, items }`: the rescue centres, with the operators' corrections. */
 export const listCentres = listReader(LIST, ({ version, content }) => ({

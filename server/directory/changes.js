@@ -1,3 +1,4 @@
+import { sectionOf } from "#core/directory/contacts.js";
 import { changedFields } from "./lists.js";
 
 /**
@@ -8,8 +9,8 @@ export function compareContacts(before, after) {
   const old = new Map(before.map((contact) => [contact.id, contact]));
   const kept = after.filter(({ id }) => old.has(id));
   const keptIds = new Set(kept.map(({ id }) => id));
-  // A contact that changes group moves with it, which is no reordering.
-  const settled = kept.filter(({ id, group }) => old.get(id).group === group);
+  // A contact that changes section moves with it, which is no reordering.
+  const settled = kept.filter((contact) => sectionOf(old.get(contact.id)) === sectionOf(contact));
   const place = new Map(before.map(({ id }, index) => [id, index]));
   return {
     added: after.filter(({ id }) => !old.has(id)),
@@ -28,8 +29,8 @@ export function compareContacts(before, after) {
   };
 }
 
-/** Those changes for the audit trail. A removed contact is kept whole, so that it can be put back. */
-export function auditEntries({ added, removed, changed, reordered }, movedId) {
+/** Those changes for the audit trail. A removed contact is kept whole, with its place and those who offered it, so that it can be put back. */
+export function auditEntries(before, { added, removed, changed, reordered }, movedId) {
   const entry = (verb, id, detail) => ({
     action: `contact.${verb}`,
     subject: id ? `contact:${id}` : "contacts",
@@ -38,7 +39,11 @@ export function auditEntries({ added, removed, changed, reordered }, movedId) {
   return [
     ...added.map((contact) => entry("added", contact.id, { contact })),
     ...changed.map(({ id, fields }) => entry("changed", id, { fields })),
-    ...removed.map((contact) => entry("removed", contact.id, { contact })),
+    ...removed.map((contact) => entry("removed", contact.id, {
+      contact,
+      place: before.indexOf(contact),
+      offeredBy: before.filter(({ alternativeId }) => alternativeId === contact.id).map(({ id }) => id),
+    })),
     ...(reordered ? [entry("reordered", movedId)] : []),
   ];
 }

@@ -10,6 +10,11 @@ const MONTHS = Array.from({ length: 12 }, (_, index) =>
   ),
 );
 
+const AS_A_RANGE = {
+  en: "A spreadsheet rewrites a lone date, so write even one day as a range: 2027-12-24 to 2027-12-24.",
+  fr: "Un tableur réécrit une date seule : écrivez même un seul jour comme une période, 2027-12-24 au 2027-12-24.",
+};
+
 const NAMED_MONTH = /\b(\d\d?)(?:er)?[ -](\p{L}{3,})\.?[ -](\d{4})/gu;
 const MOMENT =
   /(?:(\d{4})[-/](\d\d?)[-/](\d\d?)|(\d\d?)[-/.](\d\d?)[-/.](\d{4}))(?:[t ](\d\d?)[:h](\d\d)?)?/g;
@@ -39,8 +44,8 @@ function momentOf([
   if (first <= 12 && second <= 12 && Number(first) !== Number(second)) {
     throw new CellError(
       text,
-      "day and month could be either way round. Write the year first, as 2027-12-24.",
-      "le jour et le mois peuvent être confondus. Écrivez l’année d’abord : 2027-12-24.",
+      `day and month could be either way round. ${AS_A_RANGE.en}`,
+      `le jour et le mois peuvent être confondus. ${AS_A_RANGE.fr}`,
     );
   }
   const [month, day] = year
@@ -55,8 +60,8 @@ function readClosure(typed) {
   if (/^\d{5}(\.\d+)?$/.test(typed)) {
     throw new CellError(
       typed,
-      "the spreadsheet turned this date into a number. Format the column as text and type it again, as 2027-12-24.",
-      "le tableur a changé cette date en nombre. Mettez la colonne au format texte et ressaisissez-la : 2027-12-24.",
+      `the spreadsheet turned this date into a number. ${AS_A_RANGE.en}`,
+      `le tableur a changé cette date en nombre. ${AS_A_RANGE.fr}`,
     );
   }
   const text = withMonthNumbers(asSeen(typed).toLowerCase());
@@ -70,8 +75,8 @@ function readClosure(typed) {
   ) {
     throw new CellError(
       typed,
-      "write closures as 2027-08-16, 2027-12-24 12:00 to 2027-12-26.",
-      "écrivez les fermetures ainsi : 2027-08-16, 2027-12-24 12:00 au 2027-12-26.",
+      `write closures as 2027-12-24 12:00 to 2027-12-26, with commas between them. ${AS_A_RANGE.en}`,
+      `écrivez les fermetures ainsi : 2027-12-24 12:00 au 2027-12-26, séparées par des virgules. ${AS_A_RANGE.fr}`,
     );
   }
   return { from: moments[0], to: moments.at(-1) };

@@ -1,4 +1,4 @@
-import { GROUPS, SITUATIONS } from "#core/directory/contacts.js";
+import { GROUPS, KINDS, SITUATIONS } from "#core/directory/contacts.js";
 import { weekdayName } from "#core/directory/openingText.js";
 import { shownNumber } from "#core/phone/numbers.js";
 import { WEEKDAYS } from "#core/directory/schedule.js";
@@ -8,15 +8,20 @@ import {
   readCalendar,
   readChoice,
   readChoices,
+  readFlag,
   readNumber,
   readPeriods,
 } from "./cellValues.js";
 import { readClosures } from "./closures.js";
+import { readAxis, readPosition, writeAxis } from "./positionCells.js";
 
 const LANGUAGES = {
   fr: ["fr", "français", "french"],
   en: ["en", "anglais", "english"],
 };
+
+// A list of local businesses has one column of names, which then serves both languages.
+const ALONE = { label_fr: ["nom", "libellé"], label_en: ["name", "label"] };
 
 const translated = (name, field, ...others) =>
   Object.entries(LANGUAGES).map(([language, suffixes]) => ({
@@ -24,11 +29,18 @@ const translated = (name, field, ...others) =>
     field: `${field}.${language}`,
     aliases: [name, ...others].flatMap((stem) =>
       suffixes.map((suffix) => `${stem} ${suffix}`),
-    ),
+    ).concat(ALONE[`${name}_${language}`] ?? []),
   }));
 
 // With spaces, a spreadsheet keeps a number as text.
 const number = { read: readNumber, write: shownNumber };
+
+const flag = { read: readFlag, write: (value) => (value ? "yes" : "") };
+const axis = (name) => ({
+  field: name,
+  read: (text) => readAxis(text, name),
+  write: (value) => writeAxis(value, name),
+});
 
 /** A contact's id, however it was typed. */
 export const readId = (text) => asSeen(text).toLowerCase();
@@ -90,6 +102,7 @@ export const COLUMNS = [
     read: readClosures,
     write: (closures) => closures.map(closureText).join(", "),
   },
+  { name: "time_zone", field: "schedule.timeZone", aliases: ["fuseau", "fuseau horaire"], read: asSeen },
   {
     name: "alternative",
     field: "alternativeId",
@@ -103,7 +116,17 @@ export const COLUMNS = [
     write: (situations) => situations.join(", "),
   },
   ...translated("have_ready", "haveReady", "à préparer"),
+  { name: "search_words", field: "searchWords", aliases: ["keywords", "mots-clés"] },
+  { name: "claims_service", field: "claimsService", aliases: ["service sinistres"], ...flag },
+  { name: "kind", field: "kind", aliases: ["type", "métier"], read: (text) => text && readChoice(text, KINDS) },
+  { name: "port", field: "port", aliases: ["harbour"] },
+  { name: "latitude", aliases: ["lat"], ...axis("lat") },
+  { name: "longitude", aliases: ["lon", "long", "lng"], ...axis("lon") },
+  { name: "desk_only", field: "deskOnly", aliases: ["réservé à l'assistance"], ...flag },
 ];
+
+/** A file may give a whole position in one cell, in place of its latitude and longitude. */
+export const POSITION_COLUMN = { name: "position", aliases: ["coordinates", "coordonnées", "gps"] };
 
 /** The name of the column that holds a field, such as `label_fr` for `title.fr`. */
 export const columnOf = (field) =>
@@ -127,6 +150,14 @@ const CLOSURES_NEED_HOURS = {
 export function fromCells(cells, country) {
   const input = {};
   const problems = [];
+  function readCell(column, read) {
+    try {
+      read();
+    } catch (error) {
+      if (!(error instanceof CellError)) throw error;
+      problems.push({ column, message: error.text });
+    }
+  }
   let scheduled = false;
   for (const { name, field, read = String } of COLUMNS) {
     const text = cells[name] ?? "";
@@ -134,14 +165,12 @@ export function fromCells(cells, country) {
     const owner = path
       .slice(0, -1)
       .reduce((part, key) => (part[key] ??= {}), input);
-    try {
-      owner[path.at(-1)] = read(text, country);
-    } catch (error) {
-      if (!(error instanceof CellError)) throw error;
-      problems.push({ column: name, message: error.text });
-    }
+    readCell(name, () => (owner[path.at(-1)] = read(text, country)));
     if (path[1] === "week" && text) scheduled = true;
   }
+  if (cells.position)
+    readCell("position", () => Object.assign(input, readPosition(cells.position)));
+  if (!input.schedule.timeZone) delete input.schedule.timeZone;
   // With all seven days blank, the contact has no schedule: that is not the same as never open.
   if (!scheduled) {
     if (input.schedule.closures?.length)

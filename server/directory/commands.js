@@ -4,6 +4,7 @@ import { Option } from "commander";
 
 import { databaseSetting } from "../db/connect.js";
 import { guardAgainstMixing } from "../db/demoGuard.js";
+import { readCorrections } from "./centres.js";
 import { hasContacts, readContacts, seedContacts } from "./contacts.js";
 import {
   MAX_FILE_BYTES,
@@ -14,7 +15,7 @@ import {
 
 const quoted = (text) => JSON.stringify(text);
 
-const planLines = ({ added, changed, removed, reordered }) => [
+const planLines = ({ added, changed, removed, reordered, undoes }) => [
   ...added.map(({ id, title }) => `Add ${id}: ${quoted(title.en)}`),
   ...changed.flatMap(({ id, cells }) =>
     cells.map(
@@ -24,6 +25,7 @@ const planLines = ({ added, changed, removed, reordered }) => [
   ),
   ...removed.map(({ id, title }) => `Remove ${id}: ${quoted(title.en)}`),
   ...(reordered ? ["Reorder the contacts"] : []),
+  ...undoes.map(({ id, actor, at }) => `This undoes a later edit of ${id}, by ${actor} at ${at}. It needs --overwrite.`),
 ];
 
 // Through a second file, so that a full disk cannot leave half a profile.
@@ -68,7 +70,8 @@ export default function directoryCommands(program, { withDatabase, print }) {
       "the whole directory: contacts that it lacks are removed",
     )
     .option("--apply", "make the changes, all or none")
-    .action(async (file, { apply }) => {
+    .option("--overwrite", "also undo edits made since the file was exported")
+    .action(async (file, { apply, overwrite }) => {
       if ((await stat(file)).size > MAX_FILE_BYTES) {
         throw new Error(`${file} is over ${MAX_FILE_BYTES / 2 ** 20} MB.`);
       }
@@ -80,7 +83,7 @@ export default function directoryCommands(program, { withDatabase, print }) {
         if (lines.length === 0)
           return print("The directory already matches this file.");
         print(lines.join("\n"));
-        if (apply) await applyImport(editor, plan);
+        if (apply) await applyImport(editor, plan, { overwrite });
         print(apply ? "Done." : "Nothing was changed. Add --apply to do this.");
       });
     });
@@ -88,7 +91,7 @@ export default function directoryCommands(program, { withDatabase, print }) {
   contacts
     .command("write-profile")
     .description(
-      "write the directory into the insurer's profile, for the next app build",
+      "write the directory and the rescue centres' corrections into the insurer's profile, for the next app build",
     )
     .argument("[file]", "where to write the profile; INSURER_FILE if left out")
     .action((given) =>
@@ -106,6 +109,7 @@ export default function directoryCommands(program, { withDatabase, print }) {
           ...insurer,
           contactsVersion: version,
           contacts: items,
+          centreCorrections: await readCorrections(db),
         };
         await replaceFile(file, `${JSON.stringify(profile, null, 2)}\n`);
         print(`Wrote ${items.length} contacts to ${file}.`);

@@ -1,10 +1,22 @@
 // Each change takes an `editor`: { db, insurer, actor, live }, with no `live` in a command.
-import { cleanContact, directoryProblems } from "#core/directory/checks.js";
-import { DESK_ID, inDisplayOrder } from "#core/directory/contacts.js";
-import { comparableWords } from "#core/text/comparable.js";
+import { isDeepStrictEqual } from "node:util";
+
+import { cleanEditedContact, directoryProblems } from "#core/directory/checks.js";
+import {
+  DESK_ID,
+  LATER_FIELDS,
+  findClaimsService,
+  inDisplayOrder,
+  isLocal,
+  isShownToBoaters,
+  sectionOf,
+  withEveryField,
+} from "#core/directory/contacts.js";
+import { newId } from "#core/directory/newId.js";
 import { isSeeded } from "../db/seedOnce.js";
 import { httpError } from "../web/errors.js";
 import { auditEntries, compareContacts } from "./changes.js";
+import { latestEdits } from "./history.js";
 import {
   changeList,
   findRecord,
@@ -31,13 +43,13 @@ export const hasContacts = (db) => isSeeded(db, LIST);
 /** `{ version, items }` as they are stored. */
 export const readContacts = listReader(LIST, ({ version, content }) => ({
   version,
-  items: content,
+  items: withEveryField(content),
 }));
 
 /** `{ version, items }` for phones, with the plain `label` and `hours` in English. */
 export const publishedContacts = listReader(LIST, ({ version, content }) => ({
   version,
-  items: content.map((contact) => ({
+  items: withEveryField(content).filter(isShownToBoaters).map((contact) => ({
     ...contact,
     label: contact.title.en,
     hours: contact.hoursText?.en ?? null,
@@ -45,59 +57,98 @@ export const publishedContacts = listReader(LIST, ({ version, content }) => ({
 }));
 
 /** The rules that this insurer's numbers and addresses are checked by. */
-export const rulesOf = ({ country, demo }) => ({ country, allowDemo: demo });
-
-/** An id made from a label, which `taken` (a Set) lacks. */
-export function newId(label, taken) {
-  const words = comparableWords(label)
-    .slice(0, 50)
-    .match(/[a-z\d]+/g);
-  const stem = words?.join("-") ?? "contact";
-  let id = stem;
-  for (let number = 2; taken.has(id); number += 1) id = `${stem}-${number}`;
-  return id;
-}
+export const rulesOf = ({ country, timeZone, demo }) => ({ country, timeZone, allowDemo: demo });
 
 /** Replaces the directory by `edit(contacts, version)` if that is valid, and returns the changes. */
 export async function editContacts(editor, edit, movedId) {
   const { changes } = await changeList(editor, LIST, ({ version, content }) => {
-    const contacts = inDisplayOrder(edit(content, version));
+    const before = withEveryField(content);
+    const contacts = inDisplayOrder(withEveryField(edit(before, version)));
     refuseProblems(directoryProblems(contacts));
-    const changes = compareContacts(content, contacts);
+    const changes = compareContacts(before, contacts);
     return {
       content: contacts,
       changes,
-      audit: auditEntries(changes, movedId),
+      audit: auditEntries(before, changes, movedId),
     };
   });
   return changes;
 }
 
 function cleaned(input, { insurer }) {
-  const { contact, problems } = cleanContact(input, rulesOf(insurer));
+  const { contact, problems } = cleanEditedContact(input, rulesOf(insurer));
   refuseProblems(problems);
   return contact;
 }
 
-/** Adds a contact at the end of its group. With no id, it gets one from its English label. */
+/** The contacts, of which `chosen` is then the only claims service, if it is one. */
+const makingWayFor = (chosen, contacts) =>
+  contacts.map((other) =>
+    chosen.claimsService && other !== chosen ? { ...other, claimsService: false } : other,
+  );
+
+const isSameContact = (a, b) =>
+  isDeepStrictEqual(a, { ...b, id: a.id, claimsService: a.claimsService });
+
+/**
+ * Adds a contact at the end of its group. With no id, it gets one from its English label.
+ * The very same contact again, as after a lost answer, adds nothing.
+ */
 export async function addContact(editor, input) {
-  const { added } = await editContacts(editor, (contacts) => {
-    const id =
-      input.id ??
-      newId(input.title.en, new Set(contacts.map((contact) => contact.id)));
-    return [...contacts, cleaned({ ...input, id }, editor)];
+  let contact;
+  await editContacts(editor, (contacts) => {
+    contact = cleaned({ ...input, id: input.id ?? "new" }, editor);
+    const same = contacts.find(
+      (other) => (!input.id || other.id === input.id) && isSameContact(other, contact),
+    );
+    if (same) {
+      contact = same;
+      return contacts;
+    }
+    contact.id = input.id ?? newId(contact.title.en, new Set(contacts.map(({ id }) => id)));
+    // A claims contact fills an empty Claims service screen, unless its editor says otherwise.
+    contact.claimsService =
+      input.claimsService ??
+      (contact.group === "claims" && !isLocal(contact) && !contact.deskOnly && !findClaimsService(contacts));
+    return makingWayFor(contact, [...contacts, contact]);
   });
-  return withRevision(added[0]);
+  return withRevision(contact);
 }
 
 /** Replaces a contact, unless it changed since its `revision` was read. */
 export async function replaceContact(editor, id, { revision, ...input }) {
-  const contact = cleaned({ ...input, id }, editor);
+  let contact;
   await editContacts(editor, (contacts) => {
     const old = findUnchanged(contacts, id, revision);
-    return contacts.map((other) => (other === old ? contact : other));
+    // Leaving out `deskOnly`, say, must not publish a contact.
+    const kept = Object.keys(LATER_FIELDS).map((field) => [field, old[field]]);
+    contact = cleaned({ ...Object.fromEntries(kept), ...input, id }, editor);
+    return makingWayFor(contact, contacts.map((other) => (other === old ? contact : other)));
   });
   return withRevision(contact);
+}
+
+/** Undoes the removal of a contact. One that is there already is left as it is. */
+export async function restoreContact(editor, id) {
+  const { action, detail } = (await latestEdits(editor.db, [id])).get(id) ?? {};
+  await editContacts(editor, (contacts) => {
+    if (contacts.some((contact) => contact.id === id)) return contacts;
+    if (action !== "contact.removed")
+      throw httpError(404, "No such contact was removed.", { code: "not_found" });
+    const { place = contacts.length, offeredBy = [] } = detail;
+    const [removed] = withEveryField([detail.contact]);
+    const alternative = contacts.find((other) => other.id === removed.alternativeId);
+    const contact = {
+      ...removed,
+      claimsService: removed.claimsService && !findClaimsService(contacts),
+      alternativeId: alternative?.id ?? null,
+    };
+    return contacts
+      .map((other) =>
+        offeredBy.includes(other.id) && !other.alternativeId ? { ...other, alternativeId: id } : other,
+      )
+      .toSpliced(place, 0, contact);
+  });
 }
 
 /** Removes a contact, also as the out-of-hours alternative of others. */
@@ -120,7 +171,7 @@ export const moveContact = (editor, id, direction) =>
       const to = from + (direction === "up" ? -1 : 1);
       const [moved, neighbour] = [contacts[from], contacts[to]];
       if (
-        neighbour?.group !== moved.group ||
+        !neighbour || sectionOf(neighbour) !== sectionOf(moved) ||
         [id, neighbour.id].includes(DESK_ID)
       ) {
         throw httpError(409, `This contact cannot move further ${direction}.`, {

@@ -4,6 +4,7 @@ import {
 } from "#core/directory/schemas.js";
 import { acceptCsv } from "../csv/upload.js";
 import { httpError } from "../web/errors.js";
+import { file, nothing } from "../web/replies.js";
 import { centresToEdit, correctCentre } from "./centres.js";
 import {
   addContact,
@@ -11,8 +12,10 @@ import {
   readContacts,
   removeContact,
   replaceContact,
+  restoreContact,
 } from "./contacts.js";
 import { withRevision } from "./lists.js";
+import { editedCentre, editedCentreList, editedContact, editedContactList, importCounts, importPreview } from "./replies.js";
 import {
   MAX_FILE_BYTES,
   applyImport,
@@ -38,7 +41,7 @@ const revised = (schema) => ({
 });
 const newContact = {
   ...contactSchema,
-  required: ["group", "title", "purpose"],
+  required: ["title"],
 };
 
 function fileOf({ body }) {
@@ -59,15 +62,15 @@ export default async function editingRoutes(app) {
     live,
     actor: request.user.email,
   });
-  const route = (summary, schema, options) => ({
+  const route = (summary, response, schema, options) => ({
     config: { access: "operator" },
-    schema: { tags: ["Directory"], summary, ...schema },
+    schema: { tags: ["Directory"], summary, response, ...schema },
     ...options,
   });
 
   app.get(
     "/operator/contacts",
-    route("The contacts, each with its revision"),
+    route("The contacts, each with its revision", { 200: editedContactList }),
     async () => {
       const { version, items } = await readContacts(db);
       const { country, timeZone, demo } = insurer;
@@ -83,21 +86,21 @@ export default async function editingRoutes(app) {
 
   app.post(
     "/operator/contacts",
-    route("Add a contact", { body: newContact }),
+    route("Add a contact", { 201: editedContact }, { body: newContact }),
     async (request, reply) =>
       reply.code(201).send(await addContact(editor(request), request.body)),
   );
 
   app.put(
     "/operator/contacts/:id",
-    route("Replace a contact", { body: revised(newContact) }),
+    route("Replace a contact", { 200: editedContact }, { body: revised(newContact) }),
     (request) =>
       replaceContact(editor(request), request.params.id, request.body),
   );
 
   app.delete(
     "/operator/contacts/:id",
-    route("Remove a contact", { querystring: only({ revision }) }),
+    route("Remove a contact", { 204: nothing }, { querystring: only({ revision }) }),
     async (request, reply) => {
       await removeContact(
         editor(request),
@@ -109,8 +112,17 @@ export default async function editingRoutes(app) {
   );
 
   app.post(
+    "/operator/contacts/:id/restore",
+    route("Put back a contact that was removed", { 204: nothing }),
+    async (request, reply) => {
+      await restoreContact(editor(request), request.params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
     "/operator/contacts/:id/move",
-    route("Move a contact one place in its group", {
+    route("Move a contact one place in its group", { 204: nothing }, {
       body: only({ direction: { enum: ["up", "down"] } }),
     }),
     async (request, reply) => {
@@ -125,7 +137,7 @@ export default async function editingRoutes(app) {
 
   app.get(
     "/operator/contacts.csv",
-    route("The contacts as a CSV file", {
+    route("The contacts as a CSV file", { 200: file("text/csv") }, {
       querystring: {
         type: "object",
         properties: { separator: { enum: [";", ","] } },
@@ -141,7 +153,7 @@ export default async function editingRoutes(app) {
   const upload = { bodyLimit: MAX_FILE_BYTES };
   app.post(
     "/operator/contacts/import/preview",
-    route("What importing the CSV file in the body would change", {}, upload),
+    route("What importing the CSV file in the body would change", { 200: importPreview }, {}, upload),
     async (request) => {
       const { contacts: _contacts, ...preview } = await planImport(
         { db, insurer },
@@ -155,27 +167,33 @@ export default async function editingRoutes(app) {
     "/operator/contacts/import",
     route(
       "Replace the contacts by the CSV file in the body, given its preview's version",
-      { querystring: only({ version: { type: "string", maxLength: 30 } }) },
+      { 200: importCounts },
+      { querystring: {
+        type: "object",
+        required: ["version"],
+        properties: {
+          version: { type: "string", maxLength: 30 },
+          overwrite: { type: "boolean", description: "Apply the file even where it undoes edits made since its export." },
+        },
+      } },
       upload,
     ),
     async (request) => {
-      const { contacts } = await planImport({ db, insurer }, fileOf(request));
-      return applyImport(editor(request), {
-        contacts,
-        version: request.query.version,
-      });
+      const plan = await planImport({ db, insurer }, fileOf(request));
+      const { version, overwrite } = request.query;
+      return applyImport(editor(request), { ...plan, version }, { overwrite });
     },
   );
 
   app.get(
     "/operator/rescue-centres",
-    route("The rescue centres, each with its revision"),
+    route("The rescue centres, each with its revision", { 200: editedCentreList }),
     () => centresToEdit(db),
   );
 
   app.put(
     "/operator/rescue-centres/:id",
-    route("Correct a rescue centre", { body: revised(centreCorrectionSchema) }),
+    route("Correct a rescue centre", { 200: editedCentre }, { body: revised(centreCorrectionSchema) }),
     (request) =>
       correctCentre(editor(request), request.params.id, request.body),
   );

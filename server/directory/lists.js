@@ -58,14 +58,15 @@ export function changeList({ db, actor, live }, name, edit) {
     const outcome = edit({ version, content: JSON.parse(content) });
     if (outcome.audit.length === 0) return outcome;
 
+    const newVersion = versionAfter(version);
     await row
       .set({
-        version: versionAfter(version),
+        version: newVersion,
         content: JSON.stringify(outcome.content),
       })
       .execute();
-    for (const entry of outcome.audit)
-      await recordAudit(trx, { actor, ...entry });
+    for (const { detail, ...entry } of outcome.audit)
+      await recordAudit(trx, { actor, ...entry, detail: { ...detail, version: newVersion } });
     await live?.send({ type: "directory.changed" }, trx);
     return outcome;
   });

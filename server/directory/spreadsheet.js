@@ -1,31 +1,44 @@
 import { setImmediate } from "node:timers/promises";
 
-import { cleanContact, directoryProblems } from "#core/directory/checks.js";
+import { cleanEditedContact, directoryProblems } from "#core/directory/checks.js";
 import { inDisplayOrder } from "#core/directory/contacts.js";
+import { newId } from "#core/directory/newId.js";
+import { languagesLeftBehind, summariseSchedule } from "#core/directory/openingText.js";
 import { MAX_CONTACTS } from "#core/directory/schemas.js";
 import { ImportError } from "../csv/errors.js";
 import { readCsv } from "../csv/read.js";
 import { writeCsv } from "../csv/write.js";
 import { httpError } from "../web/errors.js";
 import { compareContacts } from "./changes.js";
-import { COLUMNS, columnOf, fromCells, readId, toCells } from "./columns.js";
-import { editContacts, newId, readContacts, rulesOf } from "./contacts.js";
+import { COLUMNS, POSITION_COLUMN, columnOf, fromCells, readId, toCells } from "./columns.js";
+import { editContacts, readContacts, rulesOf } from "./contacts.js";
+import { EXPORT_COLUMN, editsUndone, exportMark } from "./olderExport.js";
 
-export const MAX_FILE_BYTES = 4 * 1024 * 1024;
+export const MAX_FILE_BYTES = 8 * 1024 * 1024;
 const ROWS_BETWEEN_PAUSES = 25;
 
 const NAMES = COLUMNS.map(({ name }) => name);
 const columns = Object.fromEntries(
-  COLUMNS.map((column) => [column.name, column]),
+  [...COLUMNS, POSITION_COLUMN, EXPORT_COLUMN].map((column) => [column.name, column]),
 );
+
+/** Maps a long list without holding up a call for help. */
+async function mapWithPauses(list, convert) {
+  const results = [];
+  for (const item of list) {
+    if (results.push(convert(item)) % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
+  }
+  return results;
+}
 
 /** The directory as a CSV file, which imports back unchanged. */
 export async function exportContacts({ db, insurer }, separator) {
-  const { items } = await readContacts(db);
-  const rows = items.map((contact) =>
-    Object.values(toCells(contact, insurer.country)),
-  );
-  return writeCsv(NAMES, rows, { separator });
+  const { version, items } = await readContacts(db);
+  const rows = await mapWithPauses(items, (contact) => [
+    ...Object.values(toCells(contact, insurer.country)),
+    exportMark(version),
+  ]);
+  return writeCsv([...NAMES, EXPORT_COLUMN.name], rows, { separator });
 }
 
 const NO_SUCH_COLUMN = {
@@ -37,14 +50,19 @@ function rowReader(rows, current, insurer) {
   const known = new Map(current.map((contact) => [contact.id, contact]));
   const taken = new Set(rows.map(({ cells }) => readId(cells.id)));
   return ({ row, cells }) => {
-    const id = readId(cells.id) || newId(cells.label_en ?? "", taken);
+    const id = readId(cells.id) || newId(cells.label_en || cells.label_fr || "", taken);
     taken.add(id);
     // A column that the file lacks keeps its present value.
     const partial = NAMES.some((name) => !(name in cells));
     const kept =
       partial && known.has(id) && toCells(known.get(id), insurer.country);
     const read = fromCells({ ...kept, ...cells, id }, insurer.country);
-    const { contact, problems } = cleanContact(read.input, rulesOf(insurer));
+    const { contact, problems } = cleanEditedContact(read.input, rulesOf(insurer));
+    if (known.has(id) && problems.length + read.problems.length === 0) {
+      // Written hours that the file left as they were would contradict its new schedule.
+      for (const language of languagesLeftBehind(known.get(id), contact))
+        contact.hoursText[language] = summariseSchedule(contact.schedule, language);
+    }
     const unread = new Set(read.problems.map(({ column }) => column));
     const others = problems
       .map(({ field, message }) => {
@@ -85,7 +103,7 @@ function inColumns(changed, before, after, country) {
 
 /**
  * Reads a CSV file as the whole directory, and writes nothing. Returns its `contacts`, the `version`
- * that they would replace, what would change, and the `ignoredColumns`. Throws an ImportError.
+ * that they would replace, what would change, the later edits that it `undoes`, and the `ignoredColumns`. Throws an ImportError.
  */
 export async function planImport({ db, insurer }, bytes) {
   const { version, items: current } = await readContacts(db);
@@ -99,12 +117,7 @@ export async function planImport({ db, insurer }, bytes) {
   }))
     rows.push(row);
 
-  const readRow = rowReader(rows, current, insurer);
-  const results = [];
-  for (const row of rows) {
-    if (results.push(readRow(row)) % ROWS_BETWEEN_PAUSES === 0)
-      await setImmediate();
-  }
+  const results = await mapWithPauses(rows, rowReader(rows, current, insurer));
   const listed = results.map(({ contact }) => contact);
   const problems = [
     ...results.flatMap((result) => result.problems),
@@ -126,22 +139,27 @@ export async function planImport({ db, insurer }, bytes) {
     contacts,
     insurer.country,
   );
-  return { contacts, version, ...changes, changed, ignoredColumns };
+  const undoes = await editsUndone(db, rows, changes);
+  return { contacts, version, ...changes, changed, undoes, ignoredColumns };
 }
 
-/** Applies a plan whole, unless the directory changed since it was made. Returns the counts. */
-export async function applyImport(editor, { contacts, version }) {
+/**
+ * Applies a plan whole, unless the directory changed since it was made. One that undoes later
+ * edits needs `overwrite`. Returns the counts.
+ */
+export async function applyImport(editor, { contacts, version, undoes }, { overwrite } = {}) {
   const { added, changed, removed, reordered } = await editContacts(
     editor,
     (_, latest) => {
-      if (latest === version) return contacts;
-      throw httpError(
-        409,
-        "The directory changed after the preview. Look at it again.",
-        {
-          code: "changed_since_preview",
-        },
-      );
+      if (latest !== version)
+        throw httpError(409, "The directory changed after the preview. Look at it again.", { code: "changed_since_preview" });
+      if (undoes.length > 0 && !overwrite)
+        throw httpError(
+          409,
+          `This file was exported before the latest edit of ${undoes.map(({ id }) => id).slice(0, 10).join(", ")}. Export again, or choose to overwrite.`,
+          { code: "older_export" },
+        );
+      return contacts;
     },
   );
   return {

@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { extname, join } from "node:path";
 import { fileURLToPath } from "node:url";
 import fastifyStatic from "@fastify/static";
+import { profileForBoaters } from "#core/insurer/profile.js";
 import { httpError } from "./errors.js";
 import { securePages } from "./headers.js";
 
