@@ -31,19 +31,34 @@ const MESSAGES = {
     `« ${typed} » comporte un numéro de poste, que le téléphone ne peut pas composer. Retirez-le.`,
     `“${typed}” has an extension, which a phone cannot dial. Leave it out.`,
   ],
-  halfPosition: () => ["Il faut la latitude et la longitude.", "Give both the latitude and the longitude."],
-  timeZone: () => ["Indiquez un fuseau par son nom, comme America/Martinique.", "Give a time zone by its name, such as America/Martinique."],
+  halfPosition: () => [
+    "Il faut la latitude et la longitude.",
+    "Give both the latitude and the longitude.",
+  ],
+  timeZone: () => [
+    "Indiquez un fuseau par son nom, comme America/Martinique.",
+    "Give a time zone by its name, such as America/Martinique.",
+  ],
   farFromZone: (zone) => [
     `Ce lieu est loin du fuseau ${zone}. Indiquez celui de ses horaires.`,
     `This place is far from the ${zone} time zone. Say which zone its hours are in.`,
   ],
-  mustBeShown: () => ["Les plaisanciers doivent voir ce contact.", "Boaters must be able to see this contact."],
-  notLocal: () => ["Ce contact sert partout : il n’a ni métier local ni position.", "This contact serves everywhere, so it has no local kind or position."],
+  mustBeShown: () => [
+    "Les plaisanciers doivent voir ce contact.",
+    "Boaters must be able to see this contact.",
+  ],
+  notLocal: () => [
+    "Ce contact sert partout : il n’a ni métier local ni position.",
+    "This contact serves everywhere, so it has no local kind or position.",
+  ],
   deskHours: () => [
     "L’application annonce une assistance 24 h/24 : elle ne peut fermer ni un jour, ni une heure.",
     "The app says that the desk answers 24 hours a day, so it cannot close on any day.",
   ],
-  secondClaimsService: (id) => [`${id} est déjà le service sinistres.`, `${id} is already the claims service.`],
+  secondClaimsService: (id) => [
+    `${id} est déjà le service sinistres.`,
+    `${id} is already the claims service.`,
+  ],
   hiddenAlternative: (id) => [
     `${id} est réservé à l’assistance, et ne peut pas être proposé aux plaisanciers.`,
     `${id} is kept for the desk, so it cannot be offered to boaters.`,

@@ -1,9 +1,21 @@
 // Every way into the directory (profile, console, CSV) passes through these checks.
 import { findProblems } from "../validation.js";
-import { BLANK_FIELDS, DESK_ID, KINDS, findClaimsService, findDesk, isLocal } from "./contacts.js";
+import {
+  BLANK_FIELDS,
+  DESK_ID,
+  KINDS,
+  findClaimsService,
+  findDesk,
+  isLocal,
+} from "./contacts.js";
 import { isFictionNumber } from "../phone/numbers.js";
 import { onePerField, problem, schemaProblem } from "../problems.js";
-import { WEEKDAYS, closureMinutes, isAlwaysOpen, periodMinutes } from "./schedule.js";
+import {
+  WEEKDAYS,
+  closureMinutes,
+  isAlwaysOpen,
+  periodMinutes,
+} from "./schedule.js";
 import {
   MAX_CONTACTS,
   MAX_DIRECTORY_CHARACTERS,
@@ -55,7 +67,14 @@ export function cleanNumber(record, field, { country, allowDemo }) {
   const typed = record[field];
   if (typeof typed !== "string") return [];
   const number = readTypedNumber(typed, country);
-  if (!number) return [problem(field, hasExtension(typed) ? "extension" : "phone", typed.slice(0, 40))];
+  if (!number)
+    return [
+      problem(
+        field,
+        hasExtension(typed) ? "extension" : "phone",
+        typed.slice(0, 40),
+      ),
+    ];
   record[field] = number;
   return !allowDemo && isFictionNumber(number)
     ? [problem(field, "fiction")]
@@ -148,6 +167,10 @@ export function cleanContact(given, rules) {
     ...BLANK_FIELDS,
     ...input,
   });
+  // To the metre, so that a position reads back as it was written.
+  for (const axis of ["lat", "lon"])
+    if (Number.isFinite(contact[axis]))
+      contact[axis] = Number(contact[axis].toFixed(5)) || 0;
   const problems = [
     ...cleanNumber(contact, "phone", rules),
     ...cleanNumber(contact, "secondPhone", rules),
@@ -156,7 +179,10 @@ export function cleanContact(given, rules) {
   ];
   const wellFormed = !problems.some(({ field }) => /^schedule/.test(field));
   if (contact.schedule && wellFormed) {
-    problems.push(...scheduleProblems(contact.schedule), ...zoneProblems(contact, rules));
+    problems.push(
+      ...scheduleProblems(contact.schedule),
+      ...zoneProblems(contact, rules),
+    );
   }
   return { contact, problems: onePerField(problems) };
 }
@@ -165,7 +191,12 @@ export function cleanContact(given, rules) {
 export function cleanEditedContact(input, rules) {
   const { contact, problems } = cleanContact(input, rules);
   const { id, schedule } = contact;
-  if (id === DESK_ID && schedule && problems.length === 0 && !isAlwaysOpen(schedule))
+  if (
+    id === DESK_ID &&
+    schedule &&
+    problems.length === 0 &&
+    !isAlwaysOpen(schedule)
+  )
     problems.push(problem("schedule.week.mon", "deskHours"));
   return { contact, problems };
 }
@@ -181,9 +212,15 @@ export function directoryProblems(contacts) {
   for (const [index, contact] of contacts.entries()) {
     const { id, alternativeId } = contact;
     if (contact.claimsService && contact !== claimsService)
-      problems.push({ index, ...problem("claimsService", "secondClaimsService", claimsService.id) });
+      problems.push({
+        index,
+        ...problem("claimsService", "secondClaimsService", claimsService.id),
+      });
     if (!contact.deskOnly && byId.get(alternativeId)?.deskOnly)
-      problems.push({ index, ...problem("alternativeId", "hiddenAlternative", alternativeId) });
+      problems.push({
+        index,
+        ...problem("alternativeId", "hiddenAlternative", alternativeId),
+      });
     if (seen.has(id))
       problems.push({ index, ...problem("id", "duplicateId", id) });
     seen.add(id);

@@ -67,7 +67,10 @@ test("a directory too large for a phone is refused", () => {
   ];
   const long = { haveReady: { fr: "x".repeat(800), en: "x".repeat(800) } };
   assert.deepEqual(directoryProblems(many(5000 - demo.contacts.length)), []);
-  assert.match(directoryProblems(many(5001 - demo.contacts.length))[0].message.en, /at most 5000/);
+  assert.match(
+    directoryProblems(many(5001 - demo.contacts.length))[0].message.en,
+    /at most 5000/,
+  );
   assert.match(directoryProblems(many(3000, long))[0].message.en, /too large/);
 });
 

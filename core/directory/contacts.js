@@ -24,7 +24,11 @@ export const KINDS = {
   yard: { fr: "Chantier", en: "Yard", group: "claims" },
   surveyor: { fr: "Expert", en: "Surveyor", group: "claims" },
   harbour: { fr: "Capitainerie", en: "Harbour office", group: "assistance" },
-  lifeboat: { fr: "Station de sauvetage", en: "Lifeboat station", group: "rescue" },
+  lifeboat: {
+    fr: "Station de sauvetage",
+    en: "Lifeboat station",
+    group: "rescue",
+  },
 };
 
 /** The kinds of local contact that can help in a situation. */
@@ -45,6 +49,9 @@ export const DESK_ID = "assistance-desk";
 
 /** The assistance desk's record. */
 export const findDesk = (contacts) => contacts.find(({ id }) => id === DESK_ID);
+
+/** The id that makes a contact the claims service where nothing else says which is. */
+export const CLAIMS_SERVICE_ID = "claims-service";
 
 /** The contact that the insurer chose for the Claims service screen, if any. */
 export const findClaimsService = (contacts) =>
@@ -82,7 +89,7 @@ export function withEveryField(contacts) {
   const isChosen = contacts.some((contact) => "claimsService" in contact);
   const usual =
     !isChosen &&
-    (contacts.find(({ id }) => id === "claims-service") ??
+    (contacts.find(({ id }) => id === CLAIMS_SERVICE_ID) ??
       contacts.find(({ group }) => group === "claims"));
   return contacts.map((contact) => {
     const filled = { ...contact };
@@ -93,7 +100,8 @@ export function withEveryField(contacts) {
 }
 
 /** The part of the directory that a contact is listed in: its group, or "local". */
-export const sectionOf = (contact) => (isLocal(contact) ? "local" : contact.group);
+export const sectionOf = (contact) =>
+  isLocal(contact) ? "local" : contact.group;
 
 /** Contacts in the order shown: the desk, each group in its own order, then the local ones. */
 export function inDisplayOrder(contacts) {

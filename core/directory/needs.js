@@ -37,12 +37,14 @@ const REPAIRS = `
   réparer, réparation, réparateur, travaux, chantier,
   repair, repaired, repairer, fix, yard, boatyard, shipyard`;
 
-const SURVEY = "expert, expertise, expertiser, survey, surveyor, assessor, valuation";
+const SURVEY =
+  "expert, expertise, expertiser, survey, surveyor, assessor, valuation";
 
 /** The words of each need. A need is a situation, a group, a kind of local contact, or `danger`. */
 export const WORDS_BY_NEED = {
   danger: DANGER,
-  assistance: "aide, aider, aidez, assistance, problème, help, assist, trouble, problem",
+  assistance:
+    "aide, aider, aidez, assistance, problème, help, assist, trouble, problem",
   tow: `${BREAKDOWN}, ${TOWING},
     safran, gouvernail, barre, démâté, démâtage, mât, gréement, voile déchirée, ancre, mouillage, filet, casier,
     rudder, steering, dismasted, mast, rigging, torn sail, anchor, net, fouled`,
@@ -78,7 +80,8 @@ export const WORDS_BY_NEED = {
   harbour: `
     capitainerie, port, marina, ponton, amarrage, escale,
     harbour, harbor, harbourmaster, harbour office, berth, mooring, pontoon`,
-  lifeboat: "snsm, station de sauvetage, sauveteur, canot de sauvetage, lifeboat, rnli",
+  lifeboat:
+    "snsm, station de sauvetage, sauveteur, canot de sauvetage, lifeboat, rnli",
 };
 
 /** Words that say nothing of a need, as they are compared. */

@@ -297,3 +297,19 @@ test("the alternative is the first along that is not closed, and a loop has none
     undefined,
   ]);
 });
+
+test("a week of like days is said once", () => {
+  const schedule = {
+    week: weekOf(() => ["00:00-24:00"]),
+    holidays: null,
+    closures: [],
+  };
+  const clock = {
+    now: Date.parse("2027-01-06T12:00Z"),
+    timeZone: "Europe/Paris",
+    language: "en",
+  };
+  assert.deepEqual(describeComingWeek(schedule, clock), [
+    { day: "Every day", periods: ["24 hours"], note: null },
+  ]);
+});

@@ -39,7 +39,8 @@ function loadVocabulary() {
     }
   }
   const index = createIndex(["id"], { tokenize: (word) => [word] });
-  for (const id of needsByEntry.keys()) if (!id.includes(" ")) index.add({ id });
+  for (const id of needsByEntry.keys())
+    if (!id.includes(" ")) index.add({ id });
   return { needsByEntry, index };
 }
 
@@ -70,7 +71,8 @@ function readWord(word, { isLast, isName }) {
     const started = needsFound(word, { prefix: true });
     if (started.length > 0) return { ...plain, needs: started };
   }
-  if (word.length < SHORTEST_WORD_WITH_A_SLIP || isName(word, isLast)) return plain;
+  if (word.length < SHORTEST_WORD_WITH_A_SLIP || isName(word, isLast))
+    return plain;
   return { word, needs: needsFound(withOneSlip(word)), match: "slip" };
 }
 

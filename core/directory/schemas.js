@@ -58,13 +58,23 @@ export const contactSchema = object({
     uniqueItems: true,
   },
   haveReady: orNull(translated(800)),
-  claimsService: { type: "boolean", description: "Whether the app's Claims service screen shows this contact. At most one does." },
-  searchWords: orNull({ ...text(400), description: "More words that should find this contact." }),
+  claimsService: {
+    type: "boolean",
+    description:
+      "Whether the app's Claims service screen shows this contact. At most one does.",
+  },
+  searchWords: orNull({
+    ...text(400),
+    description: "More words that should find this contact.",
+  }),
   kind: { enum: [...Object.keys(KINDS), null] },
   port: orNull(text(80)),
   lat: orNull(latitude),
   lon: orNull(longitude),
-  deskOnly: { type: "boolean", description: "Kept for the desk: only the operators' routes give it." },
+  deskOnly: {
+    type: "boolean",
+    description: "Kept for the desk: only the operators' routes give it.",
+  },
 });
 
 /** What an operator may correct of a rescue centre. */

@@ -36,7 +36,9 @@ const centreDocument = (centre, id) => ({
 
 /** Records with their index, which `fill` builds a few at a time. */
 function createShelf(records, toDocument) {
-  const index = createIndex(Object.keys(BOOST), { searchOptions: { boost: BOOST } });
+  const index = createIndex(Object.keys(BOOST), {
+    searchOptions: { boost: BOOST },
+  });
   const isFull = () => index.documentCount === records.length;
   return {
     isFull,
@@ -69,7 +71,10 @@ function byAddress(query) {
     return ({ email }) => email?.toLowerCase().startsWith(query.toLowerCase());
   if (!LOOKS_LIKE_A_NUMBER.test(query)) return null;
   // Numbers are kept in international form, which has no leading 0 or 00.
-  const digits = query.replace("(0)", "").replace(/\D/g, "").replace(/^00?/, "");
+  const digits = query
+    .replace("(0)", "")
+    .replace(/\D/g, "")
+    .replace(/^00?/, "");
   const fits = (number) =>
     digits.length < SHORTEST_PART_OF_A_NUMBER
       ? number === digits || (query[0] === "0" && number?.includes(digits))

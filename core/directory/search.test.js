@@ -42,30 +42,48 @@ test("a word of need finds no rescue centre by chance, but a centre's name does"
 
 test("the insurer's own words find a contact", () => {
   const withWords = contacts.map((contact) =>
-    contact.id === "certificates" ? { ...contact, searchWords: "carte verte" } : contact,
+    contact.id === "certificates"
+      ? { ...contact, searchWords: "carte verte" }
+      : contact,
   );
-  assert.equal(createFinder(withWords)("carte verte").own[0].id, "certificates");
+  assert.equal(
+    createFinder(withWords)("carte verte").own[0].id,
+    "certificates",
+  );
 });
 
 test("local contacts are found by need, kind and port", () => {
   assert.deepEqual(ids(find("mécanicien").local), ["demo-mechanic"]);
   assert.deepEqual(ids(find("tow marseille").local), ["demo-towing-marseille"]);
-  assert.ok(ids(find("my engine will not start").local).includes("demo-mechanic"));
+  assert.ok(
+    ids(find("my engine will not start").local).includes("demo-mechanic"),
+  );
   assert.deepEqual(find("attestation").local, []);
 });
 
 test("finds a number however it is written", () => {
-  for (const query of ["01 99 00 20 10", "+33 (0)1 99 00 20 10", "0033199002010", "20 10"])
+  for (const query of [
+    "01 99 00 20 10",
+    "+33 (0)1 99 00 20 10",
+    "0033199002010",
+    "20 10",
+  ])
     assert.deepEqual(ids(find(query).own), ["theft-line"], query);
   assert.deepEqual(ids(find("196").own), ["sea-rescue"]);
 });
 
 test("any text is a safe query, and nonsense finds nothing", () => {
   fc.assert(
-    fc.property(fc.oneof(fc.string(), fc.string({ unit: "grapheme" })), (query) =>
-      find(query).own.every((contact) => contacts.includes(contact)),
+    fc.property(
+      fc.oneof(fc.string(), fc.string({ unit: "grapheme" })),
+      (query) => find(query).own.every((contact) => contacts.includes(contact)),
     ),
     { seed: 5 },
   );
-  assert.deepEqual(find("xylophone"), { danger: false, own: [], local: [], centres: [] });
+  assert.deepEqual(find("xylophone"), {
+    danger: false,
+    own: [],
+    local: [],
+    centres: [],
+  });
 });

@@ -6,7 +6,12 @@ import {
   cleanNumber,
   directoryProblems,
 } from "../directory/checks.js";
-import { inDisplayOrder, isLocal, isShownToBoaters, withEveryField } from "../directory/contacts.js";
+import {
+  inDisplayOrder,
+  isLocal,
+  isShownToBoaters,
+  withEveryField,
+} from "../directory/contacts.js";
 import { schemaProblem } from "../problems.js";
 import centres from "../rescue/centres.json" with { type: "json" };
 import { isTimeZone } from "../time/wallClock.js";
@@ -39,7 +44,10 @@ const profileSchema = {
     },
     contactsVersion: { type: "string", format: "date-time" },
     contacts: { type: "array", items: { type: "object" } },
-    centreCorrections: { type: "object", additionalProperties: { type: "object" } },
+    centreCorrections: {
+      type: "object",
+      additionalProperties: { type: "object" },
+    },
   },
 };
 
@@ -60,7 +68,14 @@ function refuseAny(problems, within = "") {
 function checkCorrections(corrections = {}) {
   const checked = {};
   for (const centre of centres.items.filter(({ id }) => corrections[id])) {
-    const { name, phone, lat, lon, coverageNote, coverageNoteFr = null } = centre;
+    const {
+      name,
+      phone,
+      lat,
+      lon,
+      coverageNote,
+      coverageNoteFr = null,
+    } = centre;
     const given = corrections[centre.id];
     const { correction, problems } = cleanCorrection(
       { name, phone, lat, lon, coverageNote, coverageNoteFr, ...given },

@@ -13,7 +13,11 @@ const changed = (change) => {
 };
 
 test("the demo profile is already clean, and passes only as a demo", () => {
-  assert.deepEqual(checkProfile(demo, { allowDemo: true }), {...demo, contacts: withEveryField(demo.contacts), centreCorrections: {}});
+  assert.deepEqual(checkProfile(demo, { allowDemo: true }), {
+    ...demo,
+    contacts: withEveryField(demo.contacts),
+    centreCorrections: {},
+  });
   assert.throws(() => checkProfile(demo), /demo profile/);
 });
 
@@ -65,7 +69,7 @@ test("each mistake names its field", () => {
       (p) => (p.contacts = p.contacts.slice(-1)),
       /contacts: The assistance desk/,
     ],
-    [(p) => p.contacts.push(p.contacts[1]), /contacts\.8\.id: .*already used/],
+    [(p) => p.contacts.push(p.contacts[1]), /contacts\.16\.id: .*already used/],
   ]) {
     assert.throws(changed(change), expected);
   }

@@ -3,7 +3,8 @@ import { parsePhoneNumberFromString } from "libphonenumber-js/max";
 import { dialledNumber } from "./numbers.js";
 
 const PHONE_CHARACTERS = /^[\d\s+().\-‐-―/]+$/;
-const LABEL = /^\s*(t[ée]l([ée]phone)?|phone|mob(ile)?|portable|gsm|sms)\b\.?\s*:?\s*/i;
+const LABEL =
+  /^\s*(t[ée]l([ée]phone)?|phone|mob(ile)?|portable|gsm|sms)\b\.?\s*:?\s*/i;
 const EXTENSION = /\d\W*(poste|ext(ension)?|x|#)\W*\d+\s*$/i;
 // Written with digits alone: "-97" or "1.99" is a full number that a spreadsheet has worked out.
 const SHORT_NUMBER = /^[1-9]\d{1,3}$|^11\d{4}$/;
@@ -37,9 +38,13 @@ export const hasExtension = (typed) => EXTENSION.test(typed);
  */
 export function readTypedNumber(typed, country) {
   // Numbers copied from a contacts app carry invisible direction marks.
-  const text = typed.replace(/[\u200b-\u200f\u202a-\u202e]/g, "").replace(LABEL, "");
+  const text = typed
+    .replace(/[\u200b-\u200f\u202a-\u202e]/g, "")
+    .replace(LABEL, "");
   if (!PHONE_CHARACTERS.test(text)) return null;
-  const short = FRENCH_PLAN.includes(country) ? FRENCH_SHORT_NUMBER : SHORT_NUMBER;
+  const short = FRENCH_PLAN.includes(country)
+    ? FRENCH_SHORT_NUMBER
+    : SHORT_NUMBER;
   const number = dialledNumber(text);
   if (short.test(text.replace(/\s/g, ""))) return number;
   if (/^\s*-/.test(text)) return null;

@@ -50,7 +50,9 @@ export const pastRequests = (count) => ({
 
 /** Adds offices and local businesses, named after stretches of coast, to the demo's contacts: `count` in all. */
 export function growDirectory({ db }, count) {
-  const models = demo.contacts.filter(({ id, group }) => id !== "assistance-desk" && group !== "rescue");
+  const models = demo.contacts.filter(
+    ({ id, group }) => id !== "assistance-desk" && group !== "rescue",
+  );
   const offices = many(count - demo.contacts.length, (index) => {
     const model = models[index % models.length];
     const { name, lat, lon } = centres.items[index % centres.items.length];

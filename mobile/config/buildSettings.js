@@ -1,7 +1,10 @@
 const { readFileSync } = require("node:fs");
 
 const demoProfile = require("../../core/insurer/demo.json");
-const { checkProfile, profileForBoaters } = require("../../core/insurer/profile.js");
+const {
+  checkProfile,
+  profileForBoaters,
+} = require("../../core/insurer/profile.js");
 
 const DEMO_DEFAULTS = {
   SERVER_URL: "http://127.0.0.1:8080",
@@ -34,10 +37,12 @@ module.exports = function readBuildSettings(env) {
   }
   return {
     demo,
-    insurer: profileForBoaters(checkProfile(
-      demo ? demoProfile : JSON.parse(readFileSync(env.INSURER_FILE, "utf8")),
-      { allowDemo: demo },
-    )),
+    insurer: profileForBoaters(
+      checkProfile(
+        demo ? demoProfile : JSON.parse(readFileSync(env.INSURER_FILE, "utf8")),
+        { allowDemo: demo },
+      ),
+    ),
     serverUrl: settings.SERVER_URL.replace(/\/+$/, ""),
     appId: settings.APP_ID,
     googleMapsKey: env.GOOGLE_MAPS_KEY,

@@ -28,7 +28,11 @@ export function readChoice(text, choices) {
   const stem = (name) => comparableKey(name).replace(/s$/, "");
   const keys = Object.keys(choices);
   const key = keys.find((candidate) =>
-    [candidate, choices[candidate].fr ?? candidate, choices[candidate].en ?? candidate]
+    [
+      candidate,
+      choices[candidate].fr ?? candidate,
+      choices[candidate].en ?? candidate,
+    ]
       .map(stem)
       .includes(stem(text)),
   );

@@ -22,8 +22,7 @@ export const seedCentres = (db, { centreCorrections }) =>
 /** The corrected fields, by centre id. */
 export const readCorrections = listReader(LIST, ({ content }) => content);
 
-const corrected = (corrections) =>
-  withCorrections(bundled.items, corrections);
+const corrected = (corrections) => withCorrections(bundled.items, corrections);
 
 /** `{ version, items }`: the rescue centres, with the operators' corrections. */
 export const listCentres = listReader(LIST, ({ version, content }) => ({

@@ -10,7 +10,9 @@ export function compareContacts(before, after) {
   const kept = after.filter(({ id }) => old.has(id));
   const keptIds = new Set(kept.map(({ id }) => id));
   // A contact that changes section moves with it, which is no reordering.
-  const settled = kept.filter((contact) => sectionOf(old.get(contact.id)) === sectionOf(contact));
+  const settled = kept.filter(
+    (contact) => sectionOf(old.get(contact.id)) === sectionOf(contact),
+  );
   const place = new Map(before.map(({ id }, index) => [id, index]));
   return {
     added: after.filter(({ id }) => !old.has(id)),
@@ -30,7 +32,11 @@ export function compareContacts(before, after) {
 }
 
 /** Those changes for the audit trail. A removed contact is kept whole, with its place and those who offered it, so that it can be put back. */
-export function auditEntries(before, { added, removed, changed, reordered }, movedId) {
+export function auditEntries(
+  before,
+  { added, removed, changed, reordered },
+  movedId,
+) {
   const entry = (verb, id, detail) => ({
     action: `contact.${verb}`,
     subject: id ? `contact:${id}` : "contacts",
@@ -39,11 +45,15 @@ export function auditEntries(before, { added, removed, changed, reordered }, mov
   return [
     ...added.map((contact) => entry("added", contact.id, { contact })),
     ...changed.map(({ id, fields }) => entry("changed", id, { fields })),
-    ...removed.map((contact) => entry("removed", contact.id, {
-      contact,
-      place: before.indexOf(contact),
-      offeredBy: before.filter(({ alternativeId }) => alternativeId === contact.id).map(({ id }) => id),
-    })),
+    ...removed.map((contact) =>
+      entry("removed", contact.id, {
+        contact,
+        place: before.indexOf(contact),
+        offeredBy: before
+          .filter(({ alternativeId }) => alternativeId === contact.id)
+          .map(({ id }) => id),
+      }),
+    ),
     ...(reordered ? [entry("reordered", movedId)] : []),
   ];
 }

@@ -27,9 +27,9 @@ const translated = (name, field, ...others) =>
   Object.entries(LANGUAGES).map(([language, suffixes]) => ({
     name: `${name}_${language}`,
     field: `${field}.${language}`,
-    aliases: [name, ...others].flatMap((stem) =>
-      suffixes.map((suffix) => `${stem} ${suffix}`),
-    ).concat(ALONE[`${name}_${language}`] ?? []),
+    aliases: [name, ...others]
+      .flatMap((stem) => suffixes.map((suffix) => `${stem} ${suffix}`))
+      .concat(ALONE[`${name}_${language}`] ?? []),
   }));
 
 // With spaces, a spreadsheet keeps a number as text.
@@ -102,7 +102,12 @@ export const COLUMNS = [
     read: readClosures,
     write: (closures) => closures.map(closureText).join(", "),
   },
-  { name: "time_zone", field: "schedule.timeZone", aliases: ["fuseau", "fuseau horaire"], read: asSeen },
+  {
+    name: "time_zone",
+    field: "schedule.timeZone",
+    aliases: ["fuseau", "fuseau horaire"],
+    read: asSeen,
+  },
   {
     name: "alternative",
     field: "alternativeId",
@@ -116,17 +121,39 @@ export const COLUMNS = [
     write: (situations) => situations.join(", "),
   },
   ...translated("have_ready", "haveReady", "à préparer"),
-  { name: "search_words", field: "searchWords", aliases: ["keywords", "mots-clés"] },
-  { name: "claims_service", field: "claimsService", aliases: ["service sinistres"], ...flag },
-  { name: "kind", field: "kind", aliases: ["type", "métier"], read: (text) => text && readChoice(text, KINDS) },
+  {
+    name: "search_words",
+    field: "searchWords",
+    aliases: ["keywords", "mots-clés"],
+  },
+  {
+    name: "claims_service",
+    field: "claimsService",
+    aliases: ["service sinistres"],
+    ...flag,
+  },
+  {
+    name: "kind",
+    field: "kind",
+    aliases: ["type", "métier"],
+    read: (text) => text && readChoice(text, KINDS),
+  },
   { name: "port", field: "port", aliases: ["harbour"] },
   { name: "latitude", aliases: ["lat"], ...axis("lat") },
   { name: "longitude", aliases: ["lon", "long", "lng"], ...axis("lon") },
-  { name: "desk_only", field: "deskOnly", aliases: ["réservé à l'assistance"], ...flag },
+  {
+    name: "desk_only",
+    field: "deskOnly",
+    aliases: ["réservé à l'assistance"],
+    ...flag,
+  },
 ];
 
 /** A file may give a whole position in one cell, in place of its latitude and longitude. */
-export const POSITION_COLUMN = { name: "position", aliases: ["coordinates", "coordonnées", "gps"] };
+export const POSITION_COLUMN = {
+  name: "position",
+  aliases: ["coordinates", "coordonnées", "gps"],
+};
 
 /** The name of the column that holds a field, such as `label_fr` for `title.fr`. */
 export const columnOf = (field) =>
@@ -169,7 +196,9 @@ export function fromCells(cells, country) {
     if (path[1] === "week" && text) scheduled = true;
   }
   if (cells.position)
-    readCell("position", () => Object.assign(input, readPosition(cells.position)));
+    readCell("position", () =>
+      Object.assign(input, readPosition(cells.position)),
+    );
   if (!input.schedule.timeZone) delete input.schedule.timeZone;
   // With all seven days blank, the contact has no schedule: that is not the same as never open.
   if (!scheduled) {

@@ -25,7 +25,10 @@ const planLines = ({ added, changed, removed, reordered, undoes }) => [
   ),
   ...removed.map(({ id, title }) => `Remove ${id}: ${quoted(title.en)}`),
   ...(reordered ? ["Reorder the contacts"] : []),
-  ...undoes.map(({ id, actor, at }) => `This undoes a later edit of ${id}, by ${actor} at ${at}. It needs --overwrite.`),
+  ...undoes.map(
+    ({ id, actor, at }) =>
+      `This undoes a later edit of ${id}, by ${actor} at ${at}. It needs --overwrite.`,
+  ),
 ];
 
 // Through a second file, so that a full disk cannot leave half a profile.

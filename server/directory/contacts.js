@@ -1,7 +1,10 @@
 // Each change takes an `editor`: { db, insurer, actor, live }, with no `live` in a command.
 import { isDeepStrictEqual } from "node:util";
 
-import { cleanEditedContact, directoryProblems } from "#core/directory/checks.js";
+import {
+  cleanEditedContact,
+  directoryProblems,
+} from "#core/directory/checks.js";
 import {
   DESK_ID,
   LATER_FIELDS,
@@ -49,15 +52,21 @@ export const readContacts = listReader(LIST, ({ version, content }) => ({
 /** `{ version, items }` for phones, with the plain `label` and `hours` in English. */
 export const publishedContacts = listReader(LIST, ({ version, content }) => ({
   version,
-  items: withEveryField(content).filter(isShownToBoaters).map((contact) => ({
-    ...contact,
-    label: contact.title.en,
-    hours: contact.hoursText?.en ?? null,
-  })),
+  items: withEveryField(content)
+    .filter(isShownToBoaters)
+    .map((contact) => ({
+      ...contact,
+      label: contact.title.en,
+      hours: contact.hoursText?.en ?? null,
+    })),
 }));
 
 /** The rules that this insurer's numbers and addresses are checked by. */
-export const rulesOf = ({ country, timeZone, demo }) => ({ country, timeZone, allowDemo: demo });
+export const rulesOf = ({ country, timeZone, demo }) => ({
+  country,
+  timeZone,
+  allowDemo: demo,
+});
 
 /** Replaces the directory by `edit(contacts, version)` if that is valid, and returns the changes. */
 export async function editContacts(editor, edit, movedId) {
@@ -84,7 +93,9 @@ function cleaned(input, { insurer }) {
 /** The contacts, of which `chosen` is then the only claims service, if it is one. */
 const makingWayFor = (chosen, contacts) =>
   contacts.map((other) =>
-    chosen.claimsService && other !== chosen ? { ...other, claimsService: false } : other,
+    chosen.claimsService && other !== chosen
+      ? { ...other, claimsService: false }
+      : other,
   );
 
 const isSameContact = (a, b) =>
@@ -99,17 +110,23 @@ export async function addContact(editor, input) {
   await editContacts(editor, (contacts) => {
     contact = cleaned({ ...input, id: input.id ?? "new" }, editor);
     const same = contacts.find(
-      (other) => (!input.id || other.id === input.id) && isSameContact(other, contact),
+      (other) =>
+        (!input.id || other.id === input.id) && isSameContact(other, contact),
     );
     if (same) {
       contact = same;
       return contacts;
     }
-    contact.id = input.id ?? newId(contact.title.en, new Set(contacts.map(({ id }) => id)));
+    contact.id =
+      input.id ??
+      newId(contact.title.en, new Set(contacts.map(({ id }) => id)));
     // A claims contact fills an empty Claims service screen, unless its editor says otherwise.
     contact.claimsService =
       input.claimsService ??
-      (contact.group === "claims" && !isLocal(contact) && !contact.deskOnly && !findClaimsService(contacts));
+      (contact.group === "claims" &&
+        !isLocal(contact) &&
+        !contact.deskOnly &&
+        !findClaimsService(contacts));
     return makingWayFor(contact, [...contacts, contact]);
   });
   return withRevision(contact);
@@ -123,7 +140,10 @@ export async function replaceContact(editor, id, { revision, ...input }) {
     // Leaving out `deskOnly`, say, must not publish a contact.
     const kept = Object.keys(LATER_FIELDS).map((field) => [field, old[field]]);
     contact = cleaned({ ...Object.fromEntries(kept), ...input, id }, editor);
-    return makingWayFor(contact, contacts.map((other) => (other === old ? contact : other)));
+    return makingWayFor(
+      contact,
+      contacts.map((other) => (other === old ? contact : other)),
+    );
   });
   return withRevision(contact);
 }
@@ -134,10 +154,14 @@ export async function restoreContact(editor, id) {
   await editContacts(editor, (contacts) => {
     if (contacts.some((contact) => contact.id === id)) return contacts;
     if (action !== "contact.removed")
-      throw httpError(404, "No such contact was removed.", { code: "not_found" });
+      throw httpError(404, "No such contact was removed.", {
+        code: "not_found",
+      });
     const { place = contacts.length, offeredBy = [] } = detail;
     const [removed] = withEveryField([detail.contact]);
-    const alternative = contacts.find((other) => other.id === removed.alternativeId);
+    const alternative = contacts.find(
+      (other) => other.id === removed.alternativeId,
+    );
     const contact = {
       ...removed,
       claimsService: removed.claimsService && !findClaimsService(contacts),
@@ -145,7 +169,9 @@ export async function restoreContact(editor, id) {
     };
     return contacts
       .map((other) =>
-        offeredBy.includes(other.id) && !other.alternativeId ? { ...other, alternativeId: id } : other,
+        offeredBy.includes(other.id) && !other.alternativeId
+          ? { ...other, alternativeId: id }
+          : other,
       )
       .toSpliced(place, 0, contact);
   });
@@ -171,7 +197,8 @@ export const moveContact = (editor, id, direction) =>
       const to = from + (direction === "up" ? -1 : 1);
       const [moved, neighbour] = [contacts[from], contacts[to]];
       if (
-        !neighbour || sectionOf(neighbour) !== sectionOf(moved) ||
+        !neighbour ||
+        sectionOf(neighbour) !== sectionOf(moved) ||
         [id, neighbour.id].includes(DESK_ID)
       ) {
         throw httpError(409, `This contact cannot move further ${direction}.`, {

@@ -15,7 +15,14 @@ import {
   restoreContact,
 } from "./contacts.js";
 import { withRevision } from "./lists.js";
-import { editedCentre, editedCentreList, editedContact, editedContactList, importCounts, importPreview } from "./replies.js";
+import {
+  editedCentre,
+  editedCentreList,
+  editedContact,
+  editedContactList,
+  importCounts,
+  importPreview,
+} from "./replies.js";
 import {
   MAX_FILE_BYTES,
   applyImport,
@@ -93,14 +100,22 @@ export default async function editingRoutes(app) {
 
   app.put(
     "/operator/contacts/:id",
-    route("Replace a contact", { 200: editedContact }, { body: revised(newContact) }),
+    route(
+      "Replace a contact",
+      { 200: editedContact },
+      { body: revised(newContact) },
+    ),
     (request) =>
       replaceContact(editor(request), request.params.id, request.body),
   );
 
   app.delete(
     "/operator/contacts/:id",
-    route("Remove a contact", { 204: nothing }, { querystring: only({ revision }) }),
+    route(
+      "Remove a contact",
+      { 204: nothing },
+      { querystring: only({ revision }) },
+    ),
     async (request, reply) => {
       await removeContact(
         editor(request),
@@ -122,9 +137,13 @@ export default async function editingRoutes(app) {
 
   app.post(
     "/operator/contacts/:id/move",
-    route("Move a contact one place in its group", { 204: nothing }, {
-      body: only({ direction: { enum: ["up", "down"] } }),
-    }),
+    route(
+      "Move a contact one place in its group",
+      { 204: nothing },
+      {
+        body: only({ direction: { enum: ["up", "down"] } }),
+      },
+    ),
     async (request, reply) => {
       await moveContact(
         editor(request),
@@ -137,12 +156,16 @@ export default async function editingRoutes(app) {
 
   app.get(
     "/operator/contacts.csv",
-    route("The contacts as a CSV file", { 200: file("text/csv") }, {
-      querystring: {
-        type: "object",
-        properties: { separator: { enum: [";", ","] } },
+    route(
+      "The contacts as a CSV file",
+      { 200: file("text/csv") },
+      {
+        querystring: {
+          type: "object",
+          properties: { separator: { enum: [";", ","] } },
+        },
       },
-    }),
+    ),
     async ({ query }, reply) =>
       reply
         .type("text/csv; charset=utf-8")
@@ -153,7 +176,12 @@ export default async function editingRoutes(app) {
   const upload = { bodyLimit: MAX_FILE_BYTES };
   app.post(
     "/operator/contacts/import/preview",
-    route("What importing the CSV file in the body would change", { 200: importPreview }, {}, upload),
+    route(
+      "What importing the CSV file in the body would change",
+      { 200: importPreview },
+      {},
+      upload,
+    ),
     async (request) => {
       const { contacts: _contacts, ...preview } = await planImport(
         { db, insurer },
@@ -168,14 +196,20 @@ export default async function editingRoutes(app) {
     route(
       "Replace the contacts by the CSV file in the body, given its preview's version",
       { 200: importCounts },
-      { querystring: {
-        type: "object",
-        required: ["version"],
-        properties: {
-          version: { type: "string", maxLength: 30 },
-          overwrite: { type: "boolean", description: "Apply the file even where it undoes edits made since its export." },
+      {
+        querystring: {
+          type: "object",
+          required: ["version"],
+          properties: {
+            version: { type: "string", maxLength: 30 },
+            overwrite: {
+              type: "boolean",
+              description:
+                "Apply the file even where it undoes edits made since its export.",
+            },
+          },
         },
-      } },
+      },
       upload,
     ),
     async (request) => {
@@ -187,13 +221,19 @@ export default async function editingRoutes(app) {
 
   app.get(
     "/operator/rescue-centres",
-    route("The rescue centres, each with its revision", { 200: editedCentreList }),
+    route("The rescue centres, each with its revision", {
+      200: editedCentreList,
+    }),
     () => centresToEdit(db),
   );
 
   app.put(
     "/operator/rescue-centres/:id",
-    route("Correct a rescue centre", { 200: editedCentre }, { body: revised(centreCorrectionSchema) }),
+    route(
+      "Correct a rescue centre",
+      { 200: editedCentre },
+      { body: revised(centreCorrectionSchema) },
+    ),
     (request) =>
       correctCentre(editor(request), request.params.id, request.body),
   );

@@ -7,7 +7,9 @@ const IDS_PER_QUERY = 500;
 export async function latestEdits(db, ids) {
   const latest = new Map();
   for (let from = 0; from < ids.length; from += IDS_PER_QUERY) {
-    const subjects = ids.slice(from, from + IDS_PER_QUERY).map((id) => `contact:${id}`);
+    const subjects = ids
+      .slice(from, from + IDS_PER_QUERY)
+      .map((id) => `contact:${id}`);
     const rows = await db
       .selectFrom("auditTrail")
       .selectAll()

@@ -66,7 +66,11 @@ export function changeList({ db, actor, live }, name, edit) {
       })
       .execute();
     for (const { detail, ...entry } of outcome.audit)
-      await recordAudit(trx, { actor, ...entry, detail: { ...detail, version: newVersion } });
+      await recordAudit(trx, {
+        actor,
+        ...entry,
+        detail: { ...detail, version: newVersion },
+      });
     await live?.send({ type: "directory.changed" }, trx);
     return outcome;
   });

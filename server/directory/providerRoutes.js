@@ -46,11 +46,14 @@ export default async function providerRoutes(app) {
       return {
         timeZone,
         country,
-        items: nearestFirst(fitting, point, limit).map(({ record, distanceM }) => ({
-          ...record,
-          distanceM,
-          open: openingState(record.schedule, Date.now(), timeZone)?.open ?? null,
-        })),
+        items: nearestFirst(fitting, point, limit).map(
+          ({ record, distanceM }) => ({
+            ...record,
+            distanceM,
+            open:
+              openingState(record.schedule, Date.now(), timeZone)?.open ?? null,
+          }),
+        ),
       };
     },
   );

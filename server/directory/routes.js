@@ -18,7 +18,10 @@ function send(reply, list) {
     written.set(list, { body, etag: `W/"${hash("sha1", body, "base64url")}"` });
   }
   const { body, etag } = written.get(list);
-  return reply.type("application/json; charset=utf-8").header("etag", etag).send(body);
+  return reply
+    .type("application/json; charset=utf-8")
+    .header("etag", etag)
+    .send(body);
 }
 
 export default async function directoryRoutes(app) {
@@ -27,14 +30,29 @@ export default async function directoryRoutes(app) {
 
   await addCacheable(app, (scope) => {
     for (const [path, summary, read, answer] of [
-      ["/contacts", "The insurer's contacts", publishedContacts, publishedContactList],
-      ["/rescue-centres", "Sea rescue coordination centres", listCentres, publishedCentreList],
+      [
+        "/contacts",
+        "The insurer's contacts",
+        publishedContacts,
+        publishedContactList,
+      ],
+      [
+        "/rescue-centres",
+        "Sea rescue coordination centres",
+        listCentres,
+        publishedCentreList,
+      ],
     ]) {
       scope.get(
         path,
         {
           config: { access: "public" },
-          schema: { tags: ["Directory"], summary, description: DESCRIPTION, response: { 200: answer } },
+          schema: {
+            tags: ["Directory"],
+            summary,
+            description: DESCRIPTION,
+            response: { 200: answer },
+          },
         },
         async (_request, reply) => send(reply, await read(app.db)),
       );

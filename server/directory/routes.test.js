@@ -89,8 +89,19 @@ test("contacts are added, moved and removed", async (t) => {
   assert.equal(added.status, 201);
   assert.equal(added.body.phone, "+33465710001");
   assert.equal(added.body.title.en, "Sète agency");
+  const again = await edit("POST", "/operator/contacts", AGENCY);
+  assert.deepEqual(
+    again.body,
+    added.body,
+    "a repeat after a lost answer adds nothing",
+  );
   assert.equal(
-    (await edit("POST", "/operator/contacts", AGENCY)).body.id,
+    (
+      await edit("POST", "/operator/contacts", {
+        ...AGENCY,
+        phone: "0465710002",
+      })
+    ).body.id,
     "sete-agency-2",
   );
   await move("sete-agency", "up");
@@ -120,6 +131,132 @@ test("contacts are added, moved and removed", async (t) => {
     "sete-agency-2",
   ]);
   assert.equal((await find("contacts", "policy-service")).alternativeId, null);
+
+  for (let presses = 0; presses < 2; presses += 1) {
+    const restored = await edit(
+      "POST",
+      "/operator/contacts/certificates/restore",
+    );
+    assert.equal(restored.status, 204);
+    assert.deepEqual(await ids(), [
+      "policy-service",
+      "sete-agency",
+      "certificates",
+      "sete-agency-2",
+    ]);
+  }
+  assert.equal(
+    (await find("contacts", "policy-service")).alternativeId,
+    "certificates",
+  );
+  assert.equal(
+    (await edit("POST", "/operator/contacts/nobody/restore")).status,
+    404,
+  );
+});
+
+test("the claims service is chosen, never replaced by another line, and comes back", async (t) => {
+  const { edit, find, published } = await start(t);
+  const chosen = async () =>
+    (await published()).items
+      .filter(({ claimsService }) => claimsService)
+      .map(({ id }) => id);
+  const {
+    revision,
+    id,
+    claimsService: _chosen,
+    ...fields
+  } = await find("contacts", "claims-service");
+  await edit("DELETE", `/operator/contacts/${id}?revision=${revision}`);
+  assert.deepEqual(await chosen(), []);
+  await edit("POST", "/operator/contacts", fields);
+  assert.deepEqual(await chosen(), ["boat-claims-service"]);
+  const theft = await find("contacts", "theft-line");
+  await edit("PUT", "/operator/contacts/theft-line", {
+    ...theft,
+    claimsService: true,
+  });
+  assert.deepEqual(await chosen(), ["theft-line"]);
+});
+
+test("a contact kept for the desk is offered for dispatch, and to no boater", async (t) => {
+  const { edit, find, published } = await start(t);
+  const isPublished = async () =>
+    /night-tug|Night Tug/.test(JSON.stringify(await published()));
+  assert.equal(await isPublished(), false);
+  const { deskOnly: _left, ...tug } = await find("contacts", "demo-night-tug");
+  await edit("PUT", "/operator/contacts/demo-night-tug", {
+    ...tug,
+    port: "Groix",
+  });
+  assert.equal(
+    await isPublished(),
+    false,
+    "leaving the field out does not publish it",
+  );
+  const theft = await find("contacts", "theft-line");
+  const offered = await edit("PUT", "/operator/contacts/theft-line", {
+    ...theft,
+    alternativeId: tug.id,
+  });
+  assert.match(offered.body.message, /kept for the desk/);
+
+  t.mock.method(Date, "now", () => Date.parse("2027-01-06T12:00:00Z"));
+  const { body } = await edit(
+    "GET",
+    "/operator/providers?lat=47.7&lon=-3.4&kind=towing,yard&limit=3",
+  );
+  assert.deepEqual(
+    body.items.map(({ id, open, distanceM }) => [
+      id,
+      open,
+      Math.round(distanceM / 1000),
+    ]),
+    [
+      ["demo-night-tug", false, 4],
+      ["demo-yard", true, 31],
+      ["demo-towing-quiberon", true, 33],
+    ],
+  );
+  assert.equal((await edit("GET", "/operator/providers?lat=47.7")).status, 400);
+});
+
+test("the desk cannot be saved as closed, nor distant hours without their zone", async (t) => {
+  const { edit, find } = await start(t);
+  const desk = await find("contacts", "assistance-desk");
+  const schedule = {
+    ...desk.schedule,
+    week: { ...desk.schedule.week, sun: [] },
+  };
+  assert.match(
+    (await edit("PUT", DESK, { ...desk, schedule })).body.message,
+    /24 hours a day/,
+  );
+
+  const yard = {
+    kind: "yard",
+    title: { fr: "Chantier fictif", en: "Made-up yard" },
+    phone: "0465710003",
+    lat: 14.47,
+    lon: -60.87,
+    schedule,
+  };
+  assert.equal(
+    (await edit("POST", "/operator/contacts", yard)).body.field,
+    "schedule.timeZone",
+  );
+  const zoned = {
+    ...yard,
+    schedule: { ...schedule, timeZone: "America/Martinique" },
+  };
+  assert.equal((await edit("POST", "/operator/contacts", zoned)).status, 201);
+  // Monday has begun in Paris, but not in Martinique.
+  t.mock.method(Date, "now", () => Date.parse("2027-01-04T01:00:00Z"));
+  const { body } = await edit(
+    "GET",
+    "/operator/providers?lat=14&lon=-61&limit=1",
+  );
+  assert.equal(body.items[0].open, false);
 });
 
 test("of two editors of one contact only one wins; editors of different ones both do", async (t) => {
@@ -255,6 +392,8 @@ test("only operators reach the editing routes", async (t) => {
     ["PUT", "contacts/theft-line"],
     ["DELETE", "contacts/theft-line"],
     ["POST", "contacts/theft-line/move"],
+    ["POST", "contacts/theft-line/restore"],
+    ["GET", "providers"],
     ["GET", "contacts.csv"],
     ["POST", "contacts/import/preview"],
     ["POST", "contacts/import"],

@@ -1,16 +1,33 @@
 import { setImmediate } from "node:timers/promises";
 
-import { cleanEditedContact, directoryProblems } from "#core/directory/checks.js";
-import { inDisplayOrder } from "#core/directory/contacts.js";
+import {
+  cleanEditedContact,
+  directoryProblems,
+} from "#core/directory/checks.js";
+import {
+  CLAIMS_SERVICE_ID,
+  findClaimsService,
+  inDisplayOrder,
+} from "#core/directory/contacts.js";
 import { newId } from "#core/directory/newId.js";
-import { languagesLeftBehind, summariseSchedule } from "#core/directory/openingText.js";
+import {
+  languagesLeftBehind,
+  summariseSchedule,
+} from "#core/directory/openingText.js";
 import { MAX_CONTACTS } from "#core/directory/schemas.js";
 import { ImportError } from "../csv/errors.js";
 import { readCsv } from "../csv/read.js";
 import { writeCsv } from "../csv/write.js";
 import { httpError } from "../web/errors.js";
 import { compareContacts } from "./changes.js";
-import { COLUMNS, POSITION_COLUMN, columnOf, fromCells, readId, toCells } from "./columns.js";
+import {
+  COLUMNS,
+  POSITION_COLUMN,
+  columnOf,
+  fromCells,
+  readId,
+  toCells,
+} from "./columns.js";
 import { editContacts, readContacts, rulesOf } from "./contacts.js";
 import { EXPORT_COLUMN, editsUndone, exportMark } from "./olderExport.js";
 
@@ -19,14 +36,18 @@ const ROWS_BETWEEN_PAUSES = 25;
 
 const NAMES = COLUMNS.map(({ name }) => name);
 const columns = Object.fromEntries(
-  [...COLUMNS, POSITION_COLUMN, EXPORT_COLUMN].map((column) => [column.name, column]),
+  [...COLUMNS, POSITION_COLUMN, EXPORT_COLUMN].map((column) => [
+    column.name,
+    column,
+  ]),
 );
 
 /** Maps a long list without holding up a call for help. */
 async function mapWithPauses(list, convert) {
   const results = [];
   for (const item of list) {
-    if (results.push(convert(item)) % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
+    if (results.push(convert(item)) % ROWS_BETWEEN_PAUSES === 0)
+      await setImmediate();
   }
   return results;
 }
@@ -50,18 +71,30 @@ function rowReader(rows, current, insurer) {
   const known = new Map(current.map((contact) => [contact.id, contact]));
   const taken = new Set(rows.map(({ cells }) => readId(cells.id)));
   return ({ row, cells }) => {
-    const id = readId(cells.id) || newId(cells.label_en || cells.label_fr || "", taken);
+    const id =
+      readId(cells.id) || newId(cells.label_en || cells.label_fr || "", taken);
     taken.add(id);
     // A column that the file lacks keeps its present value.
     const partial = NAMES.some((name) => !(name in cells));
     const kept =
       partial && known.has(id) && toCells(known.get(id), insurer.country);
-    const read = fromCells({ ...kept, ...cells, id }, insurer.country);
-    const { contact, problems } = cleanEditedContact(read.input, rulesOf(insurer));
+    const feedsClaims =
+      id === CLAIMS_SERVICE_ID && !known.has(id) && !findClaimsService(current);
+    const read = fromCells(
+      { claims_service: feedsClaims ? "yes" : "", ...kept, ...cells, id },
+      insurer.country,
+    );
+    const { contact, problems } = cleanEditedContact(
+      read.input,
+      rulesOf(insurer),
+    );
     if (known.has(id) && problems.length + read.problems.length === 0) {
       // Written hours that the file left as they were would contradict its new schedule.
       for (const language of languagesLeftBehind(known.get(id), contact))
-        contact.hoursText[language] = summariseSchedule(contact.schedule, language);
+        contact.hoursText[language] = summariseSchedule(
+          contact.schedule,
+          language,
+        );
     }
     const unread = new Set(read.problems.map(({ column }) => column));
     const others = problems
@@ -147,16 +180,27 @@ export async function planImport({ db, insurer }, bytes) {
  * Applies a plan whole, unless the directory changed since it was made. One that undoes later
  * edits needs `overwrite`. Returns the counts.
  */
-export async function applyImport(editor, { contacts, version, undoes }, { overwrite } = {}) {
+export async function applyImport(
+  editor,
+  { contacts, version, undoes },
+  { overwrite } = {},
+) {
   const { added, changed, removed, reordered } = await editContacts(
     editor,
     (_, latest) => {
       if (latest !== version)
-        throw httpError(409, "The directory changed after the preview. Look at it again.", { code: "changed_since_preview" });
+        throw httpError(
+          409,
+          "The directory changed after the preview. Look at it again.",
+          { code: "changed_since_preview" },
+        );
       if (undoes.length > 0 && !overwrite)
         throw httpError(
           409,
-          `This file was exported before the latest edit of ${undoes.map(({ id }) => id).slice(0, 10).join(", ")}. Export again, or choose to overwrite.`,
+          `This file was exported before the latest edit of ${undoes
+            .map(({ id }) => id)
+            .slice(0, 10)
+            .join(", ")}. Export again, or choose to overwrite.`,
           { code: "older_export" },
         );
       return contacts;

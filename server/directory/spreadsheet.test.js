@@ -13,10 +13,13 @@ import { freshEnvironment } from "../testing/environment.js";
 import { runCli } from "../testing/processes.js";
 import { startTestApp } from "../testing/testApp.js";
 import { readCalendar, readNumber, readPeriods } from "./cellValues.js";
+import { centresToEdit, correctCentre } from "./centres.js";
 import { readClosures } from "./closures.js";
 import { fromCells } from "./columns.js";
 import { editContacts } from "./contacts.js";
 import { exportContacts, planImport } from "./spreadsheet.js";
+
+const [desk] = checkProfile(demo, { allowDemo: true }).contacts;
 
 async function start(t) {
   const server = await startTestApp(t);
@@ -86,7 +89,7 @@ test("a French Excel file is read, and columns that it lacks keep their values",
   );
   assert.deepEqual(ignoredColumns, ["Notes"]);
   assert.deepEqual(contacts[0], {
-    ...demo.contacts[0],
+    ...desk,
     title: { fr: "Au cœur de l’action", en: "Desk" },
     purpose: { fr: "Panne", en: "Breakdown" },
   });
@@ -126,7 +129,7 @@ test("every error is listed with its row and column, and nothing is applied", as
     /assistance-desk/,
   );
   assert.equal(
-    (await send("import/preview", "x".repeat(5_000_000))).status,
+    (await send("import/preview", "x".repeat(9_000_000))).status,
     413,
   );
   assert.deepEqual(await published(), before);
@@ -212,6 +215,12 @@ test("any directory exports and imports back unchanged", async (t) => {
       haveReady: fc.option(text),
       phone,
       secondPhone: phone,
+      searchWords: fc.option(word),
+      kind: fc.constantFrom(null, "yard"),
+      port: fc.option(word),
+      lat: fc.double({ min: -90, max: 90, noNaN: true }),
+      lon: fc.double({ min: -5, max: 9, noNaN: true }),
+      deskOnly: fc.boolean(),
       situations: fc.shuffledSubarray(["tow", "theft"]),
       schedule: fc.option(
         fc.record({
@@ -222,7 +231,11 @@ test("any directory exports and imports back unchanged", async (t) => {
       ),
     })
     .map((input) =>
-      cleanContact(plain(input), { country: "FR", allowDemo: true }),
+      cleanContact(plain(input), {
+        country: "FR",
+        timeZone: "Europe/Paris",
+        allowDemo: true,
+      }),
     )
     .filter(({ problems }) => problems.length === 0);
   await fc.assert(
@@ -230,7 +243,7 @@ test("any directory exports and imports back unchanged", async (t) => {
       contact,
       fc.constantFrom(";", ","),
       async (other, separator) => {
-        const contacts = [demo.contacts[0], other.contact];
+        const contacts = [desk, other.contact];
         await editContacts(editor, () => contacts);
         const file = Buffer.from(await exportContacts(editor, separator));
         assert.deepEqual((await planImport(editor, file)).contacts, contacts);
@@ -241,7 +254,7 @@ test("any directory exports and imports back unchanged", async (t) => {
 });
 
 test("the commands export, import and write the profile, beside a running server", async (t) => {
-  const { env, published } = await start(t);
+  const { env, db, published } = await start(t);
   const [csv, profile] = ["contacts.csv", "insurer.json"].map((name) =>
     join(env.DATA_DIR, name),
   );
@@ -261,6 +274,18 @@ test("the commands export, import and write the profile, beside a running server
   const { version, items } = await published();
   assert.equal(items[0].phone, "+33199005555");
 
+  const [{ revision, id, name, phone, lat, lon, coverageNoteFr }] = (
+    await centresToEdit(db)
+  ).items;
+  await correctCentre({ db, actor: "test" }, id, {
+    revision,
+    name,
+    phone,
+    lat,
+    lon,
+    coverageNoteFr,
+    coverageNote: "Corrected",
+  });
   await run("write-profile", profile);
   const written = checkProfile(JSON.parse(await readFile(profile)), {
     allowDemo: true,
@@ -269,6 +294,9 @@ test("the commands export, import and write the profile, beside a running server
     [written.contactsVersion, written.contacts[0].phone],
     [version, "+33199005555"],
   );
+  assert.deepEqual(written.centreCorrections, {
+    [id]: { coverageNote: "Corrected" },
+  });
 });
 
 test("no profile is written from a database that the service never used", async (t) => {
@@ -327,5 +355,89 @@ test("a column that a new contact needs is reported as missing, not as blank", a
   assert.equal(
     body.message,
     "Row 3, column label_fr: The file lacks this column, which this contact needs.",
+  );
+});
+
+test("a new schedule rewrites the written hours that the file left as they were", async (t) => {
+  const { send, exported } = await start(t);
+  const file = exported.replace(
+    "09:00-18:00;closed;closed",
+    "09:00-18:00;09:00-12:00;closed",
+  );
+  const [{ cells }] = (await send("import/preview", file)).body.changed;
+  assert.deepEqual(
+    cells.map(({ column }) => column),
+    ["hours_fr", "hours_en", "saturday"],
+  );
+  assert.match(cells[1].to, /Saturday, 09:00–12:00/);
+});
+
+test("an older export names the later edits that it would undo, and needs overwrite", async (t) => {
+  const { db, send, exported, published } = await start(t);
+  await editContacts({ db, actor: "colleague@example.com" }, (contacts) => [
+    ...contacts.map((contact) =>
+      contact.id === "theft-line"
+        ? { ...contact, phone: "+33199002999" }
+        : contact,
+    ),
+    { ...desk, id: "newer" },
+  ]);
+  const file = exported.replace("01 99 00 12 40", "01 99 00 12 41");
+  const { version, undoes } = (await send("import/preview", file)).body;
+  assert.deepEqual(
+    undoes.map(({ id, actor }) => [id, actor]),
+    [
+      ["theft-line", "colleague@example.com"],
+      ["newer", "colleague@example.com"],
+    ],
+  );
+  assert.equal(
+    (await send(`import?version=${version}`, file)).body.code,
+    "older_export",
+  );
+  assert.equal((await published()).version, version);
+  assert.equal(
+    (await send(`import?version=${version}&overwrite=true`, file)).status,
+    200,
+  );
+});
+
+test("signs and computed numbers are refused, not read as closed or as short numbers", () => {
+  for (const sign of ["✓", '"', "〃", "„", "?"]) {
+    assert.throws(() => readPeriods(sign), /several things/, sign);
+    assert.throws(() => readCalendar(sign, "FR"), /several things/, sign);
+  }
+  assert.deepEqual(readPeriods("–"), []);
+  assert.throws(() => readNumber("-97"), /worked this number out/);
+  for (const rewritten of ["01/02/2027", "24/12/27", "46380"])
+    assert.throws(
+      () => readClosures(rewritten),
+      /one day as a range/,
+      rewritten,
+    );
+});
+
+test("a list of local businesses needs one name, a kind and a position as people type it", async (t) => {
+  const { db } = await start(t);
+  const file = [
+    "id;Nom;Type;Port;Position;Téléphone;Réservé à l’assistance",
+    "assistance-desk;Assistance;;;;01 99 00 12 34;",
+    ";Chantier fictif;Chantier;Brest;48°21,5' N 4°47,25' W;Tél. : 01 99 00 41 00;oui",
+  ].join("\n");
+  const [, yard] = (await planImport({ db, insurer: demo }, Buffer.from(file)))
+    .contacts;
+  const { id, title, group, kind, lat, lon, phone, deskOnly } = yard;
+  assert.deepEqual(
+    [id, title.en, group, kind, lat, lon, phone, deskOnly],
+    [
+      "chantier-fictif",
+      "Chantier fictif",
+      "claims",
+      "yard",
+      48.35833,
+      -4.7875,
+      "+33199004100",
+      true,
+    ],
   );
 });

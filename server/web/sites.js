@@ -24,7 +24,9 @@ async function page(root, insurer) {
   const html = await readFile(join(root, "index.html"), "utf8").catch(() => {
     throw httpError(503, "These pages are not built. Run npm run build.");
   });
-  const json = JSON.stringify(profileForBoaters(insurer, { inPage: true })).replaceAll("<", "\\u003c");
+  const json = JSON.stringify(
+    profileForBoaters(insurer, { inPage: true }),
+  ).replaceAll("<", "\\u003c");
   const script = `<script type="application/json" id="insurer">${json}</script>`;
   return html.replace("</head>", () => `${script}</head>`);
 }

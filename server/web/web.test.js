@@ -161,7 +161,13 @@ test("any screen's path gets the page with the profile; built files come compres
     const [, json] = /id="insurer">(.*?)<\/script><\/head>$/.exec(body);
     assert.deepEqual(
       [JSON.parse(json), headers["cache-control"]],
-      [app.insurer, "no-cache"],
+      [
+        {
+          ...app.insurer,
+          contacts: app.insurer.contacts.filter(({ kind }) => !kind),
+        },
+        "no-cache",
+      ],
     );
   }
 
