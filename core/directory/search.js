@@ -141,6 +141,7 @@ export function createSearch(contacts, centres = []) {
     };
   }
 
+  prepare();
   return { prepare, find };
 }
 

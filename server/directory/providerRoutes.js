@@ -46,7 +46,7 @@ export default async function providerRoutes(app) {
       return {
         timeZone,
         country,
-        items: nearestFirst(fitting, point, limit).map(
+        items: nearestFirst(fitting, point, { count: limit }).map(
           ({ record, distanceM }) => ({
             ...record,
             distanceM,

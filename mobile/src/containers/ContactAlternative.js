@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { findAlternative } from "#core/directory/opening.js";
 import Button from "~/components/Button";
 import useCallContact from "~/hooks/useCallContact";
-import { useContacts } from "~/stores/directory";
+import { useContactsAtHand } from "~/stores/directory";
 import { emailContact } from "~/stores/reachContact";
 import { SPACE } from "~/theme";
 
@@ -17,7 +17,7 @@ export default function ContactAlternative({ contact, clock, style }) {
   const { t } = useTranslation("directory");
   const other = findAlternative(
     contact,
-    useContacts(),
+    useContactsAtHand(),
     clock.now,
     clock.timeZone,
   );

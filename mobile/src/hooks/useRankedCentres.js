@@ -16,7 +16,7 @@ const selectLon = selectAxis("lon");
 
 /** `{ ranked, point }`: the rescue centres by distance from the boat; with no recent fix, unsorted and a null point. */
 export default function useRankedCentres() {
-  const centres = useRescueCentres(useRescueCentres.selectItems);
+  const centres = useRescueCentres();
   const lat = useWhileFocused(usePosition, selectLat);
   const lon = useWhileFocused(usePosition, selectLon);
   return useMemo(() => {

@@ -1,17 +1,30 @@
+import { create } from "zustand";
+import { persist } from "zustand/middleware";
+
 import { bundledAdvice } from "#core/advice/index.js";
 import { LANGUAGES } from "~/i18n";
 import { STORAGE_KEYS } from "~/storage/keys";
 
-import createReferenceStore from "./createReferenceStore";
+import { onPhone } from "./persistence";
+import { currentCopy, isCopy, refreshCopy } from "./referenceLists";
 
 const isArticle = (article) =>
-  [article?.titles, article?.bodies].every((texts) =>
+  [article.titles, article.bodies].every((texts) =>
     LANGUAGES.every((language) => typeof texts?.[language] === "string"),
   );
 
-export const useAdvice = createReferenceStore({
-  key: STORAGE_KEYS.advice,
-  path: "/advice",
-  bundled: () => bundledAdvice,
-  accepts: (items) => items.every(isArticle),
-});
+const useStoredAdvice = create(
+  persist(
+    () => ({ copy: null }),
+    onPhone(STORAGE_KEYS.advice, { copy: isCopy }),
+  ),
+);
+
+export const useArticles = () =>
+  useStoredAdvice(({ copy }) => currentCopy(copy, bundledAdvice).items);
+
+export const refreshAdvice = () =>
+  refreshCopy(useStoredAdvice, "/advice", {
+    bundled: bundledAdvice,
+    accepts: (items) => items.every(isArticle),
+  });

@@ -1,16 +1,39 @@
+import { create } from "zustand";
+import { persist } from "zustand/middleware";
+
+import { withCorrections } from "#core/directory/corrections.js";
 import centres from "#core/rescue/centres.json";
+import { build } from "~/device/build";
 import { STORAGE_KEYS } from "~/storage/keys";
 
-import createReferenceStore from "./createReferenceStore";
+import { onPhone } from "./persistence";
+import { currentCopy, isCopy, refreshCopy } from "./referenceLists";
+
+const bundled = {
+  version: centres.version,
+  items: withCorrections(centres.items, build.insurer.centreCorrections),
+};
 
 const isCentre = (centre) =>
   typeof centre.name === "string" &&
   Number.isFinite(centre.lat) &&
   Number.isFinite(centre.lon);
 
-export const useRescueCentres = createReferenceStore({
-  key: STORAGE_KEYS.rescueCentres,
-  path: "/rescue-centres",
-  bundled: () => centres,
-  accepts: (items) => items.every(isCentre),
-});
+const useStoredCentres = create(
+  persist(
+    () => ({ copy: null }),
+    onPhone(STORAGE_KEYS.rescueCentres, { copy: isCopy }),
+  ),
+);
+
+const selectCentres = ({ copy }) => currentCopy(copy, bundled).items;
+
+export const useRescueCentres = () => useStoredCentres(selectCentres);
+export const getRescueCentres = () =>
+  selectCentres(useStoredCentres.getState());
+
+export const refreshRescueCentres = () =>
+  refreshCopy(useStoredCentres, "/rescue-centres", {
+    bundled,
+    accepts: (items) => items.every(isCentre),
+  });

@@ -11,7 +11,7 @@ import { Link, useSearch } from "wouter";
 
 import { DESK_ID, GROUPS } from "#core/directory/contacts.js";
 import { shownNumber } from "#core/phone/numbers.js";
-import { createSearch } from "#core/directory/search.js";
+import { createFinder } from "#core/directory/search.js";
 
 import { api, download, useAction } from "../../api/index.js";
 import {
@@ -81,7 +81,8 @@ export function ContactList({ directory: { items, country, timeZone } }) {
   const [query, setQuery] = useState("");
   const [importing, setImporting] = useState(false);
   const found = useMemo(
-    () => (query ? createSearch(items)(query) : items),
+    () =>
+      query ? Object.values(createFinder(items)(query)).slice(1).flat() : items,
     [items, query],
   );
   const move = useAction(

@@ -8,7 +8,7 @@ import { onChanceToSync } from "~/network/opportunities";
 import { notify, withdrawNotification } from "~/notifications/local";
 import { pushChannel } from "~/notifications/pushChannel";
 import { useAccount } from "~/stores/account";
-import { useAdvice } from "~/stores/advice";
+import { refreshAdvice } from "~/stores/advice";
 import { useClaimDrafts } from "~/stores/claimDrafts";
 import { uploadPhotos } from "~/stores/claimPhotos";
 import { noteStatus, useClaims } from "~/stores/claims";
@@ -88,7 +88,7 @@ export default function wireCustomers() {
     pushChannel.onMessage(receive),
     onChanceToSync(() => {
       syncAccount();
-      useAdvice.refresh();
+      refreshAdvice();
     }),
     onBackgroundTurn(async () => {
       // An upload that was under way when the app was put away has probably broken.

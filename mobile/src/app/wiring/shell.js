@@ -7,7 +7,6 @@ import { onChanceToSync } from "~/network/opportunities";
 import { onNotificationOpened } from "~/notifications/local";
 import { onWrite } from "~/storage/entries";
 import { useHealth } from "~/stores/health";
-import { useRescueCentres } from "~/stores/rescueCentres";
 import { useSettings } from "~/stores/settings";
 
 function applyLanguage({ language }) {
@@ -22,7 +21,6 @@ export default function wireShell() {
     useSettings.subscribe(applyLanguage),
     onWrite((written) => useHealth.setState({ storageFailing: !written })),
     onLinkChange((online) => useHealth.setState({ online })),
-    onChanceToSync(() => useRescueCentres.refresh()),
     onNotificationOpened(({ name, params }) => navigate(name, params)),
   ];
 }

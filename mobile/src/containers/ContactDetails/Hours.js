@@ -1,7 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { describeComingWeek, zoneNote } from "#core/directory/openingText.js";
+import {
+  clockOf,
+  describeComingWeek,
+  zoneNote,
+} from "#core/directory/openingText.js";
 import Card from "~/components/Card";
 import Section from "~/components/Section";
 import Text from "~/components/Text";
@@ -13,12 +17,14 @@ export default function Hours({ contact: { hoursText, schedule }, clock }) {
   const styles = useStyles();
   const week = schedule ? describeComingWeek(schedule, clock) : [];
   if (!hoursText && week.length === 0) return null;
-  const zone = week.length > 0 && zoneNote(clock.now, clock);
+  // A week of like days needs no row under hours that say so already.
+  const days = hoursText && week.length === 1 && !week[0].note ? [] : week;
+  const zone = week.length > 0 && zoneNote(clock.now, clockOf(schedule, clock));
   return (
     <Section title={zone ? t("hoursIn", { zone }) : t("hours")}>
       <Card testID="contact-hours">
         {hoursText && <Text>{hoursText[clock.language]}</Text>}
-        {week.map(({ day, periods, note }, index) => {
+        {days.map(({ day, periods, note }, index) => {
           const weight = index === 0 ? "bold" : "regular";
           return (
             <View key={day} accessible style={styles.day}>

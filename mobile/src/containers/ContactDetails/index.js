@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { isLocal } from "#core/directory/contacts.js";
 import { describeOpening } from "#core/directory/openingText.js";
 import { shownNumber } from "#core/phone/numbers.js";
 import { unbroken } from "#core/format/index.js";
@@ -59,16 +60,16 @@ function Missing() {
 }
 
 /** Everything about one contact, or a way back to the directory when it is gone. */
-export default function ContactDetails({ contact }) {
+export default function ContactDetails({ contact, loading }) {
   const { t } = useTranslation("directory");
   const clock = useInsurerClock();
   const callContact = useCallContact();
   const { largeText } = useAppTheme();
-  if (!contact) return <Missing />;
+  if (!contact) return loading ? null : <Missing />;
   const { phone, secondPhone, email, haveReady } = contact;
   const { language } = clock;
   const name = contact.title[language];
-  const rescue = contact.group === "rescue";
+  const rescue = contact.group === "rescue" && !isLocal(contact);
   // In large text it would push the call button off the screen.
   const purpose = <Text muted>{contact.purpose[language]}</Text>;
 
@@ -78,6 +79,7 @@ export default function ContactDetails({ contact }) {
         <Text variant="title" role="heading" aria-level={2}>
           {name}
         </Text>
+        {contact.port && <Text variant="strong">{contact.port}</Text>}
         {!largeText && purpose}
         <OpenState
           testID="contact-page-state"

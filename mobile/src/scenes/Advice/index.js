@@ -5,7 +5,7 @@ import Row from "~/components/Row";
 import Section from "~/components/Section";
 import Screen from "~/containers/Screen";
 import useGoTo from "~/hooks/useGoTo";
-import { useAdvice } from "~/stores/advice";
+import { useArticles } from "~/stores/advice";
 
 const ICONS = { damage: "clipboard-check-outline", gale: "weather-windy" };
 
@@ -13,7 +13,7 @@ const ICONS = { damage: "clipboard-check-outline", gale: "weather-windy" };
 export default function Advice({ route: { params } }) {
   const { t, i18n } = useTranslation("customers");
   const goTo = useGoTo();
-  const articles = useAdvice(useAdvice.selectItems);
+  const articles = useArticles();
   const isAsked = (group) => Number(group === params?.group);
   const groups = [...ADVICE_GROUPS].sort((a, b) => isAsked(b) - isAsked(a));
 

@@ -5,7 +5,7 @@ import Card from "~/components/Card";
 import EmptyState from "~/components/EmptyState";
 import Text from "~/components/Text";
 import Screen from "~/containers/Screen";
-import { useAdvice } from "~/stores/advice";
+import { useArticles } from "~/stores/advice";
 import { FONTS, RADIUS, SPACE, themedStyles } from "~/theme";
 
 const isIn = (parents, type) => parents.some((parent) => parent.type === type);
@@ -35,9 +35,7 @@ const RULES = {
 export default function Article({ route: { params } }) {
   const { t, i18n } = useTranslation("customers");
   const styles = useStyles();
-  const article = useAdvice(useAdvice.selectItems).find(
-    ({ id }) => id === params.id,
-  );
+  const article = useArticles().find(({ id }) => id === params.id);
 
   return (
     <Screen testID="article">

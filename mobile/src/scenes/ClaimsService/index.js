@@ -4,9 +4,10 @@ import Screen from "~/containers/Screen";
 import { useContacts } from "~/stores/directory";
 
 export default function ClaimsService() {
+  const { contacts, loading } = useContacts();
   return (
     <Screen testID="claims-service-screen">
-      <ContactDetails contact={findClaimsService(useContacts())} />
+      <ContactDetails contact={findClaimsService(contacts)} loading={loading} />
     </Screen>
   );
 }

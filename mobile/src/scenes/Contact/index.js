@@ -3,10 +3,11 @@ import Screen from "~/containers/Screen";
 import { useContacts } from "~/stores/directory";
 
 export default function Contact({ route }) {
-  const contact = useContacts().find(({ id }) => id === route.params?.id);
+  const { contacts, loading } = useContacts();
+  const contact = contacts.find(({ id }) => id === route.params?.id);
   return (
     <Screen testID="contact-screen">
-      <ContactDetails contact={contact} />
+      <ContactDetails contact={contact} loading={loading} />
     </Screen>
   );
 }

@@ -2,8 +2,9 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { DESK_ID } from "#core/directory/contacts.js";
+import { DESK_ID, isLocal } from "#core/directory/contacts.js";
 import { describeOpening } from "#core/directory/openingText.js";
+import { formatDistance } from "#core/format/index.js";
 import { shownNumber } from "#core/phone/numbers.js";
 import Card from "~/components/Card";
 import IconButton from "~/components/IconButton";
@@ -18,14 +19,20 @@ import useCallContact from "~/hooks/useCallContact";
 import { emailContact } from "~/stores/reachContact";
 import { RADIUS, SPACE, themedStyles } from "~/theme";
 
-function ContactRow({ contact, clock, goTo }) {
+function ContactRow({ contact, distanceM, clock, goTo }) {
   const { t } = useTranslation("directory");
   const styles = useStyles();
   const callContact = useCallContact();
   const { id, phone, email, schedule } = contact;
   const { language } = clock;
   const name = contact.title[language];
-  const rescue = contact.group === "rescue";
+  const rescue = contact.group === "rescue" && !isLocal(contact);
+  const place = [
+    distanceM != null && formatDistance(distanceM, { language }),
+    contact.port,
+  ]
+    .filter(Boolean)
+    .join(" · ");
   const opening = describeOpening(schedule, clock);
 
   return (
@@ -44,6 +51,11 @@ function ContactRow({ contact, clock, goTo }) {
           <Text variant="strong" weight="bold" tone="primary">
             {`${name}\u00a0›`}
           </Text>
+          {place ? (
+            <Text testID="contact-place" variant="strong">
+              {place}
+            </Text>
+          ) : null}
           <Text variant="small" muted>
             {contact.purpose[language]}
           </Text>

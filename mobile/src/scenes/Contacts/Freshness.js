@@ -5,18 +5,18 @@ import { StyleSheet, View } from "react-native";
 import { formatDateTime } from "#core/format/index.js";
 import Button from "~/components/Button";
 import Text from "~/components/Text";
-import { useDirectory } from "~/stores/directory";
+import { refreshDirectory, useDirectory } from "~/stores/directory";
 import { SPACE } from "~/theme";
 
 /** When the server last confirmed the contacts, with a button to ask it now. */
 export default function Freshness() {
   const { t, i18n } = useTranslation("directory");
   const checkedAt = useDirectory((state) => state.checkedAt);
-  const refreshing = useDirectory((state) => state.refreshing);
+  const refreshing = useDirectory((state) => Boolean(state.refreshing));
   const [failedAfter, setFailedAfter] = useState();
 
   async function check() {
-    if (!(await useDirectory.refresh())) setFailedAfter(checkedAt);
+    if (!(await refreshDirectory())) setFailedAfter(checkedAt);
   }
 
   return (

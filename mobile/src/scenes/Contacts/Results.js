@@ -1,20 +1,56 @@
 import { memo, useCallback, useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
-import Text from "~/components/Text";
+import EmptyState from "~/components/EmptyState";
+import CallDesk from "~/containers/CallDesk";
 import CentreRow from "~/containers/CentreRow";
 import { CONTENT_STYLE } from "~/containers/Screen";
+import { SeaRescueAction } from "~/containers/SeaRescue";
 import useGoTo from "~/hooks/useGoTo";
 import useInsurerClock from "~/hooks/useInsurerClock";
 import { SPACE } from "~/theme";
 
 import ContactRow from "./ContactRow";
 import Freshness from "./Freshness";
+import Heading from "./Heading";
+import LocalHeading from "./LocalHeading";
 import NearestRescue from "./NearestRescue";
-import NoMatch from "./NoMatch";
+
+// How each type of row in rows.js is drawn.
+const DRAW = {
+  contact: ({ contact, distanceM }, { clock, goTo }) => (
+    <ContactRow
+      contact={contact}
+      distanceM={distanceM}
+      clock={clock}
+      goTo={goTo}
+    />
+  ),
+  centre: ({ centre }) => (
+    <CentreRow testID={`contact-centre-${centre.id}`} centre={centre} />
+  ),
+  group: ({ name }, { clock }) => <Heading>{name[clock.language]}</Heading>,
+  localHeading: () => <LocalHeading />,
+  centresHeading: (_row, { t }) => <Heading>{t("rescue.centres")}</Heading>,
+  nearestCentres: (_row, { goTo }) => <NearestRescue goTo={goTo} />,
+  distress: () => <SeaRescueAction testID="contacts-danger" />,
+  desk: (_row, { t }) => (
+    <CallDesk testID="contacts-call-desk" when={t("search.askDesk")} />
+  ),
+  noMatch: (_row, { t }) => (
+    <EmptyState
+      testID="contacts-empty"
+      icon="account-search-outline"
+      title={t("search.none")}
+    />
+  ),
+  freshness: () => <Freshness />,
+};
 
 /** The rows, drawn only as they near the screen. A new `filter` goes back to the top. */
 function Results({ rows, filter, header }) {
+  const { t } = useTranslation("directory");
   const clock = useInsurerClock();
   const goTo = useGoTo();
   const list = useRef(null);
@@ -26,27 +62,8 @@ function Results({ rows, filter, header }) {
   }, [filter]);
 
   const renderItem = useCallback(
-    ({ item: { contact, centre, heading, freshness } }) => {
-      if (contact)
-        return <ContactRow contact={contact} clock={clock} goTo={goTo} />;
-      if (centre)
-        return (
-          <CentreRow testID={`contact-centre-${centre.id}`} centre={centre} />
-        );
-      if (freshness) return <Freshness />;
-      if (!heading) return <NearestRescue goTo={goTo} />;
-      return (
-        <Text
-          variant="heading"
-          role="heading"
-          aria-level={2}
-          style={styles.heading}
-        >
-          {heading[clock.language]}
-        </Text>
-      );
-    },
-    [clock, goTo],
+    ({ item }) => DRAW[item.type](item, { clock, goTo, t }),
+    [clock, goTo, t],
   );
 
   return (
@@ -55,14 +72,13 @@ function Results({ rows, filter, header }) {
       testID="contacts-list"
       data={rows}
       renderItem={renderItem}
-      // The heading and the desk. The others follow as the screen slides in.
-      initialNumToRender={2}
+      // A heading and the rows that fill a phone's screen. The others follow as it slides in.
+      initialNumToRender={4}
       maxToRenderPerBatch={4}
       windowSize={filter ? 2 : 9}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
-      ListEmptyComponent={NoMatch}
     />
   );
 }
@@ -71,5 +87,4 @@ export default memo(Results);
 
 const styles = StyleSheet.create({
   content: { ...CONTENT_STYLE, gap: SPACE.s, paddingTop: 0 },
-  heading: { marginTop: SPACE.s },
 });

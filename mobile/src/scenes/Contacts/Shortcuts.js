@@ -2,26 +2,22 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { SITUATIONS } from "#core/directory/contacts.js";
+import { KINDS, SITUATIONS } from "#core/directory/contacts.js";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import { SPACE, TOUCH, useAppTheme } from "~/theme";
 
-const ICONS = {
-  tow: "hook",
-  damage: "sail-boat-sink",
-  theft: "lock-alert-outline",
-  certificate: "certificate-outline",
-};
+const NAMES = { ...SITUATIONS, ...KINDS };
 
-/** One button for each situation that a contact deals with. Pressing the chosen one again clears it. */
+/** One button for each situation and each kind of local contact that the directory has. Pressing the chosen one again clears it. */
 function Shortcuts({ contacts, chosen, onChoose }) {
   const { i18n } = useTranslation();
   const { colors, tones } = useAppTheme();
-  const offered = Object.keys(SITUATIONS).filter((situation) =>
-    contacts.some(({ situations }) => situations.includes(situation)),
+  const needs = new Set(
+    contacts.flatMap(({ kind, situations }) => [kind, ...situations]),
   );
+  const offered = Object.keys(NAMES).filter((need) => needs.has(need));
   return (
     <ScrollView
       horizontal
@@ -30,8 +26,8 @@ function Shortcuts({ contacts, chosen, onChoose }) {
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >
-      {offered.map((situation) => {
-        const on = situation === chosen;
+      {offered.map((need) => {
+        const on = need === chosen;
         const color = on ? tones.primary.onFill : tones.primary.text;
         const look = {
           backgroundColor: on ? tones.primary.fill : colors.surface,
@@ -39,26 +35,22 @@ function Shortcuts({ contacts, chosen, onChoose }) {
         };
         return (
           <Touchable
-            key={situation}
-            testID={`contacts-situation-${situation}`}
+            key={need}
+            testID={`contacts-situation-${need}`}
             role="checkbox"
             aria-checked={on}
-            aria-label={SITUATIONS[situation][i18n.language]}
+            aria-label={NAMES[need][i18n.language]}
             style={[styles.chip, look]}
-            onPress={() => onChoose(on ? null : situation)}
+            onPress={() => onChoose(on ? null : need)}
           >
-            <Icon
-              name={on ? "check-bold" : ICONS[situation]}
-              size={20}
-              color={color}
-            />
+            {on && <Icon name="check-bold" size={20} color={color} />}
             <Text
               variant="small"
               weight="semibold"
               maxScale={1.5}
               color={color}
             >
-              {SITUATIONS[situation][i18n.language]}
+              {NAMES[need][i18n.language]}
             </Text>
           </Touchable>
         );

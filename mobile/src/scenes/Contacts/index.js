@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 
 import Screen from "~/containers/Screen";
-import { useContacts, useDirectory } from "~/stores/directory";
+import { refreshDirectory, useContacts } from "~/stores/directory";
 
 import Results from "./Results";
 import SearchBox from "./SearchBox";
@@ -16,47 +16,47 @@ const REFRESH_AFTER_MS = 400;
 
 export default function Contacts() {
   const { t } = useTranslation("directory");
-  const contacts = useContacts();
+  const directory = useContacts();
+  const { contacts } = directory;
   const [typed, setTyped] = useState("");
-  const [situation, setSituation] = useState(null);
-  const query = typed.trim();
-  const { rows, prepareSearch } = useListing(contacts, query, situation);
-  const filter = query || situation;
+  const [need, setNeed] = useState(null);
+  const [searching, setSearching] = useState(false);
+  // One letter could be the start of anything.
+  const query = typed.trim().length > 1 ? typed.trim() : "";
+  const rows = useListing(directory, { query, need, searching });
+  const count = rows.filter(({ contact, centre }) => contact ?? centre).length;
+  const filter = query || need;
 
   useEffect(() => {
-    const timer = setTimeout(useDirectory.refresh, REFRESH_AFTER_MS);
+    const timer = setTimeout(refreshDirectory, REFRESH_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
 
   useEffect(() => {
     if (!filter) return undefined;
     const announce = () =>
-      AccessibilityInfo.announceForAccessibility(
-        t("search.found", { count: rows.length }),
-      );
+      AccessibilityInfo.announceForAccessibility(t("search.found", { count }));
     const timer = setTimeout(announce, TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [filter, rows.length, t]);
+  }, [filter, count, t]);
 
   const shortcuts = useMemo(
-    () => (
-      <Shortcuts
-        contacts={contacts}
-        chosen={situation}
-        onChoose={setSituation}
-      />
-    ),
-    [contacts, situation],
+    () => <Shortcuts contacts={contacts} chosen={need} onChoose={setNeed} />,
+    [contacts, need],
   );
 
   function type(text) {
     setTyped(text);
-    setSituation(null);
+    setNeed(null);
   }
 
   return (
     <Screen testID="contacts-screen" scroll={false}>
-      <SearchBox value={typed} onChangeText={type} onFocus={prepareSearch} />
+      <SearchBox
+        value={typed}
+        onChangeText={type}
+        onFocus={() => setSearching(true)}
+      />
       <Results rows={rows} filter={filter} header={query ? null : shortcuts} />
     </Screen>
   );

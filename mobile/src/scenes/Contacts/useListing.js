@@ -1,62 +1,63 @@
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 
-import { GROUPS } from "#core/directory/contacts.js";
 import { createSearch } from "#core/directory/search.js";
+import useWhileFocused from "~/hooks/useWhileFocused";
+import { usePosition } from "~/stores/position";
 import { useRescueCentres } from "~/stores/rescueCentres";
 
-const FRESHNESS = { key: "last checked", freshness: true };
+import { everyone, forNeed, found } from "./rows";
 
-const rowOf = (contact) =>
-  contact.centre
-    ? { key: `centre ${contact.id}`, centre: contact.centre }
-    : { key: contact.id, contact };
+const INDEXING_SLICE_MS = 12;
 
-function inGroups(contacts) {
-  return Object.keys(GROUPS).flatMap((group) => {
-    const rows = contacts
-      .filter((contact) => contact.group === group)
-      .map(rowOf);
-    if (group === "rescue")
-      rows.push({ key: "nearest centres", nearest: true });
-    return rows.length > 0
-      ? [{ key: `group ${group}`, heading: GROUPS[group] }, ...rows]
-      : [];
-  });
+// To about 100 m, so that the list is not sorted again at every fix.
+const selectAxis =
+  (axis) =>
+  ({ fix }) =>
+    fix ? Number(fix[axis].toFixed(3)) : null;
+const [selectLat, selectLon] = ["lat", "lon"].map(selectAxis);
+
+function useBoatPoint() {
+  const lat = useWhileFocused(usePosition, selectLat);
+  const lon = useWhileFocused(usePosition, selectLon);
+  return useMemo(() => (lat === null ? null : { lat, lon }), [lat, lon]);
 }
 
-const searchable = (centre) => ({
-  id: centre.id,
-  group: "rescue",
-  title: { fr: centre.name, en: "" },
-  purpose: { fr: centre.coverageNoteFr ?? "", en: centre.coverageNote },
-  phone: centre.phone,
-  situations: [],
-  centre,
-});
-
-/** Builds the index when it is first needed, so that opening the directory does not wait for it. */
-function lazySearch(contacts, centres) {
-  let search;
-  return () =>
-    (search ??= createSearch([...contacts, ...centres.map(searchable)]));
-}
-
-/**
- * The list's `rows`: what `query` finds, else who deals with `situation`, else everyone by group.
- * A row has a `contact`, a `centre`, a `heading`, or is the `nearest` centres or the `freshness`.
- */
-export default function useListing(contacts, query, situation) {
-  const centres = useRescueCentres(useRescueCentres.selectItems);
-  const getSearch = useMemo(
-    () => lazySearch(contacts, centres),
-    [contacts, centres],
+/** The search, once it is `wanted`. Its index is built in slices, between which typing goes on. */
+function useSearch(contacts, wanted) {
+  const centres = useRescueCentres();
+  const search = useMemo(
+    () => (wanted ? createSearch(contacts, centres) : null),
+    [contacts, centres, wanted],
   );
-  const rows = useMemo(() => {
-    if (query) return getSearch()(query).map(rowOf);
-    if (!situation) return [...inGroups(contacts), FRESHNESS];
-    return contacts
-      .filter(({ situations }) => situations.includes(situation))
-      .map(rowOf);
-  }, [contacts, getSearch, query, situation]);
-  return { rows, prepareSearch: getSearch };
+  const [indexed, setIndexed] = useState(null);
+  useEffect(() => {
+    if (!search) return undefined;
+    let timer;
+    function indexSome() {
+      const end = performance.now() + INDEXING_SLICE_MS;
+      let done = false;
+      while (!done && performance.now() < end) done = search.prepare();
+      if (done) setIndexed(search);
+      else timer = setTimeout(indexSome);
+    }
+    timer = setTimeout(indexSome);
+    return () => clearTimeout(timer);
+  }, [search]);
+  return { search, isIndexed: indexed === search };
+}
+
+/** The list's rows: what `query` finds, else who deals with `need`, else everyone. */
+export default function useListing(
+  { contacts, loading },
+  { query, need, searching },
+) {
+  const point = useBoatPoint();
+  const { search, isIndexed } = useSearch(contacts, searching || query !== "");
+  const isComplete = isIndexed && !loading;
+  const all = useMemo(() => everyone(contacts, point), [contacts, point]);
+  const narrowed = useMemo(() => {
+    if (query) return found(search.find(query), point, isComplete);
+    return need && forNeed(contacts, need, point);
+  }, [contacts, isComplete, need, point, query, search]);
+  return narrowed ?? all;
 }
