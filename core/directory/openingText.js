@@ -196,3 +196,19 @@ export const languagesLeftBehind = (before, after) =>
       summariseSchedule(after.schedule, language) !==
         (before.schedule && summariseSchedule(before.schedule, language)),
   );
+
+/** Everything that a schedule says, for an editor's history. */
+export function describeSchedule(schedule, language) {
+  const words = WORDS[language];
+  const closures = schedule.closures.map(({ from, to }) =>
+    `${words.closure} ${from === to ? from : `${from} – ${to}`}`.replace(
+      /T(?=\d)/g,
+      " ",
+    ),
+  );
+  const codes = [schedule.holidays, schedule.timeZone]
+    .filter(Boolean)
+    .join(", ");
+  const week = summariseSchedule(schedule, language);
+  return [codes ? `${week} (${codes})` : week, ...closures].join(words.next);
+}

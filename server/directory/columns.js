@@ -1,5 +1,6 @@
 import { GROUPS, KINDS, SITUATIONS } from "#core/directory/contacts.js";
 import { weekdayName } from "#core/directory/openingText.js";
+import { coordinateText } from "#core/directory/positionText.js";
 import { shownNumber } from "#core/phone/numbers.js";
 import { WEEKDAYS } from "#core/directory/schedule.js";
 import { asSeen } from "../csv/invisible.js";
@@ -13,7 +14,7 @@ import {
   readPeriods,
 } from "./cellValues.js";
 import { readClosures } from "./closures.js";
-import { readAxis, readPosition, writeAxis } from "./positionCells.js";
+import { readAxis, readPosition } from "./positionCells.js";
 
 const LANGUAGES = {
   fr: ["fr", "français", "french"],
@@ -39,7 +40,7 @@ const flag = { read: readFlag, write: (value) => (value ? "yes" : "") };
 const axis = (name) => ({
   field: name,
   read: (text) => readAxis(text, name),
-  write: (value) => writeAxis(value, name),
+  write: (value) => coordinateText(value, name),
 });
 
 /** A contact's id, however it was typed. */

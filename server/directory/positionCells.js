@@ -1,4 +1,5 @@
 // A contact's position in a spreadsheet's cells.
+import { readPositionText } from "#core/directory/positionText.js";
 import { parseCoordinate } from "#core/position/typedCoordinate.js";
 import { CellError } from "./cellValues.js";
 
@@ -14,12 +15,7 @@ export function readAxis(text, axis) {
 }
 
 export function readPosition(text) {
-  const [lat, lon = "?"] = text.split(/, |(?<=[NS]) /);
-  return { lat: readAxis(lat, "lat"), lon: readAxis(lon, "lon") };
+  const { lat, lon, message } = readPositionText(text);
+  if (message) throw new CellError(text, message.en, message.fr);
+  return { lat, lon };
 }
-
-const HEMISPHERES = { lat: ["N", "S"], lon: ["E", "W"] };
-
-/** With its letter, a spreadsheet keeps a coordinate as text, and no minus sign can be lost. */
-export const writeAxis = (value, axis) =>
-  `${Math.abs(value)} ${HEMISPHERES[axis][Number(value < 0)]}`;

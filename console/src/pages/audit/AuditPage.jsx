@@ -15,7 +15,7 @@ import {
   Time,
   useAuditWords,
 } from "../../parts/index.js";
-import { FieldChanges } from "../directory/FieldChanges.jsx";
+import { RecordChanges } from "../directory/RecordChanges.jsx";
 
 // The records that have a page of their own, and what each goes by.
 const PAGES = {
@@ -53,8 +53,8 @@ export function AuditPage() {
           <strong>{actionName(entry)}</strong>
           <div className="typed">
             {entry.detail?.note}
-            {entry.detail?.fields && (
-              <FieldChanges fields={entry.detail.fields} />
+            {/^(contact|centre)\./.test(entry.action) && (
+              <RecordChanges entry={entry} />
             )}
           </div>
         </>

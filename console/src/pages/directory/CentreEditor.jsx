@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { cleanCorrection } from "#core/directory/checks.js";
@@ -5,6 +6,7 @@ import { shownNumber } from "#core/phone/numbers.js";
 
 import { api, useAction } from "../../api/index.js";
 import { Button, Dialog, ErrorNotice, Field } from "../../parts/index.js";
+import { CentreConfirm, needsConfirming } from "./CentreConfirm.jsx";
 import { Conflict, History } from "./Changes.jsx";
 import { CENTRES } from "./paths.js";
 import { useRecordForm } from "./useRecordForm.js";
@@ -31,22 +33,41 @@ export default function CentreEditor({ centre }) {
   });
   const { form, field, revision } = editing;
 
+  const [proposed, setProposed] = useState(null);
   const close = () => editing.leave("/rescue-centres");
   const save = useAction(
-    (values) =>
+    (correction) =>
       api("PUT", `${CENTRES}/${centre.id}`, {
-        body: { ...cleanCorrection(values, centre).correction, revision },
+        body: { ...correction, revision },
       }),
-    { refreshes: [CENTRES], onSuccess: close },
+    {
+      refreshes: [CENTRES],
+      onSuccess: close,
+      onError: () => setProposed(null),
+    },
   );
+  function submit(values) {
+    const { correction } = cleanCorrection(values, centre);
+    if (needsConfirming(centre, correction)) setProposed(correction);
+    else save.mutate(correction);
+  }
+
+  if (proposed)
+    return (
+      <Dialog title={centre.name} dirty onClose={close}>
+        <CentreConfirm
+          centre={centre}
+          correction={proposed}
+          busy={save.isPending}
+          onBack={() => setProposed(null)}
+          onConfirm={() => save.mutate(proposed)}
+        />
+      </Dialog>
+    );
 
   return (
     <Dialog title={centre.name} dirty={editing.dirty} onClose={close}>
-      <form
-        className="stack"
-        noValidate
-        onSubmit={form.handleSubmit((values) => save.mutate(values))}
-      >
+      <form className="stack" noValidate onSubmit={form.handleSubmit(submit)}>
         <Field label={t("fields.name")} {...field("name")} />
         <Field
           type="tel"

@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { positionText } from "#core/directory/positionText.js";
+
 import { useList } from "../../api/index.js";
 import {
   AuditList,
@@ -8,7 +10,7 @@ import {
   Notice,
   Panel,
 } from "../../parts/index.js";
-import { FieldChanges, useValueText } from "./FieldChanges.jsx";
+import { RecordChanges, useValueText } from "./RecordChanges.jsx";
 
 /** Says what someone else changed in the record being edited, and offers to join the two. */
 export function Conflict({ editing: { theirs, takeTheirs }, latest, onJoin }) {
@@ -29,8 +31,10 @@ export function Conflict({ editing: { theirs, takeTheirs }, latest, onJoin }) {
       <ul>
         {theirs.map((field) => (
           <li key={field} className="typed">
-            {t(`fields.${field}`)}
-            {field !== "schedule" && ` → ${textOf(field, latest[field])}`}
+            {t(`fields.${field}`)} →{" "}
+            {field === "position"
+              ? positionText(latest)
+              : textOf(field, latest[field])}
           </li>
         ))}
       </ul>
@@ -48,9 +52,7 @@ export function History({ subject }) {
       <Panel title={t("history.title")}>
         <AuditList
           entries={list.items}
-          describe={({ detail }) =>
-            detail?.fields && <FieldChanges fields={detail.fields} />
-          }
+          describe={(entry) => <RecordChanges entry={entry} />}
         />
         <MoreButton list={list} />
       </Panel>

@@ -3,9 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "wouter";
 
-import { cleanContact } from "#core/directory/checks.js";
-import { BLANK_FIELDS, DESK_ID } from "#core/directory/contacts.js";
-import { shownNumber } from "#core/phone/numbers.js";
+import { DESK_ID } from "#core/directory/contacts.js";
 
 import { api, useAction } from "../../api/index.js";
 import {
@@ -18,27 +16,11 @@ import {
 } from "../../parts/index.js";
 import { Conflict, History } from "./Changes.jsx";
 import { ContactFields } from "./ContactFields.jsx";
+import { BLANK_CONTACT, contactOf, valuesOf } from "./contactValues.js";
 import { CONTACTS, NEW } from "./paths.js";
 import { Preview } from "./Preview.jsx";
 import { useRecordForm } from "./useRecordForm.js";
-
-const NO_TEXT = { fr: "", en: "" };
-const BLANK = {
-  ...BLANK_FIELDS,
-  group: "assistance",
-  title: NO_TEXT,
-  purpose: NO_TEXT,
-};
-
-const valuesOf = ({ id: _id, revision: _revision, ...contact }, country) => ({
-  ...contact,
-  phone: shownNumber(contact.phone ?? "", country),
-  secondPhone: shownNumber(contact.secondPhone ?? "", country),
-  email: contact.email ?? "",
-  alternativeId: contact.alternativeId ?? "",
-  hoursText: contact.hoursText ?? NO_TEXT,
-  haveReady: contact.haveReady ?? NO_TEXT,
-});
+import { useSaveContact } from "./useSaveContact.js";
 
 function RemoveDialog({ contact, revision, directory, onRemoved, onClose }) {
   const { t, i18n } = useTranslation("directory");
@@ -59,6 +41,9 @@ function RemoveDialog({ contact, revision, directory, onRemoved, onClose }) {
       onClose={onClose}
     >
       <p>{t("remove.text")}</p>
+      {contact.claimsService && (
+        <Notice tone="warning">{t("remove.claimsService")}</Notice>
+      )}
       {dependants.length > 0 && (
         <Notice tone="warning">
           {t("remove.dependants", { names: dependants.map(name).join(", ") })}
@@ -84,12 +69,7 @@ function Form({ saved, removed, directory }) {
   const [removing, setRemoving] = useState(false);
   const { id } = saved;
   const stored = Boolean(id) && !removed;
-  // The server gives a new contact its id.
-  const clean = (values) =>
-    cleanContact(
-      { ...values, id: id ?? "new" },
-      { country: directory.country, allowDemo: directory.demo },
-    );
+  const clean = (values) => contactOf(values, id ?? NEW, directory);
   const editing = useRecordForm({
     subject: `contact:${id ?? NEW}`,
     latest: saved,
@@ -99,15 +79,8 @@ function Form({ saved, removed, directory }) {
   const { form, revision } = editing;
   const { contact, problems } = clean(editing.values);
 
-  const leave = (done) =>
-    editing.leave(done ? `/contacts?done=${done}` : "/contacts");
-  const save = useAction(
-    () =>
-      stored
-        ? api("PUT", `${CONTACTS}/${id}`, { body: { ...contact, revision } })
-        : api("POST", CONTACTS, { body: { ...contact, id } }),
-    { refreshes: [CONTACTS], onSuccess: () => leave("saved") },
-  );
+  const leave = (query = "") => editing.leave(`/contacts${query}`);
+  const save = useSaveContact(directory, () => leave("?done=saved"));
   const refusal = save.error?.body.problems?.[0].message[i18n.language];
   const unsound = form.formState.isSubmitted && problems.length > 0;
 
@@ -127,7 +100,9 @@ function Form({ saved, removed, directory }) {
         <form
           className="stack"
           noValidate
-          onSubmit={form.handleSubmit(() => save.mutate())}
+          onSubmit={form.handleSubmit(() =>
+            save.mutate({ contact, id, revision: stored && revision }),
+          )}
         >
           {editing.restored && <Notice>{t("editor.restored")}</Notice>}
           <ContactFields
@@ -178,7 +153,7 @@ function Form({ saved, removed, directory }) {
           contact={saved}
           revision={revision}
           directory={directory}
-          onRemoved={() => leave("removed")}
+          onRemoved={() => leave(`?removed=${id}`)}
           onClose={() => setRemoving(false)}
         />
       )}
@@ -189,7 +164,9 @@ function Form({ saved, removed, directory }) {
 export default function ContactEditor({ id, directory }) {
   const { t } = useTranslation("directory");
   const latest =
-    id === NEW ? BLANK : directory.items.find((contact) => contact.id === id);
+    id === NEW
+      ? BLANK_CONTACT
+      : directory.items.find((contact) => contact.id === id);
   // If someone removes the contact meanwhile, the form stays, with what was typed in it.
   const [opened] = useState(latest);
   if (latest ?? opened)

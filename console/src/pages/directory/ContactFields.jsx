@@ -1,10 +1,20 @@
 import { useTranslation } from "react-i18next";
 
-import { DESK_ID, GROUPS, SITUATIONS } from "#core/directory/contacts.js";
-import { summariseSchedule } from "#core/directory/openingText.js";
-import { weekOf } from "#core/directory/schedule.js";
+import {
+  DESK_ID,
+  GROUPS,
+  SITUATIONS,
+  findClaimsService,
+  isLocal,
+} from "#core/directory/contacts.js";
+import {
+  languagesLeftBehind,
+  summariseSchedule,
+} from "#core/directory/openingText.js";
+import { isAlwaysOpen, weekOf } from "#core/directory/schedule.js";
 
 import { Button, Checkbox, Field, Notice, Panel } from "../../parts/index.js";
+import { PlaceFields } from "./PlaceFields.jsx";
 import { ScheduleEditor } from "./ScheduleEditor.jsx";
 
 const LANGUAGES = ["fr", "en"];
@@ -41,15 +51,9 @@ function Hours({ editing, problems, saved, directory, others }) {
   // A row that was just added is empty, which is no mistake until the form is sent.
   const problemAt = (path) =>
     form.formState.isSubmitted && within(path)?.message[i18n.language];
-  const summary = (of) =>
-    of && LANGUAGES.map((language) => summariseSchedule(of, language));
-  const textLags =
-    schedule &&
-    saved.hoursText &&
-    String(summary(schedule)) !== String(summary(saved.schedule)) &&
-    LANGUAGES.some(
-      (language) => values.hoursText[language] === saved.hoursText[language],
-    );
+  const textLags = languagesLeftBehind(saved, values).length > 0;
+  const isFixed =
+    saved.id === DESK_ID && saved.schedule && isAlwaysOpen(saved.schedule);
 
   function writeText() {
     for (const language of LANGUAGES) {
@@ -64,10 +68,24 @@ function Hours({ editing, problems, saved, directory, others }) {
     <Button onClick={writeText}>{t("editor.writeHours")}</Button>
   );
 
+  function setZone({ target }) {
+    const { timeZone: _former, ...rest } = schedule;
+    setSchedule(target.value ? { ...rest, timeZone: target.value } : rest);
+  }
+
+  if (isFixed)
+    return (
+      <Panel title={t("editor.hours")}>
+        <p>{t("editor.deskHours")}</p>
+        <Translated name="hoursText" editing={editing} />
+      </Panel>
+    );
   return (
     <Panel title={t("editor.hours")}>
       <Checkbox
-        label={t("editor.scheduled", { timeZone: directory.timeZone })}
+        label={t("editor.scheduled", {
+          timeZone: schedule?.timeZone ?? directory.timeZone,
+        })}
         checked={Boolean(schedule)}
         onChange={() =>
           setSchedule(schedule ? null : (saved.schedule ?? OFFICE_HOURS))
@@ -79,6 +97,22 @@ function Hours({ editing, problems, saved, directory, others }) {
           onChange={setSchedule}
           problemAt={problemAt}
         />
+      )}
+      {schedule && (values.position || schedule.timeZone) && (
+        <Field
+          as="select"
+          label={t("fields.timeZone")}
+          value={schedule.timeZone ?? ""}
+          error={within("timeZone")?.message[i18n.language]}
+          onChange={setZone}
+        >
+          <option value="">
+            {t("editor.ownZone", { timeZone: directory.timeZone })}
+          </option>
+          {Intl.supportedValuesOf("timeZone").map((zone) => (
+            <option key={zone}>{zone}</option>
+          ))}
+        </Field>
       )}
       <Translated name="hoursText" editing={editing} as="textarea" rows={3} />
       {textLags ? (
@@ -110,7 +144,17 @@ export function ContactFields({ editing, problems, saved, directory }) {
   const { language } = i18n;
   const { field, form, values } = editing;
   const groups = saved.id === DESK_ID ? [saved.group] : Object.keys(GROUPS);
-  const others = directory.items.filter(({ id }) => id !== saved.id);
+  const others = directory.items.filter(
+    (other) =>
+      other.id !== saved.id &&
+      (!isLocal(other) || other.id === saved.alternativeId),
+  );
+  const claimsService = findClaimsService(directory.items);
+  // A claims contact fills an empty Claims service screen, unless its editor says otherwise.
+  function chooseGroup({ target }) {
+    if (!saved.id && !claimsService && !values.kind)
+      form.setValue("claimsService", target.value === "claims");
+  }
   const toggle = (situation) => {
     const rest = values.situations.filter((other) => other !== situation);
     form.setValue(
@@ -143,7 +187,11 @@ export function ContactFields({ editing, problems, saved, directory }) {
             label={t("fields.email")}
             {...field("email", { deps: "phone" })}
           />
-          <Field as="select" label={t("fields.group")} {...field("group")}>
+          <Field
+            as="select"
+            label={t("fields.group")}
+            {...field("group", { onChange: chooseGroup })}
+          >
             {groups.map((group) => (
               <option key={group} value={group}>
                 {GROUPS[group][language]}
@@ -151,7 +199,20 @@ export function ContactFields({ editing, problems, saved, directory }) {
             ))}
           </Field>
         </div>
+        {(values.group === "claims" || values.claimsService) && (
+          <Checkbox
+            label={
+              claimsService && claimsService.id !== saved.id
+                ? t("editor.claimsServiceInstead", {
+                    name: claimsService.title[language],
+                  })
+                : t("editor.claimsService")
+            }
+            {...form.register("claimsService")}
+          />
+        )}
       </Panel>
+      {saved.id !== DESK_ID && <PlaceFields editing={editing} />}
       <Hours
         editing={editing}
         problems={problems}
@@ -173,6 +234,11 @@ export function ContactFields({ editing, problems, saved, directory }) {
             ))}
           </div>
         </fieldset>
+        <Field
+          label={t("fields.searchWords")}
+          hint={t("editor.searchWordsHint")}
+          {...field("searchWords")}
+        />
         <Translated
           name="haveReady"
           editing={editing}

@@ -9,13 +9,19 @@ import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Link, useSearch } from "wouter";
 
-import { DESK_ID, GROUPS } from "#core/directory/contacts.js";
+import {
+  DESK_ID,
+  GROUPS,
+  findClaimsService,
+  sectionOf,
+} from "#core/directory/contacts.js";
 import { shownNumber } from "#core/phone/numbers.js";
 import { createFinder } from "#core/directory/search.js";
 
 import { api, download, useAction } from "../../api/index.js";
 import {
   Button,
+  Chip,
   Empty,
   ErrorNotice,
   Icon,
@@ -27,8 +33,10 @@ import {
 import { ImportDialog } from "./ImportDialog.jsx";
 import { OpenChip, useInsurerClock } from "./OpenChip.jsx";
 import { CONTACTS, NEW } from "./paths.js";
+import { RestoreButton } from "./RestoreButton.jsx";
 
 const ARROWS = { up: mdiArrowUp, down: mdiArrowDown };
+const SHOWN_AT_ONCE = 100;
 
 const ContactLine = memo(function ContactLine({
   contact,
@@ -47,7 +55,15 @@ const ContactLine = memo(function ContactLine({
         <Link href={`/contacts/${id}`}>
           <strong>{name}</strong>
         </Link>
-        <p className="muted">{contact.purpose[clock.language]}</p>
+        {contact.claimsService && (
+          <Chip tone="info">{t("fields.claimsService")}</Chip>
+        )}
+        {contact.deskOnly && <Chip tone="warning">{t("fields.deskOnly")}</Chip>}
+        <p className="muted">
+          {[contact.purpose[clock.language], contact.port]
+            .filter(Boolean)
+            .join(" · ")}
+        </p>
       </div>
       <div>
         {phone && <p>{shownNumber(phone, country)}</p>}
@@ -77,14 +93,24 @@ export function ContactList({ directory: { items, country, timeZone } }) {
   const { t, i18n } = useTranslation("directory");
   const { language } = i18n;
   const clock = useInsurerClock(timeZone);
-  const done = new URLSearchParams(useSearch()).get("done");
+  const search = new URLSearchParams(useSearch());
+  const removedId = search.get("removed");
+  const sections = [
+    ...Object.entries(GROUPS).map(([group, name]) => [group, name[language]]),
+    ["local", t("contacts.local")],
+  ];
   const [query, setQuery] = useState("");
   const [importing, setImporting] = useState(false);
-  const found = useMemo(
-    () =>
-      query ? Object.values(createFinder(items)(query)).slice(1).flat() : items,
-    [items, query],
+  const isSearching = query !== "";
+  const find = useMemo(
+    () => isSearching && createFinder(items),
+    [items, isSearching],
   );
+  const found = useMemo(() => {
+    if (!find) return items;
+    const { own, local } = find(query);
+    return [...own, ...local];
+  }, [find, items, query]);
   const move = useAction(
     ({ id, direction }) =>
       api("POST", `${CONTACTS}/${id}/move`, { body: { direction } }),
@@ -97,7 +123,10 @@ export function ContactList({ directory: { items, country, timeZone } }) {
     }),
   );
   const movable = (contact) =>
-    !query && contact !== undefined && contact.id !== DESK_ID;
+    !query &&
+    contact !== undefined &&
+    contact.id !== DESK_ID &&
+    sectionOf(contact) !== "local";
 
   return (
     <Page
@@ -121,19 +150,33 @@ export function ContactList({ directory: { items, country, timeZone } }) {
         </>
       }
     >
-      {["saved", "removed"].includes(done) && (
-        <Notice tone="success">{t(`contacts.${done}`)}</Notice>
+      {search.get("done") === "saved" && (
+        <Notice tone="success">{t("contacts.saved")}</Notice>
+      )}
+      {removedId && (
+        <Notice tone="success" action={<RestoreButton id={removedId} />}>
+          {t(
+            items.some(({ id }) => id === removedId)
+              ? "contacts.restored"
+              : "contacts.removed",
+          )}
+        </Notice>
+      )}
+      {!findClaimsService(items) && (
+        <Notice tone="warning">{t("contacts.noClaimsService")}</Notice>
       )}
       <ErrorNotice error={move.error ?? exporting.error} ns="directory" />
       <SearchField label={t("contacts.search")} onSearch={setQuery} />
       {found.length === 0 && <Empty title={t("noMatch")} />}
-      {Object.entries(GROUPS).map(([group, name]) => {
-        const members = found.filter((contact) => contact.group === group);
+      {sections.map(([section, name]) => {
+        const members = found.filter(
+          (contact) => sectionOf(contact) === section,
+        );
         return (
           members.length > 0 && (
-            <Panel key={group} title={name[language]}>
+            <Panel key={section} title={name}>
               <ul className="directory-lines">
-                {members.map((contact, index) => (
+                {members.slice(0, SHOWN_AT_ONCE).map((contact, index) => (
                   <ContactLine
                     key={contact.id}
                     contact={contact}
@@ -145,6 +188,13 @@ export function ContactList({ directory: { items, country, timeZone } }) {
                   />
                 ))}
               </ul>
+              {members.length > SHOWN_AT_ONCE && (
+                <p className="muted">
+                  {t("contacts.more", {
+                    count: members.length - SHOWN_AT_ONCE,
+                  })}
+                </p>
+              )}
             </Panel>
           )
         );

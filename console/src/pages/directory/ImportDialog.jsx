@@ -1,8 +1,10 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { api, useAction } from "../../api/index.js";
 import {
   Button,
+  Checkbox,
   Chip,
   Dialog,
   ErrorNotice,
@@ -10,10 +12,12 @@ import {
   ImportProblems,
   Notice,
   Table,
+  Time,
 } from "../../parts/index.js";
 import { CONTACTS } from "./paths.js";
 
 const TONES = { added: "success", changed: "info", removed: "warning" };
+const MOST_LINES = 300;
 
 const linesOf = (plan) => [
   ...plan.removed.map(({ id, title }) => ({ id, title, kind: "removed" })),
@@ -36,6 +40,7 @@ const linesOf = (plan) => [
 function Plan({ plan, busy, onApply }) {
   const { t, i18n } = useTranslation("directory");
   const lines = linesOf(plan);
+  const [overwrite, setOverwrite] = useState(false);
   const columns = [
     {
       header: t("import.change"),
@@ -62,9 +67,33 @@ function Plan({ plan, busy, onApply }) {
       <Table
         label={t("import.changes")}
         columns={columns}
-        rows={lines}
+        rows={lines.slice(0, MOST_LINES)}
         empty={null}
       />
+      {lines.length > MOST_LINES && (
+        <p className="muted">
+          {t("import.more", { count: lines.length - MOST_LINES })}
+        </p>
+      )}
+      {plan.undoes.length > 0 && (
+        <Notice tone="error">
+          <strong>{t("import.undoes")}</strong>
+          <ul>
+            {plan.undoes
+              .slice(0, MOST_LINES)
+              .map(({ id, title, actor, at }) => (
+                <li key={id}>
+                  {title[i18n.language]} · {actor} · <Time value={at} />
+                </li>
+              ))}
+          </ul>
+          <Checkbox
+            label={t("import.overwrite")}
+            checked={overwrite}
+            onChange={() => setOverwrite(!overwrite)}
+          />
+        </Notice>
+      )}
       {plan.reordered && <Notice>{t("import.reordered")}</Notice>}
       {lines.length === 0 && !plan.reordered ? (
         <Notice>{t("import.same")}</Notice>
@@ -77,7 +106,12 @@ function Plan({ plan, busy, onApply }) {
               removed: plan.removed.length,
             })}
           </span>
-          <Button variant="primary" busy={busy} onClick={onApply}>
+          <Button
+            variant="primary"
+            busy={busy}
+            disabled={plan.undoes.length > 0 && !overwrite}
+            onClick={() => onApply(overwrite)}
+          >
             {t("import.apply")}
           </Button>
         </div>
@@ -93,10 +127,10 @@ export function ImportDialog({ onClose }) {
     api("POST", `${CONTACTS}/import/preview`, { body }),
   );
   const apply = useAction(
-    () =>
+    (overwrite) =>
       api("POST", `${CONTACTS}/import`, {
         body: preview.variables,
-        query: { version: preview.data.version },
+        query: { version: preview.data.version, overwrite },
       }),
     {
       refreshes: [CONTACTS],
@@ -135,7 +169,7 @@ export function ImportDialog({ onClose }) {
             <Plan
               plan={preview.data}
               busy={apply.isPending}
-              onApply={() => apply.mutate()}
+              onApply={apply.mutate}
             />
           )}
         </>

@@ -30,7 +30,7 @@ export function Preview({
   const week = schedule ? describeComingWeek(schedule, clock) : [];
 
   return (
-    <Panel title={t("preview.title")}>
+    <Panel title={t(contact.deskOnly ? "preview.deskOnly" : "preview.title")}>
       <Tabs
         label={t("preview.language")}
         options={LANGUAGES}
@@ -44,6 +44,7 @@ export function Preview({
       >
         <div>
           <h3>{contact.title[language] || "…"}</h3>
+          {contact.port && <p>{contact.port}</p>}
           <p className="muted">{contact.purpose[language]}</p>
           <OpenChip schedule={schedule} clock={clock} />
         </div>

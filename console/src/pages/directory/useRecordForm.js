@@ -1,9 +1,10 @@
 import { useEffect, useRef, useState } from "react";
-import { get, set, useForm, useWatch } from "react-hook-form";
+import { get, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useLocation } from "wouter";
 
 import { useDraftKey } from "../../api/index.js";
+import { checkedBy } from "../../parts/index.js";
 
 const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 const differing = (a, b) =>
@@ -43,12 +44,7 @@ export function useRecordForm({ subject, latest, toValues, check }) {
   const form = useForm({
     mode: "onTouched",
     defaultValues: draft?.values ?? toValues(base),
-    resolver(values) {
-      const errors = {};
-      for (const { field, message } of check(values))
-        set(errors, field, { type: "invalid", text: message });
-      return { values, errors };
-    },
+    resolver: checkedBy(check),
   });
   const values = useWatch({ control: form.control });
   const dirty = differing(toValues(base), values).length > 0;
@@ -68,7 +64,7 @@ export function useRecordForm({ subject, latest, toValues, check }) {
   }, [base, dirty, key, values]);
 
   const { errors } = form.formState;
-  const errorOf = (field) => get(errors, field)?.text?.[language];
+  const errorOf = (field) => get(errors, field)?.message?.[language];
   return {
     form,
     values,

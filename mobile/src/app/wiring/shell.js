@@ -3,7 +3,6 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import i18n, { deviceLanguage } from "~/i18n";
 import { navigate } from "~/navigation/ref";
 import { onLinkChange } from "~/network/connectivity";
-import { onChanceToSync } from "~/network/opportunities";
 import { onNotificationOpened } from "~/notifications/local";
 import { onWrite } from "~/storage/entries";
 import { useHealth } from "~/stores/health";

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 
 import Screen from "~/containers/Screen";
+import announce from "~/device/announce";
 import { refreshDirectory, useContacts } from "~/stores/directory";
 
 import Results from "./Results";
@@ -34,9 +34,11 @@ export default function Contacts() {
 
   useEffect(() => {
     if (!filter) return undefined;
-    const announce = () =>
-      AccessibilityInfo.announceForAccessibility(t("search.found", { count }));
-    const timer = setTimeout(announce, TYPING_PAUSE_MS);
+    const timer = setTimeout(
+      announce,
+      TYPING_PAUSE_MS,
+      t("search.found", { count }),
+    );
     return () => clearTimeout(timer);
   }, [filter, count, t]);
 
