@@ -161,7 +161,37 @@ test("an operator adds a contact with a schedule, moves it and removes it", asyn
   await button(desk, "Remove the contact").click();
   await expect(desk.getByText("The contact is removed.")).toBeVisible();
   expect(await published(standIn, "/contacts", "night-line")).toBeUndefined();
+  await button(desk, "Put it back").click();
+  await expect(desk.locator("main li").nth(1)).toContainText("Night line");
   await desk.context().close();
+});
+
+test("a local contact saved again after a lost answer is stored once, and its history shows the hours", async ({
+  page,
+  standIn,
+}) => {
+  await openConsole(page, standIn, { path: "/contacts/new" });
+  await field(page, "Kind").selectOption("towing");
+  await field(page, "Label, in English").fill("Made-up tug");
+  await field(page, "Phone").fill("Tél. : 01 99 00 45 45");
+  await field(page, "Position").fill("47°29,3' N 3°06' W");
+  await page.route("**/operator/contacts", async (route) => {
+    if (route.request().method() !== "POST") return route.continue();
+    await route.fetch();
+    return route.abort();
+  });
+  await button(page, "Save").click();
+  await expect(page.getByRole("alert")).toBeVisible();
+  await page.getByLabel("Show open or closed").check();
+  await button(page, "Save").click();
+  await page.getByRole("link", { name: "Made-up tug" }).click();
+  await expect(
+    page.getByText("Schedule: — → Monday to Friday, 09:00–18:00"),
+  ).toBeVisible();
+  const { items } = (await standIn.call("GET", "/contacts")).body;
+  expect(items.filter(({ label }) => label === "Made-up tug")).toMatchObject([
+    { lat: 47.48833, lon: -3.1 },
+  ]);
 });
 
 const twoEditors = async (browser, standIn, id) => [
@@ -271,6 +301,14 @@ test("an export is edited and imported back, and a rescue centre is corrected", 
 
   await desk.goto(`${standIn.url}/console/rescue-centres/fr-corsen`);
   await field(desk, "Nom").fill("CROSS Corsen (Plouarzel)");
+  const longitude = await field(desk, "Longitude").inputValue();
+  await field(desk, "Longitude").fill(longitude.replace("-", ""));
+  await button(desk, "Enregistrer").click();
+  await expect(desk.getByTestId("centre-confirm")).toContainText(
+    /W → .*E.*se déplace de 38\d/,
+  );
+  await button(desk, "Retour au formulaire").click();
+  await field(desk, "Longitude").fill(longitude);
   await button(desk, "Enregistrer").click();
   await expect(
     desk.getByRole("row", { name: /Plouarzel.*Corrigé/ }),

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { File } from "expo-file-system";
@@ -5,6 +6,7 @@ import { openURL } from "expo-linking";
 import { shareAsync } from "expo-sharing";
 
 import demo from "#core/insurer/demo.json";
+import centres from "#core/rescue/centres.json";
 import {
   OFF_BREST,
   gpsFix,
@@ -19,6 +21,7 @@ import {
 } from "#testing/phone";
 import { useAccount } from "~/stores/account";
 import { getDesk } from "~/stores/directory";
+import { getRescueCentres } from "~/stores/rescueCentres";
 
 const [desk, ...others] = demo.contacts;
 const answer = (phone, version) => ({
@@ -37,12 +40,17 @@ async function pressIn(id, testID) {
   await wait();
 }
 
+async function search(text) {
+  await type("contacts-search", text);
+  await wait(100);
+}
+
 /** Gives the list room for every row, as scrolling to its end would. */
 async function showAllRows() {
   const list = screen.getByTestId("contacts-list");
   fireEvent(list, "layout", { nativeEvent: { layout: { height: 5000 } } });
   fireEvent(list, "contentSizeChange", 320, 5000);
-  for (let batch = 0; batch < 6; batch++) await wait(100);
+  for (let batch = 0; batch < 8; batch++) await wait(100);
 }
 
 test("offline and signed out, the desk is on top and every action has a spoken label", async () => {
@@ -65,6 +73,7 @@ test("offline and signed out, the desk is on top and every action has a spoken l
 });
 
 test("a refresh changes the desk's number for good, and no bad answer undoes it", async () => {
+  server.on("GET /rescue-centres", () => ({ data: centres }));
   server.on("GET /contacts", () => ({
     data: NEWER,
     headers: { etag: 'W/"one"' },
@@ -87,7 +96,6 @@ test("a refresh changes the desk's number for good, and no bad answer undoes it"
     { data: { version: later, items: [] } },
     { data: { version: later, items: others } },
     { data: answer(null, later) },
-    { data: answer("+33199000000", "2027-01-04T00:00:00.000Z") },
   ]) {
     server.on("GET /contacts", () => response);
     await press("contacts-refresh");
@@ -104,28 +112,104 @@ test("a refresh changes the desk's number for good, and no bad answer undoes it"
   );
 });
 
-test("an answer older than the bundled copy is refused", async () => {
+test("after a restore or a wrong clock, the phone takes what the server has", async () => {
+  await launch({ path: "contacts" });
+  for (const [phone, year] of [
+    ["+33199000001", 2099],
+    ["+33199000002", 2025],
+  ]) {
+    server.on("GET /contacts", () => ({
+      data: answer(phone, `${year}-01-01T00:00:00.000Z`),
+    }));
+    await kill();
+    await launch({ path: "contacts" });
+    await wait(1100);
+    expect(getDesk().phone).toBe(phone);
+  }
+});
+
+test("checking for changes fetches the rescue centres too, and says so only if it did", async () => {
+  server.on("GET /contacts", () => ({ data: NEWER }));
+  server.on("GET /rescue-centres", () => ({ status: 500 }));
+  await launch({ path: "contacts" });
+  await showAllRows();
+  await press("contacts-refresh");
+  expect(screen.getByTestId("contacts-checked")).toHaveTextContent(
+    /^Could not check/,
+  );
+  const items = [{ ...centres.items[0], phone: "+33199000003" }];
+  server.on("GET /rescue-centres", () => ({ data: { ...centres, items } }));
+  await press("contacts-refresh");
+  expect(screen.getByTestId("contacts-checked")).toHaveTextContent(
+    /^Last checked/,
+  );
+  expect(getRescueCentres()).toEqual(items);
+});
+
+test("3,000 local contacts fit in Android's storage, and the nearest is first, offline", async () => {
+  const tug = demo.contacts.find(({ kind }) => kind === "towing");
+  const network = Array.from({ length: 3000 }, (_, index) => ({
+    ...tug,
+    id: `tug-${index}`,
+    lat: OFF_BREST.lat + (3000 - index) / 60,
+    lon: OFF_BREST.lon,
+  })).map((contact) => ({ ...contact, lat: Math.min(contact.lat, 80) }));
   server.on("GET /contacts", () => ({
-    data: answer("+33199000000", "2025-01-01T00:00:00.000Z"),
+    data: { ...NEWER, items: [desk, ...network] },
   }));
   await launch({ path: "contacts" });
-  await wait(400);
-  expect(server.received("GET /contacts")).not.toHaveLength(0);
-  expect(getDesk().phone).toBe("+33199001234");
+  await wait(1100);
+  await kill();
+  expect(
+    (await AsyncStorage.getItem("marine-assistance/directory")).length,
+  ).toBeLessThan(200_000);
+
+  await setOnline(false);
+  await launch({ path: "contacts" });
+  await gpsFix(OFF_BREST);
+  await press("contacts-situation-tow");
+  expect(shownIds().slice(0, 3)).toEqual([
+    "assistance-desk",
+    "tug-2999",
+    "tug-2998",
+  ]);
+  expect(row("tug-2999").getByTestId("contact-place")).toHaveTextContent(
+    /^1\.0\d\sNM · Brest/,
+  );
+  await wait(60_000);
+  expect(screen.getByTestId("contacts-local-doubt")).toHaveTextContent(
+    /Last known position/,
+  );
+});
+
+test("words of danger lead to Distress, and a rescue centre never stands in for the desk", async () => {
+  await launch({ path: "contacts" });
+  const order = () =>
+    screen
+      .getAllByTestId(/^contact-(row|centre)-|^contacts-(danger|call-desk)$/)
+      .map(({ props }) => props.testID);
+  await search("cape town");
+  expect(order()[0]).toBe("contacts-call-desk");
+  await search("pane");
+  expect(order()[0]).toBe("contact-row-assistance-desk");
+  await search("médecin");
+  expect(order()[0]).toBe("contacts-danger");
+  await press("contacts-danger");
+  expect(screen.getByTestId("distress-call-short")).toBeOnTheScreen();
 });
 
 test("search and shortcuts narrow the list, and a dead end offers the desk", async () => {
   await launch({ path: "contacts" });
   await press("contacts-situation-theft");
   expect(shownIds()).toEqual(["claims-service", "theft-line"]);
-  await type("contacts-search", "ATESTATION");
+  await search("ATESTATION");
   expect(shownIds()[0]).toBe("certificates");
-  await type("contacts-search", "etel");
+  await search("etel");
   expect(screen.getByTestId("contact-centre-fr-etel")).toBeOnTheScreen();
-  await type("contacts-search", "196");
+  await search("196");
   await pressIn("sea-rescue", "contact-call");
   expect(openURL).toHaveBeenLastCalledWith("tel:196");
-  await type("contacts-search", "xylophone");
+  await search("xylophone");
   await press("contacts-call-desk");
   expect(openURL).toHaveBeenLastCalledWith("tel:+33199001234");
 });
