@@ -17,16 +17,20 @@ export const isUnderWay = (speedMs) =>
 export const validCourse = (fix) =>
   isUnderWay(fix?.speedMs) ? fix.courseDeg : null;
 
-/** `9.7 kn` */
-export function formatSpeed(
+/** `0.2 kn`: a speed averaged over minutes, which means something however low it is. */
+export function formatDrift(
   speedMs,
   { speedUnit = "kn", language = "en" } = {},
 ) {
-  if (speedMs == null) return UNKNOWN;
   const unit = SPEED_UNITS[speedUnit];
-  const value = isUnderWay(speedMs) ? speedMs * unit.perMs : 0;
-  return `${formatDecimal(value, 1, language)} ${unit[language]}`;
+  return `${formatDecimal(speedMs * unit.perMs, 1, language)} ${unit[language]}`;
 }
+
+/** `9.7 kn`, and zero while the boat is not under way. */
+export const formatSpeed = (speedMs, options) =>
+  speedMs == null
+    ? UNKNOWN
+    : formatDrift(isUnderWay(speedMs) ? speedMs : 0, options);
 
 /** `090°` */
 export const formatBearing = (degrees) =>

@@ -1,11 +1,6 @@
-import { distanceM, METRES_PER_NM } from "../geo.js";
-import { centreInCharge, isInlandFrance } from "./sectors.js";
-
-const FRENCH_COUNTRIES = ["FR", "MQ", "RE", "PF", "NC"];
-const FRENCH_NUMBER = { number: "196", country: "FR" };
-const MOBILE_NUMBER = { number: "112", country: null };
-// Further than this, the phone is not on that country's network.
-const SAME_COUNTRY_WITHIN_M = 500 * METRES_PER_NM;
+import { distanceM } from "../geo.js";
+import { centreInCharge } from "./sectors.js";
+import { numberToDial } from "./shortNumbers.js";
 
 /**
  * Centres by distance from `point`, each with `distanceM` and `inCharge`.
@@ -25,33 +20,12 @@ export function rankCentres(centres, point) {
 export const shortlist = (ranked, count) =>
   ranked.filter((centre, index) => index < count || centre.inCharge);
 
-function localNumber(ranked, point) {
-  if (!point) return FRENCH_NUMBER;
-  const inCharge = ranked.find((centre) => centre.inCharge);
-  if (!inCharge && isInlandFrance(point)) return FRENCH_NUMBER;
-  // Outside the French sectors, a French centre may be the nearest (off Sanremo) but not the local one.
-  const local =
-    inCharge ??
-    ranked.find(({ country }) => !FRENCH_COUNTRIES.includes(country));
-  if (
-    !local?.shortNumber ||
-    (!inCharge && local.distanceM > SAME_COUNTRY_WITHIN_M)
-  )
-    return MOBILE_NUMBER;
-  if (local.shortNumber === FRENCH_NUMBER.number) return FRENCH_NUMBER;
-  return { number: local.shortNumber, country: local.country };
-}
-
-/**
- * The short numbers to offer, the local one first, as `{ number, country }`.
- * They depend on the phone's network, so 112 and 196 are always among them.
- */
-export function shortNumbers(ranked, point) {
-  const local = localNumber(ranked, point);
-  return [
-    local,
-    ...[MOBILE_NUMBER, FRENCH_NUMBER].filter(
-      ({ number }) => number !== local.number,
-    ),
-  ];
+/** The one centre to offer first: that in charge, else the nearest of the boat's `country`, else the nearest. It can be dialled. */
+export function firstCentre(ranked, country) {
+  const callable = ranked.filter((centre) => numberToDial(centre, country));
+  return (
+    callable.find((centre) => centre.inCharge) ??
+    callable.find((centre) => centre.country === country) ??
+    callable[0]
+  );
 }

@@ -4,9 +4,9 @@ import { test } from "node:test";
 
 import { isInside } from "../geo.js";
 import centres from "./centres.json" with { type: "json" };
-import { maydayScript } from "./mayday.js";
-import { rankCentres, shortlist, shortNumbers } from "./ranking.js";
+import { firstCentre, rankCentres, shortlist } from "./ranking.js";
 import { centreInCharge } from "./sectors.js";
+import { networkCountry, numberToDial, shortNumbers } from "./shortNumbers.js";
 
 const REFERENCE = new URL(
   "../../../shared/rescue/french-sar-regions.geojson",
@@ -25,7 +25,18 @@ const PLACES = [
   ["Banyuls", 42.49, 3.2, "fr-la-garde", "196"],
   ["Ajaccio", 41.87, 8.65, "fr-la-garde", "196"],
   ["Cayenne", 5.1, -52.3, "mq-antilles-guyane", "196"],
-  ["Saint-Martin", 18.1, -63.15, "mq-antilles-guyane", "196"],
+  ["Les Saintes", 15.87, -61.6, "mq-antilles-guyane", "196"],
+  ["Saint-Martin, by Anguilla", 18.1, -63.15, "mq-antilles-guyane", "112"],
+  ["Dominica", 15.3, -61.42, "mq-antilles-guyane", "112"],
+  ["St Lucia", 14.05, -61, null, "112"],
+  ["Hendaye, by Spain", 43.4, -1.77, "fr-etel", "112"],
+  ["Biscay", 46, -5, "fr-etel", "196"],
+  ["Venice", 45.4, 12.45, null, "1530"],
+  ["Rimini", 44.1, 12.65, null, "1530"],
+  ["Porto", 41.14, -8.75, null, "112"],
+  ["Tangier", 35.82, -5.8, null, "112"],
+  ["Bodrum", 37.02, 27.42, null, "112"],
+  ["Évian", 46.405, 6.59, null, "196"],
   ["Réunion", -21.1, 55.1, "re-sud-ocean-indien", "196"],
   ["Mayotte", -12.8, 45.35, "re-sud-ocean-indien", "196"],
   ["Moorea", -17.45, -149.8, "pf-tahiti", "16"],
@@ -43,7 +54,9 @@ for (const [place, lat, lon, inCharge, number] of PLACES) {
   test(`${place}: ${inCharge ?? "no sector"}, and ${number} leads`, () => {
     const point = { lat, lon };
     const ranked = rankCentres(centres.items, point);
-    const numbers = shortNumbers(ranked, point).map((short) => short.number);
+    const numbers = shortNumbers(ranked, networkCountry(point)).map(
+      (short) => short.number,
+    );
     assert.equal(
       shortlist(ranked, 1).find((centre) => centre.inCharge)?.id ?? null,
       inCharge,
@@ -57,13 +70,33 @@ test("the nearest centre is first even where another is in charge", () => {
   assert.deepEqual([first.id, first.inCharge], ["je-jersey", false]);
 });
 
+test("a position that may be across a border, or anywhere, gives no foreign number", () => {
+  const [sanremo, brest] = [
+    { lat: 43.78, lon: 7.8 },
+    { lat: 48.3, lon: -4.6 },
+  ];
+  assert.equal(networkCountry(sanremo, 30_000), null);
+  assert.equal(networkCountry(sanremo, Infinity), null);
+  assert.equal(networkCountry(brest, Infinity), "FR");
+});
+
+test("a centre with only a short number is dialled from its own country alone", () => {
+  const venice = rankCentres(centres.items, { lat: 45.4, lon: 12.45 });
+  const [rijeka] = venice;
+  assert.deepEqual(
+    ["IT", "HR", null].map((country) => numberToDial(rijeka, country)),
+    [null, "195", null],
+  );
+  assert.equal(firstCentre(venice, "IT").id, "it-roma");
+});
+
 test("with no position the list keeps its order and 196 leads", () => {
   const ranked = rankCentres(centres.items, null);
   assert.deepEqual(
     ranked.map(({ id }) => id),
     centres.items.map(({ id }) => id),
   );
-  assert.equal(shortNumbers(ranked, null)[0].number, "196");
+  assert.equal(shortNumbers(ranked, networkCountry(null))[0].number, "196");
 });
 
 test(
@@ -95,27 +128,3 @@ test(
     }
   },
 );
-
-test("the MAYDAY script is filled in, and brackets what it does not know", () => {
-  const fix = {
-    lat: 48.358333,
-    lon: -4.7875,
-    timestamp: "2027-01-06T14:03:22Z",
-  };
-  const boat = { name: "Morgane", mmsi: "227000000", persons: 3 };
-  assert.deepEqual(maydayScript({ language: "en", fix, boat }).slice(0, 4), [
-    "MAYDAY, MAYDAY, MAYDAY",
-    "THIS IS Morgane, Morgane, Morgane",
-    "MAYDAY Morgane, MMSI 227000000",
-    "My position is 48° 21.500' N 004° 47.250' W at 14:03 UTC",
-  ]);
-  assert.match(
-    maydayScript({ language: "fr", fix: null }).join("\n"),
-    /ICI \[nom du bateau].*position est \[.*À VOUS$/s,
-  );
-  const casualty = { lat: 48, lon: -5, time: "2027-01-06T13:58:00Z" };
-  assert.equal(
-    maydayScript({ language: "en", fix, casualty })[3],
-    "MAN OVERBOARD in position 48° 00.000' N 005° 00.000' W at 13:58 UTC",
-  );
-});

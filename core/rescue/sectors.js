@@ -50,12 +50,6 @@ const SECTORS = [
   ["nc-noumea", [[158, -17.5], [166, -17.5], [169, -21], [169, -24.5], [158, -24.5]]],
 ];
 
-// prettier-ignore
-const INLAND_FRANCE = [BELGIAN_BORDER, [4.2, 49.95], [8.1, 49], [7.5, 47.6], [6, 46.3], [7, 45.9], [6.7, 45.1], MENTON,
-  [4.5, 43.6], CERBERE, BIDASSOA, [-1.2, 47.2], BEHIND_PENMARCH, MONT_SAINT_MICHEL, ANTIFER];
-
 /** The id of the centre in charge at a point, or null outside the sectors. */
 export const centreInCharge = (point) =>
   SECTORS.find(([, ring]) => isInside(point, ring))?.[0] ?? null;
-
-export const isInlandFrance = (point) => isInside(point, INLAND_FRANCE);

@@ -1,6 +1,5 @@
 // What the watch says at one moment. The phone shows it, and in a case sends it to the desk.
-import { formatDecimal } from "../format/number.js";
-import { formatBearing, formatMetres, SPEED_UNITS } from "../format/units.js";
+import { formatBearing, formatDrift, formatMetres } from "../format/units.js";
 
 const orNull = (minimum, maximum) => ({
   type: ["number", "null"],
@@ -97,8 +96,6 @@ export function watchWords(report, { language = "en", speedUnit = "kn" } = {}) {
     return { title, detail };
   }
   if (driftMs == null) return { title, detail: null };
-  // An averaged drift means something below the 0.3 kn at which the speed reads zero.
-  const unit = SPEED_UNITS[speedUnit];
-  const speed = `${formatDecimal(driftMs * unit.perMs, 1, language)} ${unit[language]}`;
+  const speed = formatDrift(driftMs, { language, speedUnit });
   return { title, detail: phrases.drift(speed, formatBearing(setDeg)) };
 }

@@ -1,48 +1,42 @@
 import { useTranslation } from "react-i18next";
 
-import {
-  formatAccuracy,
-  formatAge,
-  formatCourse,
-  formatSpeed,
-  formatUtc,
-} from "#core/format/index.js";
+import { formatCourse, formatSpeed, formatUtc } from "#core/format/index.js";
 import Card, { CARD_INSET } from "~/components/Card";
 import PositionReadout from "~/components/PositionReadout";
 import Text from "~/components/Text";
 import useContentWidth from "~/hooks/useContentWidth";
-import useWhileFocused from "~/hooks/useWhileFocused";
-import { usePosition } from "~/stores/position";
+import useTrust from "~/hooks/useTrust";
 
-/** The boat's live position as it is read out over the phone or the radio, with its time, accuracy and motion. */
-export default function BoatPosition({ testID }) {
+const TIGHT = { gap: 2, paddingVertical: 8 };
+
+/** The boat's position as it is read out over the phone or the radio. `named` tells it from another position beside it. */
+export default function BoatPosition({ testID, named }) {
   const { t, i18n } = useTranslation("map");
-  const { fix, ageMs, stale } = useWhileFocused(usePosition);
+  const { fix, trust, words } = useTrust();
   const width = useContentWidth() - CARD_INSET;
-  const options = { language: i18n.language };
+  const tone = fix && !trust.sure ? "warning" : undefined;
+  const heading = [
+    named ? t("readout.boat", words) : words.title,
+    fix && !trust.obsolete && formatUtc(fix.timestamp),
+    trust.sure && words.error,
+  ];
   return (
-    <Card tone={stale ? "warning" : undefined}>
-      <Text
-        testID={`${testID}-age`}
-        variant="label"
-        tone={stale ? "warning" : undefined}
-        muted
-      >
-        {stale
-          ? t("readout.old", { age: formatAge(ageMs, options) })
-          : t("readout.live")}
+    <Card tone={tone} style={TIGHT}>
+      <Text testID={`${testID}-age`} variant="label" tone={tone} muted>
+        {heading.filter(Boolean).join(" · ")}
       </Text>
       <PositionReadout
         testID={testID}
         point={fix}
+        doubt={words.doubt}
         width={width}
-        muted={stale}
+        size={fix ? undefined : 18}
+        tone={tone}
       />
-      {fix && (
-        <Text testID={`${testID}-details`} variant="small" weight="semibold">
-          {`${formatUtc(fix.timestamp)} · ${formatAccuracy(fix.accuracyM, options)}\n`}
+      {fix && !trust.old && (
+        <Text testID={`${testID}-details`} variant="small" muted>
           {t("readout.motion", {
-            speed: formatSpeed(fix.speedMs, options),
+            speed: formatSpeed(fix.speedMs, { language: i18n.language }),
             course: formatCourse(fix),
           })}
         </Text>

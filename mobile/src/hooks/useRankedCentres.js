@@ -1,20 +1,15 @@
 import { useMemo } from "react";
 
-import { OBSOLETE_AFTER_MS } from "#core/position/pipeline.js";
 import { rankCentres } from "#core/rescue/ranking.js";
 import { usePosition } from "~/stores/position";
 import { useRescueCentres } from "~/stores/rescueCentres";
 
 import useWhileFocused from "./useWhileFocused";
 
-const selectAxis =
-  (axis) =>
-  ({ fix, ageMs }) =>
-    fix && ageMs <= OBSOLETE_AFTER_MS ? Number(fix[axis].toFixed(4)) : null;
-const selectLat = selectAxis("lat");
-const selectLon = selectAxis("lon");
+const selectLat = ({ fix }) => fix && Number(fix.lat.toFixed(4));
+const selectLon = ({ fix }) => fix && Number(fix.lon.toFixed(4));
 
-/** `{ ranked, point }`: the rescue centres by distance from the boat; with no recent fix, unsorted and a null point. */
+/** `{ ranked, point }`: the rescue centres by distance from the last known position; with none, unsorted and a null point. */
 export default function useRankedCentres() {
   const centres = useRescueCentres();
   const lat = useWhileFocused(usePosition, selectLat);

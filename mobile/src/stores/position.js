@@ -32,6 +32,8 @@ const aged = (fix, steady) => ({
   stale: isStale(fix, steady),
 });
 
+export const selectTrust = ({ fix, ageMs }) => trustOf(fix, { ageMs });
+
 /** The boat's position at this moment, outside a screen: `{ fix, trust }`. */
 export function readBoat() {
   const { fix } = usePosition.getState();

@@ -1,73 +1,55 @@
 import { useTranslation } from "react-i18next";
 
-import { formatAccuracy, formatAge, formatUtc } from "#core/format/index.js";
-import { markNumber } from "#core/mob/event.js";
-import { isPlaced } from "#core/mob/marks.js";
+import {
+  formatAccuracy,
+  formatPosition,
+  formatUtc,
+} from "#core/format/index.js";
+import { trustWords } from "#core/position/trustWords.js";
 import Card, { CARD_INSET } from "~/components/Card";
 import PositionReadout from "~/components/PositionReadout";
 import Text from "~/components/Text";
-import MobOffer from "~/containers/MobOffer";
-import TextMark from "~/containers/TextMark";
 import useContentWidth from "~/hooks/useContentWidth";
-import useGuidance from "~/hooks/useGuidance";
-import useMarkWords from "~/hooks/useMarkWords";
 
-/** Where and when the person went in, for the top of Distress. A drill never shows here. */
-export default function Casualty() {
-  const { t, i18n } = useTranslation("mob");
-  const width = useContentWidth() - CARD_INSET;
-  const words = useMarkWords();
-  const guidance = useGuidance();
-  if (!guidance || guidance.event.drill) return null;
+const TIGHT = { gap: 2, paddingVertical: 8 };
 
-  const {
-    event,
-    places: { mark, sighting },
-  } = guidance;
+/** Where the person in the water was last known to be, and when. */
+export default function Casualty({ casualty }) {
+  const { t, i18n } = useTranslation("distress", { keyPrefix: "casualty" });
   const options = { language: i18n.language };
-  const doubt = words.doubt(mark);
-  const when = t("casualty.when", {
-    time: formatUtc(mark.at),
-    age: formatAge(event.elapsedMs - mark.elapsedMs, options),
-  });
+  const width = useContentWidth() - CARD_INSET;
+  const { at, count, last, estimate, ended } = casualty;
+  const words = trustWords(last.trust, options);
+  const facts = [
+    t("when", { time: formatUtc(at) }),
+    last.seen && t("seen", { time: formatUtc(last.at) }),
+    last.trust.sure && words.error,
+  ];
   return (
-    <Card testID="distress-mob" tone="danger">
+    <Card testID="distress-mob" tone="danger" style={TIGHT}>
       <Text variant="heading" role="heading" aria-level={2} tone="danger">
-        {t("casualty.title")}
+        {t(count > 1 ? "titleMany" : "title", { count })}
       </Text>
-      <MobOffer event={event} testID="distress-offer" />
       <PositionReadout
         testID="distress-mob"
-        point={mark}
+        point={last}
+        doubt={words.caution}
         width={width}
+        size={last.trust.known ? 36 : 18}
         tone="danger"
       />
-      <Text testID="distress-mob-time" variant="strong">
-        {isPlaced(mark)
-          ? `${when} · ${formatAccuracy(mark.accuracyM, options)}`
-          : when}
+      <Text testID="distress-mob-time" variant="small" weight="semibold">
+        {facts.filter(Boolean).join(" · ")}
       </Text>
-      {doubt && (
-        <Text variant="small" weight="semibold" tone="warning">
-          {doubt}
+      {estimate && (
+        <Text testID="distress-mob-estimate" variant="small" weight="semibold">
+          {t("estimate", {
+            position: formatPosition(estimate, options),
+            error: formatAccuracy(estimate.radiusM, options),
+          })}
         </Text>
       )}
-      {sighting && (
-        <Text variant="small">
-          {t("casualty.lastSeen", { place: words.place(sighting) })}
-        </Text>
-      )}
-      {event.marks
-        .filter((other) => other !== mark)
-        .map((other) => (
-          <Text key={other.id} variant="small">
-            {t("casualty.otherMark", {
-              number: markNumber(event, other.id),
-              place: words.place(other),
-            })}
-          </Text>
-        ))}
-      <TextMark mark={mark} testID="distress-text-contacts" />
+      {ended && <Text variant="small">{t("ended")}</Text>}
     </Card>
   );
 }

@@ -6,20 +6,34 @@ import Button from "~/components/Button";
 import Notice from "~/components/Notice";
 import Section from "~/components/Section";
 import CentreRow from "~/containers/CentreRow";
+import { usePosition } from "~/stores/position";
 
-const FIRST_SHOWN = 6;
+const NEAREST_SHOWN = 4;
+// With no position, the first six are the centres of mainland France and Corsica.
+const UNSORTED_SHOWN = 6;
 const MORE = 20;
 
-export default function Centres({ ranked, sorted }) {
-  const { t } = useTranslation("distress");
-  const [count, setCount] = useState(FIRST_SHOWN);
+/** The centres by distance, with the far ones folded away. */
+export default function Centres({ ranked }) {
+  const { t } = useTranslation("distress", { keyPrefix: "centres" });
+  const sorted = usePosition(({ fix }) => fix !== null);
+  const stale = usePosition((state) => state.stale);
+  const [added, setAdded] = useState(0);
+  const count = (sorted ? NEAREST_SHOWN : UNSORTED_SHOWN) + added;
   return (
-    <Section title={t(sorted ? "centres.nearest" : "centres.title")}>
+    <Section title={t(sorted ? "nearest" : "title")}>
       {!sorted && (
         <Notice
           testID="distress-unsorted"
           tone="warning"
-          message={t("centres.unsorted")}
+          message={t("unsorted")}
+        />
+      )}
+      {stale && (
+        <Notice
+          testID="distress-from-old"
+          tone="warning"
+          message={t("fromOld")}
         />
       )}
       {shortlist(ranked, count).map((centre) => (
@@ -29,8 +43,8 @@ export default function Centres({ ranked, sorted }) {
         <Button
           testID="distress-more"
           outlined
-          label={t("centres.more")}
-          onPress={() => setCount(count + MORE)}
+          label={t("more")}
+          onPress={() => setAdded(added + MORE)}
         />
       )}
     </Section>

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { openURL } from "expo-linking";
 
@@ -29,6 +30,7 @@ const renamed = (version) => ({
   })),
 });
 const firstCentre = () => screen.getAllByTestId("distress-centre")[0];
+const script = () => screen.getByTestId("distress-mayday");
 
 async function openAt(fix, settings) {
   await launch({ path: "distress", settings });
@@ -41,8 +43,9 @@ test("the position is read out in degrees and minutes, whatever the settings", a
   expect(screen.getByTestId("distress-lon")).toHaveTextContent(
     "004° 47.250' W",
   );
-  expect(screen.getByTestId("distress-lat-spoken")).toHaveTextContent(
-    /^four eight degrees/,
+  await press("distress-say");
+  expect(screen.getByTestId("script-digits")).toHaveTextContent(
+    /four eight degrees/,
   );
   await press("distress-script-fr");
   expect(screen.getByTestId("distress-mayday")).toHaveTextContent(
@@ -56,14 +59,31 @@ test("the position is read out in degrees and minutes, whatever the settings", a
 test("off Saint-Malo, Jersey is nearest, Corsen is in charge and 196 leads", async () => {
   await openAt({ lat: 48.7, lon: -2.05 });
   expect(firstCentre()).toHaveTextContent(/^Jersey/);
-  expect(
-    screen
-      .getAllByTestId("distress-centre")
-      .some((row) => row.findAllByProps({ label: "In charge here" }).length),
-  ).toBe(true);
-  expect(screen.getByTestId("distress-call-short")).toHaveTextContent(
-    /Call 196/,
+  expect(screen.getByTestId("distress-in-charge")).toHaveTextContent(
+    /^CROSS Corsen.*In charge here/,
   );
+  expect(screen.getByTestId("distress-call-short")).toHaveTextContent(
+    /196France/,
+  );
+});
+
+test("off Venice, Italy's number leads and Rijeka's row dials nothing", async () => {
+  await openAt({ lat: 45.4, lon: 12.45 });
+  expect(firstCentre()).toHaveTextContent(/^MRCC Rijeka/);
+  expect(within(firstCentre()).queryByTestId("centre-call")).toBeNull();
+  await press("distress-call-short");
+  expect(openURL).toHaveBeenCalledWith("tel:1530");
+});
+
+test("the script's digits stay still while they are read out, and PAN-PAN is a tap away", async () => {
+  await openAt(OFF_BREST);
+  await press("distress-say");
+  await gpsFix({ ...OFF_BREST, lat: OFF_BREST.lat + 0.0002 });
+  expect(script()).toHaveTextContent(/48° 21.500' N/);
+  await wait(60_000);
+  await gpsFix({ ...OFF_BREST, lat: OFF_BREST.lat + 0.001 });
+  await press("script-kind-panpan");
+  expect(script()).toHaveTextContent(/^PAN-PAN.*48° 21.560' N/);
 });
 
 test("when the dialer will not open, the number is shown to copy", async () => {
@@ -123,9 +143,6 @@ test.each([
   );
   await openAt(OFF_BREST);
   expect(firstCentre()).toHaveTextContent(/^CROSS Corsen/);
-  expect(
-    await AsyncStorage.getItem(`${STORAGE_KEYS.settings}.unreadable`),
-  ).toBe(text);
 });
 
 test("a crash leaves MOB, Help and the short numbers, and can be retried", async () => {
@@ -144,19 +161,25 @@ test("a crash leaves MOB, Help and the short numbers, and can be retried", async
   logged.mockRestore();
 });
 
-test("an old position is read out as old, and a last voyage's is not used at all", async () => {
-  await openAt(OFF_BREST);
-  await wait(20_000);
-  expect(screen.getByTestId("distress-mayday")).toHaveTextContent(
-    /My last known position, 2\d s ago, was 48° 21.500' N/,
+test("a rough position is shown and read out as approximate", async () => {
+  await openAt({ ...OFF_BREST, accuracy: 3000 });
+  expect(screen.getByTestId("distress-doubt")).toHaveTextContent(
+    "may be 3.0 km out",
   );
+  await press("distress-say");
+  expect(script()).toHaveTextContent(/My approximate position is 48°/);
+});
 
+test("a position 65 minutes old is given with its age, and still sorts the list", async () => {
+  await openAt(OFF_BREST);
   await kill();
-  jest.setSystemTime(Date.now() + 30 * 86_400_000);
+  jest.setSystemTime(Date.now() + 65 * 60_000);
   await launch({ path: "distress" });
-  expect(screen.getByTestId("distress-age")).toHaveTextContent(/30 d old/);
-  expect(screen.getByTestId("distress-mayday")).toHaveTextContent(
-    /My position is \[/,
+  expect(screen.getByTestId("distress-doubt")).toHaveTextContent(/65 min old/);
+  expect(firstCentre()).toHaveTextContent(/^CROSS Corsen/);
+  expect(screen.getByTestId("distress-from-old")).toBeOnTheScreen();
+  await press("distress-say");
+  expect(script()).toHaveTextContent(
+    /My last known position is 48° 21.500' N .* at 14:03 UTC, 65 min old/,
   );
-  expect(screen.getByTestId("distress-unsorted")).toBeOnTheScreen();
 });

@@ -1,53 +1,93 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
-import { shortNumbers } from "#core/rescue/ranking.js";
-import Button from "~/components/Button";
-import Notice from "~/components/Notice";
+import { firstCentre } from "#core/rescue/ranking.js";
+import { shortNumbers } from "#core/rescue/shortNumbers.js";
+import Row from "~/components/Row";
 import BoatPosition from "~/containers/BoatPosition";
-import Casualty from "./Casualty";
+import CentreRow from "~/containers/CentreRow";
 import PositionNotice from "~/containers/PositionNotice";
 import Screen from "~/containers/Screen";
+import TextMark from "~/containers/TextMark";
+import useGoTo from "~/hooks/useGoTo";
+import useMobCasualty from "~/hooks/useMobCasualty";
+import usePositionCountry from "~/hooks/usePositionCountry";
 import useRankedCentres from "~/hooks/useRankedCentres";
 import { call } from "~/stores/outgoing";
+import { SPACE, useAppTheme } from "~/theme";
 
+import CallButton from "./CallButton";
+import Casualty from "./Casualty";
 import Centres from "./Centres";
-import Mayday from "./Mayday";
-import ShortNumbers from "./ShortNumbers";
+import Tile from "./Tile";
 
-export default function Distress() {
+/** The first view has the position, the radio, the number to call and one centre. The rest lies below. */
+export default function Distress({ route }) {
   const { t } = useTranslation("distress");
+  const { largeText } = useAppTheme();
+  const goTo = useGoTo();
+  const eventId = route.params?.eventId;
+  const casualty = useMobCasualty(eventId);
   const { ranked, point } = useRankedCentres();
-  const numbers = shortNumbers(ranked, point);
-  const { number } = numbers[0];
+  const country = usePositionCountry();
+  const [leading, ...others] = shortNumbers(ranked, country);
+  const centre = point && firstCentre(ranked, country);
 
-  // The leading number stays under the thumb, wherever the page is scrolled.
-  const actions = (
-    <Button
-      testID="distress-call-bar"
-      size="bar"
-      tone="danger"
-      outlined
-      icon="phone"
-      label={t("call", { number })}
-      onPress={() => call(number)}
-    />
+  const boat = (
+    <>
+      <PositionNotice accessOnly={Boolean(point)} />
+      <BoatPosition testID="distress" named={Boolean(casualty)} />
+    </>
   );
   return (
-    <Screen actions={actions}>
-      <Casualty />
-      <PositionNotice />
-      <BoatPosition testID="distress" />
-      <Notice
-        testID="distress-vhf"
-        role={undefined}
-        tone="danger"
-        icon="radio-handheld"
-        title={t("vhf.title")}
-        message={t("vhf.message")}
-      />
-      <ShortNumbers numbers={numbers} />
-      <Mayday />
-      <Centres ranked={ranked} sorted={Boolean(point)} />
+    <Screen actions={<CallButton testID="distress-call-bar" />}>
+      {casualty ? <Casualty casualty={casualty} /> : boat}
+      <View style={largeText ? styles.stacked : styles.sideBySide}>
+        <Tile
+          testID="distress-say"
+          icon="radio-handheld"
+          title={t("vhf.title")}
+          caption={t("vhf.action")}
+          accessibilityHint={t("vhf.hint")}
+          onPress={() => goTo("Script", { eventId })}
+        />
+        <Tile
+          testID="distress-call-short"
+          icon="phone"
+          title={leading.number}
+          label={t("call", leading)}
+          caption={
+            leading.country && leading.number !== "112"
+              ? t(`countries.${leading.country}`, leading.country)
+              : t("short.mobile")
+          }
+          onPress={() => call(leading.number)}
+        />
+      </View>
+      {centre && (
+        <CentreRow testID="distress-in-charge" centre={centre} brief />
+      )}
+      {casualty && boat}
+      {casualty && (
+        <TextMark testID="distress-text-contacts" mark={casualty.last} />
+      )}
+      {others.map(({ number }) => (
+        <Row
+          key={number}
+          testID={`distress-call-${number}`}
+          icon="phone"
+          tone="danger"
+          title={t("call", { number })}
+          description={t(`short.${number}`)}
+          onPress={() => call(number)}
+        />
+      ))}
+      <Centres ranked={ranked} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: "row", gap: SPACE.s },
+  stacked: { gap: SPACE.s },
+});

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {
-  formatAccuracy,
   formatAge,
   formatCourse,
   formatLat,
@@ -14,8 +13,7 @@ import Figure from "~/components/Figure";
 import Text from "~/components/Text";
 import useContentWidth from "~/hooks/useContentWidth";
 import useFormat from "~/hooks/useFormat";
-import useWhileFocused from "~/hooks/useWhileFocused";
-import { usePosition } from "~/stores/position";
+import useTrust from "~/hooks/useTrust";
 import { SPACE, themedStyles, useAppTheme } from "~/theme";
 
 // Fixed samples keep the digits from changing size as the values change.
@@ -30,7 +28,7 @@ export default function Instruments() {
   const { largeText } = useAppTheme();
   const format = useFormat();
   const width = useContentWidth();
-  const { fix, ageMs, stale } = useWhileFocused(usePosition);
+  const { fix, trust, words } = useTrust();
 
   const speed = formatSpeed(fix?.speedMs, format);
   const lon = formatLon(fix?.lon, format);
@@ -38,13 +36,13 @@ export default function Instruments() {
     speed.length > WIDEST[format.speedUnit].length
       ? speed
       : WIDEST[format.speedUnit];
-  const look = { tone: stale ? "warning" : undefined };
+  const look = { tone: trust.old || trust.rough ? "warning" : undefined };
   const motion = {
     ...look,
     size: 48,
     fit: widest,
     width: width * SPEED_SHARE - SPACE.s,
-    style: stale && styles.old,
+    style: trust.old && styles.old,
   };
   const place = {
     ...look,
@@ -56,7 +54,7 @@ export default function Instruments() {
   return (
     <View
       testID="map-instruments"
-      style={[styles.panel, stale && styles.stale]}
+      style={[styles.panel, trust.old && styles.stale]}
     >
       <View style={[styles.line, { width }]}>
         <View accessible style={{ width: width * SPEED_SHARE }}>
@@ -96,7 +94,7 @@ export default function Instruments() {
             maxScale={1.6}
             {...look}
           >
-            {fix ? formatAge(ageMs, format) : UNKNOWN}
+            {fix ? formatAge(trust.ageMs, format) : UNKNOWN}
           </Text>
           {fix && (
             <Text
@@ -106,7 +104,7 @@ export default function Instruments() {
               maxScale={1.6}
               {...look}
             >
-              {formatAccuracy(fix.accuracyM, format)}
+              {words.error}
             </Text>
           )}
         </View>

@@ -30,13 +30,7 @@ export default function LiveChart() {
     // The figures matter more than the picture, and outlive it.
     <ErrorBoundary fallback={null}>
       <Chart overlays={overlays} hidden={!focused} onLongPress={setPoint} />
-      {point && (
-        <PointDialog
-          point={point}
-          boat={boat}
-          onDismiss={() => setPoint(null)}
-        />
-      )}
+      {point && <PointDialog point={point} onDismiss={() => setPoint(null)} />}
     </ErrorBoundary>
   );
 }

@@ -11,17 +11,20 @@ import Button from "~/components/Button";
 import Dialog from "~/components/Dialog";
 import useFormat from "~/hooks/useFormat";
 import useGoTo from "~/hooks/useGoTo";
+import useTrust from "~/hooks/useTrust";
 import { useAppTheme } from "~/theme";
 
 /** A long-pressed point of the chart. */
-export default function PointDialog({ point, boat, onDismiss }) {
+export default function PointDialog({ point, onDismiss }) {
   const { t } = useTranslation("map");
   const format = useFormat();
   const goTo = useGoTo();
   const { largeText } = useAppTheme();
+  const { fix: boat, trust, words } = useTrust();
   const fromBoat =
     boat &&
-    t("point.fromBoat", {
+    t(trust.sure ? "point.fromBoat" : "point.fromDoubtful", {
+      caution: words.caution,
       distance: formatDistance(distanceM(boat, point), format),
       bearing: formatBearing(bearingDeg(boat, point)),
     });
