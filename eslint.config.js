@@ -68,6 +68,28 @@ const NATIVE = {
   message: "Use it through a device-facing module.",
 };
 
+// Node and browsers have these, so tests pass, and then a phone throws.
+const NOT_IN_HERMES = "Hermes, the phones' JavaScript engine, lacks this.";
+const HERMES_RULES = {
+  "no-restricted-properties": [
+    "error",
+    ...[
+      { property: "toSorted" },
+      { object: "Object", property: "groupBy" },
+      { object: "Map", property: "groupBy" },
+      { object: "Array", property: "fromAsync" },
+    ].map((member) => ({ ...member, message: NOT_IN_HERMES })),
+  ],
+  "no-restricted-syntax": [
+    "error",
+    ...[
+      "Identifier[name='Iterator']",
+      // An iterator's own helpers, as in map.values().filter(…).
+      "MemberExpression[property.name=/^(map|filter|flatMap|reduce|toArray|forEach|some|every|find|take|drop)$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([object.callee.object.name='Object'])",
+    ].map((selector) => ({ selector, message: NOT_IN_HERMES })),
+  ],
+};
+
 export default defineConfig([
   globalIgnores([
     "**/dist/",
@@ -104,7 +126,7 @@ export default defineConfig([
   },
   {
     files: ["core/**/*.js"],
-    ignores: ["**/*.test.js"],
+    ignores: ["**/*.test.js", "core/insurer/files.js"],
     rules: {
       "import/no-nodejs-modules": "error",
       "no-restricted-imports": ["error", "react", "react-native"],
@@ -116,6 +138,11 @@ export default defineConfig([
         "fetch",
       ],
     },
+  },
+  {
+    files: ["{core,mobile/src}/**/*.js", "mobile/index.js"],
+    ignores: ["**/*.test.js"],
+    rules: HERMES_RULES,
   },
   {
     files: ["mobile/src/**/*.js"],
@@ -133,6 +160,7 @@ export default defineConfig([
       "{server,scripts,bench,e2e}/**",
       "*.js",
       "mobile/*.js",
+      "mobile/config/**",
       "**/*.test.js",
     ],
     languageOptions: { globals: globals.node },

@@ -13,5 +13,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",
-  use: { ...PHONE, launchOptions: launchOptions() },
+  use: {
+    ...PHONE,
+    launchOptions: launchOptions(),
+    // Each worker would download the whole app again. The offline tests allow them.
+    serviceWorkers: "block",
+  },
 });

@@ -1,34 +1,80 @@
-import { expect, test } from "./support/fixtures.js";
+import { expect, expectAccessible, test } from "./support/fixtures.js";
 
-const SECONDARY = /\/secondary-\w+\.js$/;
+test.use({ serviceWorkers: "allow" });
 
-test("a screen that no emergency needs opens offline, though it was never opened before", async ({
-  page,
-  phone,
-}) => {
-  const fetched = page.waitForEvent("requestfinished", (request) =>
-    SECONDARY.test(request.url()),
-  );
-  await phone.open("menu");
-  await fetched;
-  await page.context().setOffline(true);
-  await page.getByTestId("menu-advice").click();
-  await page.getByTestId("advice-first-steps").click();
-  await expect(page.getByTestId("article")).toBeVisible();
-});
+const keptOffline = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller);
 
-test("if those screens cannot be fetched, help still opens, and they come with a retry", async ({
+test("once loaded, the app starts offline, with its position, MOB, rescue numbers and advice", async ({
   page,
   phone,
   standIn,
 }) => {
-  standIn.fault({ path: SECONDARY, status: 503 });
-  await phone.open("advice");
-  await page.getByTestId("crash-distress").click();
-  await expect(page.getByTestId("distress-lat")).toHaveText(/48°/);
-  await page.getByTestId("header-back").last().click();
+  await phone.open();
+  await keptOffline(page);
+  const { installabilityErrors } = await phone.cdp.send(
+    "Page.getInstallabilityErrors",
+  );
+  // A test's browser is always private.
+  expect(
+    installabilityErrors.filter(({ errorId }) => errorId !== "in-incognito"),
+  ).toEqual([]);
 
-  standIn.clearFaults();
-  await page.getByTestId("crash-retry").click();
-  await expect(page.getByTestId("advice-first-steps")).toBeVisible();
+  await phone.cdp.send("Network.clearBrowserCache");
+  await page.context().setOffline(true);
+  await page.goto(`${standIn.url}/app/advice/first-steps`);
+  await expect(page.getByTestId("article")).toContainText("Count the crew");
+  await page.goto(`${standIn.url}/app/distress`);
+  await expect(page.getByTestId("distress-lat")).toHaveText(/48°/);
+  await expect(page.getByTestId("distress-call-short").first()).toBeVisible();
+  await page.getByTestId("mob-button").click();
+  await expect(page.getByTestId("mob-elapsed")).toBeVisible();
+});
+
+test("a new version waits while someone is in the water, and takes over at a quiet start", async ({
+  page,
+  phone,
+  standIn,
+}) => {
+  await phone.open();
+  await keptOffline(page);
+  await page.getByTestId("mob-button").click();
+  await expect(page.getByTestId("mob-elapsed")).toBeVisible();
+
+  standIn.app.insurer.appName = "Sea Friend";
+  await page.evaluate(async () => {
+    const registration = await navigator.serviceWorker.ready;
+    await registration.update();
+    while (!registration.waiting) await new Promise(requestAnimationFrame);
+  });
+  // Playwright's own scripts count as a touch, so the page is told that there was none.
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, "userActivation", {
+      value: { hasBeenActive: false },
+    }),
+  );
+  await page.reload();
+  await page.locator("link[rel=manifest]").waitFor({ state: "attached" });
+  await page.getByTestId("mob-end").click({ delay: 2300 });
+  await expect(page.getByTestId("mob-end")).toHaveCount(0);
+  expect(await page.locator("#insurer").textContent()).not.toMatch(/Friend/);
+
+  await page.goto(`${standIn.url}/app/`);
+  await expect(page.getByRole("heading", { level: 1 })).toHaveText(
+    "Sea Friend",
+  );
+});
+
+test("before its script has come, the page gives VHF 16 and the rescue numbers", async ({
+  page,
+  phone,
+  standIn,
+}) => {
+  standIn.fault({ path: /\.js$/, status: 503 });
+  await phone.open();
+  await expect(page.getByText("VHF 16")).toBeVisible();
+  await expect(page.getByRole("heading")).toHaveCSS("opacity", "1");
+  await expectAccessible(page);
+  await page.getByRole("link", { name: /196/ }).click();
+  await expect.poll(() => phone.links).toEqual(["tel:196"]);
 });

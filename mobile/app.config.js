@@ -1,7 +1,8 @@
+const { brandOf } = require("../core/insurer/brand.js");
 const readBuildSettings = require("./config/buildSettings");
+const writePictures = require("./config/pictures");
 const { version } = require("../package.json");
 
-const BLUE = "#0B4A8B";
 const texts = require("./config/permissions.en.json").ios;
 const font = (weight) =>
   `../node_modules/@expo-google-fonts/open-sans/${weight}/OpenSans_${weight}.ttf`;
@@ -9,38 +10,61 @@ const ICON_FONT =
   "../node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf";
 
 module.exports = () => {
-  const { demo, insurer, serverUrl, appId, googleMapsKey } = readBuildSettings(
-    process.env,
-  );
+  const settings = readBuildSettings(process.env);
+  const {
+    demo,
+    insurer,
+    advice,
+    serverUrl,
+    appId,
+    buildNumber,
+    googleMapsKey,
+  } = settings;
+  const brand = brandOf(insurer);
+  // The web app gets its name, pictures and profile from the server that serves it.
+  if (process.env.WEB_BASE_URL)
+    return {
+      name: brand.appName,
+      version,
+      web: { output: "single" },
+      experiments: { baseUrl: process.env.WEB_BASE_URL },
+    };
+
+  const pictures = writePictures(settings);
   return {
-    name: demo ? "Marine Assistance Demo" : "Marine Assistance",
+    name: demo ? `${brand.appName} Demo` : brand.appName,
     slug: "marine-assistance",
     version,
     scheme: "marineassistance",
     orientation: "portrait",
     userInterfaceStyle: "automatic",
-    icon: "./src/assets/icon.png",
+    icon: pictures.icon,
     locales: {
       en: "./config/permissions.en.json",
       fr: "./config/permissions.fr.json",
     },
     ios: {
       bundleIdentifier: appId,
+      buildNumber: String(buildNumber),
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       // Audio keeps the man-overboard guidance speaking with the screen off.
       infoPlist: {
         CFBundleAllowMixedLocalizations: true,
         UIBackgroundModes: ["audio"],
+        // The share sheet's "Save Image" ends an app that lacks this text.
+        NSPhotoLibraryAddUsageDescription:
+          texts.NSPhotoLibraryAddUsageDescription,
       },
     },
     android: {
       package: appId,
+      versionCode: buildNumber,
       allowBackup: false,
       adaptiveIcon: {
-        foregroundImage: "./src/assets/emblem.png",
-        monochromeImage: "./src/assets/silhouette.png",
-        backgroundColor: BLUE,
+        foregroundImage: pictures.masked,
+        monochromeImage: pictures.silhouette,
+        backgroundColor: brand.colour,
       },
       permissions: ["VIBRATE", "RECEIVE_BOOT_COMPLETED"],
       blockedPermissions: [
@@ -50,21 +74,21 @@ module.exports = () => {
         "WRITE_EXTERNAL_STORAGE",
       ].map((name) => `android.permission.${name}`),
     },
-    web: {
-      output: "single",
-      favicon: "./src/assets/icon.png",
-      themeColor: BLUE,
-    },
-    experiments: { baseUrl: process.env.WEB_BASE_URL },
     extra: {
       demo,
       insurer: JSON.stringify(insurer),
+      advice: JSON.stringify(advice),
+      logo: pictures.smallLogo,
       serverUrl,
       hasGoogleMapsKey: Boolean(googleMapsKey),
     },
     plugins: [
       // First in the list, so that it runs after the plugins whose additions it removes.
       "./config/withoutRemotePush",
+      "./config/withBackgroundLaunch",
+      ...(demo ? [] : ["./config/withReleaseSigning"]),
+      // Built with Xcode 27, an app without scenes is ended at launch.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
       [
         "expo-location",
         {
@@ -72,7 +96,8 @@ module.exports = () => {
             texts.NSLocationWhenInUseUsageDescription,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // Never asked for, but the library links CoreMotion, and App Store Connect then insists.
+          motionUsagePermission: texts.NSMotionUsageDescription,
           isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
           isAndroidBackgroundLocationEnabled: false,
@@ -106,7 +131,7 @@ module.exports = () => {
       ["expo-secure-store", { faceIDPermission: false }],
       [
         "expo-notifications",
-        { icon: "./src/assets/silhouette.png", color: BLUE },
+        { icon: pictures.silhouette, color: brand.light.fill },
       ],
       [
         "expo-font",
@@ -120,9 +145,9 @@ module.exports = () => {
       [
         "expo-splash-screen",
         {
-          image: "./src/assets/emblem.png",
+          image: pictures.splash,
           imageWidth: 240,
-          backgroundColor: "#06203D",
+          backgroundColor: brand.splash,
         },
       ],
       ["expo-localization", { supportedLocales: ["en", "fr"] }],

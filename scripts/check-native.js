@@ -1,8 +1,10 @@
 // Exports the Hermes bundles, generates the native projects as text, and checks what they ask of the phone.
 import assert from "node:assert/strict";
-import { readFileSync, rmSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
 import { join } from "node:path";
 
+import { realProfile } from "#core/insurer/testing.js";
 import { expo, ROOT } from "./support/run.js";
 import { filesIn } from "./support/setup.js";
 
@@ -10,6 +12,8 @@ const HERMES_MAGIC = "c61fbc03c103191f";
 const IOS_TEXTS = [
   "NSCameraUsageDescription",
   "NSLocationWhenInUseUsageDescription",
+  "NSMotionUsageDescription",
+  "NSPhotoLibraryAddUsageDescription",
   "NSPhotoLibraryUsageDescription",
 ];
 const IOS_BACKGROUND_MODES = ["audio", "fetch", "location", "processing"];
@@ -49,6 +53,13 @@ function checkIos() {
     assert.deepEqual(found(texts, /(\w+UsageDescription)/g), IOS_TEXTS);
   assert.notEqual(english, french);
   assert.doesNotMatch(String(read("mobile/ios", ".entitlements")), /<key>/);
+  assert.match(plist, /CFBundleDisplayName<\/key>\s*<string>Sea Friend</);
+  assert.match(plist, /CFBundleVersion<\/key>\s*<string>42</);
+  assert.match(plist, /<string>EXExpoAppSceneDelegate</);
+  assert.match(
+    String(read("mobile/ios", "/AppDelegate.swift")),
+    /ExpoReactNativeFactoryProvider.*connectedScenes\.isEmpty.*initializeReactHost/s,
+  );
 }
 
 function checkAndroid() {
@@ -61,36 +72,61 @@ function checkAndroid() {
     ANDROID_PERMISSIONS,
   );
   assert.match(manifest, /android:allowBackup="false"/);
+  const gradle = String(read("mobile/android", "app/build.gradle"));
+  assert.match(gradle, /versionCode 42\b/);
+  assert.match(gradle, /signingConfigs \{\s*upload \{/);
+  assert.match(gradle, /release \{[^}]*signingConfig signingConfigs\.upload/);
 }
 
-await expo([
-  "export",
-  "--platform",
-  "ios",
-  "--platform",
-  "android",
-  "--output-dir",
-  "dist/native",
-]);
-for (const platform of ["ios", "android"]) {
-  assert.equal(
-    read(`mobile/dist/native/_expo/static/js/${platform}`, ".hbc").toString(
-      "hex",
-      0,
-      8,
-    ),
-    HERMES_MAGIC,
+async function checkBundles() {
+  const platforms = ["ios", "android"];
+  await expo([
+    "export",
+    ...platforms.flatMap((platform) => ["--platform", platform]),
+    "--output-dir",
+    "dist/native",
+  ]);
+  for (const platform of platforms) {
+    const bundle = read(
+      `mobile/dist/native/_expo/static/js/${platform}`,
+      ".hbc",
+    );
+    assert.equal(bundle.toString("hex", 0, 8), HERMES_MAGIC);
+  }
+}
+
+/** Generates a release's projects, as an insurer would. */
+async function checkProjects() {
+  const folder = mkdtempSync(join(tmpdir(), "marine-assistance-profile-"));
+  const INSURER_FILE = join(folder, "insurer.json");
+  writeFileSync(
+    INSURER_FILE,
+    JSON.stringify({ ...realProfile(), appName: "Sea Friend" }),
   );
+  try {
+    await expo(["prebuild", "--no-install", "--clean"], {
+      env: {
+        DEMO_BUILD: "",
+        INSURER_FILE,
+        SERVER_URL: "https://insurer.localhost",
+        APP_ID: "com.example.seafriend",
+        BUILD_NUMBER: "42",
+      },
+    });
+    checkIos();
+    checkAndroid();
+  } finally {
+    for (const path of [
+      folder,
+      join(ROOT, "mobile/ios"),
+      join(ROOT, "mobile/android"),
+    ])
+      rmSync(path, { recursive: true, force: true });
+  }
 }
 
-try {
-  await expo(["prebuild", "--no-install", "--clean"]);
-  checkIos();
-  checkAndroid();
-} finally {
-  for (const platform of ["ios", "android"])
-    rmSync(join(ROOT, "mobile", platform), { recursive: true, force: true });
-}
+await checkProjects();
+await checkBundles();
 console.log(
   "Both Hermes bundles export, and the native configuration is as expected.",
 );

@@ -1,10 +1,9 @@
-import { readFileSync } from "node:fs";
 import { isIP } from "node:net";
 import { resolve } from "node:path";
-import demoProfile from "#core/insurer/demo.json" with { type: "json" };
+import { fileURLToPath } from "node:url";
 
 import { isEmail } from "#core/auth/schemas.js";
-import { checkProfile } from "#core/insurer/profile.js";
+import { readInsurer } from "#core/insurer/files.js";
 
 const text = (value) => value;
 
@@ -93,11 +92,6 @@ function named(name, read) {
   }
 }
 
-function readProfile(file, production) {
-  const profile = JSON.parse(new TextDecoder().decode(readFileSync(file)));
-  return checkProfile(profile, { allowDemo: !production });
-}
-
 /** Reads the settings from the environment. A wrong one throws an error that names it. */
 export function readConfig(env) {
   const config = {};
@@ -115,8 +109,12 @@ export function readConfig(env) {
       `${missing.join(" and ")} must be set when NODE_ENV is production`,
     );
 
-  const insurer = config.insurerFile
-    ? named("INSURER_FILE", () => readProfile(config.insurerFile, production))
-    : checkProfile(demoProfile, { allowDemo: true });
-  return { ...config, insurer, demo: insurer.demo === true };
+  const { insurer, logo, advice } = named("INSURER_FILE", () =>
+    readInsurer({
+      file: config.insurerFile,
+      coreFolder: fileURLToPath(new URL("../core", import.meta.url)),
+      allowDemo: !production,
+    }),
+  );
+  return { ...config, insurer, logo, advice, demo: insurer.demo };
 }

@@ -33,6 +33,11 @@ const profileSchema = {
   properties: {
     demo: { type: "boolean" },
     name: { type: "string", minLength: 1, maxLength: 80 },
+    appName: { type: "string", minLength: 1, maxLength: 30 },
+    colour: { type: "string" },
+    logo: { type: "string", minLength: 1 },
+    privacyUrl: { type: "string" },
+    advice: { type: "string", minLength: 1 },
     country: { type: "string" },
     timeZone: { type: "string", minLength: 1 },
     smsNumber: { type: "string" },
@@ -51,7 +56,7 @@ const profileSchema = {
   },
 };
 
-function refuse(field, reason) {
+export function refuse(field, reason) {
   throw new Error(`Insurer profile${field ? `, ${field}` : ""}: ${reason}`);
 }
 
@@ -111,6 +116,10 @@ export function checkProfile(input, { allowDemo = false } = {}) {
       "Give a time zone by its IANA name, such as Europe/Paris.",
     );
   }
+  if (!/^#[\da-f]{6}$/i.test(input.colour ?? "#000000"))
+    refuse("colour", "Give a colour as #rrggbb, such as #00695C.");
+  if ("privacyUrl" in input && !/^https?:\/\/[^\s/]\S*$/.test(input.privacyUrl))
+    refuse("privacyUrl", "Give the policy's whole address, from https://.");
 
   const rules = { country, timeZone, allowDemo };
   const profile = {

@@ -55,6 +55,8 @@ test("a short profile is filled in, with its numbers as they are dialled", () =>
 test("each mistake names its field", () => {
   for (const [change, expected] of [
     [(p) => delete p.name, /name: This is required/],
+    [(p) => (p.colour = "teal"), /colour: .*#rrggbb/],
+    [(p) => (p.privacyUrl = "www.insurer.localhost"), /privacyUrl: /],
     [(p) => (p.country = "France"), /country: /],
     [(p) => (p.timeZone = "Paris"), /timeZone: /],
     [(p) => (p.timezone = "Europe/Paris"), /timezone: There is no such field/],

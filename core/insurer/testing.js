@@ -12,4 +12,5 @@ export const realProfile = () => ({
   ),
   demo: false,
   name: "Test Insurance",
+  privacyUrl: "https://insurer.localhost/privacy",
 });

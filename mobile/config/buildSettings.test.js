@@ -50,3 +50,31 @@ test("a release refuses the demo profile, even unflagged, and plain HTTP", (t) =
 test("a demo refuses a real profile", (t) => {
   assert.throws(release(t, realProfile(), { DEMO_BUILD: "1" }), /INSURER_FILE/);
 });
+
+test("a release insists on the privacy link", (t) => {
+  const { privacyUrl: _, ...older } = realProfile();
+  assert.throws(release(t, older), /privacyUrl/);
+});
+
+test("a later build has a higher number, unless one is given", (t) => {
+  t.mock.timers.enable({ apis: ["Date"], now: Date.parse("2027-03-01") });
+  const read = release(t, realProfile());
+  const first = read().buildNumber;
+  t.mock.timers.tick(60_000);
+  assert.equal(read().buildNumber, first + 1);
+  assert.equal(
+    release(t, realProfile(), { BUILD_NUMBER: "7" })().buildNumber,
+    7,
+  );
+  assert.throws(
+    release(t, realProfile(), { BUILD_NUMBER: "1.2" }),
+    /BUILD_NUMBER/,
+  );
+});
+
+test("the web app, which shows its workspace's version, has the package's", () => {
+  assert.equal(
+    require("../package.json").version,
+    require("../../package.json").version,
+  );
+});

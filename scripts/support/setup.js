@@ -8,13 +8,15 @@ import {
 } from "node:fs";
 import { join, relative } from "node:path";
 
-import { expo, ROOT, run } from "./run.js";
+import { ROOT, run } from "./run.js";
 
 const SOURCES = {
   app: [
     "core",
     "mobile/src",
     "mobile/config",
+    "mobile/public",
+    "scripts/web",
     "mobile/index.js",
     "mobile/app.config.js",
     "mobile/babel.config.js",
@@ -73,10 +75,10 @@ export async function install() {
 const BUILDS = {
   app: {
     output: "mobile/dist/web",
-    make: () =>
-      expo(["export", "--platform", "web", "--output-dir", "dist/web"], {
-        env: { WEB_BASE_URL: "/app" },
-      }),
+    async make() {
+      const { buildWebApp } = await import("../web/build.js");
+      await buildWebApp();
+    },
   },
   console: {
     output: "console/dist",

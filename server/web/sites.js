@@ -1,10 +1,13 @@
+import { createHash } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { extname, join } from "node:path";
 import { fileURLToPath } from "node:url";
 import fastifyStatic from "@fastify/static";
-import { profileForBoaters } from "#core/insurer/profile.js";
-import { httpError } from "./errors.js";
+import { addCacheable } from "./cacheable.js";
+import { answerError, httpError } from "./errors.js";
 import { securePages } from "./headers.js";
+import { iconPng } from "./sites/icon.js";
+import { appPage, consolePage, webManifest } from "./sites/pages.js";
 
 const built = (path) =>
   fileURLToPath(new URL(`../../${path}`, import.meta.url));
@@ -12,6 +15,7 @@ const SITES = {
   app: built("mobile/dist/web"),
   console: built("console/dist"),
 };
+const PAGES = { app: appPage, console: consolePage };
 
 const ROUTE = {
   config: { access: "public", budget: "bulk" },
@@ -20,18 +24,69 @@ const ROUTE = {
 // Metro and Vite put a hash of the content in the name of each file in these folders.
 const FINGERPRINTED = /^(_expo\/static|assets)\//;
 
-async function page(root, insurer) {
-  const html = await readFile(join(root, "index.html"), "utf8").catch(() => {
+const isScreen = (path) => !extname(path) || path === "index.html";
+
+const readBuilt = (root, name) =>
+  readFile(join(root, name), "utf8").catch(() => {
     throw httpError(503, "These pages are not built. Run npm run build.");
   });
-  const json = JSON.stringify(
-    profileForBoaters(insurer, { inPage: true }),
-  ).replaceAll("<", "\\u003c");
-  const script = `<script type="application/json" id="insurer">${json}</script>`;
-  return html.replace("</head>", () => `${script}</head>`);
+
+/** A site's files. A path that names no file is a screen, and gets the page. */
+function addSite(app, name, root) {
+  async function sendPage(_request, reply) {
+    const template = await readBuilt(root, "index.html");
+    return reply
+      .code(200)
+      .header("cache-control", "no-cache")
+      .type("text/html; charset=utf-8")
+      .send(PAGES[name](template, app.config));
+  }
+
+  // The app's page holds the rescue numbers, so a client past its rate limit still gets there.
+  const evenPastLimit = (answer, isPage = () => true) => ({
+    ...ROUTE,
+    errorHandler: (error, request, reply) =>
+      error.statusCode === 429 && isPage(request)
+        ? answer(request, reply)
+        : answerError(error, request, reply),
+  });
+  const redirect = (_request, reply) => reply.redirect(`/${name}/`);
+  for (const url of name === "app" ? ["/", "/app"] : [`/${name}`])
+    app.get(url, evenPastLimit(redirect), redirect);
+
+  const options = evenPastLimit(sendPage, ({ params }) =>
+    isScreen(params["*"]),
+  );
+  app.get(`/${name}/*`, options, (request, reply) => {
+    const path = request.params["*"];
+    if (isScreen(path)) return sendPage(request, reply);
+    if (FINGERPRINTED.test(path))
+      reply.header("cache-control", "public, max-age=31536000, immutable");
+    return reply.sendFile(path, root);
+  });
 }
 
-/** Serves the web app and the console. A path that names no file is a screen, and gets the page. */
+/** What makes the app installable and keeps it offline. All of it depends on the profile. */
+function addInstallation(app, root) {
+  const { config } = app;
+  app.get("/app/icon.png", ROUTE, async (_request, reply) =>
+    reply.type("image/png").send(await iconPng(config, 512)),
+  );
+  app.get("/app/manifest.json", ROUTE, async () => webManifest(config));
+  // A browser renews its offline copy when this file changes, so it must change with the page.
+  app.get("/app/service-worker.js", ROUTE, async (_request, reply) => {
+    const revision = createHash("sha256")
+      .update(appPage(await readBuilt(root, "index.html"), config))
+      .update(config.logo ?? "")
+      .digest("hex");
+    const script = await readBuilt(root, "service-worker.js");
+    return reply
+      .type("text/javascript")
+      .send(script.replaceAll("PAGE_REVISION", revision));
+  });
+}
+
+/** Serves the web app and the console. */
 export default async function siteRoutes(app, { sites = SITES }) {
   await securePages(app);
   await app.register(fastifyStatic, {
@@ -39,24 +94,9 @@ export default async function siteRoutes(app, { sites = SITES }) {
     preCompressed: true,
     cacheControl: false,
   });
-
-  app.get("/", ROUTE, (_request, reply) => reply.redirect("/app/"));
-  for (const [name, root] of Object.entries(sites)) {
-    app.get(`/${name}`, ROUTE, (_request, reply) =>
-      reply.redirect(`/${name}/`),
-    );
-    app.get(`/${name}/*`, ROUTE, async ({ params: { "*": path } }, reply) => {
-      reply.header(
-        "cache-control",
-        FINGERPRINTED.test(path) && extname(path)
-          ? "public, max-age=31536000, immutable"
-          : "no-cache",
-      );
-      if (extname(path) && path !== "index.html")
-        return reply.sendFile(path, root);
-      return reply
-        .type("text/html; charset=utf-8")
-        .send(await page(root, app.insurer));
-    });
-  }
+  await addCacheable(app, (scope) => {
+    for (const [name, root] of Object.entries(sites))
+      addSite(scope, name, root);
+    addInstallation(scope, sites.app);
+  });
 }

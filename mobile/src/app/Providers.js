@@ -9,9 +9,11 @@ import {
   SafeAreaProvider,
 } from "react-native-safe-area-context";
 
+import { build } from "~/device/build";
+import reportError from "~/device/reportError";
 import linking from "~/navigation/linking";
 import { navigationRef, onNavigationReady } from "~/navigation/ref";
-import { noteFirstScreen } from "~/network/opportunities";
+import { noteFirstScreen } from "~/network/whenToSync";
 import { useSettings } from "~/stores/settings";
 import makeTheme from "~/theme/makeTheme";
 import useSystemFontScale from "~/theme/useSystemFontScale";
@@ -31,7 +33,10 @@ function useChosenTheme() {
   const system = useColorScheme() === "dark" ? "dark" : "day";
   const name = chosen === "auto" ? system : chosen;
   const fontScale = useSystemFontScale();
-  return useMemo(() => makeTheme(name, fontScale), [name, fontScale]);
+  return useMemo(
+    () => makeTheme(name, fontScale, build.brand),
+    [name, fontScale],
+  );
 }
 
 function onReady() {
@@ -45,7 +50,9 @@ export default function Providers({ children }) {
 
   useEffect(() => liftSplash(), []);
   useEffect(() => {
-    setBackgroundColorAsync(background).catch(() => {});
+    setBackgroundColorAsync(background).catch((error) =>
+      reportError("colouring the window", error),
+    );
   }, [background]);
 
   return (

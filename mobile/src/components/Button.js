@@ -1,84 +1,124 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
+import { Button as PaperButton } from "react-native-paper";
 
-import { BAR, RADIUS, SPACE, TOUCH, useAppTheme } from "~/theme";
+import {
+  BAR,
+  FONTS,
+  RADIUS,
+  sharedStyle,
+  SPACE,
+  TOUCH,
+  useAppTheme,
+} from "~/theme";
 
 import Icon from "./Icon";
-import Text from "./Text";
-import Touchable from "./Touchable";
+import oncePerTap from "./oncePerTap";
 
+const BORDER = 1.5;
 const SIZES = {
-  regular: { icon: 22, text: { size: 16 } },
-  large: { icon: 28, text: { size: 20, maxScale: 1.6 } },
+  regular: { iconSize: 22, fontSize: 16, maxScale: 2 },
+  large: { iconSize: 28, fontSize: 20, maxScale: 1.6 },
   // The bottom bar keeps its height, so that the MOB button never moves.
-  bar: { icon: 26, text: { size: 17, maxScale: 1.2, numberOfLines: 2 } },
-  tab: { icon: 26, text: { size: 13, maxScale: 1, numberOfLines: 1 } },
+  bar: { iconSize: 26, fontSize: 17, maxScale: 1.2, inBar: true },
+  tab: { iconSize: 26, fontSize: 13, maxScale: 1, inBar: true },
 };
 
-/** `size` is `regular`, `large`, or for the bottom bar `bar` and `tab` (icon above the label). */
+const labelLook = sharedStyle((color, fontSize) => ({
+  flexShrink: 1,
+  marginHorizontal: 0,
+  marginVertical: 0,
+  color,
+  fontFamily: FONTS.bold,
+  fontWeight: "normal",
+  fontSize,
+  lineHeight: Math.ceil(fontSize * 1.3),
+  letterSpacing: 0,
+}));
+
+/**
+ * Paper's button in our look. `size` is `regular`, `large`, or for the bottom bar `bar` and
+ * `tab` (icon above the label). A patch lets its label wrap.
+ */
 export default function Button({
   label,
+  "aria-label": spokenLabel = label,
+  accessibilityHint,
   icon,
   tone = "primary",
   outlined,
   size = "regular",
   busy,
   disabled,
+  onPress,
+  repeats,
+  urgent,
   style,
-  ...props
+  testID,
 }) {
-  const { colors, tones, largeText } = useAppTheme();
+  const { colors, tones, fontScale, largeText } = useAppTheme();
+  const { iconSize, fontSize, maxScale, inBar } = SIZES[size];
   const { fill, onFill, edge, text } = tones[tone];
   const color = outlined ? text : onFill;
   // Large words need the whole width. Those of the bar do not grow.
-  const showsIcon = icon && (!largeText || size === "bar" || size === "tab");
-  const look = {
-    backgroundColor: outlined ? colors.surface : fill,
-    borderColor: outlined ? colors.outline : edge,
-  };
+  const showsIcon = icon && (!largeText || inBar);
+  const drawIcon = () =>
+    busy ? (
+      <ActivityIndicator aria-hidden color={color} style={styles.icon} />
+    ) : (
+      <Icon name={icon} size={iconSize} color={color} style={styles.icon} />
+    );
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={busy}
+    <PaperButton
+      compact
+      mode={outlined ? "outlined" : "contained"}
+      testID={testID}
+      accessibilityLabel={spokenLabel}
+      accessibilityHint={accessibilityHint}
       disabled={disabled || busy}
-      style={[styles.button, styles[size], look, style]}
-      {...props}
-    >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={color} />
-      ) : (
-        showsIcon && <Icon name={icon} size={SIZES[size].icon} color={color} />
+      onPress={oncePerTap(onPress, { repeats, urgent })}
+      icon={busy || showsIcon ? drawIcon : undefined}
+      rippleColor={`${color}55`}
+      maxFontSizeMultiplier={1}
+      labelStyle={labelLook(
+        color,
+        fontSize * Math.min(Math.max(1, fontScale), maxScale),
       )}
-      <Text
-        weight="bold"
-        color={color}
-        style={styles.label}
-        {...SIZES[size].text}
-      >
-        {label}
-      </Text>
-    </Touchable>
+      contentStyle={[styles.content, styles[size]]}
+      style={[
+        styles.button,
+        inBar && styles.inBar,
+        (disabled || busy) && styles.disabled,
+        {
+          backgroundColor: outlined ? colors.surface : fill,
+          borderColor: outlined ? colors.outline : edge,
+        },
+        style,
+      ]}
+    >
+      {label}
+    </PaperButton>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: "row",
-    alignItems: "center",
     justifyContent: "center",
-    gap: SPACE.s,
-    paddingHorizontal: SPACE.m,
+    minWidth: 0,
     borderRadius: RADIUS,
-    borderWidth: 1.5,
+    borderWidth: BORDER,
   },
+  inBar: { flex: 1, height: BAR.buttonHeight },
+  disabled: { opacity: 0.45 },
+  content: { gap: SPACE.s, paddingHorizontal: SPACE.m },
   regular: { minHeight: TOUCH, paddingVertical: SPACE.s },
-  large: { minHeight: 64, paddingVertical: SPACE.s },
-  bar: { flex: 1, height: BAR.buttonHeight, paddingHorizontal: SPACE.s },
+  large: { minHeight: 64 - 2 * BORDER, paddingVertical: SPACE.s },
+  bar: { height: BAR.buttonHeight - 2 * BORDER, paddingHorizontal: SPACE.s },
   tab: {
-    flex: 1,
-    height: BAR.buttonHeight,
+    height: BAR.buttonHeight - 2 * BORDER,
     flexDirection: "column",
     gap: 2,
     paddingHorizontal: 0,
   },
-  label: { flexShrink: 1, textAlign: "center" },
+  // Takes back the margin that Paper puts before an icon.
+  icon: { marginLeft: -SPACE.s },
 });

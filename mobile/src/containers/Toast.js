@@ -1,50 +1,51 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Snackbar } from "react-native-paper";
 
 import Text from "~/components/Text";
+import announce from "~/device/announce";
 import { hideToast, useToast } from "~/stores/toast";
-import { BAR, RADIUS, SPACE, themedStyles, useAppTheme } from "~/theme";
+import { BAR, RADIUS, themedStyles, useAppTheme } from "~/theme";
 
 const SHOWN_MS = 3500;
 
 export default function Toast() {
   const styles = useStyles();
   const { tones } = useAppTheme();
-  const { bottom } = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
 
+  // Paper's own timer does not start again when one message replaces another.
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announce(toast.message);
     const timer = setTimeout(hideToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) return null;
   return (
-    <View
+    <Snackbar
+      visible
       testID="toast"
-      role="status"
-      style={[styles.toast, { bottom: bottom + BAR.height + SPACE.s }]}
+      duration={Infinity}
+      elevation={0}
+      pointerEvents="none"
+      accessibilityLiveRegion="none"
+      wrapperStyle={styles.aboveBar}
+      style={styles.toast}
     >
       <Text variant="strong" color={tones.neutral.onFill}>
         {toast.message}
       </Text>
-    </View>
+    </Snackbar>
   );
 }
 
 const useStyles = themedStyles(({ tones }) => ({
+  aboveBar: { bottom: BAR.height, alignSelf: "center", maxWidth: 480 },
   toast: {
-    position: "absolute",
-    alignSelf: "center",
-    maxWidth: "92%",
-    padding: SPACE.m,
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: tones.neutral.edge,
     backgroundColor: tones.neutral.fill,
-    pointerEvents: "none",
   },
 }));

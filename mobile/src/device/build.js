@@ -1,13 +1,18 @@
 import Constants from "expo-constants";
 
+import { brandOf } from "#core/insurer/brand.js";
+
 const { extra, version } = Constants.expoConfig;
+// As text, because Expo's config turns every null into an object.
+const insurer = JSON.parse(extra.insurer);
 
 /** What app.config.js fixed when the app was built. */
 export const build = {
   version,
   demo: extra.demo === true,
-  // As text, because Expo's config turns every null into an object.
-  insurer: JSON.parse(extra.insurer),
+  insurer,
+  brand: { ...brandOf(insurer), logo: extra.logo },
+  advice: JSON.parse(extra.advice),
   serverUrl: extra.serverUrl,
   hasGoogleMapsKey: extra.hasGoogleMapsKey === true,
 };

@@ -1,12 +1,17 @@
-import Constants from "expo-constants";
+import { brandOf } from "#core/insurer/brand.js";
 
-// The server writes its insurer's profile into the page.
-const insurer = JSON.parse(document.getElementById("insurer").textContent);
+import { version } from "../../package.json";
+
+// The server writes its insurer's data into the page.
+const fromPage = (id) => JSON.parse(document.getElementById(id).textContent);
+const insurer = fromPage("insurer");
 
 export const build = {
-  version: Constants.expoConfig.version,
+  version,
   demo: insurer.demo === true,
   insurer,
+  brand: { ...brandOf(insurer), logo: fromPage("logo") },
+  advice: fromPage("advice"),
   serverUrl: window.location.origin,
   hasGoogleMapsKey: false,
 };

@@ -1,6 +1,8 @@
 import { createStackNavigator } from "@react-navigation/stack";
 import { useTranslation } from "react-i18next";
 
+import { build } from "~/device/build";
+
 import ROUTES from "./routes";
 import ScreenFrame from "./ScreenFrame";
 
@@ -30,7 +32,10 @@ export default function RootStack() {
           key={name}
           name={name}
           component={SCENES[name]}
-          options={{ title: t(title), ...options }}
+          options={{
+            title: title ? t(title) : build.brand.appName,
+            ...options,
+          }}
         />
       ))}
     </Stack.Navigator>

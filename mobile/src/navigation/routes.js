@@ -1,5 +1,5 @@
 /**
- * Every screen, with its deep link's `path` and the key of its `title`. `load` runs the
+ * Every screen, with its deep link's `path` and the key of its `title` (or none, for the app's name). `load` runs the
  * scene's code when it is first opened. `options` go to the stack navigator, and
  * `tone: "danger"` among them makes the header red.
  */
@@ -7,7 +7,6 @@ export default [
   {
     name: "Map",
     path: "",
-    title: "common:appName",
     load: () => require("./Home").default,
   },
   {

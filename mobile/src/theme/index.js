@@ -14,7 +14,7 @@ export const BAR = {
   height: 64 + 2 * SPACE.s,
 };
 
-/** `{ name, colors, tones, fontScale, largeText }` and the rest of Paper's theme. */
+/** `{ name, brand, colors, tones, fontScale, largeText }` and the rest of Paper's theme. */
 export const useAppTheme = () => useTheme();
 
 /** Makes a hook that gives the styles for the current theme, built once per theme. */

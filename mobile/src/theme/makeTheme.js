@@ -2,7 +2,7 @@
 import { configureFonts, DefaultTheme } from "react-native-paper";
 
 import { FONTS } from "./fonts";
-import { PALETTES } from "./palettes";
+import { palettesOf } from "./palettes";
 
 const LARGE_TEXT_SCALE = 1.35;
 
@@ -51,13 +51,15 @@ function paperColors({
   };
 }
 
-/** A Paper theme for `day`, `dark` or `night`, with our tones and the text scale. */
-export default function makeTheme(name, fontScale) {
-  const { dark, tones, ...colors } = PALETTES[name];
+/** A Paper theme for `day`, `dark` or `night`, with our tones, the text scale and the insurer's `brand`. */
+export default function makeTheme(name, fontScale, brand) {
+  const palette = palettesOf(brand)[name];
+  const { dark, tones, ...colors } = palette;
   return {
     ...DefaultTheme,
     name,
     dark,
+    brand,
     tones,
     fontScale,
     largeText: fontScale >= LARGE_TEXT_SCALE,
@@ -65,7 +67,7 @@ export default function makeTheme(name, fontScale) {
     fonts: configureFonts({ config: { fontFamily: FONTS.regular } }),
     colors: {
       ...DefaultTheme.colors,
-      ...paperColors(PALETTES[name]),
+      ...paperColors(palette),
       ...colors,
     },
   };

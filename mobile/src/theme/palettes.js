@@ -7,7 +7,7 @@ const tone = (fill, onFill, soft, text, edge = fill) => ({
   edge,
 });
 
-const day = {
+const day = (brand) => ({
   dark: false,
   background: "#EDF3F9",
   surface: "#FFFFFF",
@@ -15,19 +15,19 @@ const day = {
   muted: "#3C5066",
   border: "#B9C8D8",
   outline: "#667A90",
-  header: "#0B4A8B",
+  header: brand.header,
   onHeader: "#FFFFFF",
   scrim: "rgba(11, 34, 57, 0.6)",
   tones: {
-    primary: tone("#0B4A8B", "#FFFFFF", "#DCEAF8", "#0B4A8B"),
+    primary: tone(brand.fill, "#FFFFFF", brand.soft, brand.text),
     danger: tone("#B3121B", "#FFFFFF", "#FDE6E6", "#9A0F17"),
     warning: tone("#FFC233", "#241A00", "#FFF2CC", "#5E4100"),
     success: tone("#0E6238", "#FFFFFF", "#DDF3E5", "#0B5530"),
     neutral: tone("#3C5066", "#FFFFFF", "#E2E9F1", "#2B3E53"),
   },
-};
+});
 
-const dark = {
+const dark = (brand) => ({
   dark: true,
   background: "#0A1420",
   surface: "#13222F",
@@ -35,17 +35,17 @@ const dark = {
   muted: "#B1C2D3",
   border: "#31475C",
   outline: "#7D93A8",
-  header: "#0E3259",
+  header: brand.header,
   onHeader: "#FFFFFF",
   scrim: "rgba(0, 0, 0, 0.7)",
   tones: {
-    primary: tone("#1A62AD", "#FFFFFF", "#143250", "#9CCBFF"),
+    primary: tone(brand.fill, "#FFFFFF", brand.soft, brand.text),
     danger: tone("#C21A23", "#FFFFFF", "#44161A", "#FFB0B0"),
     warning: tone("#F2B72E", "#241A00", "#3A2D08", "#FFD875"),
     success: tone("#177245", "#FFFFFF", "#10361F", "#8FE0B0"),
     neutral: tone("#465D74", "#FFFFFF", "#223547", "#D3DFEB"),
   },
-};
+});
 
 // Red on black keeps the eyes adapted to the dark. Tones differ by their edge, never by hue.
 const RED = "#FF6655";
@@ -69,4 +69,9 @@ const night = {
   },
 };
 
-export const PALETTES = { day, dark, night };
+/** The three palettes in an insurer's colours, as `brandOf` gives them. */
+export const palettesOf = (brand) => ({
+  day: day(brand.light),
+  dark: dark(brand.dark),
+  night,
+});

@@ -1,11 +1,16 @@
 import { preventAutoHideAsync } from "expo-splash-screen";
 
+import { keepOfflineCopy } from "~/device/offlineCopy";
+import reportError from "~/device/reportError";
 import i18n, { deviceLanguage } from "~/i18n";
 import { navigate } from "~/navigation/ref";
 import { onLinkChange } from "~/network/connectivity";
+import { giveWay } from "~/network/priority";
+import { onChanceToSync } from "~/network/whenToSync";
 import { onNotificationOpened } from "~/notifications/local";
 import { onWrite } from "~/storage/entries";
 import { useHealth } from "~/stores/health";
+import { useMob } from "~/stores/mob";
 import { useSettings } from "~/stores/settings";
 
 function applyLanguage({ language }) {
@@ -14,12 +19,22 @@ function applyLanguage({ language }) {
   globalThis.document?.documentElement.setAttribute("lang", code);
 }
 
+const isQuiet = () => !useMob.getState().active;
+
+const renewOfflineCopy = () =>
+  giveWay(() => keepOfflineCopy(isQuiet), { bulk: false }).catch((error) =>
+    reportError("keeping the app for use offline", error),
+  );
+
 export default function wireShell() {
-  preventAutoHideAsync().catch(() => {});
+  preventAutoHideAsync().catch((error) =>
+    reportError("holding the splash", error),
+  );
   return [
     useSettings.subscribe(applyLanguage),
     onWrite((written) => useHealth.setState({ storageFailing: !written })),
     onLinkChange((online) => useHealth.setState({ online })),
+    onChanceToSync(renewOfflineCopy),
     onNotificationOpened(({ name, params }) => navigate(name, params)),
   ];
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import Logo from "~/components/Logo";
 import Row from "~/components/Row";
 import Section from "~/components/Section";
 import Text from "~/components/Text";
@@ -8,6 +9,8 @@ import Screen from "~/containers/Screen";
 import { build } from "~/device/build";
 import useGoTo from "~/hooks/useGoTo";
 import { setSimulating, usePosition } from "~/stores/position";
+
+import PrivacyRow from "./PrivacyRow";
 
 const GROUPS = {
   insurer: {
@@ -50,6 +53,7 @@ export default function Menu() {
               onPress={() => goTo(name)}
             />
           ))}
+          {group === "app" && <PrivacyRow />}
         </Section>
       ))}
       {build.demo && !simulating && (
@@ -61,6 +65,7 @@ export default function Menu() {
         />
       )}
       <DemoTag />
+      <Logo size={56} />
       <Text variant="small" muted>
         {t("about", { insurer: build.insurer.name, version: build.version })}
       </Text>

@@ -1,0 +1,47 @@
+import { contrast, hslOf, shade } from "./colour.js";
+
+const DEFAULT_NAME = "Marine Assistance";
+const DEFAULT_COLOUR = "#0B4A8B";
+const WHITE = "#FFFFFF";
+// Stands in for a red brand on the screens, where red means an emergency.
+const SLATE = "#33475B";
+
+function isRed(colour) {
+  const { hue, saturation } = hslOf(colour);
+  return saturation > 0.25 && (hue < 22 || hue > 335);
+}
+
+/** The colour itself if it has that contrast with white, or else as much darker as it must be. */
+const darkEnough = (colour, ratio) =>
+  contrast(colour, WHITE) >= ratio
+    ? colour
+    : shade(colour, 1.05 / (ratio + 0.1) - 0.05);
+
+/**
+ * The insurer's name and colours, with the defaults of a profile that gives none.
+ *
+ * `colour` is the profile's own, for the icon, and `splash` is dark enough to open at night.
+ * Screens use `light` or `dark`: white text reads on
+ * their `header` and `fill`, and their `text` reads on `soft` and on that theme's grounds.
+ */
+export function brandOf({ appName = DEFAULT_NAME, colour = DEFAULT_COLOUR }) {
+  const base = isRed(colour) ? SLATE : colour;
+  const fill = darkEnough(base, 4.5);
+  return {
+    appName,
+    colour,
+    splash: shade(base, 0.014, 0.82),
+    light: {
+      header: fill,
+      fill,
+      soft: shade(base, 0.81, 0.67),
+      text: darkEnough(base, 7),
+    },
+    dark: {
+      header: shade(base, 0.031, 0.73),
+      fill: shade(base, 0.12, 0.74),
+      soft: shade(base, 0.03, 0.6),
+      text: shade(base, 0.57),
+    },
+  };
+}

@@ -1,0 +1,2 @@
+// A phone has the whole app on board, and its store updates it.
+export async function keepOfflineCopy() {}
