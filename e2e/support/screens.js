@@ -8,6 +8,7 @@ export const SCREENS = {
   Help: ["map-help"],
   Request: ["map-help", "help-request"],
   Distress: ["map-help", "help-distress"],
+  Script: ["map-help", "help-distress", "distress-say"],
   Weather: ["map-weather"],
   Share: ["map-share"],
   Menu: ["map-menu"],

@@ -23,6 +23,13 @@ export default [
     load: () => require("~/scenes/Distress").default,
   },
   {
+    name: "Script",
+    path: "distress/say",
+    title: "distress:script.title",
+    options: { tone: "danger" },
+    load: () => require("~/scenes/Distress/Script").default,
+  },
+  {
     name: "Help",
     path: "help",
     title: "common:help",
