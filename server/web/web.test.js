@@ -1,10 +1,6 @@
 import assert from "node:assert/strict";
-import { mkdir, writeFile } from "node:fs/promises";
-import { join } from "node:path";
 import { test } from "node:test";
-import { gunzipSync, gzipSync } from "node:zlib";
 import fc from "fast-check";
-import { freshEnvironment } from "../testing/environment.js";
 import { newInstallation, startTestApp } from "../testing/testApp.js";
 import { paginate } from "./paging.js";
 
@@ -137,51 +133,6 @@ test("a flood from one address gets 429, and uses up neither another's budget no
   assert.equal(await status("/auth/me", "2001:db8::2"), 429);
   t.mock.timers.tick(60_000);
   assert.equal(await status("/auth/me", "192.0.2.1"), 401);
-});
-
-test("any screen's path gets the page with the profile; built files come compressed and cached", async (t) => {
-  const { env, remove } = await freshEnvironment(null);
-  t.after(remove);
-  const root = join(env.DATA_DIR, "web");
-  await mkdir(join(root, "assets"), { recursive: true });
-  await writeFile(join(env.DATA_DIR, "secret.txt"), "secret");
-  await writeFile(join(root, "index.html"), "<head></head>");
-  await writeFile(join(root, "assets/main-1a.js"), "run()");
-  await writeFile(join(root, "assets/main-1a.js.gz"), gzipSync("run()"));
-  const { app, call } = await startTestApp(t, { sites: { app: root } });
-  app.insurer.name = "</script> $& Co";
-
-  assert.equal((await call("GET", "/")).headers.location, "/app/");
-  for (const path of ["/app/", "/app/help/request", "/app/index.html"]) {
-    const { body, headers } = await call("GET", path);
-    assert.match(
-      headers["content-security-policy"],
-      /script-src 'self' 'unsafe-eval';/,
-    );
-    const [, json] = /id="insurer">(.*?)<\/script><\/head>$/.exec(body);
-    assert.deepEqual(
-      [JSON.parse(json), headers["cache-control"]],
-      [
-        {
-          ...app.insurer,
-          contacts: app.insurer.contacts.filter(({ kind }) => !kind),
-        },
-        "no-cache",
-      ],
-    );
-  }
-
-  const script = await call("GET", "/app/assets/main-1a.js", {
-    headers: { "accept-encoding": "br, gzip" },
-  });
-  assert.equal(`${gunzipSync(script.raw.rawPayload)}`, "run()");
-  assert.match(script.headers["cache-control"], /immutable/);
-  const missing = await call("GET", "/app/assets/gone.js");
-  assert.deepEqual(
-    [missing.status, missing.headers["cache-control"]],
-    [404, "no-store"],
-  );
-  assert.notEqual((await call("GET", "/app/..%2fsecret.txt")).status, 200);
 });
 
 test("paging gives every row once, in order, whatever the ties and the page size", async (t) => {

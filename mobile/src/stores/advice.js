@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
 
-import { bundledAdvice } from "#core/advice/index.js";
+import { build } from "~/device/build";
 import { LANGUAGES } from "~/i18n";
 import { STORAGE_KEYS } from "~/storage/keys";
 
@@ -21,10 +21,10 @@ const useStoredAdvice = create(
 );
 
 export const useArticles = () =>
-  useStoredAdvice(({ copy }) => currentCopy(copy, bundledAdvice).items);
+  useStoredAdvice(({ copy }) => currentCopy(copy, build.advice).items);
 
 export const refreshAdvice = () =>
   refreshCopy(useStoredAdvice, "/advice", {
-    bundled: bundledAdvice,
+    bundled: build.advice,
     accepts: (items) => items.every(isArticle),
   });

@@ -3,13 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 
 import { pictureOf } from "~/device/viewPicture";
+import { build } from "~/device/build";
 import makeTheme from "~/theme/makeTheme";
 
 import PositionCard from "./PositionCard";
 
 const WIDTH = 480;
 // Whoever receives the card gets the same one, whatever this phone's theme, text size and screen.
-const THEME = makeTheme("day", 1.25);
+const THEME = makeTheme("day", 1.25, build.brand);
 // On a poor link, a card on the bare grid is better than no card.
 const LONGEST_WAIT_MS = 3000;
 
