@@ -2,6 +2,7 @@
 import { Command } from "commander";
 import manifest from "../package.json" with { type: "json" };
 import operatorCommands from "./auth/commands.js";
+import { requireServedDatabase } from "./cliDatabase.js";
 import { readConfig, SETTINGS } from "./config.js";
 import { withDatabase } from "./db/connect.js";
 import directoryCommands from "./directory/commands.js";
@@ -26,6 +27,7 @@ const context = {
 
   async withDatabase(use) {
     const config = context.config();
+    await requireServedDatabase(config);
     return withDatabase(config, (db) =>
       use({ db, config, insurer: config.insurer }),
     );
@@ -54,6 +56,11 @@ for (const addCommands of [
   weatherCommands,
 ])
   addCommands(program, context);
+
+// A backup opens the database in its own way, since it must not migrate it.
+program.commands
+  .find((command) => command.name() === "backup")
+  .hook("preAction", () => requireServedDatabase(context.config()));
 
 try {
   await program.parseAsync();

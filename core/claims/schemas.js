@@ -35,6 +35,15 @@ export const policyLinkSchema = {
   properties: { policyNumber: name(60), boatName: name(100) },
 };
 
+/** A photo's id also names its file on the phone. */
+export const photoIdSchema = { type: "string", pattern: "^[\\w-]{1,64}$" };
+
+export const photoIdsSchema = {
+  type: "array",
+  items: photoIdSchema,
+  maxItems: PHOTO_LIMITS.count,
+};
+
 /** A claim as it is submitted. The server sets the other fields and ignores them here. */
 export const claimSchema = {
   type: "object",
@@ -43,6 +52,12 @@ export const claimSchema = {
     id: idSchema,
     policyId: idSchema,
     occurredAt: time,
+    utcOffsetMinutes: {
+      type: ["integer", "null"],
+      minimum: -840,
+      maximum: 840,
+    },
+    awaitedPhotoIds: photoIdsSchema,
     type: { type: "string", enum: CLAIM_TYPES },
     lat: degrees(90),
     lon: degrees(180),
@@ -55,6 +70,3 @@ export const claimSchema = {
     thirdPartyInfo: { type: ["string", "null"], maxLength: 300 },
   },
 };
-
-/** A photo's id also names its file on the phone. */
-export const photoIdSchema = { type: "string", pattern: "^[\\w-]{1,64}$" };

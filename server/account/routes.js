@@ -1,4 +1,5 @@
 import { recordAudit } from "../audit/trail.js";
+import { record } from "../web/replies.js";
 
 export default async function accountRoutes(app) {
   app.delete(
@@ -9,6 +10,7 @@ export default async function accountRoutes(app) {
         summary:
           "Delete my account, its sessions, pushes and policy links; the insurer keeps submitted claims",
         tags: ["Account"],
+        response: { 200: record({}) },
       },
     },
     async ({ user }) => {

@@ -10,7 +10,7 @@ const FOR_ANYONE = [
   /^GET \/(health|contacts|rescue-centres|advice|weather)$/,
   /^GET \/tiles\//,
   /^POST \/assistance(\/calls)?$/,
-  /^POST \/auth\/(code|verify)$/,
+  /^POST \/auth\/(code|verify|revoke)$/,
   // These two take their credentials in the first message.
   /^GET \/(push\/socket|operator\/live)$/,
 ];

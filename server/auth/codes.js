@@ -44,6 +44,21 @@ export async function issueCode(db, { email, address }, send) {
     .execute();
 }
 
+const isSpent = (db, email) =>
+  db
+    .selectFrom("signInCodes")
+    .select("email")
+    .where("email", "=", email)
+    .where("tries", ">=", TRIES_PER_CODE)
+    .executeTakeFirst();
+
+const spent = () =>
+  httpError(
+    401,
+    `After ${TRIES_PER_CODE} wrong tries, this code no longer works. Ask for a new one.`,
+    { code: "code_spent", field: "code" },
+  );
+
 /** Trades a code, once, for `{ token, user }`. */
 export async function redeemCode(db, { email, code, address }) {
   const wrong = httpError(401, "The code is wrong or has expired.", {
@@ -61,7 +76,7 @@ export async function redeemCode(db, { email, code, address }) {
     .where("expiresAt", ">", new Date().toISOString())
     .returning("email")
     .executeTakeFirst();
-  if (!pending) throw wrong;
+  if (!pending) throw (await isSpent(db, email)) ? spent() : wrong;
   await spendAttempt(db, `guesses:${email}`, GUESSES_PER_EMAIL);
 
   return db.transaction().execute(async (trx) => {

@@ -7,16 +7,25 @@ import { recordAudit } from "../audit/trail.js";
 import { seedOnce } from "../db/seedOnce.js";
 import { httpError } from "../web/errors.js";
 import { clientAddress } from "../web/rateLimit.js";
+import { flag, record, text } from "../web/replies.js";
 import { codeMail } from "./codeMail.js";
 import { issueCode, redeemCode } from "./codes.js";
 import { addOperator } from "./operators.js";
+import { digest } from "./secrets.js";
 import { closeSession } from "./sessions.js";
 
 export const DEMO_OPERATOR = "operator@example.com";
 
-const route = (access, summary, body) => ({
+const user = record({ id: text, email: text, operator: flag });
+
+const route = (access, summary, { body, reply = record({}) } = {}) => ({
   config: { access },
-  schema: { tags: ["Sign-in"], summary, ...(body && { body }) },
+  schema: {
+    tags: ["Sign-in"],
+    summary,
+    ...(body && { body }),
+    response: { 200: reply },
+  },
 });
 
 const languageOf = ({ body, headers }) =>
@@ -39,7 +48,7 @@ export default async function authRoutes(app) {
 
   app.post(
     "/auth/code",
-    route("public", "Mail a sign-in code", codeRequestSchema),
+    route("public", "Mail a sign-in code", { body: codeRequestSchema }),
     async (request) => {
       const email = normaliseEmail(request.body.email);
       const language = languageOf(request);
@@ -61,7 +70,10 @@ export default async function authRoutes(app) {
 
   app.post(
     "/auth/verify",
-    route("public", "Trade a code for a token", codeAnswerSchema),
+    route("public", "Trade a code for a token", {
+      body: codeAnswerSchema,
+      reply: record({ token: text, user }),
+    }),
     async (request, reply) => {
       const email = normaliseEmail(request.body.email);
       const code = request.body.code.replace(/\s/g, "");
@@ -83,17 +95,27 @@ export default async function authRoutes(app) {
 
   app.get(
     "/auth/me",
-    route("user", "Who the token belongs to"),
+    route("user", "Who the token belongs to", { reply: user }),
     async (request) => request.user,
   );
+
+  async function revoke(sessionId) {
+    await closeSession(db, sessionId);
+    await app.bus.publish("session.closed", sessionId);
+    return {};
+  }
 
   app.post(
     "/auth/sign-out",
     route("user", "Revoke the token, and stop its pushes"),
-    async (request) => {
-      await closeSession(db, request.sessionId);
-      await app.bus.publish("session.closed", request.sessionId);
-      return {};
-    },
+    (request) => revoke(request.sessionId),
+  );
+
+  app.post(
+    "/auth/revoke",
+    route("public", "Revoke a token that the phone no longer signs in with", {
+      body: record({ token: { ...text, maxLength: 200 } }),
+    }),
+    (request) => revoke(digest(request.body.token)),
   );
 }

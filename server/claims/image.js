@@ -3,39 +3,69 @@ import { PHOTO_LIMITS } from "#core/claims/schemas.js";
 import { httpError } from "../web/errors.js";
 
 const THUMBNAIL_PX = 400;
+const TALLEST_PX = 16_000;
+const MAX_PIXELS = 64_000_000;
+const MOST_WAITING = 20;
 const FORMATS = ["jpeg", "png", "webp"];
-const DECODING = { failOn: "error", limitInputPixels: 64_000_000 };
+// How the decoders and the system say that they lack the means, whatever the file.
+const OUT_OF_MEANS = /memory|alloc|resource|thread|no space/i;
 
-const toJpeg = (bytes, size) =>
-  sharp(bytes, DECODING)
+// No picture is decoded twice, so a cache would only hold memory.
+sharp.cache(false);
+
+const refusal = (status, code, message) =>
+  httpError(status, message, { code, field: "photo" });
+const busy = () =>
+  refusal(503, "busy", "The server cannot take a photo now: send it again");
+const notAnImage = () =>
+  refusal(415, "not_an_image", "photo must be a whole JPEG, PNG or WebP image");
+
+const toJpeg = (bytes, width, height) =>
+  sharp(bytes, { failOn: "error" })
     .autoOrient()
-    .resize({ ...size, fit: "inside", withoutEnlargement: true })
+    .resize({ width, height, fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
     .jpeg({ quality: 82 })
     .toBuffer();
 
+async function convert(bytes) {
+  const { format, width, height, orientation } = await sharp(bytes, {
+    limitInputPixels: false,
+  }).metadata();
+  if (!FORMATS.includes(format)) throw notAnImage();
+  if (width * height > MAX_PIXELS)
+    throw refusal(
+      413,
+      "photo_too_large",
+      "photo must be at most 64 megapixels",
+    );
+  const ready =
+    format === "jpeg" &&
+    width <= PHOTO_LIMITS.widthPx &&
+    (orientation ?? 1) === 1;
+  const image = ready
+    ? bytes
+    : await toJpeg(bytes, PHOTO_LIMITS.widthPx, TALLEST_PX);
+  return { image, thumbnail: await toJpeg(image, THUMBNAIL_PX, THUMBNAIL_PX) };
+}
+
+const waiting = [];
+
 /**
  * Checks that an upload is a whole picture, by decoding it, and returns `{ image, thumbnail }`
- * as upright JPEG. A photo that the app has already prepared is kept as it came.
+ * as upright JPEG. A photo that the app has already prepared is kept as it came. Photos are
+ * decoded one at a time, because a small file may take hundreds of megabytes.
  */
 export async function preparePhoto(bytes) {
+  if (waiting.length >= MOST_WAITING) throw busy();
+  const turn = Promise.allSettled([waiting.at(-1)]).then(() => convert(bytes));
+  waiting.push(turn);
   try {
-    const { format, width, orientation } = await sharp(bytes).metadata();
-    if (!FORMATS.includes(format)) throw new Error(`Unexpected ${format}`);
-    const ready =
-      format === "jpeg" &&
-      width <= PHOTO_LIMITS.widthPx &&
-      (orientation ?? 1) === 1;
-    const image = ready
-      ? bytes
-      : await toJpeg(bytes, { width: PHOTO_LIMITS.widthPx });
-    const size = { width: THUMBNAIL_PX, height: THUMBNAIL_PX };
-    return { image, thumbnail: await toJpeg(image, size) };
-  } catch {
-    throw httpError(
-      415,
-      "photo must be a whole JPEG, PNG or WebP image of at most 64 megapixels",
-      { code: "not_an_image", field: "photo" },
-    );
+    return await turn;
+  } catch (error) {
+    if (error.statusCode) throw error;
+    throw OUT_OF_MEANS.test(error.message) ? busy() : notAnImage();
+  } finally {
+    waiting.shift();
   }
 }

@@ -1,9 +1,15 @@
 import { createHash } from "node:crypto";
 import multipart from "@fastify/multipart";
-import { PHOTO_LIMITS, photoIdSchema } from "#core/claims/schemas.js";
+import {
+  PHOTO_LIMITS,
+  photoIdSchema,
+  photoIdsSchema,
+} from "#core/claims/schemas.js";
 import { httpError } from "../web/errors.js";
+import { file } from "../web/replies.js";
 import { preparePhoto } from "./image.js";
 import { getClaim, reviseClaim } from "./queries.js";
+import { claimReply, photoReply } from "./schemas.js";
 
 const refusal = (status, code, message) =>
   httpError(status, message, { code, field: "photo" });
@@ -41,6 +47,20 @@ const storePhoto = (app, claimId, id, files) =>
     await app.live.send({ type: "claim.changed", id: claimId }, trx);
   });
 
+const announcePhotos = (app, id, userId, { add = [], remove = [] }) =>
+  app.db.transaction().execute(async (trx) => {
+    await reviseClaim(trx, id).execute();
+    const claim = await getClaim(trx, id, userId);
+    const awaited = [...new Set([...claim.awaitedPhotoIds, ...add])]
+      .filter((photoId) => !remove.includes(photoId))
+      .slice(-PHOTO_LIMITS.count);
+    await reviseClaim(trx, id, {
+      awaitedPhotoIds: JSON.stringify(awaited),
+    }).execute();
+    await app.live.send({ type: "claim.changed", id }, trx);
+    return getClaim(trx, id);
+  });
+
 const digest = (bytes) =>
   createHash("sha256").update(bytes).digest("hex").slice(0, 32);
 
@@ -59,6 +79,7 @@ export default async function photoRoutes(app) {
           "A repeat stores nothing new. It is recognised by `photoId`, or else by the file's content.",
         tags: ["Claims"],
         querystring: { type: "object", properties: { photoId: photoIdSchema } },
+        response: { 200: photoReply },
       },
     },
     async (request) => {
@@ -77,6 +98,24 @@ export default async function photoRoutes(app) {
     },
   );
 
+  app.post(
+    "/claims/:id/awaited-photos",
+    {
+      config: { access: "user" },
+      schema: {
+        summary:
+          "Tell operators which photos of my claim are still to come, or will not",
+        tags: ["Claims"],
+        body: {
+          type: "object",
+          properties: { add: photoIdsSchema, remove: photoIdsSchema },
+        },
+        response: { 200: claimReply },
+      },
+    },
+    ({ params, user, body }) => announcePhotos(app, params.id, user.id, body),
+  );
+
   app.get(
     "/claims/:id/photos/:photoId",
     {
@@ -88,6 +127,7 @@ export default async function photoRoutes(app) {
           type: "object",
           properties: { size: { enum: ["image", "thumbnail"] } },
         },
+        response: { 200: file("image/jpeg") },
       },
     },
     async ({ params, query, user }, reply) => {

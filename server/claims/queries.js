@@ -8,8 +8,11 @@ const CLOCK_LEEWAY_MS = 5 * 60_000;
 
 const selectClaims = (db) => db.selectFrom("claims").selectAll();
 
+const searchKeyOf = ({ id, policyNumber, boatName, email }) =>
+  [shortReference(id), policyNumber, boatName, email].map(matchKey).join(" ");
+
 /** Rows as the API answers them, with their photos' ids. */
-async function toClaims(db, rows) {
+export async function toClaims(db, rows) {
   if (!rows.length) return [];
   const ids = rows.map((row) => row.id);
   const photos = await db
@@ -26,6 +29,9 @@ async function toClaims(db, rows) {
     reference: shortReference(claim.id),
     thirdParty: Boolean(thirdParty),
     photoIds: photoIds.get(claim.id),
+    awaitedPhotoIds: JSON.parse(claim.awaitedPhotoIds ?? "[]").filter(
+      (id) => !photoIds.get(claim.id).includes(id),
+    ),
   }));
 }
 
@@ -72,7 +78,6 @@ async function insertClaim(trx, user, claim) {
         code: "policy_not_verified",
       }),
     );
-  const searched = [shortReference(claim.id), policyNumber, boatName];
   await trx
     .insertInto("claims")
     .values({
@@ -82,11 +87,18 @@ async function insertClaim(trx, user, claim) {
       policyId: claim.policyId,
       policyNumber,
       boatName,
-      searchKey: [...searched, user.email].map(matchKey).join(" "),
+      searchKey: searchKeyOf({
+        id: claim.id,
+        policyNumber,
+        boatName,
+        email: user.email,
+      }),
       type: claim.type,
       status: "submitted",
       revision: 1,
       occurredAt: new Date(claim.occurredAt).toISOString(),
+      utcOffsetMinutes: claim.utcOffsetMinutes ?? null,
+      awaitedPhotoIds: JSON.stringify(claim.awaitedPhotoIds ?? []),
       createdAt: now.toISOString(),
       updatedAt: now.toISOString(),
       lat: claim.lat,
@@ -129,3 +141,18 @@ export const reviseClaim = (trx, id, changes) =>
       updatedAt: new Date().toISOString(),
     }))
     .where("id", "=", id);
+
+/** Puts a link's claims under the register's own number and boat name. */
+export async function renameClaims(trx, policyId, { policyNumber, boatName }) {
+  const claims = await selectClaims(trx)
+    .where("policyId", "=", policyId)
+    .execute();
+  for (const claim of claims) {
+    const searchKey = searchKeyOf({ ...claim, policyNumber, boatName });
+    await reviseClaim(trx, claim.id, {
+      policyNumber,
+      boatName,
+      searchKey,
+    }).execute();
+  }
+}

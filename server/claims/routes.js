@@ -1,9 +1,13 @@
 import { CLAIM_STATUSES } from "#core/claims/rules.js";
 import { CLAIM_TYPES, claimSchema } from "#core/claims/schemas.js";
 import { auditTrail } from "../audit/trail.js";
+import { rowsUnder, toEntry } from "../policies/cover.js";
+import { withKeys } from "../policies/matching.js";
 import { pageQuery } from "../web/paging.js";
+import { pageOf } from "../web/replies.js";
 import photoRoutes from "./photoRoutes.js";
 import { getClaim, listClaims, submitClaim } from "./queries.js";
+import { claimFile, claimReply } from "./schemas.js";
 import { moveClaim } from "./status.js";
 
 const route = (access, summary, schema) => ({
@@ -11,13 +15,21 @@ const route = (access, summary, schema) => ({
   schema: {
     summary,
     tags: [access === "operator" ? "Operators" : "Claims"],
+    response: { 200: claimReply },
     ...schema,
   },
 });
 
 const paged = (filters) => ({
   querystring: { type: "object", properties: { ...pageQuery, ...filters } },
+  response: { 200: pageOf(claimReply) },
 });
+
+async function entriesOf(db, claim) {
+  const { numberKey, boatKey } = withKeys(claim);
+  const rows = await rowsUnder(db, [numberKey]);
+  return rows.filter((row) => row.boatKey === boatKey).map(toEntry);
+}
 
 export default async function claimRoutes(app) {
   const { db } = app;
@@ -59,11 +71,21 @@ export default async function claimRoutes(app) {
 
   app.get(
     "/operator/claims/:id",
-    route("operator", "A claim, with who moved it and when"),
-    async ({ params: { id } }) => ({
-      ...(await getClaim(db, id)),
-      history: await auditTrail(db, `claim:${id}`),
-    }),
+    route(
+      "operator",
+      "A claim, with who moved it and what the register holds",
+      {
+        response: { 200: claimFile },
+      },
+    ),
+    async ({ params: { id } }) => {
+      const claim = await getClaim(db, id);
+      return {
+        ...claim,
+        history: await auditTrail(db, `claim:${id}`),
+        register: await entriesOf(db, claim),
+      };
+    },
   );
 
   app.patch(

@@ -80,16 +80,49 @@ test("a file that cannot be read says why, and where", async () => {
   for (const [file, expected] of [
     ["", /header row with these columns: policyNumber, boatName/],
     ["Title\npolicyNumber;port\n", /^Row 2: .*: boatName/],
-    ["policyNumber;boatName;Bateau\n", /^Row 1, column boatName: .*twice/],
+    ["policyNumber;boatName;Bateau\n", /^Row 1: .*“boatName” and “Bateau”/],
     [`${CLEAN}A-3,Vent, debout\n`, /^Row 4: It has more cells/],
     [`${CLEAN}A-3,"Open\nA-4,Next\n`, /^Row 4: A quotation mark/],
     [`${CLEAN}A-3,"Open\nA-4,"Next"\n`, /^Row 4: A quotation mark/],
     [`${CLEAN}A-3,${"x".repeat(70_000)}\n`, /^Row 4: .*too long/],
+    [`${CLEAN}${",".repeat(200_000)}`, /too long/],
     ["PK\x03\x04", /workbook/],
   ]) {
     await assert.rejects(read(file), { statusCode: 400, message: expected });
   }
   await assert.rejects(read(CLEAN, { maxRows: 1 }), /Row 3: .*at most 1 rows/);
+});
+
+test("text in another encoding is refused, and real accents are not", async () => {
+  const withBoat = (name) => `policyNumber,boatName\nA-1,${name}\n`;
+  const macRoman = [
+    "Z\x8ephyr",
+    "\x83toile",
+    "Sir\x8fne",
+    "C\x99te",
+    "l\xd5eau",
+  ];
+  for (const file of [
+    ...[...macRoman, "Z\x82phyr"].map((name) =>
+      Buffer.from(withBoat(name), "latin1"),
+    ),
+    Buffer.concat([
+      Buffer.from(withBoat("Zéphyr")),
+      Buffer.from("A-2,\xc9ole", "latin1"),
+    ]),
+    withBoat("ZÃ©phyr"),
+    withBoat("Z\ufffdphyr"),
+  ])
+    await assert.rejects(read(file), /Row 2, column boatName: .*garbled/);
+  for (const name of [
+    "Žirje",
+    "Šolta",
+    "SÃO JOÃO",
+    "MAÏA",
+    "Zodiac™",
+    "“Île d’Yeu”",
+  ])
+    assert.equal((await read(withBoat(name)))[0].cells.boatName, name);
 });
 
 test("a long file lets other work run, and keeps accents across chunks", async () => {

@@ -1,32 +1,13 @@
-import { isUtf8 } from "node:buffer";
-import { Readable } from "node:stream";
-import { setImmediate } from "node:timers/promises";
+import { pipeline } from "node:stream";
 
-import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { CsvError, parse } from "csv-parse";
 
+import { openText, refuseGarbled } from "./decode.js";
 import { fileError } from "./errors.js";
 import { unguard } from "./formulas.js";
 import { DIALECT, findHeader } from "./header.js";
 
-const CHUNK_BYTES = 16 * 1024;
 const MAX_ROW_BYTES = 64 * 1024;
-// How .xlsx, .ods and .xls files begin.
-const WORKBOOKS = ["504b0304", "d0cf11e0"];
-
-// Node 20's own TextDecoder reads Windows-1252 as Latin-1, which loses œ, € and ’.
-const asUtf8 = (bytes) =>
-  Buffer.from(
-    legacyHookDecode(bytes, isUtf8(bytes) ? "utf-8" : "windows-1252"),
-  );
-
-async function* inChunks(bytes) {
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
-    yield bytes.subarray(start, start + CHUNK_BYTES);
-    // A long file must not hold up a call for help.
-    await setImmediate();
-  }
-}
 
 const unclosedQuote = (row) =>
   fileError(
@@ -49,29 +30,37 @@ function cellsOf(values, row, { keys, names, separator }) {
   }
   const cells = {};
   for (const [index, key] of keys.entries()) {
-    if (key) cells[key] = unguard((values[index] ?? "").trim()).normalize();
+    if (!key) continue;
+    cells[key] = unguard((values[index] ?? "").trim()).normalize();
+    refuseGarbled(cells[key], { row, column: names[index] });
   }
   return cells;
 }
 
+// The parser's own limit counts text and not separators, so it would take a line of nothing else.
+async function* inShortLines(pieces) {
+  let length = 0;
+  for await (const piece of pieces) {
+    length = /[\r\n]/.test(piece) ? 0 : length + piece.length;
+    if (length > 2 * MAX_ROW_BYTES) throw unclosedQuote();
+    yield piece;
+  }
+}
+
 /**
- * Yields `{ row, cells }` for each filled row of a CSV file, as a spreadsheet numbers them.
- * `columns` is `{ key: { required, aliases } }`; a column that the file lacks is undefined in
- * `cells`. `onIgnored` gets the names of the file's other columns. Throws an ImportError.
+ * Yields `{ row, cells }` for each filled row of a CSV file, as a spreadsheet numbers them, and
+ * holds little of it in memory. `file` is as `openText` takes it, and `columns` as `findHeader`
+ * does; a column that the file lacks is undefined in `cells`. `onHeader` gets the file's own name
+ * for each key, and `onIgnored` the names of its other columns. Throws an ImportError.
  */
 export async function* readCsv(
-  bytes,
-  { columns, maxRows = Infinity, onIgnored },
+  file,
+  { columns, maxRows = Infinity, onHeader, onIgnored },
 ) {
-  if (WORKBOOKS.includes(bytes.toString("hex", 0, 4))) {
-    throw fileError(
-      {},
-      "This is a workbook. In the spreadsheet, save it as CSV first.",
-      "Ceci est un classeur. Dans le tableur, enregistrez-le d’abord en CSV.",
-    );
-  }
-  const text = asUtf8(bytes);
-  const header = findHeader(text, columns);
+  const text = await openText(file);
+  const header = await findHeader(text(), columns);
+  const named = header.names.map((name, index) => [header.keys[index], name]);
+  onHeader?.(Object.fromEntries(named.filter(([key]) => key)));
   onIgnored?.(
     header.names.filter((name, index) => name && !header.keys[index]),
   );
@@ -81,10 +70,12 @@ export async function* readCsv(
     delimiter: header.separator,
     max_record_size: MAX_ROW_BYTES,
   });
+  // A failure of either reaches the loop below, through the parser.
+  pipeline(inShortLines(text()), parser, () => {});
   let row = 0;
   let filled = 0;
   try {
-    for await (const values of Readable.from(inChunks(text)).pipe(parser)) {
+    for await (const values of parser) {
       row += 1;
       if (row <= header.row || !values.some((value) => value.trim())) continue;
       // Files that were pasted together repeat their header.

@@ -14,3 +14,8 @@ export function acceptCsv(app) {
     async (_request, bytes) => bytes,
   );
 }
+
+/** The same for a file too large for memory: the body is a stream, and the route limits its size. */
+export function acceptCsvStream(app) {
+  app.addContentTypeParser(FILE_TYPES, async (_request, stream) => stream);
+}

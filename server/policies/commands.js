@@ -1,9 +1,9 @@
-import { readFile } from "node:fs/promises";
+import { open } from "node:fs/promises";
 import { publisher } from "../push/bus.js";
 import { createLive } from "../push/live.js";
 import { createPush } from "../push/messages.js";
 import { announceNewMatches } from "./decisions.js";
-import { importRegister } from "./register.js";
+import { importRegister } from "./importing.js";
 
 export default function policyCommands(program, context) {
   program
@@ -14,13 +14,31 @@ export default function policyCommands(program, context) {
       "replace the register with a CSV file (columns policyNumber, boatName, holderEmail)",
     )
     .argument("<file>", "the whole register")
-    .action(async (file) => {
-      const bytes = await readFile(file);
-      await context.withDatabase(async ({ db }) => {
-        const { count, replaced } = await importRegister(db, bytes, {
-          actor: "command line",
-          onProgress: (count) => context.progress(`${count} policies stored`),
-        });
+    .option("--preview", "only tell what the file holds")
+    .option("--shrink", "allow a file with under half as many policies")
+    .action(async (file, options) => {
+      const chunks = (await open(file)).createReadStream();
+      await context.withDatabase(async ({ db, config }) => {
+        const { count, replaced, firstEntries, ignoredColumns } =
+          await importRegister({ db, config }, chunks, {
+            ...options,
+            actor: "command line",
+            onProgress: (stored) =>
+              context.progress(`${stored} policies stored`),
+          });
+        if (options.preview) {
+          for (const entry of firstEntries)
+            context.print(
+              Object.values(entry)
+                .map((value) => value ?? "—")
+                .join(" | "),
+            );
+          for (const name of ignoredColumns)
+            context.print(`Ignore the column ${JSON.stringify(name)}`);
+          return context.print(
+            `The file holds ${count} policies, and the register ${replaced}. Nothing was changed.`,
+          );
+        }
         context.print(`Imported ${count} policies in place of ${replaced}.`);
         const bus = publisher(db);
         const verified = await announceNewMatches({

@@ -1,6 +1,9 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { recordAudit } from "../audit/trail.js";
+import { renameClaims } from "../claims/queries.js";
 import { httpError } from "../web/errors.js";
+import { matchingRows } from "./cover.js";
+import { withKeys } from "./matching.js";
 import { toPolicy, verifyLinks, vouchedFor } from "./queries.js";
 
 // The desk's own pushes wait for a transaction that holds any.
@@ -9,7 +12,7 @@ const ANNOUNCED_AT_ONCE = 50;
 async function announce(app, link, trx) {
   await app.push.send(
     { userId: link.userId },
-    { type: "policy.status", policy: toPolicy(link) },
+    { type: "policy.status", policy: await toPolicy(trx, link) },
     trx,
   );
   await app.live.send({ type: "policy.changed", id: link.id }, trx);
@@ -37,29 +40,122 @@ export async function announceNewMatches(app) {
   return count;
 }
 
-/** An operator's verdict on a link. Giving the same one again changes nothing. */
-export const decideLink = (app, id, status, actor) =>
+const conflict = (code, message) => httpError(409, message, { code });
+
+const isSameBoat = (a, b) =>
+  a.numberKey === b.numberKey && a.boatKey === b.boatKey;
+
+/** The entry that an approval ties a link to: the one that was `named`, or else the only one that fits. */
+async function entryFor(trx, link, named) {
+  // The operator says that the register lacks this policy.
+  if (named === null) return link;
+  const wanted = named ? withKeys(named) : link;
+  const rows = await matchingRows(trx, { ...wanted, email: link.email });
+  const exact = rows.find((row) => isSameBoat(row, wanted));
+  if (exact) return exact;
+  if (named) throw conflict("entry_gone", "entry is not in the register");
+  const fitting = rows.filter(
+    ({ agrees }) => agrees.includes("number") || agrees.length > 1,
+  );
+  if (fitting.some((row) => !isSameBoat(row, fitting[0])))
+    throw conflict(
+      "entry_needed",
+      "entry must say which of the register's policies this is",
+    );
+  return fitting[0] ?? link;
+}
+
+const otherLinks = (query, link, { numberKey, boatKey }) =>
+  query
+    .where("userId", "=", link.userId)
+    .where("numberKey", "=", numberKey)
+    .where("boatKey", "=", boatKey)
+    .where("id", "!=", link.id);
+
+async function tieToEntry(trx, link, named) {
+  const entry = withKeys(await entryFor(trx, link, named));
+  if (
+    await otherLinks(trx.selectFrom("policies"), link, entry)
+      .select("id")
+      .executeTakeFirst()
+  )
+    throw conflict(
+      "already_linked",
+      "This customer has another link to that policy",
+    );
+  // A link that was approved with a typo may have claims under it.
+  if (link.status === "verified" && !isSameBoat(link, entry))
+    await renameClaims(trx, link.id, entry);
+  return {
+    ...entry,
+    typedNumber: link.typedNumber ?? link.policyNumber,
+    typedBoat: link.typedBoat ?? link.boatName,
+  };
+}
+
+async function untie(trx, link) {
+  if (!link.typedNumber) return {};
+  const typed = withKeys({
+    policyNumber: link.typedNumber,
+    boatName: link.typedBoat,
+  });
+  await otherLinks(trx.deleteFrom("policies"), link, typed).execute();
+  return { ...typed, typedNumber: null, typedBoat: null };
+}
+
+function noteRefusal(trx, email, { numberKey, boatKey, status }) {
+  const refusal = { email, numberKey, boatKey };
+  return status === "refused"
+    ? trx
+        .insertInto("policyRefusals")
+        .values(refusal)
+        .onConflict((row) => row.doNothing())
+        .execute()
+    : trx
+        .deleteFrom("policyRefusals")
+        .where((is) => is.and(refusal))
+        .execute();
+}
+
+/**
+ * An operator's verdict on a link. "verified" ties it to the register's `entry`, and "pending"
+ * undoes an approval or lifts a refusal. Giving the same verdict again changes nothing.
+ */
+export const decideLink = (app, id, { status, entry }, actor) =>
   app.db.transaction().execute(async (trx) => {
-    const changed = await trx
+    const thisLink = trx
       .updateTable("policies")
-      .set({ status })
       .where("id", "=", id)
-      .where("status", "!=", status)
-      .returningAll()
-      .executeTakeFirst();
-    if (changed) {
-      await recordAudit(trx, {
-        actor,
-        action: `policy.${status}`,
-        subject: `policy:${id}`,
-        detail: { policyNumber: changed.policyNumber },
-      });
-      await announce(app, changed, trx);
-    }
-    const link = await trx
-      .selectFrom("policies")
-      .selectAll()
-      .where("id", "=", id)
+      .returningAll();
+    // Writing to the row locks it, so two verdicts take turns on PostgreSQL.
+    const before = await thisLink
+      .set({ id })
       .executeTakeFirstOrThrow(() => httpError(404, "No such policy link"));
-    return toPolicy(link);
+    const { email } = await trx
+      .selectFrom("users")
+      .select("email")
+      .where("id", "=", before.userId)
+      .executeTakeFirstOrThrow();
+
+    let changes = {};
+    if (status === "verified")
+      changes = await tieToEntry(trx, { ...before, email }, entry);
+    if (status === "pending") changes = await untie(trx, before);
+    if (
+      status === before.status &&
+      isSameBoat(before, { ...before, ...changes })
+    )
+      return toPolicy(trx, before);
+
+    const link = await thisLink.set({ ...changes, status }).executeTakeFirst();
+    for (const keys of [before, link])
+      await noteRefusal(trx, email, { ...keys, status });
+    await recordAudit(trx, {
+      actor,
+      action: `policy.${status}`,
+      subject: `policy:${id}`,
+      detail: { policyNumber: link.policyNumber },
+    });
+    await announce(app, link, trx);
+    return toPolicy(trx, link);
   });

@@ -1,12 +1,26 @@
+import { Readable } from "node:stream";
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { POLICY_STATUSES } from "#core/claims/rules.js";
-import { acceptCsv } from "../csv/upload.js";
+import { policyLinkSchema } from "#core/claims/schemas.js";
+import { acceptCsvStream } from "../csv/upload.js";
 import { httpError } from "../web/errors.js";
 import { pageQuery, paginate } from "../web/paging.js";
+import { flag, listOf, orNull, pageOf } from "../web/replies.js";
+import { matchingRows, searchRegister, toEntry } from "./cover.js";
 import { announceNewMatches, decideLink } from "./decisions.js";
+import { importRegister, tooLarge } from "./importing.js";
 import { matchKey } from "./matching.js";
-import { currentEntries, toPolicy } from "./queries.js";
-import { describeRegister, importRegister } from "./register.js";
+import { refusalsOfLink, toPolicies } from "./queries.js";
+import { describeRegister } from "./register.js";
+import {
+  entrySchema,
+  importSchema,
+  policySchema,
+  registerSchema,
+  reviewedLinkSchema,
+} from "./schemas.js";
 
+const MOST_CANDIDATES = 5;
 const MAX_FILE_BYTES = 200 * 1024 * 1024;
 
 const route = (summary, schema) => ({
@@ -14,27 +28,30 @@ const route = (summary, schema) => ({
   schema: { summary, tags: ["Operators"], ...schema },
 });
 
-/** Puts beside each link what the register holds under its number, and what agrees. */
-async function withEvidence(db, links) {
-  if (!links.length) return [];
-  const numberKeys = links.map((link) => link.numberKey);
-  const entries = await currentEntries(db)
-    .selectAll()
-    .where("entry.numberKey", "in", numberKeys)
-    .execute();
-  return links.map((link) => ({
-    ...toPolicy(link),
-    email: link.email,
-    createdAt: link.createdAt,
-    register: entries
-      .filter((entry) => entry.numberKey === link.numberKey)
-      .map(({ boatName, boatKey, holderEmail }) => ({
-        boatName,
-        holderEmail: holderEmail || null,
-        sameBoat: boatKey === link.boatKey,
-        sameEmail: holderEmail === link.email,
-      })),
+/** The entries that a link may mean, best first. An exact match leaves out the others. */
+async function candidatesFor(db, link) {
+  const rows = (await matchingRows(db, link)).map((row) => ({
+    ...toEntry(row),
+    sameNumber: row.numberKey === link.numberKey,
+    sameBoat: row.boatKey === link.boatKey,
+    sameEmail: row.holderEmail === link.email,
   }));
+  const exact = rows.filter((row) => row.sameNumber && row.sameBoat);
+  return (exact.length > 0 ? exact : rows).slice(0, MOST_CANDIDATES);
+}
+
+async function withEvidence(db, links) {
+  const reviewed = await toPolicies(db, links);
+  for (const [index, link] of links.entries()) {
+    Object.assign(reviewed[index], {
+      email: link.email,
+      createdAt: link.createdAt,
+      refusedBefore: link.status === "pending" && Boolean(link.refusedBefore),
+      register: await candidatesFor(db, link),
+    });
+    await letOthersRun();
+  }
+  return reviewed;
 }
 
 function findLinks(db, { status, q }) {
@@ -42,7 +59,8 @@ function findLinks(db, { status, q }) {
     .selectFrom("policies")
     .innerJoin("users", "users.id", "policies.userId")
     .selectAll("policies")
-    .select("users.email");
+    .select("users.email")
+    .select(({ exists }) => exists(refusalsOfLink(db)).as("refusedBefore"));
   if (status) select = select.where("status", "=", status);
   if (q?.trim()) {
     const part = `%${matchKey(q)}%`;
@@ -57,7 +75,7 @@ function findLinks(db, { status, q }) {
 
 export default async function operatorRoutes(app) {
   const { db } = app;
-  acceptCsv(app);
+  acceptCsvStream(app);
 
   app.get(
     "/operator/policies",
@@ -70,6 +88,7 @@ export default async function operatorRoutes(app) {
           q: { type: "string", maxLength: 254 },
         },
       },
+      response: { 200: pageOf(reviewedLinkSchema) },
     }),
     async ({ query }) => {
       const { items, next } = await paginate(findLinks(db, query), {
@@ -84,34 +103,77 @@ export default async function operatorRoutes(app) {
 
   app.patch(
     "/operator/policies/:id",
-    route("Approve or refuse a link", {
+    route("Approve or refuse a link, or put it back to wait", {
       body: {
         type: "object",
         required: ["status"],
-        properties: { status: { enum: ["verified", "refused"] } },
+        properties: {
+          status: { enum: POLICY_STATUSES },
+          entry: {
+            ...orNull(policyLinkSchema),
+            description:
+              "The register's entry that an approval is for, or null for a policy that it lacks. It may be left out when at most one fits.",
+          },
+        },
       },
+      response: { 200: policySchema },
     }),
-    ({ params, body, user }) =>
-      decideLink(app, params.id, body.status, user.email),
+    ({ params, body, user }) => decideLink(app, params.id, body, user.email),
   );
 
   app.get(
     "/operator/register",
-    route("The register's size and last import"),
+    route("The register's size and last import", {
+      response: { 200: registerSchema },
+    }),
     async () => (await describeRegister(db)) ?? { count: 0 },
+  );
+
+  app.get(
+    "/operator/register/entries",
+    route(
+      "Search the register by the start of a number, boat, holder or address",
+      {
+        querystring: {
+          type: "object",
+          required: ["q"],
+          properties: { q: { type: "string", maxLength: 254 } },
+        },
+        response: { 200: listOf(entrySchema, { more: flag }) },
+      },
+    ),
+    ({ query }) => searchRegister(db, query.q),
   );
 
   app.put(
     "/operator/register",
-    {
-      ...route("Replace the register with a CSV file"),
-      bodyLimit: MAX_FILE_BYTES,
-    },
-    async ({ body, user }) => {
-      if (!Buffer.isBuffer(body)) {
+    route("Replace the register with a CSV file", {
+      querystring: {
+        type: "object",
+        properties: {
+          preview: { ...flag, description: "Only tell what the file holds" },
+          shrink: {
+            ...flag,
+            description: "Allow a file with under half as many policies",
+          },
+        },
+      },
+      response: { 200: importSchema },
+    }),
+    async ({ body, headers, query: { preview, shrink }, user }) => {
+      if (!(body instanceof Readable))
         throw httpError(400, "body must be a CSV file, sent as text/csv");
-      }
-      const imported = await importRegister(db, body, { actor: user.email });
+      if (headers["content-length"] > MAX_FILE_BYTES)
+        throw tooLarge(MAX_FILE_BYTES);
+      const options = {
+        actor: user.email,
+        maxBytes: MAX_FILE_BYTES,
+        preview,
+        shrink,
+      };
+      const imported = await importRegister(app, body, options);
+      if (preview) return imported;
+      await app.live.send({ type: "policy.changed" });
       return { ...imported, verified: await announceNewMatches(app) };
     },
   );

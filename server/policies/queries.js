@@ -1,18 +1,38 @@
 import { randomUUID } from "node:crypto";
 import { httpError } from "../web/errors.js";
+import { currentEntries, rowsUnder, toEntry } from "./cover.js";
 import { withKeys } from "./matching.js";
 
 const MAX_LINKS = 50;
 
-/** A link as its owner sees it. */
-export const toPolicy = ({ id, userId, policyNumber, boatName, status }) => ({
-  id,
-  userId,
-  policyNumber,
-  boatName,
-  verified: status === "verified",
-  status,
-});
+function coverOf(link, rows) {
+  const row = rows.find(
+    ({ numberKey, boatKey }) =>
+      numberKey === link.numberKey && boatKey === link.boatKey,
+  );
+  const { validFrom, validUntil, towingCover } = toEntry(row ?? {});
+  return { inRegister: Boolean(row), validFrom, validUntil, towingCover };
+}
+
+/** Links as their owners see them. Only a verified one tells anything of the register. */
+export async function toPolicies(db, links) {
+  const isVerified = (link) => link.status === "verified";
+  const rows = await rowsUnder(
+    db,
+    links.filter(isVerified).map((link) => link.numberKey),
+  );
+  return links.map((link) => ({
+    id: link.id,
+    userId: link.userId,
+    policyNumber: link.policyNumber,
+    boatName: link.boatName,
+    verified: isVerified(link),
+    status: link.status,
+    ...(isVerified(link) && coverOf(link, rows)),
+  }));
+}
+
+export const toPolicy = async (db, link) => (await toPolicies(db, [link]))[0];
 
 /** The policies that a user has linked, oldest first. */
 export async function policiesOf(db, userId) {
@@ -23,21 +43,22 @@ export async function policiesOf(db, userId) {
     .orderBy("createdAt")
     .orderBy("id")
     .execute();
-  return rows.map(toPolicy);
+  return toPolicies(db, rows);
 }
 
-/** The register's entries that are in force, as `entry`. */
-export const currentEntries = (db) =>
+const ownerEmail = (query) =>
+  query
+    .selectFrom("users")
+    .select("email")
+    .whereRef("users.id", "=", "policies.userId");
+
+/** For a query on links: the refusals that stand against the link's owner under its number. */
+export const refusalsOfLink = (db) =>
   db
-    .selectFrom("registerEntries as entry")
-    .where("entry.editionId", "=", (query) =>
-      query
-        .selectFrom("registerEditions")
-        .select("id")
-        .where("state", "=", "current")
-        .orderBy("importedAt", "desc")
-        .limit(1),
-    );
+    .selectFrom("policyRefusals as refusal")
+    .select("refusal.boatKey")
+    .where("refusal.email", "=", ownerEmail)
+    .whereRef("refusal.numberKey", "=", "policies.numberKey");
 
 // Starting from the links keeps the cost apart from the register's size.
 const registered = (db, column) =>
@@ -45,19 +66,16 @@ const registered = (db, column) =>
     .select(`entry.${column}`)
     .whereRef("entry.numberKey", "=", "policies.numberKey")
     .whereRef("entry.boatKey", "=", "policies.boatKey")
-    .where("entry.holderEmail", "=", (query) =>
-      query
-        .selectFrom("users")
-        .select("email")
-        .whereRef("users.id", "=", "policies.userId"),
-    )
+    .where("entry.holderEmail", "=", ownerEmail)
     .limit(1);
 
-/** Narrows `links` to those that wait, and whose number, boat and address are all in the register. */
+/** Narrows `links` to those that wait, and whose number, boat and address are all in the register.
+ * After a refusal, only an operator verifies that number for that address. */
 export const vouchedFor = (db, links) =>
   links
     .where("status", "=", "pending")
-    .where(({ exists }) => exists(registered(db, "numberKey")));
+    .where(({ exists }) => exists(registered(db, "numberKey")))
+    .where(({ exists, not }) => not(exists(refusalsOfLink(db))));
 
 /** A query that verifies those links, and gives them the register's spelling. */
 export const verifyLinks = (db) =>
@@ -93,9 +111,14 @@ export function linkPolicy(db, userId, typed) {
         code: "too_many_policies",
       });
     }
+    await thisLink(trx.updateTable("policies"))
+      .set({ status: "refused" })
+      .where("boatKey", "in", refusalsOfLink(trx))
+      .execute();
     await thisLink(verifyLinks(trx)).execute();
 
     return toPolicy(
+      trx,
       await thisLink(trx.selectFrom("policies"))
         .selectAll()
         .executeTakeFirstOrThrow(),

@@ -1,8 +1,6 @@
-import { randomUUID } from "node:crypto";
+import { randomBytes } from "node:crypto";
 import { setImmediate as letOthersRun } from "node:timers/promises";
-import { Piscina } from "piscina";
-import { recordAudit } from "../audit/trail.js";
-import { ImportError } from "../csv/errors.js";
+import { isPostgres } from "../db/portable.js";
 import { httpError } from "../web/errors.js";
 
 const ERASED_AT_ONCE = 500;
@@ -21,7 +19,8 @@ export async function describeRegister(db) {
 
 /** Opens an edition that nobody reads until `publishEdition`. */
 export async function startEdition(db, importedBy) {
-  const id = randomUUID();
+  // Short, because every row of the edition repeats it.
+  const id = randomBytes(6).toString("base64url");
   const startedAt = new Date().toISOString();
   await db
     .insertInto("registerEditions")
@@ -30,10 +29,11 @@ export async function startEdition(db, importedBy) {
   return id;
 }
 
-export const addEntries = (db, editionId, entries) =>
+/** Adds rows to an edition's `registerEntries` or `registerKeys`. */
+export const addRows = (db, table, editionId, rows) =>
   db
-    .insertInto("registerEntries")
-    .values(entries.map((entry) => ({ ...entry, editionId })))
+    .insertInto(table)
+    .values(rows.map((row) => ({ ...row, editionId })))
     .execute();
 
 /** Puts an edition in force in place of the current one. Call it in a transaction. */
@@ -48,20 +48,22 @@ export async function publishEdition(trx, id, count) {
   if (!numUpdatedRows) throw httpError(409, "The import took over a day");
 }
 
-async function eraseEdition(db, id) {
-  const entries = (query) => query.where("editionId", "=", id);
-  const firstKeys = entries(db.selectFrom("registerEntries"))
-    .select("numberKey")
-    .orderBy("numberKey")
+async function eraseRows(db, table, id) {
+  // A row's place on disk is the one thing that tells apart the many which share a key.
+  const place = isPostgres(db) ? "ctid" : "rowid";
+  const some = db
+    .selectFrom(table)
+    .select(place)
+    .where("editionId", "=", id)
     .limit(ERASED_AT_ONCE);
-  const eraseSome = entries(db.deleteFrom("registerEntries")).where(
-    "numberKey",
-    "in",
-    firstKeys,
-  );
-  while ((await eraseSome.executeTakeFirst()).numDeletedRows) {
+  const eraseSome = db.deleteFrom(table).where(place, "in", some);
+  while ((await eraseSome.executeTakeFirst()).numDeletedRows)
     await letOthersRun();
-  }
+}
+
+export async function eraseEdition(db, id) {
+  await eraseRows(db, "registerKeys", id);
+  await eraseRows(db, "registerEntries", id);
   await db.deleteFrom("registerEditions").where("id", "=", id).execute();
 }
 
@@ -79,52 +81,4 @@ export async function eraseOldEditions(db, now = new Date()) {
     .where("state", "=", "old")
     .execute();
   for (const { id } of old) await eraseEdition(db, id);
-}
-
-async function readBatches(bytes) {
-  const worker = new Piscina({
-    filename: new URL("registerFile.js", import.meta.url).href,
-    maxThreads: 1,
-    minThreads: 1,
-  });
-  const { batches, problems } = await worker
-    .run(bytes)
-    .finally(() => worker.destroy());
-  if (problems) throw new ImportError(problems);
-  return batches;
-}
-
-/**
- * Replaces the register with a CSV file's policies, all or nothing, and returns
- * `{ count, replaced }`. Links that are already verified stay so.
- */
-export async function importRegister(db, bytes, { actor, onProgress }) {
-  const batches = await readBatches(bytes);
-  const editionId = await startEdition(db, actor);
-  let count = 0;
-  let replaced;
-  try {
-    for (const batch of batches) {
-      const entries = JSON.parse(batch);
-      await addEntries(db, editionId, entries);
-      count += entries.length;
-      onProgress?.(count);
-      await letOthersRun();
-    }
-    await db.transaction().execute(async (trx) => {
-      replaced = (await describeRegister(trx))?.count ?? 0;
-      await publishEdition(trx, editionId, count);
-      await recordAudit(trx, {
-        actor,
-        action: "register.imported",
-        subject: "register",
-        detail: { count, replaced },
-      });
-    });
-  } catch (error) {
-    await eraseEdition(db, editionId);
-    throw error;
-  }
-  await eraseOldEditions(db);
-  return { count, replaced };
 }

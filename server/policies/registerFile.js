@@ -1,110 +1,108 @@
-import { policyLinkSchema } from "#core/claims/schemas.js";
-import { findProblems } from "#core/validation.js";
+// Runs in a worker thread, one for each import. The file's entries go to a nameless database on
+// disk, which sorts them, so memory does not grow with the file.
+import { readSync } from "node:fs";
+import Database from "better-sqlite3";
 import { ImportError } from "../csv/errors.js";
-import { asSeen } from "../csv/invisible.js";
 import { readCsv } from "../csv/read.js";
-import { withKeys } from "./matching.js";
+import { keysOf } from "./matching.js";
+import { COLUMNS, dateOrderOf, readRow } from "./registerColumns.js";
 
 const MAX_ROWS = 1_000_000;
 const MAX_PROBLEMS = 50;
+const PREVIEWED = 3;
 // Small enough that a request for assistance waits a few milliseconds at most behind one batch.
-const BATCH_SIZE = 250;
-
-const COLUMNS = {
-  policyNumber: {
-    required: true,
-    aliases: [
-      ...["policy", "policy no", "contract", "contract number"],
-      ...["contrat", "n° de contrat", "n° contrat", "numéro de contrat"],
-      ...["police", "n° de police", "n° police", "numéro de police"],
-    ],
-  },
-  boatName: {
-    required: true,
-    aliases: ["boat", "vessel", "bateau", "nom du bateau", "navire"],
-  },
-  holderEmail: {
-    required: true,
-    aliases: [
-      ...["email", "email address", "holder", "mail", "courriel"],
-      ...["adresse email", "email du titulaire", "email de l'assuré"],
-    ],
-  },
-};
-
-const rowSchema = {
-  ...policyLinkSchema,
-  properties: {
-    ...policyLinkSchema.properties,
-    // A holder with no address on file is approved by an operator.
-    holderEmail: {
-      type: "string",
-      maxLength: 254,
-      pattern: "^(?:[^\\s@,;<>]+@[^\\s@,;<>]+)?$",
-    },
-    policyNumber: {
-      ...policyLinkSchema.properties.policyNumber,
-      // What a spreadsheet makes of a long number, whose last digits are then lost.
-      not: { pattern: "^\\d[.,]\\d+[Ee]\\+\\d+$" },
-    },
-  },
-};
-
-const MESSAGES = {
-  empty: { en: "This is required.", fr: "Ce champ est obligatoire." },
-  maxLength: { en: "This is too long.", fr: "Ce texte est trop long." },
-  not: {
-    en: "A spreadsheet has shortened this number. Format the column as text and export again.",
-    fr: "Un tableur a abrégé ce numéro. Mettez la colonne au format texte et exportez à nouveau.",
-  },
-  email: {
-    en: "Give one email address, or none.",
-    fr: "Indiquez une seule adresse e-mail, ou aucune.",
-  },
-};
+const BATCH_SIZES = { registerEntries: 200, registerKeys: 500 };
 
 const NO_POLICY = {
   en: "The file holds no policy.",
   fr: "Le fichier ne contient aucun contrat.",
 };
+const unknownOrder = (date) => ({
+  en: `Nothing shows whether ${date} has its day or its month first. Write dates as 2027-01-31.`,
+  fr: `Rien n’indique si ${date} commence par le jour ou par le mois. Écrivez les dates sous la forme 2027-01-31.`,
+});
 
-const explain = ({ field, keyword }) =>
-  MESSAGES[keyword] ?? MESSAGES[field === "holderEmail" ? "email" : "empty"];
+const scratch = new Database("");
+scratch.exec(`
+  pragma journal_mode = OFF;
+  create table registerEntries (key text, json text);
+  create table registerKeys (key text, json text);
+  begin;
+`);
+const [addEntry, addKey] = Object.keys(BATCH_SIZES).map((table) =>
+  scratch.prepare(`insert into ${table} values (?, ?)`),
+);
 
-async function readEntries(bytes) {
-  const problems = [];
-  const entries = [];
-  const rows = readCsv(bytes, { columns: COLUMNS, maxRows: MAX_ROWS });
-  for await (const { row, cells } of rows) {
-    for (const key in cells) cells[key] = asSeen(cells[key]);
-    for (const problem of findProblems(rowSchema, cells)) {
-      problems.push({ row, column: problem.field, message: explain(problem) });
-    }
-    if (problems.length >= MAX_PROBLEMS) break;
-    const holderEmail = cells.holderEmail.toLowerCase();
-    entries.push({ ...withKeys(cells), holderEmail });
-  }
-  if (!entries.length) problems.push({ message: NO_POLICY });
-  if (problems.length) throw new ImportError(problems);
-  return entries;
+const openFile = (descriptor) => ({
+  subarray(start, end) {
+    const bytes = Buffer.allocUnsafe(end - start);
+    return bytes.subarray(0, readSync(descriptor, bytes, { position: start }));
+  },
+});
+
+function keep(entry) {
+  const { numberKey } = entry;
+  addEntry.run(numberKey, JSON.stringify(entry));
+  for (const key of keysOf(entry))
+    addKey.run(key, JSON.stringify({ key, numberKey }));
 }
 
-/**
- * Runs in a worker thread. Returns a register file's `problems`, or its entries
- * as `batches` of JSON, which cross to the main thread without stalling it.
- */
-export default async function readRegister(bytes) {
-  try {
-    const entries = await readEntries(Buffer.from(bytes));
-    // In the index's order, a batch writes a few of its pages and not hundreds.
-    entries.sort((a, b) => (a.numberKey < b.numberKey ? -1 : 1));
-    const batches = [];
-    for (let start = 0; start < entries.length; start += BATCH_SIZE) {
-      batches.push(JSON.stringify(entries.slice(start, start + BATCH_SIZE)));
+async function readEntries(descriptor) {
+  const summary = { count: 0, firstEntries: [] };
+  const problems = [];
+  let names;
+  let dayFirst = false;
+  let doubt;
+  const rows = readCsv(openFile(descriptor), {
+    columns: COLUMNS,
+    maxRows: MAX_ROWS,
+    onHeader: (found) => (names = found),
+    onIgnored: (ignored) => (summary.ignoredColumns = ignored),
+  });
+  for await (const { row, cells } of rows) {
+    const { entry, problems: found } = readRow(cells);
+    for (const { key, message } of found)
+      problems.push({ row, column: names[key], message });
+    if (problems.length >= MAX_PROBLEMS) break;
+    for (const key of ["validFrom", "validUntil"]) {
+      const order = dateOrderOf(cells[key]);
+      dayFirst ||= order.dayFirst;
+      if (order.doubtful)
+        doubt ??= {
+          row,
+          column: names[key],
+          message: unknownOrder(cells[key]),
+        };
     }
-    return { batches };
-  } catch (error) {
+    keep(entry);
+    if (summary.count++ < PREVIEWED) summary.firstEntries.push(entry);
+  }
+  if (doubt && !dayFirst) problems.push(doubt);
+  if (summary.count === 0) problems.push({ message: NO_POLICY });
+  if (problems.length > 0) throw new ImportError(problems);
+  return summary;
+}
+
+/** Reads the open file whole. Returns its `problems`, or `{ count, firstEntries, ignoredColumns }`. */
+export default (descriptor) =>
+  readEntries(descriptor).catch((error) => {
     if (error instanceof ImportError) return { problems: error.problems };
     throw error;
+  });
+
+function* inBatches() {
+  for (const [table, size] of Object.entries(BATCH_SIZES)) {
+    // In the index's order, a batch writes a few of its pages and not hundreds.
+    const sorted = scratch.prepare(`select json from ${table} order by key`);
+    const rows = [];
+    const batch = () => ({ table, json: `[${rows.splice(0)}]` });
+    for (const json of sorted.pluck().iterate())
+      if (rows.push(json) === size) yield batch();
+    if (rows.length > 0) yield batch();
   }
 }
+
+const batches = inBatches();
+
+/** The next rows to store, as `{ table, json }`, or undefined after the last. */
+export const nextBatch = () => batches.next().value;

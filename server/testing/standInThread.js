@@ -4,7 +4,7 @@ import { mock } from "node:test";
 import { setImmediate, setTimeout as sleep } from "node:timers/promises";
 import { workerData } from "node:worker_threads";
 import { aPicture, asUpload } from "../claims/testing.js";
-import { importRegister } from "../policies/register.js";
+import { importRegister } from "../policies/importing.js";
 import { alertReply } from "../weather/testing/noaa.js";
 import { startStandIn } from "./standIn.js";
 
@@ -63,7 +63,7 @@ const COMMANDS = {
   },
 
   importRegister: (csv) =>
-    importRegister(standIn.db, Buffer.from(csv), { actor: "test" }),
+    importRegister(standIn.app, [Buffer.from(csv)], { actor: "test" }),
   signInOperator: (email) => standIn.signInOperator(email),
   codeFor: (email) => standIn.codeFor(email),
   rows: (table) => standIn.db.selectFrom(table).selectAll().execute(),
