@@ -170,7 +170,7 @@ test("a local contact saved again after a lost answer is stored once, and its hi
   page,
   standIn,
 }) => {
-  await openConsole(page, standIn, { path: "/contacts/new" });
+  await openConsole(page, standIn, { path: "/contacts/_new" });
   await field(page, "Kind").selectOption("towing");
   await field(page, "Label, in English").fill("Made-up tug");
   await field(page, "Phone").fill("Tél. : 01 99 00 45 45");
@@ -305,7 +305,7 @@ test("an export is edited and imported back, and a rescue centre is corrected", 
   await field(desk, "Longitude").fill(longitude.replace("-", ""));
   await button(desk, "Enregistrer").click();
   await expect(desk.getByTestId("centre-confirm")).toContainText(
-    /W → .*E.*se déplace de 38\d/,
+    /O → .*E.*se déplace de 38\d/,
   );
   await button(desk, "Retour au formulaire").click();
   await field(desk, "Longitude").fill(longitude);

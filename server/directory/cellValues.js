@@ -2,6 +2,10 @@
 import { comparableKey } from "#core/text/comparable.js";
 import { HOLIDAY_CALENDARS } from "#core/time/holidays.js";
 import { ALL_DAY } from "#core/directory/schedule.js";
+import {
+  readCoordinate,
+  readPosition,
+} from "#core/position/typedCoordinate.js";
 import { asSeen } from "../csv/invisible.js";
 
 export class CellError extends Error {
@@ -69,6 +73,21 @@ export function readNumber(text) {
   return asSeen(text)
     .replace(/^'|^="(.*)"$/, "$1")
     .replace(/^(\d+)[.,]0+$/, "$1");
+}
+
+function unlessRefused(text, { message, ...reading }) {
+  if (message) throw new CellError(text, message.en, message.fr);
+  return reading;
+}
+
+/** A latitude or a longitude (`axis` is "lat" or "lon"), or null. */
+export const readAxis = (text, axis) =>
+  unlessRefused(text, readCoordinate(text, axis)).value;
+
+/** Both in one cell, as `{ lat, lon }`. */
+export function readWholePosition(text) {
+  const { lat, lon } = unlessRefused(text, readPosition(text));
+  return { lat, lon };
 }
 
 const TIME = "(\\d{1,2})(?:\\s?[:h.]\\s?(\\d\\d)?)?\\s?([ap]m)?";

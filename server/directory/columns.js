@@ -9,12 +9,13 @@ import {
   readCalendar,
   readChoice,
   readChoices,
+  readAxis,
   readFlag,
   readNumber,
   readPeriods,
+  readWholePosition,
 } from "./cellValues.js";
 import { readClosures } from "./closures.js";
-import { readAxis, readPosition } from "./positionCells.js";
 
 const LANGUAGES = {
   fr: ["fr", "français", "french"],
@@ -198,7 +199,7 @@ export function fromCells(cells, country) {
   }
   if (cells.position)
     readCell("position", () =>
-      Object.assign(input, readPosition(cells.position)),
+      Object.assign(input, readWholePosition(cells.position)),
     );
   if (!input.schedule.timeZone) delete input.schedule.timeZone;
   // With all seven days blank, the contact has no schedule: that is not the same as never open.

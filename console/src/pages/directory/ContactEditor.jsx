@@ -69,7 +69,8 @@ function Form({ saved, removed, directory }) {
   const [removing, setRemoving] = useState(false);
   const { id } = saved;
   const stored = Boolean(id) && !removed;
-  const clean = (values) => contactOf(values, id ?? NEW, directory);
+  // A new contact gets its id when it is saved.
+  const clean = (values) => contactOf(values, id ?? "new", directory);
   const editing = useRecordForm({
     subject: `contact:${id ?? NEW}`,
     latest: saved,

@@ -13,6 +13,7 @@ import {
   DESK_ID,
   GROUPS,
   findClaimsService,
+  isLocal,
   sectionOf,
 } from "#core/directory/contacts.js";
 import { shownNumber } from "#core/phone/numbers.js";
@@ -54,7 +55,7 @@ const ContactLine = memo(function ContactLine({
       <div>
         <Link href={`/contacts/${id}`}>
           <strong>{name}</strong>
-        </Link>
+        </Link>{" "}
         {contact.claimsService && (
           <Chip tone="info">{t("fields.claimsService")}</Chip>
         )}
@@ -73,17 +74,18 @@ const ContactLine = memo(function ContactLine({
         <OpenChip schedule={contact.schedule} clock={clock} />
       </div>
       <div className="row end">
-        {Object.entries({ up, down }).map(([direction, possible]) => (
-          // Busy, not disabled: the keyboard keeps its place when a contact reaches the end.
-          <Button
-            key={direction}
-            variant="quiet"
-            icon={ARROWS[direction]}
-            label={t(`contacts.${direction}`, { name })}
-            busy={!possible}
-            onClick={() => onMove({ id, direction })}
-          />
-        ))}
+        {!isLocal(contact) &&
+          Object.entries({ up, down }).map(([direction, possible]) => (
+            // Busy, not disabled: the keyboard keeps its place when a contact reaches the end.
+            <Button
+              key={direction}
+              variant="quiet"
+              icon={ARROWS[direction]}
+              label={t(`contacts.${direction}`, { name })}
+              busy={!possible}
+              onClick={() => onMove({ id, direction })}
+            />
+          ))}
       </div>
     </li>
   );

@@ -6,6 +6,7 @@ import {
   readPositionText,
 } from "#core/directory/positionText.js";
 import { shownNumber } from "#core/phone/numbers.js";
+import { readPosition } from "#core/position/typedCoordinate.js";
 
 const NO_TEXT = { fr: "", en: "" };
 
@@ -39,7 +40,7 @@ export function contactOf(
   id,
   { country, timeZone, demo },
 ) {
-  const { lat = null, lon = null, message } = readPositionText(position);
+  const { lat = null, lon = null, message } = readPosition(position);
   const { contact, problems } = cleanEditedContact(
     { ...values, id, lat, lon },
     { country, timeZone, allowDemo: demo },

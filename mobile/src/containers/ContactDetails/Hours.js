@@ -27,7 +27,11 @@ export default function Hours({ contact: { hoursText, schedule }, clock }) {
         {days.map(({ day, periods, note }, index) => {
           const weight = index === 0 ? "bold" : "regular";
           return (
-            <View key={day} accessible style={styles.day}>
+            <View
+              key={day}
+              accessible
+              style={[styles.day, (hoursText || index > 0) && styles.ruled]}
+            >
               <Text weight={weight}>{day}</Text>
               <View style={styles.periods}>
                 {periods.map((period) => (
@@ -54,6 +58,8 @@ const useStyles = themedStyles(({ colors }) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     columnGap: SPACE.m,
+  },
+  ruled: {
     paddingTop: SPACE.s,
     borderTopWidth: 1,
     borderColor: colors.border,
