@@ -96,7 +96,11 @@ const seq = {
 const boaterMessage = {
   ...object(
     { id: idSchema },
-    { text: words(MAX_MESSAGE_LENGTH), quick: oneOf(QUICK_REPLIES) },
+    {
+      text: words(MAX_MESSAGE_LENGTH),
+      quick: oneOf(QUICK_REPLIES),
+      answers: idSchema,
+    },
   ),
   if: object({ quick: true }),
   else: object({ text: true }),
@@ -117,6 +121,10 @@ const caseSoFar = {
   received: {
     ...listOf(idSchema, MAX_LISTED.received),
     description: "The desk's messages that have reached the phone.",
+  },
+  following: {
+    type: "boolean",
+    description: "False once the boater has stopped the position.",
   },
   cancelled: { type: "boolean" },
 };

@@ -1,133 +1,138 @@
-// What operators and boaters can do to an entry once it is stored.
+// What operators do to cases besides moving them on: writing, correcting, joining and closing many.
 
-import { recordAudit } from "../audit/trail.js";
+import { auditTrail } from "../audit/trail.js";
 import { httpError } from "../web/errors.js";
-import { announceStatus, tellConsoles } from "./announce.js";
-import { auditSubject, findEntry, lockEntry } from "./queries.js";
-import { positionColumns, STAGE } from "./rows.js";
+import { iso } from "./clock.js";
+import { Edit } from "./edit.js";
+import { clearDanger, flatFacts, logChanges, setFacts } from "./facts.js";
+import { joinCases } from "./joining.js";
+import { moveBoat } from "./positions.js";
+import {
+  close,
+  hasAlertedSince,
+  reopen,
+  requireOpen,
+  workOn,
+} from "./progress.js";
+import { findRow, rowsAnsweringTo } from "./queries.js";
+import { auditSubjectsOf, fromRow, newRecord } from "./record.js";
+import { inTurn, saveEdits } from "./saving.js";
 
-const TRACK_SLOT_MS = 10_000;
-
-/** The milestone that each status of an operator's sets. */
-export const OPERATOR_STATUSES = {
-  acknowledged: "acknowledgedAt",
-  passed_to_rescue: "passedToRescueAt",
-  closed: "closedAt",
-};
-
-async function change(app, trx, row, changes, { note, ...entry }) {
-  await trx
-    .updateTable("assistance")
-    .set(changes)
-    .where("id", "=", row.id)
-    .execute();
-  await audit(trx, row, entry, note);
-  const changed = { ...row, ...changes };
-  await announceStatus(app, changed, trx);
-  return changed;
+/** Words for the boater. The same id again stores nothing. */
+export async function sendMessage(edit, operator, { id, text, revision }, trx) {
+  const isRepeat = await trx
+    .selectFrom("caseMessages")
+    .select("id")
+    .where("caseId", "=", edit.record.id)
+    .where("id", "=", id)
+    .executeTakeFirst();
+  if (isRepeat) return false;
+  requireOpen(edit.record);
+  workOn(edit, operator, revision);
+  edit.addMessage({ id, from: "desk", text: text.trim(), by: operator });
+  edit.log(operator, "messaged");
 }
 
-const audit = (trx, row, entry, note) =>
-  recordAudit(trx, {
-    ...entry,
-    subject: auditSubject(row.id),
-    detail: note ? { note } : undefined,
-  });
+/** A private note. It is an entry of the audit trail, so it cannot be altered afterwards. */
+export async function addNote(edit, operator, { id, note }, trx) {
+  const history = id ? await auditTrail(trx, auditSubjectsOf(edit.record)) : [];
+  if (history.some(({ detail }) => detail?.id === id)) return false;
+  edit.log(operator, "noted", { id, note });
+}
 
-/** Moves an entry on. Whoever acts first on an unseen one has taken it. */
-export const setStatus = (app, id, { status, note }, operator) =>
-  app.db.transaction().execute(async (trx) => {
-    const row = await lockEntry(trx, id);
-    const { acknowledgedBy } = row;
-    if (
-      status === "acknowledged" &&
-      acknowledgedBy &&
-      acknowledgedBy !== operator
-    ) {
-      throw httpError(409, `${acknowledgedBy} has already taken this one`, {
-        code: "taken",
-        acknowledgedBy,
-      });
-    }
-    const milestone = OPERATOR_STATUSES[status];
-    if (row[milestone]) {
-      // Nothing changes, but what was typed is kept.
-      if (note) await writeNote(app, trx, row, note, operator);
-      return row;
-    }
-    if (row.closedAt)
-      throw httpError(409, "This one is already closed", { code: "closed" });
+const coordinatesOf = (position) =>
+  position && { lat: position.lat, lon: position.lon };
 
-    const now = new Date().toISOString();
-    const changes = {
-      stage: status === "closed" ? STAGE.closed : STAGE.inHand,
-      acknowledgedAt: row.acknowledgedAt ?? now,
-      acknowledgedBy: acknowledgedBy ?? operator,
-      [milestone]: now,
-    };
-    return change(app, trx, row, changes, {
-      actor: operator,
-      action: `assistance.${status}`,
-      note,
+function setTypedFacts(edit, { position, ...facts }) {
+  const { record } = edit;
+  const changes = setFacts(record, flatFacts(facts));
+  if (facts.reason !== undefined && facts.reason !== "medical")
+    clearDanger(record, "medical");
+  const [from, to] = [coordinatesOf(record.position), coordinatesOf(position)];
+  if (
+    position === undefined ||
+    (from?.lat === to?.lat && from?.lon === to?.lon)
+  )
+    return changes;
+  if (to) moveBoat(edit, to, edit.at);
+  else record.position = null;
+  return { ...changes, position: { from, to } };
+}
+
+/** Types or corrects facts. The history keeps both versions. */
+export function correctFacts(edit, operator, facts) {
+  logChanges(edit, operator, setTypedFacts(edit, facts));
+}
+
+/** Opens a case for a caller who has no app. Resolves to `{ record, created }`. */
+export const openByHand = (app, operator, { id, ...facts }) =>
+  inTurn(app.db, async (trx) => {
+    const [row] = await rowsAnsweringTo(trx, [id]).execute();
+    if (row) return { record: fromRow(row), created: false };
+    const now = Date.now();
+    const record = newRecord({
+      id,
+      now,
+      writtenAt: iso(now),
+      kind: "call",
+      channel: "desk",
     });
-  });
-
-async function writeNote(app, trx, row, note, operator) {
-  await audit(trx, row, { actor: operator, action: "assistance.noted" }, note);
-  await tellConsoles(app, trx);
-}
-
-/** Notes are entries of the audit trail, so none can be altered afterwards. */
-export const addNote = (app, id, note, operator) =>
-  app.db.transaction().execute(async (trx) => {
-    const row = await findEntry(trx, id);
-    await writeNote(app, trx, row, note, operator);
-    return row;
-  });
-
-const isOver = (row) => Boolean(row.closedAt || row.cancelledAt);
-
-/** The boater no longer needs help. The entry stays in the queue until an operator closes it. */
-export const cancel = (app, id) =>
-  app.db.transaction().execute(async (trx) => {
-    const row = await lockEntry(trx, id);
-    if (isOver(row)) return row;
-    const changes = { cancelledAt: new Date().toISOString() };
-    return change(app, trx, row, changes, {
-      actor: "boater",
-      action: "assistance.cancelled",
+    const edit = new Edit(record, null, now);
+    setTypedFacts(edit, facts);
+    workOn(edit, operator);
+    // The operator was there from the start, which says nothing of how fast the desk answers.
+    record.secondsToSeen = null;
+    edit.addContact({
+      id,
+      kind: "desk",
+      reason: record.reason,
+      note: record.note,
     });
+    edit.log(operator, "opened");
+    await saveEdits(app, trx, [edit]);
+    return { record, created: true };
   });
 
-/** Moves the boat, unless the entry is over or already holds a later position. */
-export async function follow(app, row, fix) {
-  const columns = positionColumns(fix, Date.now());
-  const at = columns.positionAt;
-  await app.db.transaction().execute(async (trx) => {
-    const moved = await trx
-      .updateTable("assistance")
-      .set({ ...columns, erasedAt: null })
-      .where("id", "=", row.id)
-      .where("closedAt", "is", null)
-      .where("cancelledAt", "is", null)
-      .where((eb) =>
-        eb.or([eb("positionAt", "is", null), eb("positionAt", "<", at)]),
-      )
-      .returning("id")
-      .executeTakeFirst();
-    if (!moved) return;
-    const point = { at, lat: fix.lat, lon: fix.lon };
-    await trx
-      .insertInto("assistancePositions")
-      .values({
-        assistanceId: row.id,
-        slot: Math.floor(Date.parse(at) / TRACK_SLOT_MS),
-        ...point,
-      })
-      .onConflict((conflict) =>
-        conflict.columns(["assistanceId", "slot"]).doUpdateSet(point),
-      )
-      .execute();
-    await tellConsoles(app, trx);
+/** Makes another case part of this one. */
+export async function joinOther(edit, operator, { otherId }, trx) {
+  const other = await findRow(trx, otherId);
+  if (other.id !== edit.record.id) return joinCases(trx, edit, other, operator);
+  if (otherId !== edit.record.id) return false;
+  throw httpError(400, "otherId must name another case", {
+    code: "invalid",
+    field: "otherId",
   });
 }
+
+/** Applies `change(edit)` to each case that it accepts, all in one commit, and resolves to their ids. */
+const changeMany = (app, ids, change) =>
+  inTurn(app.db, async (trx) => {
+    const rows =
+      ids.length > 0 ? await rowsAnsweringTo(trx, ids).execute() : [];
+    const edits = rows
+      .map((row) => Edit.of(row))
+      .filter((edit) => change(edit) !== false);
+    await saveEdits(app, trx, edits);
+    return edits.map(({ record }) => record.id);
+  });
+
+/** Closes each listed case, but none that has alerted since the operator chose it. */
+export function closeMany(app, operator, { cases, outcome }) {
+  const chosen = new Map(cases.map((each) => [each.id, each]));
+  return changeMany(app, [...chosen.keys()], (edit) => {
+    const { record } = edit;
+    // A case that was chosen under an id it has since lost holds more than the operator saw.
+    const choice = chosen.get(record.id);
+    if (!choice || record.closedAt || hasAlertedSince(record, choice.revision))
+      return false;
+    close(edit, operator, outcome);
+    edit.log(operator, "closed", outcome && { outcome });
+  });
+}
+
+export const reopenMany = (app, operator, { ids }) =>
+  changeMany(
+    app,
+    ids,
+    (edit) => Boolean(edit.record.closedAt) && reopen(edit, operator),
+  );

@@ -41,7 +41,7 @@ test(`${ROUNDS} rounds of kill -9 under load lose no answered request`, async (t
   }
 
   const { db } = await openDatabase(readConfig(env));
-  const rows = await db.selectFrom("assistance").select("id").execute();
+  const rows = await db.selectFrom("cases").select("id").execute();
   await db.destroy();
   const stored = new Set(rows.map(({ id }) => id));
   assert.deepEqual(

@@ -1,62 +1,80 @@
-import { tellConsoles } from "./announce.js";
-import { mergeTwins } from "./twins.js";
+import { sql } from "kysely";
+import { watchForFloods } from "./floods.js";
+import { placePost } from "./placing.js";
+import { applyPost, openFromPost } from "./posts.js";
+import { inTurn, saveEdits } from "./saving.js";
 
-const MAX_BATCH = 200;
+const MAX_BATCH = 100;
 
-/** Stores the rows that are new, and returns what the database then holds for each. */
-async function store(app, rows) {
-  // One order on every server, so that two batches with the same ids cannot deadlock.
-  const values = rows.toSorted((a, b) =>
-    a.id < b.id ? -1 : Number(a.id > b.id),
-  );
-  const inserted = await app.db
-    .insertInto("assistance")
-    .values(values)
-    .onConflict((conflict) => conflict.column("id").doNothing())
-    .returning("id")
-    .execute();
+const headingsOf = ({ contacts }) =>
+  contacts.map(({ heading }) => heading).filter(Boolean);
+const namesOf = ({ contacts, installationId }) =>
+  [installationId, ...contacts.map(({ id }) => id)].filter(Boolean);
 
-  // Repeats do this too, in case a server died between storing the first and saying so.
-  const merged = await mergeTwins(app, rows);
-  await tellConsoles(app);
+/** Which of these posts' ids, phones and texts the desk has met before, in one query. */
+async function findKnown(trx, posts) {
+  const among = (values) => sql.join(values.length > 0 ? values : [""]);
+  const ids = posts.flatMap(({ contacts }) => contacts.map(({ id }) => id));
+  const phones = posts
+    .map(({ installationId }) => installationId)
+    .filter(Boolean);
+  const { rows } = await sql`
+    select id as name from "caseContacts" where id in (${among(ids)})
+    union select "installationId" from "caseContacts" where "installationId" in (${among(phones)})
+    union select heading from "caseContacts"
+      where heading in (${among(posts.flatMap(headingsOf))}) and kind = 'sms'
+  `.execute(trx);
+  return new Set(rows.map(({ name }) => name));
+}
 
-  const fresh = new Set(inserted.map(({ id }) => id));
-  const results = rows.map((row) => ({ row, created: fresh.delete(row.id) }));
-  const stale = results.filter(({ created }) => merged || !created);
-  if (stale.length > 0) {
-    const stored = await app.db
-      .selectFrom("assistance")
-      .selectAll()
-      .where(
-        "id",
-        "in",
-        stale.map(({ row }) => row.id),
-      )
-      .execute();
-    const byId = new Map(stored.map((row) => [row.id, row]));
-    for (const result of stale) result.row = byId.get(result.row.id);
+/** Posts that owe nothing to the past are inserted together. Each of the others is placed in turn. */
+async function store(app, trx, posts, floods) {
+  const known = await findKnown(trx, posts);
+  const opened = new Map();
+  for (const post of posts) {
+    const names = namesOf(post);
+    if (![...names, ...headingsOf(post)].some((name) => known.has(name))) {
+      const edit = openFromPost(post);
+      applyPost(edit, post, post);
+      edit.record.flood = floods.count(post.source);
+      opened.set(post, edit);
+    }
+    names.forEach((name) => known.add(name));
   }
+  await saveEdits(app, trx, [...opened.values()]);
+
+  const results = [];
+  for (const post of posts) {
+    const { record, messages } = opened.get(post) ?? {};
+    results.push(
+      record
+        ? { record, messages, created: true }
+        : await placePost(app, trx, post, floods),
+    );
+  }
+  await floods.markEarlierCases(trx);
   return results;
 }
 
 /**
- * Returns `accept(row)`, which resolves to `{ row, created }` once the row is on disk.
- * Rows that arrive in one turn of the event loop share one commit, so a rush
+ * Returns `accept(post)`, which resolves as `placePost` does once the post is on disk.
+ * Posts that arrive in one turn of the event loop share one commit, so a rush
  * costs few disk flushes, while a lone request waits for nothing.
  */
 export function createIntake(app) {
+  const floods = watchForFloods(app);
   let waiting = [];
 
   async function commit(batch) {
     try {
-      const results = await store(
-        app,
-        batch.map(({ row }) => row),
+      const posts = batch.map(({ post }) => post);
+      const results = await inTurn(app.db, (trx) =>
+        store(app, trx, posts, floods),
       );
       batch.forEach(({ resolve }, index) => resolve(results[index]));
     } catch (error) {
       if (batch.length === 1) batch[0].reject(error);
-      // One row that the database refuses must not sink the others.
+      // One post that the database refuses must not sink the others.
       else for (const single of batch) commit([single]);
     }
   }
@@ -67,8 +85,8 @@ export function createIntake(app) {
     while (all.length > 0) commit(all.splice(0, MAX_BATCH));
   }
 
-  return (row) =>
+  return (post) =>
     new Promise((resolve, reject) => {
-      if (waiting.push({ row, resolve, reject }) === 1) setImmediate(flush);
+      if (waiting.push({ post, resolve, reject }) === 1) setImmediate(flush);
     });
 }

@@ -1,111 +1,138 @@
-import { comparableKey } from "#core/text/comparable.js";
-import { dialledNumber } from "#core/phone/numbers.js";
-
-import { auditTrail } from "../audit/trail.js";
 import { httpError } from "../web/errors.js";
 import { paginate } from "../web/paging.js";
-import { STAGE } from "./rows.js";
+import { fromRow } from "./record.js";
+import { numberKey, numbersOf, searchPattern } from "./search.js";
+import { CLOSED_KEYS } from "./triage.js";
 
 const TRACK_POINTS = 1500;
-
-export const auditSubject = (id) => `assistance:${id}`;
+const RECENT_CONTACTS = 50;
+const CONTACTS_SHOWN = 500;
+const SIBLINGS_SHOWN = 5;
 
 const notFound = () =>
-  httpError(404, "There is no such request or call", { code: "not_found" });
+  httpError(404, "There is no such case.", { code: "not_found" });
 
-// An SMS that was merged into its request is still found under the id it had.
-const named = (id) => (eb) =>
-  eb(
+const contacts = (db) => db.selectFrom("caseContacts");
+
+const cases = (db) => db.selectFrom("cases").selectAll("cases");
+
+export const openCases = (db) => cases(db).where("queueKey", "<", CLOSED_KEYS);
+
+const byContact = (db, id) =>
+  cases(db)
+    .innerJoin("caseContacts as contact", "contact.caseId", "cases.id")
+    .where("contact.id", "=", id);
+
+/** A case answers to the id of everything that opened or joined it. */
+export const findRow = (db, id) =>
+  byContact(db, id).executeTakeFirstOrThrow(notFound);
+
+/** The case, if this installation sent `id`. To any other it does not exist. */
+export const findOwnRow = (db, id, installationId) =>
+  byContact(db, id)
+    .where("contact.installationId", "=", installationId)
+    .executeTakeFirstOrThrow(notFound);
+
+export const rowsAnsweringTo = (db, ids) =>
+  cases(db).where(
     "id",
-    "=",
-    eb
-      .selectFrom("assistance")
-      .select("id")
-      .where((is) => is("id", "=", id).or("smsId", "=", id))
-      .orderBy((is) => is("id", "=", id), "desc")
-      .limit(1),
+    "in",
+    contacts(db).select("caseId").where("id", "in", ids),
   );
 
-export const findEntry = (db, id) =>
-  db
-    .selectFrom("assistance")
-    .selectAll()
-    .where(named(id))
-    .executeTakeFirstOrThrow(notFound);
-
-/** The entry, held until `trx` ends. An empty update is the lock that both databases know. */
-export const lockEntry = (trx, id) =>
-  trx
-    .updateTable("assistance")
-    .set((eb) => ({ kind: eb.ref("kind") }))
-    .where(named(id))
-    .returningAll()
-    .executeTakeFirstOrThrow(notFound);
-
-/** The entry, if this installation sent it. To any other it does not exist. */
-export const findOwnEntry = (db, id, installationId) =>
-  db
-    .selectFrom("assistance")
-    .selectAll()
-    .where("id", "=", id)
+/** The cases of a phone that the desk has not closed. */
+export async function openRowsOfPhone(db, installationId) {
+  if (!installationId) return [];
+  const recent = contacts(db)
+    .select("caseId")
     .where("installationId", "=", installationId)
-    .executeTakeFirstOrThrow(notFound);
-
-// A number is matched without its prefix, so that 06 39… finds +33 6 39… and the reverse.
-function searchTerm(text) {
-  if (!/^[\d\s+().-]+$/.test(text)) return comparableKey(text);
-  const number = dialledNumber(text);
-  return comparableKey(
-    number.length > 9 ? number.slice(-9) : number.replace(/^0(?=\d{3})/, ""),
-  );
-}
-
-/** A page of the queue: unseen, then in hand, then closed; the latest first within each. */
-export function listEntries(db, { view, q, cursor, limit }) {
-  let select = db.selectFrom("assistance").selectAll();
-  if (view === "open") select = select.where("stage", ">", STAGE.closed);
-  if (view === "closed") select = select.where("stage", "=", STAGE.closed);
-  // Folding leaves no wildcard in the term.
-  if (q) select = select.where("search", "like", `%${searchTerm(q) || "!"}%`);
-  return paginate(select, {
-    by: ["stage", "receivedAt", "id"],
-    direction: "desc",
-    cursor,
-    limit,
-  });
-}
-
-/** What else the same phone has open: boaters often write, then call. */
-export const siblingsOf = (db, { id, installationId }) =>
-  db
-    .selectFrom("assistance")
-    .selectAll()
-    .where("stage", ">", STAGE.closed)
-    .where("installationId", "=", installationId)
-    .where("id", "!=", id)
-    .orderBy("stage", "desc")
-    .orderBy("receivedAt", "desc")
-    .limit(5)
+    .orderBy("at", "desc")
+    .limit(RECENT_CONTACTS);
+  return cases(db)
+    .where("id", "in", recent)
+    .where("closedAt", "is", null)
     .execute();
+}
+
+/** Those of `select`'s cases that have had this phone number, however it was written. */
+export async function rowsWithNumber(select, number) {
+  const key = number && numberKey(number);
+  if (!key) return [];
+  const rows = await select.where("search", "like", `%${key}%`).execute();
+  return rows.filter((row) =>
+    numbersOf(fromRow(row)).map(numberKey).includes(key),
+  );
+}
+
+export const openRowsWithNumber = (db, number, limit = SIBLINGS_SHOWN + 1) =>
+  rowsWithNumber(openCases(db).orderBy("queueKey").limit(limit), number);
+
+/** A page of the queue, in the order of triage.js. `operator` is who "me" is. */
+export function listCases(
+  db,
+  { q, view = q ? "all" : "open", owner, overdue, source, cursor, limit },
+  operator,
+) {
+  let select = view === "open" ? openCases(db) : cases(db);
+  if (view === "closed") select = select.where("queueKey", ">", CLOSED_KEYS);
+  if (q) select = select.where("search", "like", searchPattern(q));
+  if (owner === "me") select = select.where("owner", "=", operator);
+  if (owner === "none") select = select.where("owner", "is", null);
+  if (overdue) select = select.where("isOverdue", "=", 1);
+  if (source) select = select.where("source", "=", source);
+  return paginate(select, { by: ["queueKey", "id"], cursor, limit });
+}
+
+/** Other open cases with the same phone or number, which may be the same boat. */
+export async function siblingsOf(db, record) {
+  const rows = await openRowsWithNumber(db, record.callbackNumber);
+  for (const installationId of Object.keys(record.phones))
+    rows.push(...(await openRowsOfPhone(db, installationId)));
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  byId.delete(record.id);
+  return [...byId.values()].slice(0, SIBLINGS_SHOWN).map(fromRow);
+}
 
 /** Where the boat has been since it asked for help, oldest first. */
-export async function trackOf(db, row) {
+export async function trackOf(db, { id, lat, lon, fixAt }) {
   const later = await db
-    .selectFrom("assistancePositions")
+    .selectFrom("casePositions")
     .select(["lat", "lon", "at"])
-    .where("assistanceId", "=", row.id)
+    .where("caseId", "=", id)
     .orderBy("slot", "desc")
     .limit(TRACK_POINTS)
     .execute();
-  const first =
-    row.lat == null ? [] : [{ lat: row.lat, lon: row.lon, at: row.fixAt }];
+  const first = lat === null ? [] : [{ lat, lon, at: fixAt }];
   return [...first, ...later.reverse()];
 }
 
-/** What was done about an entry, and about the SMS merged into it, oldest first. */
-export async function historyOf(db, { id, smsId }) {
-  const history = await auditTrail(db, auditSubject(id));
-  if (smsId && smsId !== id)
-    history.unshift(...(await auditTrail(db, auditSubject(smsId))));
-  return history.sort((a, b) => a.at.localeCompare(b.at));
+/** The thread, oldest first. */
+export const messagesOf = (db, caseId) =>
+  db
+    .selectFrom("caseMessages")
+    .selectAll()
+    .where("caseId", "=", caseId)
+    .orderBy("order")
+    .execute();
+
+/** The calls, requests and pasted texts of a case, oldest first. */
+export async function contactsOf(db, caseId) {
+  const latest = await contacts(db)
+    .select(["id", "kind", "at", "reason", "note", "sender as from"])
+    .where("caseId", "=", caseId)
+    .where("kind", "!=", "text")
+    .orderBy("at", "desc")
+    .limit(CONTACTS_SHOWN)
+    .execute();
+  return latest.reverse();
+}
+
+export async function emailOf(db, { userId }) {
+  if (!userId) return null;
+  const user = await db
+    .selectFrom("users")
+    .select("email")
+    .where("id", "=", userId)
+    .executeTakeFirst();
+  return user?.email ?? null;
 }

@@ -1,11 +1,13 @@
 import { boaterRoutes } from "./boaterRoutes.js";
+import { watchDeadlines } from "./deadlines.js";
+import { eraseWhatIsDue } from "./erasure.js";
 import { operatorRoutes } from "./operatorRoutes.js";
-import { eraseOldPositions } from "./retention.js";
 
 export default async function assistanceRoutes(app) {
   boaterRoutes(app);
   operatorRoutes(app);
-  app.housekeeping.add("positions", (now) =>
-    eraseOldPositions(app.db, now, app.config.positionRetentionDays),
+  watchDeadlines(app);
+  app.housekeeping.add("cases", (now) =>
+    eraseWhatIsDue(app.db, now, app.config.positionRetentionDays),
   );
 }

@@ -1,7 +1,10 @@
 import { randomUUID } from "node:crypto";
 
+import { OUTCOMES } from "#core/assistance/schemas.js";
 import { startTestApp } from "../testing/testApp.js";
-import { newRow, STAGE } from "./rows.js";
+import { applyPost, openFromPost, readPost } from "./posts.js";
+import { close } from "./progress.js";
+import { inTurn, saveEdits } from "./saving.js";
 
 export const secondsAgo = (seconds) =>
   new Date(Date.now() - seconds * 1000).toISOString();
@@ -18,31 +21,37 @@ export const aRequest = (changes) => ({
   ...changes,
 });
 
-/** Stores `count` requests made by `make(n)`, a minute apart, all but the last `open` closed. Returns their ids. */
+/** Stores `count` cases made by `make(n)`, a minute apart, all but the last `open` closed. Returns their ids. */
 export async function storeRequests(db, count, make, open = 100) {
-  const rows = Array.from({ length: count }, (_, n) => {
-    const at = secondsAgo((count - n) * 60);
-    const closed = {
-      stage: STAGE.closed,
-      acknowledgedAt: at,
-      acknowledgedBy: "operator@example.com",
-      closedAt: at,
-    };
-    return {
-      ...newRow("request", make(n)),
-      receivedAt: at,
-      ...(n < count - open && closed),
-    };
-  });
-  await db.transaction().execute(async (trx) => {
-    for (let first = 0; first < count; first += 500) {
-      await trx
-        .insertInto("assistance")
-        .values(rows.slice(first, first + 500))
-        .execute();
-    }
-  });
-  return rows.map(({ id }) => id);
+  const unheard = { live: { send() {} } };
+  const ids = [];
+  while (ids.length < count) {
+    const edits = Array.from(
+      { length: Math.min(1000, count - ids.length) },
+      (_, index) => {
+        const n = ids.length + index;
+        const at = secondsAgo((count - n) * 60);
+        const post = readPost(
+          "request",
+          { ...make(n), createdAt: at, fixAt: at, sentAt: at },
+          { now: Date.parse(at) },
+        );
+        const edit = openFromPost(post);
+        applyPost(edit, post, post);
+        if (n < count - open) {
+          close(edit, "operator@example.com", OUTCOMES[n % OUTCOMES.length]);
+          Object.assign(edit.record, {
+            secondsToSeen: n % 90,
+            secondsToHelp: n % 900,
+          });
+        }
+        return edit;
+      },
+    );
+    await inTurn(db, (trx) => saveEdits(unheard, trx, edits));
+    ids.push(...edits.map(({ record }) => record.id));
+  }
+  return ids;
 }
 
 /** The test app with one operator and one phone, and what each does most. */
@@ -54,20 +63,31 @@ export async function startDesk(t, options) {
     service.call(method, `/assistance${path}`, { as: phone, body });
   const asOperator = (method, path, body, as = operator) =>
     service.call(method, `/operator/assistance${path}`, { as, body });
-  return {
+  const desk = {
     ...service,
     operator,
     phone,
     asPhone,
     asOperator,
-    async send(changes, path = "") {
+    /** Sends a request from the phone, or `as` another. */
+    async send(changes, path = "", as = phone) {
       const request = aRequest(changes);
-      const { status, body } = await asPhone("POST", path, request);
+      const { status, body } = await service.call(
+        "POST",
+        `/assistance${path}`,
+        { as, body: request },
+      );
       if (status !== 201) throw new Error(`Not stored: ${body.message}`);
       return request;
     },
+    paste: async (text, from) =>
+      (await asOperator("POST", "/sms", { text, from })).body,
     queue: async (query = "") => (await asOperator("GET", query)).body.items,
     entry: async (id) => (await asOperator("GET", `/${id}`)).body,
     mark: (id, status, as) => asOperator("PATCH", `/${id}`, { status }, as),
+    /** Opens a case from a phone of its own. */
+    open: (changes, path) =>
+      desk.send(changes, path, service.newInstallation()),
   };
+  return desk;
 }

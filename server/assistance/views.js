@@ -1,60 +1,123 @@
-// From a row to what a phone or an operator is told.
+// From a record to what a phone or an operator is told. answers.js has the schemas.
 
-import { shortReference } from "#core/assistance/reference.js";
+import { dangersOf, isUnseen, isWithSeaRescue, queueKeyOf } from "./triage.js";
 
 const LATE_AFTER_S = 120;
 
-/** The times that tell a request's story. Once set, none is ever cleared. */
-const MILESTONES = [
+export const MILESTONES = [
   "acknowledgedAt",
   "passedToRescueAt",
+  "underTowAt",
   "cancelledAt",
   "closedAt",
 ];
 
+const statusOf = (record) => (record.acknowledgedAt ? "acknowledged" : "sent");
+
+function stageOf(record) {
+  if (record.closedAt) return "closed";
+  if (record.cancelledAt) return "cancelled";
+  if (isWithSeaRescue(record)) return "passed";
+  if (record.underTowAt) return "under_tow";
+  if (record.dispatch) return "dispatched";
+  return record.acknowledgedAt ? "seen" : "received";
+}
+
 /** All that anyone but the sender may learn. */
-export const bareStatus = (row) => ({
-  id: row.id,
-  status: row.acknowledgedAt ? "acknowledged" : "sent",
+export const bareStatus = (record, id) => ({ id, status: statusOf(record) });
+
+/** What tells a phone whether it is up to date. `phone` is its entry in `record.phones`. */
+export const receipt = (record, phone) => ({
+  revision: record.phoneRevision,
+  seq: phone?.seq ?? 0,
 });
 
-/** The status as the sending phone gets it. */
-export function senderStatus(row) {
-  const status = bareStatus(row);
-  for (const name of MILESTONES) if (row[name]) status[name] = row[name];
+/** Where a case stands, as its phone is told. */
+export function phoneStatus(record, phone) {
+  const status = {
+    caseId: record.id,
+    reference: record.reference,
+    status: statusOf(record),
+    stage: stageOf(record),
+    ...receipt(record, phone),
+  };
+  for (const name of [...MILESTONES, "dispatch"])
+    if (record[name]) status[name] = record[name];
   return status;
 }
 
-/** An entry of the operators' queue. */
-export function queueEntry(row) {
-  const sender = JSON.parse(row.sender);
-  return {
-    ...bareStatus(row),
-    reference: shortReference(row.id),
-    kind: row.kind,
-    channel: row.channel,
-    userId: row.userId,
-    reason: row.reason,
-    personsOnBoard: row.personsOnBoard,
-    note: row.note,
-    lat: row.lat,
-    lon: row.lon,
-    position: row.position && {
-      ...JSON.parse(row.position),
-      at: row.positionAt,
-    },
-    ...sender,
-    callbackNumber: sender.callbackNumber ?? row.smsFrom,
-    sms: row.smsId && { id: row.smsId, note: row.smsNote, from: row.smsFrom },
-    createdAt: row.createdAt,
-    receivedAt: row.receivedAt,
-    late: row.delayS > LATE_AFTER_S,
-    delayS: row.delayS,
-    acknowledgedAt: row.acknowledgedAt,
-    acknowledgedBy: row.acknowledgedBy,
-    passedToRescueAt: row.passedToRescueAt,
-    cancelledAt: row.cancelledAt,
-    closedAt: row.closedAt,
-    erasedAt: row.erasedAt,
-  };
-}
+const withoutEmpty = (fields) =>
+  Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => value != null),
+  );
+
+export const messageForPhone = ({
+  id,
+  from,
+  text,
+  quick,
+  answers,
+  at,
+  order,
+  deliveredAt,
+}) => withoutEmpty({ id, from, text, quick, answers, at, order, deliveredAt });
+
+/** An operator also sees which colleague wrote it. */
+export const messageForDesk = (message) =>
+  withoutEmpty({ ...messageForPhone(message), by: message.by });
+
+/** A row of the operators' queue. */
+export const queueRow = (record) => ({
+  id: record.id,
+  reference: record.reference,
+  order: queueKeyOf(record),
+  version: record.version,
+  revision: record.revision,
+  status: statusOf(record),
+  stage: stageOf(record),
+  kind: record.kind,
+  channel: record.channel,
+  alerts: Object.keys(record.alerts),
+  alertedAt: isUnseen(record) ? record.alertedAt : null,
+  dangers: dangersOf(record),
+  overdue: record.overdue,
+  silent: record.silent,
+  owner: record.owner,
+  source: record.source,
+  flood: record.flood,
+  reachable: Object.keys(record.phones).length > 0,
+  language: record.language,
+  reason: record.reason,
+  personsOnBoard: record.personsOnBoard,
+  note: record.note,
+  situation: record.situation,
+  boat: record.boat,
+  policyNumber: record.policyNumber,
+  callbackNumber: record.callbackNumber,
+  callerName: record.callerName,
+  policies: record.policies,
+  userId: record.userId,
+  lat: record.lat,
+  lon: record.lon,
+  position: record.position,
+  following: record.following,
+  battery: record.battery,
+  watch: record.watch,
+  sms: record.sms,
+  dispatch: record.dispatch,
+  outcome: record.outcome,
+  waitingSince: record.waitingSince,
+  writtenAt: record.writtenAt,
+  createdAt: record.createdAt,
+  receivedAt: record.receivedAt,
+  late: record.delayS > LATE_AFTER_S,
+  delayS: record.delayS,
+  acknowledgedAt: record.acknowledgedAt,
+  acknowledgedBy: record.acknowledgedBy,
+  passedToRescueAt: record.passedToRescueAt,
+  underTowAt: record.underTowAt,
+  cancelledAt: record.cancelledAt,
+  closedAt: record.closedAt,
+  closedBy: record.closedBy,
+  erasedAt: record.erasedAt,
+});

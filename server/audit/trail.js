@@ -40,12 +40,12 @@ export const toAuditEntry = (row) => ({
   detail: JSON.parse(row.detail),
 });
 
-/** Everything done to one subject, oldest first. */
+/** Everything done to a subject, or to a list of them, oldest first. */
 export async function auditTrail(db, subject) {
   const rows = await db
     .selectFrom("auditTrail")
     .selectAll()
-    .where("subject", "=", subject)
+    .where("subject", "in", [subject].flat())
     .orderBy("id")
     .execute();
   return rows.map(toAuditEntry);

@@ -1,8 +1,19 @@
-import { PostgresAdapter } from "kysely";
+import { PostgresAdapter, sql } from "kysely";
+
+const TURN_LOCK = 1_852_196;
 
 /** Whether this connection or transaction is on PostgreSQL. */
 export const isPostgres = (db) =>
   db.getExecutor().adapter instanceof PostgresAdapter;
+
+/**
+ * Waits until no other transaction that called this is running, on any server, and keeps the turn
+ * until `trx` ends. On SQLite every transaction runs alone anyway.
+ */
+export async function takeTurn(trx) {
+  if (isPostgres(trx))
+    await sql`select pg_advisory_xact_lock(${TURN_LOCK})`.execute(trx);
+}
 
 /**
  * A query compiler whose parameters both engines accept:

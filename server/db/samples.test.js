@@ -30,6 +30,9 @@ for (const release of releases)
     await writeFile(sqliteFile(config), await unpack(`${release}.sqlite.gz`));
     if (config.databaseUrl) await restore(config, sqliteFile(config), () => {});
 
+    // These releases listed closed entries with the open ones unless told otherwise.
+    for (const read of reads)
+      if (read.path === "/operator/assistance") read.path += "?view=all";
     await assertSameAnswers(await startTestApp(t, { env }), reads);
   });
 

@@ -53,7 +53,7 @@ test("a backup taken while requests arrive restores everything answered before i
   const restored = await startTestApp(t, { env });
   await assertSameAnswers(restored, reads);
   const stored = new Set(
-    (await restored.db.selectFrom("assistance").select("id").execute()).map(
+    (await restored.db.selectFrom("cases").select("id").execute()).map(
       ({ id }) => id,
     ),
   );

@@ -120,9 +120,7 @@ describe("two servers, started together on one PostgreSQL", { skip }, () => {
       as: phone,
       body: aRequest({ id: "across" }),
     });
-    await eventually(() =>
-      assert.equal(desk.frames[0].type, "assistance.changed"),
-    );
+    await eventually(() => assert.equal(desk.frames[0].type, "case.changed"));
     await second.call("PATCH", "/operator/assistance/across", {
       as: operator,
       body: { status: "acknowledged" },
@@ -221,7 +219,7 @@ describe("two servers, started together on one PostgreSQL", { skip }, () => {
     sending = false;
     await phones;
 
-    const stored = await db.selectFrom("assistance").select("id").execute();
+    const stored = await db.selectFrom("cases").select("id").execute();
     assert.deepEqual(stored.map(({ id }) => id).sort(), answered.sort());
     await eventually(() => assert.deepEqual(view.ids, answered));
   });

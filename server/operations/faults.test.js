@@ -11,18 +11,14 @@ import { connectConsole } from "../testing/sockets.js";
 import { startTestApp } from "../testing/testApp.js";
 
 async function startServer(t) {
-  const twin = await startTestApp();
-  const server = await spawnServer(twin.env);
-  t.after(() => server.stop("SIGKILL").then(twin.close));
+  const beside = await startTestApp();
+  const server = await spawnServer(beside.env);
+  t.after(() => server.stop("SIGKILL").then(beside.close));
   const storedIds = async () =>
     (
-      await twin.db
-        .selectFrom("assistance")
-        .select("id")
-        .orderBy("id")
-        .execute()
+      await beside.db.selectFrom("cases").select("id").orderBy("id").execute()
     ).map(({ id }) => id);
-  return { ...twin, ...server, call: httpCaller(server.url), storedIds };
+  return { ...beside, ...server, call: httpCaller(server.url), storedIds };
 }
 
 test("a shutdown finishes the request in hand, closes the sockets and exits with 0", async (t) => {

@@ -7,6 +7,10 @@ const MAX_EVENT_BYTES = 7999;
 /** The topic on which this server hears that it may have missed events. */
 export const BUS_LOST = "bus.lost";
 
+/** Whether an event is small enough to publish, under any topic. */
+export const fitsOnBus = (payload) =>
+  Buffer.byteLength(JSON.stringify(payload)) < MAX_EVENT_BYTES - 100;
+
 /** The half of the bus that a command has too. On SQLite, no other process hears it. */
 export const publisher = (db) => ({
   /** With a transaction, the event is heard only if it commits. */

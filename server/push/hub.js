@@ -7,10 +7,33 @@ import {
   messagesAfter,
   PUSH_TOPIC,
 } from "./messages.js";
-import { closeFor, socketRoute } from "./sockets.js";
+import { closeFor, parseFrame, socketRoute } from "./sockets.js";
 
 // Often enough for proxies and mobile carriers to keep the connection.
 const PING_MS = 25_000;
+// A phone has no budget of requests on its socket, so what it sends faster than this is refused.
+const FRAMES_A_MINUTE = 120;
+
+/** Answers what a phone sends after its greeting, such as a position. */
+function answerFrames(app, socket, installationId) {
+  let minute = { endsAt: 0 };
+  socket.on("message", async (data) => {
+    const frame = parseFrame(data);
+    const { reply, handle } = app.push.frames.get(frame.type) ?? {};
+    if (!handle) return;
+    if (performance.now() > minute.endsAt)
+      minute = { endsAt: performance.now() + 60_000, frames: 0 };
+    minute.frames += 1;
+    const answer =
+      minute.frames > FRAMES_A_MINUTE
+        ? { error: "rate_limited" }
+        : await handle(installationId, frame).catch((err) => {
+            if (!err.details) app.log.error({ err }, "frame failed");
+            return { error: err.details?.code ?? "unavailable" };
+          });
+    socket.send(JSON.stringify({ ...reply(frame), ...answer }));
+  });
+}
 
 /**
  * The phones' socket. An event only wakes a phone's reader, which sends whatever the database
@@ -59,7 +82,7 @@ export function servePhones(app) {
         await sendNew(reader);
       }
     } catch (error) {
-      closeFor(reader.socket, error);
+      closeFor(app, reader.socket, error);
     }
     reader.reading = false;
   }
@@ -81,6 +104,7 @@ export function servePhones(app) {
       };
       socket.on("close", () => follow(reader, []));
       follow(reader, [addressOf(reader)]);
+      answerFrames(app, socket, installationId);
       await wake(reader);
       socket.send(JSON.stringify({ type: "ready" }));
     },

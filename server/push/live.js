@@ -35,7 +35,7 @@ export default async function liveRoutes(app) {
   // Sessions also expire, and are revoked by a command that this server may not hear.
   const checkSessions = () => {
     for (const [socket, token] of tokens)
-      admit(token).catch((error) => closeFor(socket, error));
+      admit(token).catch((error) => closeFor(app, socket, error));
   };
   app.bus.subscribe("session.closed", checkSessions);
   const timer = setInterval(checkSessions, PING_MS).unref();

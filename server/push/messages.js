@@ -1,27 +1,21 @@
 import { sql } from "kysely";
-import { isPostgres } from "../db/portable.js";
+import { takeTurn } from "../db/portable.js";
 
 export const PUSH_TOPIC = "push";
 export const BATCH_SIZE = 100;
-const ORDERING_LOCK = 1_852_196;
 
 export const addressOf = ({ installationId, userId }) =>
   installationId ? `installation:${installationId}` : `user:${userId}`;
 
 async function store(trx, { installationId = null, userId = null }, message) {
   // Ids must become visible in order, or a phone's cursor could pass one that is yet to commit.
-  if (isPostgres(trx))
-    await sql`select pg_advisory_xact_lock(${ORDERING_LOCK})`.execute(trx);
-  const { last } = await trx
-    .selectFrom("pushMessages")
-    .select(trx.fn.max("id").as("last"))
-    .executeTakeFirst();
+  await takeTurn(trx);
   const now = new Date();
   await trx
     .insertInto("pushMessages")
     .values({
       // Following the clock keeps phones' cursors valid after a purge, a restore or a copy.
-      id: Math.max(now.getTime(), last + 1),
+      id: sql`coalesce((select max(id) + 1 from "pushMessages" where id >= ${now.getTime()}), ${now.getTime()})`,
       installationId,
       userId,
       message: JSON.stringify(message),
@@ -32,6 +26,12 @@ async function store(trx, { installationId = null, userId = null }, message) {
 
 /** `app.push`: stores a message for `{ installationId }` or `{ userId }` and wakes their phones. */
 export const createPush = (db, bus) => ({
+  /**
+   * What phones may send on their socket, by its `type`. `reply(frame)` begins the answer, and
+   * `handle(installationId, frame)` gives the rest of it.
+   */
+  frames: new Map(),
+
   async send(recipient, message, trx = db) {
     // A request that came by SMS has no phone to tell.
     if (!recipient.installationId && !recipient.userId) return;

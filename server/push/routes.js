@@ -46,7 +46,7 @@ export default async function pushRoutes(app) {
   app.post(
     "/devices",
     {
-      config: { access: "installation" },
+      config: { access: "installation", budget: "push" },
       schema: {
         tags: ["Push"],
         summary: "Register this phone for push",
@@ -78,7 +78,7 @@ export default async function pushRoutes(app) {
   app.get(
     "/push/messages",
     {
-      config: { access: "installation" },
+      config: { access: "installation", budget: "push" },
       schema: {
         tags: ["Push"],
         summary: "This phone's messages, oldest first",

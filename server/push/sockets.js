@@ -5,15 +5,17 @@ const TRY_AGAIN_LATER = 1013;
 const PING = JSON.stringify({ type: "ping" });
 
 /** Closes with 4000 plus the HTTP status for a refusal, and with "try again later" for anything else. */
-export function closeFor(socket, error) {
+export function closeFor(app, socket, error) {
   const refused = error.statusCode < 500;
+  if (!refused) app.log.error({ err: error }, "socket failed");
   socket.close(
     refused ? 4000 + error.statusCode : TRY_AGAIN_LATER,
     error.details?.code,
   );
 }
 
-function parse(data) {
+/** A frame that is not JSON is an empty one, which gets no further than any other bad greeting. */
+export function parseFrame(data) {
   try {
     return JSON.parse(data) ?? {};
   } catch {
@@ -34,7 +36,7 @@ export function socketRoute(app, url, { pingMs, greet }) {
 
   const options = {
     websocket: true,
-    config: { access: "public" },
+    config: { access: "public", budget: "sockets" },
     schema: { hide: true },
   };
   app.get(url, options, (socket) => {
@@ -48,7 +50,9 @@ export function socketRoute(app, url, { pingMs, greet }) {
     });
     socket.once("message", (data) => {
       clearTimeout(patience);
-      greet(socket, parse(data)).catch((error) => closeFor(socket, error));
+      greet(socket, parseFrame(data)).catch((error) =>
+        closeFor(app, socket, error),
+      );
     });
   });
 

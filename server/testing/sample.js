@@ -113,7 +113,7 @@ export async function useEverything({ call, codeFor, newInstallation }) {
       "/contacts",
     ].map((path) => ({ path, headers: onPhone })),
     ...[
-      "assistance",
+      "assistance?view=all",
       "assistance/request",
       `claims/${id}`,
       "policies",

@@ -14,6 +14,8 @@ const describeError = (error) => ({
     .join("\n"),
 });
 
+const QUIET_BUDGETS = ["bulk", "pages"];
+
 /** One line a request, with the route's pattern. URLs carry positions, so none is logged. */
 class PatternsOnly extends LogController {
   isLogDisabled() {
@@ -24,7 +26,9 @@ class PatternsOnly extends LogController {
     const { url, config } = request.routeOptions;
     // Tiles, files and polling would drown the rest.
     const level =
-      config?.budget === "bulk" && reply.statusCode < 400 ? "debug" : "info";
+      QUIET_BUDGETS.includes(config?.budget) && reply.statusCode < 400
+        ? "debug"
+        : "info";
     request.log[level]({
       method: request.method,
       route: url ?? null,

@@ -105,8 +105,13 @@ test("a flood from one address gets 429, and uses up neither another's budget no
     return status(...request);
   };
 
-  assert.equal(await flood(20, "/", "192.0.2.1"), 302);
-  assert.equal(await status("/", "192.0.2.1"), 429);
+  assert.equal(await flood(20, "/health", "192.0.2.1"), 200);
+  assert.equal(await status("/health", "192.0.2.1"), 429);
+  assert.equal(await flood(20, "/app/missing.js", "192.0.2.1"), 404);
+  assert.equal(await status("/app/missing.js", "192.0.2.1"), 429);
+  assert.equal(await status("/", "192.0.2.1"), 302);
+  for (const page of ["/app/", "/app/distress", "/app/index.html"])
+    assert.notEqual(await flood(21, page, "192.0.2.1"), 429);
   assert.equal(await flood(2, "/auth/me", "192.0.2.1"), 401);
   assert.equal(await status("/auth/me", "192.0.2.1"), 429);
   assert.equal(await status("/auth/me", "192.0.2.2"), 401);

@@ -1,0 +1,111 @@
+// Every change to a case passes through here, and so reaches the audit trail, consoles and phones.
+
+import { recordAudit } from "../audit/trail.js";
+import { takeTurn } from "../db/portable.js";
+import { fitsOnBus } from "../push/bus.js";
+import { Edit } from "./edit.js";
+import { findRow } from "./queries.js";
+import { auditSubjectsOf, toRow } from "./record.js";
+import { messageForPhone, phoneStatus, queueRow } from "./views.js";
+
+const ROWS_AT_ONCE = 500;
+
+/** Runs `change(trx)` in a transaction, while no other server changes a case. */
+export const inTurn = (db, change) =>
+  db.transaction().execute(async (trx) => {
+    await takeTurn(trx);
+    return change(trx);
+  });
+
+async function insertAll(trx, table, rows) {
+  for (let first = 0; first < rows.length; first += ROWS_AT_ONCE)
+    await trx
+      .insertInto(table)
+      .values(rows.slice(first, first + ROWS_AT_ONCE))
+      .execute();
+}
+
+/** Writes only the columns that differ, so that a position leaves most indexes alone. */
+export function updateRow(trx, storedRow, record) {
+  const changes = Object.entries(toRow(record)).filter(
+    ([column, value]) => column === "state" || value !== storedRow[column],
+  );
+  return trx
+    .updateTable("cases")
+    .set(Object.fromEntries(changes))
+    .where("id", "=", storedRow.id)
+    .execute();
+}
+
+const storeTrackPoint = (trx, { record, trackPoint }) =>
+  trx
+    .insertInto("casePositions")
+    .values({ caseId: record.id, slot: record.trackSlot, ...trackPoint })
+    .onConflict((conflict) =>
+      conflict.columns(["caseId", "slot"]).doUpdateSet(trackPoint),
+    )
+    .execute();
+
+async function tellPhones(app, trx, { record, messages, caller }) {
+  for (const [installationId, phone] of Object.entries(record.phones)) {
+    if (installationId === caller) continue;
+    const message = {
+      type: "assistance.status",
+      requestId: phone.requestId,
+      kind: record.kind,
+      ...phoneStatus(record, phone),
+      messages: messages.map(messageForPhone),
+    };
+    await app.push.send({ installationId }, message, trx);
+  }
+}
+
+async function tellConsoles(app, trx, { record, mergedIds }) {
+  const event = { type: "case.changed", case: queueRow(record) };
+  await app.live.send(
+    fitsOnBus(event) ? event : { type: "cases.changed" },
+    trx,
+  );
+  for (const id of mergedIds)
+    await app.live.send({ type: "case.merged", id, into: record.id }, trx);
+}
+
+/** Stores `edits` within `inTurn`'s transaction. Those who are told hear of it once that commits. */
+export async function saveEdits(app, trx, edits) {
+  const forPhones = edits.filter((edit) => edit.finish());
+  const rowsOf = (list) =>
+    edits.flatMap((edit) =>
+      edit[list].map((row) => ({ ...row, caseId: edit.record.id })),
+    );
+
+  const opened = edits.filter(({ storedRow }) => !storedRow);
+  await insertAll(
+    trx,
+    "cases",
+    opened.map(({ record }) => toRow(record)),
+  );
+  for (const { storedRow, record } of edits)
+    if (storedRow) await updateRow(trx, storedRow, record);
+  await insertAll(trx, "caseContacts", rowsOf("contacts"));
+  await insertAll(trx, "caseMessages", rowsOf("messages"));
+
+  for (const edit of forPhones) await tellPhones(app, trx, edit);
+  for (const edit of edits) {
+    if (edit.trackPoint) await storeTrackPoint(trx, edit);
+    const [subject] = auditSubjectsOf(edit.record);
+    for (const entry of edit.history)
+      await recordAudit(trx, { ...entry, subject });
+    await tellConsoles(app, trx, edit);
+  }
+}
+
+/**
+ * Lets `change(edit, trx)` alter the case that answers to `id`, and resolves to its record once it
+ * is on disk. A change that returns false has found nothing to do.
+ */
+export const changeCase = (app, id, change) =>
+  inTurn(app.db, async (trx) => {
+    const edit = Edit.of(await findRow(trx, id));
+    if ((await change(edit, trx)) !== false) await saveEdits(app, trx, [edit]);
+    return edit.record;
+  });
