@@ -1,15 +1,15 @@
-// Draws the tiles that the app ships into mobile/src/assets/tiles.db. See docs/chart.md.
+// Makes the tiles and the shore that the app ships, in mobile/src/assets. See docs/chart.md.
 import { writeFile } from "node:fs/promises";
 import { setImmediate } from "node:timers/promises";
 import { writePack } from "#core/chart/pack.js";
 import { project } from "#core/chart/projection.js";
 import { tileId } from "#core/chart/tiles.js";
+import { SHORE_ZOOM } from "#core/shore/cell.js";
 import drawTile from "../../server/tiles/draw.js";
+import { cutShore } from "../../server/tiles/shoreCells.js";
 
-const FILE = new URL("../../mobile/src/assets/tiles.db", import.meta.url);
-const MOST_BYTES = 6_000_000;
+const MOST_BYTES = { tiles: 5_000_000, shore: 1_500_000 };
 const WORLD_ZOOM = 6;
-const FRENCH_ZOOM = 10;
 
 // South, west, north, east.
 const FRENCH_COASTS = {
@@ -32,6 +32,31 @@ const FRENCH_COASTS = {
   societyIslands: [-18, -152.4, -16.1, -149],
 };
 
+// Too scattered to be worth their tiles, but their shore takes little room.
+const REMOTE_FRENCH_ISLANDS = {
+  polynesia: [-28, -155, -7.7, -134.3],
+  clipperton: [10.2, -109.3, 10.4, -109.1],
+  chesterfield: [-22, 158, -19, 159.7],
+  entrecasteaux: [-19.5, 162.7, -17.8, 163.7],
+  matthewAndHunter: [-22.5, 171.2, -22.2, 172.2],
+  glorieuses: [-11.7, 47.2, -11.4, 47.5],
+  juanDeNova: [-17.1, 42.6, -17, 42.8],
+  europaAndBassas: [-22.5, 39.5, -21.3, 40.5],
+  tromelin: [-16, 54.4, -15.8, 54.6],
+  crozet: [-46.6, 50, -45.8, 52.4],
+  kerguelen: [-50.1, 68.3, -48.4, 70.7],
+  amsterdamAndSaintPaul: [-38.8, 77.4, -37.7, 77.7],
+};
+// The shore's cells reach this many degrees further, so that the open sea around is known too.
+const SEA_ROOM = 0.6;
+
+const withSeaRoom = ([south, west, north, east]) => [
+  south - SEA_ROOM,
+  west - SEA_ROOM,
+  north + SEA_ROOM,
+  east + SEA_ROOM,
+];
+
 function* tilesIn([south, west, north, east], z) {
   const from = project({ lat: north, lon: west });
   const to = project({ lat: south, lon: east });
@@ -43,27 +68,45 @@ function* tilesIn([south, west, north, east], z) {
   }
 }
 
-const tiles = new Map();
-// Open sea and plain land are stored once.
-const distinct = new Map();
-for (let z = 0; z <= FRENCH_ZOOM; z++) {
-  const areas =
-    z <= WORLD_ZOOM ? [[-85, -180, 85, 180]] : Object.values(FRENCH_COASTS);
-  for (const tile of areas.flatMap((area) => [...tilesIn(area, z)])) {
-    const pixels = drawTile({ ...tile, lean: z < FRENCH_ZOOM });
+/** Writes a pack of `bytesOf(tile)` for each of the tiles. */
+async function writeBundle(name, tiles, bytesOf) {
+  const records = new Map();
+  // Open sea and plain land are stored once.
+  const distinct = new Map();
+  for (const tile of tiles) {
+    const bytes = bytesOf(tile);
     // The canvas frees its memory between turns of the event loop.
     await setImmediate();
-    const key = Buffer.from(pixels).toString("latin1");
-    if (!distinct.has(key)) distinct.set(key, pixels);
-    tiles.set(tileId(tile), distinct.get(key));
+    const key = Buffer.from(bytes).toString("latin1");
+    if (!distinct.has(key)) distinct.set(key, bytes);
+    records.set(tileId(tile), distinct.get(key));
   }
-}
-
-const pack = writePack(tiles);
-if (pack.length > MOST_BYTES) {
-  throw new Error(
-    `${pack.length} bytes of tiles is more than the app may ship.`,
+  const pack = writePack(records);
+  if (pack.length > MOST_BYTES[name])
+    throw new Error(
+      `${pack.length} bytes of ${name} is more than the app may ship.`,
+    );
+  await writeFile(
+    new URL(`../../mobile/src/assets/${name}.db`, import.meta.url),
+    pack,
+  );
+  console.log(
+    `Packed ${records.size} records into ${pack.length} bytes of ${name}.`,
   );
 }
-await writeFile(FILE, pack);
-console.log(`Packed ${tiles.size} tiles into ${pack.length} bytes.`);
+
+await writeBundle(
+  "shore",
+  Object.values({ ...FRENCH_COASTS, ...REMOTE_FRENCH_ISLANDS }).flatMap(
+    (area) => [...tilesIn(withSeaRoom(area), SHORE_ZOOM)],
+  ),
+  cutShore,
+);
+
+const tiles = [];
+for (let z = 0; z <= SHORE_ZOOM; z++) {
+  const areas =
+    z <= WORLD_ZOOM ? [[-85, -180, 85, 180]] : Object.values(FRENCH_COASTS);
+  for (const area of areas) tiles.push(...tilesIn(area, z));
+}
+await writeBundle("tiles", tiles, (tile) => drawTile({ ...tile, lean: true }));

@@ -7,16 +7,20 @@ import { COASTLINE_FILE, decodeCell, LEVELS, MARGIN_PIXELS } from "./cells.js";
 
 const RING_OVERHEAD = 200;
 
-const cellBytes = readPack(readFileSync(COASTLINE_FILE));
+let cellBytes = null;
 const cells = new LRUCache({
   maxSize: 4 * 2 ** 20,
   sizeCalculation: (rings) =>
     rings.reduce((bytes, ring) => bytes + ring.byteLength + RING_OVERHEAD, 1),
   memoMethod: (id) => {
+    cellBytes ??= readPack(readFileSync(COASTLINE_FILE));
     const bytes = cellBytes(id);
     return bytes ? decodeCell(bytes) : [];
   },
 });
+
+/** The rings of a cell of the coastline, in its own units. */
+export const ringsOf = (cell) => cells.memo(tileId(cell));
 
 const [NEAR, FAR] = [-MARGIN_PIXELS / 2, TILE_PIXELS + MARGIN_PIXELS / 2];
 const beyond = (x, y) =>
@@ -52,8 +56,7 @@ export function shorelinesOf(tile) {
   const scale = (TILE_PIXELS * across) / level.extent;
   const left = (tile.x % across) * TILE_PIXELS;
   const top = (tile.y % across) * TILE_PIXELS;
-  return cells
-    .memo(tileId(ancestorAt(tile, level.z)))
+  return ringsOf(ancestorAt(tile, level.z))
     .map((ring) => visiblePart(ring, scale, left, top))
     .filter((points) => points.length > 0);
 }

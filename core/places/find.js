@@ -1,0 +1,51 @@
+import { bearingDeg, distanceM, METRES_PER_NM, wrap180 } from "../geo.js";
+
+// A place is given to a tenth of a mile, which a rougher position would not bear out.
+const ROUGHEST_M = 500;
+// A village serves up to about 10 NM, and a great light up to 30.
+const REACH_NM_PER_FAME = 10;
+const MOST_FAME = 3;
+// Added to every distance, so that being very near does not make an obscure mark the best.
+const HANDICAP_NM = 0.5;
+// A distance is measured from an island's middle. Close to a large one, a listener would take it from the shore.
+const SMALL_ISLAND_M = 1200;
+const ISLAND_RADII = 2;
+
+function bestKnown(landmarks, { lat, lon }) {
+  const reachM = MOST_FAME * REACH_NM_PER_FAME * METRES_PER_NM;
+  const squeeze = Math.cos((lat * Math.PI) / 180);
+  let best = null;
+  let leastCost = Infinity;
+  for (const mark of landmarks.around({ lat, lon }, reachM)) {
+    if (mark.fame === 0) continue;
+    const miles =
+      60 * Math.hypot(mark.lat - lat, wrap180(mark.lon - lon) * squeeze);
+    const cost = (miles + HANDICAP_NM) / mark.fame;
+    const tooFar = miles > mark.fame * REACH_NM_PER_FAME;
+    const tooLarge =
+      mark.radiusM > SMALL_ISLAND_M &&
+      miles * METRES_PER_NM < ISLAND_RADII * mark.radiusM;
+    if (cost < leastCost && !tooFar && !tooLarge)
+      [best, leastCost] = [mark, cost];
+  }
+  return best;
+}
+
+/**
+ * Where a `{ lat, lon, accuracyM? }` lies from the best-known landmark near it (see `placeSchema`).
+ * It is null when there is no position, when it is too rough, or when no landmark is near enough to help.
+ */
+export function findPlace(landmarks, position) {
+  if (position?.lat == null || position.accuracyM > ROUGHEST_M) return null;
+  const point = { lat: position.lat, lon: position.lon };
+  const mark = bestKnown(landmarks, point);
+  if (!mark) return null;
+  const from = { lat: mark.lat, lon: mark.lon };
+  return {
+    name: mark.name,
+    kind: mark.kind,
+    ...from,
+    distanceM: distanceM(from, point),
+    bearingDeg: bearingDeg(from, point),
+  };
+}
