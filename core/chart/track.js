@@ -1,7 +1,7 @@
 const RECENT_POINTS = 90;
 const OLDER_POINTS = 120;
-// Google's map takes 180° for -180°.
-const EDGE = 179.999999;
+/** The nearest that a shape comes to 180°, which Google's map takes for -180°. */
+export const LAST_LON = 179.999999;
 
 /**
  * At most about 200 points of a track, however long: the latest all kept, the older ones
@@ -22,7 +22,7 @@ export function splitAt180(track) {
   track.forEach((point, at) => {
     const last = track[at - 1];
     if (last && Math.abs(point.lon - last.lon) > 180) {
-      const edge = last.lon > 0 ? EDGE : -EDGE;
+      const edge = last.lon > 0 ? LAST_LON : -LAST_LON;
       const lat = (last.lat + point.lat) / 2;
       parts.at(-1).push({ lat, lon: edge });
       parts.push([{ lat, lon: -edge }]);

@@ -1,4 +1,4 @@
-// Runs in a worker. The canvas holds the palette's steps: ground in red, ink in green.
+// Runs in a worker, which also cuts the shore's cells. The canvas holds the palette's steps: ground in red, ink in green.
 import { readFileSync } from "node:fs";
 import { deflateSync } from "node:zlib";
 import { createCanvas } from "@napi-rs/canvas";
@@ -12,7 +12,10 @@ import {
 } from "#core/chart/projection.js";
 import { decompressJson, PLACES_FILE } from "./cells.js";
 import { drawName } from "./names.js";
+import { cutShore } from "./shoreCells.js";
 import { shorelinesOf } from "./shoreline.js";
+
+export { cutShore };
 
 const STEP = 51;
 const ground = (step) => `rgb(${step * STEP},0,0)`;

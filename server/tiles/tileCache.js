@@ -11,8 +11,8 @@ const WORKER_IDLE_MS = 60_000;
 const PALETTE = makePalette(DAY_COLOURS);
 
 /**
- * Draws each tile once, in a worker that runs only while tiles are asked for. `get` gives a
- * PNG, or null when too many wait already.
+ * Draws each tile and cuts each cell of the shore once, in a worker that runs only while they are
+ * asked for. `tile` and `shore` give the bytes of the file, or null when too many wait already.
  */
 export function createTileCache({
   maxBytes = CACHE_BYTES,
@@ -28,31 +28,27 @@ export function createTileCache({
     // A small heap is collected often, and the canvas's own memory with it.
     resourceLimits: { maxYoungGenerationSizeMb: 2, maxOldGenerationSizeMb: 96 },
   });
-  const drawn = new LRUCache({
+  let waiting = 0;
+  const files = new LRUCache({
     maxSize: maxBytes,
-    sizeCalculation: (png) => png.length,
+    sizeCalculation: (bytes) => bytes.length,
+    // A file that is pushed out while it is being made is still owed to those who asked.
+    ignoreFetchAbort: true,
+    async fetchMethod(_key, _stale, { context: make }) {
+      if (waiting >= mostWaiting) return undefined;
+      waiting += 1;
+      try {
+        return Buffer.from((await make()).buffer);
+      } finally {
+        waiting -= 1;
+      }
+    },
   });
-  const drawing = new Map();
-
-  async function draw(id, tile) {
-    try {
-      const png = Buffer.from(toPng(await worker.run(tile), PALETTE).buffer);
-      drawn.set(id, png);
-      return png;
-    } finally {
-      drawing.delete(id);
-    }
-  }
+  const once = async (key, make) => (await files.fetch(key, { context: make })) ?? null;
 
   return {
-    get(tile) {
-      const id = tileId(tile);
-      const known = drawn.get(id) ?? drawing.get(id);
-      if (known) return known;
-      if (drawing.size >= mostWaiting) return null;
-      drawing.set(id, draw(id, tile));
-      return drawing.get(id);
-    },
+    tile: (tile) => once(`tile ${tileId(tile)}`, async () => toPng(await worker.run(tile), PALETTE)),
+    shore: ({ x, y }) => once(`shore ${x} ${y}`, () => worker.run({ x, y }, { name: "cutShore" })),
     close: () => worker.destroy(),
   };
 }

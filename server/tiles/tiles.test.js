@@ -106,7 +106,7 @@ test("an impossible tile is refused, with the reason", async () => {
 test("the cache draws a tile once, forgets the oldest, and refuses a long queue", async (t) => {
   const tiles = createTileCache({ maxBytes: 800, mostWaiting: 2 });
   t.after(tiles.close);
-  const sea = (x) => tiles.get({ z: 12, x: 1600 + x, y: 1700 });
+  const sea = (x) => tiles.tile({ z: 12, x: 1600 + x, y: 1700 });
 
   const asked = [sea(0), sea(0), sea(1), sea(2)];
   const [first, again, , refused] = await Promise.all(asked);

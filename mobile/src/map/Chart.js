@@ -10,22 +10,22 @@ import NativeMap from "./native/NativeMap";
 import Drawing from "./plot/Drawing";
 import Gestures from "./plot/Gestures";
 import { useCamera } from "./useCamera";
+import { useGround } from "./useGround";
 import { useSize } from "./useSize";
-import { useTiles } from "./useTiles";
 
 // The figures come first: the chart starts just after them, or when no position seems to come.
 const START_MS = { withBoat: 50, without: 1000 };
 
-function SizedChart({ size, overlays, hidden, onLongPress }) {
+function SizedChart({ size, overlays, coordFormat, hidden, onLongPress }) {
   const { view, following, move, zoomBy, recentre } = useCamera(overlays, size);
-  const found = useTiles(view);
+  const ground = useGround(view);
   const onHold = useCallback(
     (point) => onLongPress?.(positionAt(view, point)),
     [onLongPress, view],
   );
   const plot = (
     <Gestures move={move} onHold={onHold}>
-      <Drawing view={view} overlays={overlays} found={found} />
+      <Drawing view={view} overlays={overlays} ground={ground} coordFormat={coordFormat} />
     </Gestures>
   );
   return (
@@ -33,13 +33,13 @@ function SizedChart({ size, overlays, hidden, onLongPress }) {
       <NativeMap
         view={view}
         overlays={overlays}
-        found={found}
+        ground={ground}
         hidden={hidden}
         move={move}
         onLongPress={onLongPress}
         fallback={plot}
       />
-      <Legend view={view} charted />
+      <Legend view={view} charted coarse={ground.coarse} />
       <Controls
         canZoomIn={view.zoom < MAX_ZOOM}
         canZoomOut={view.zoom > MIN_ZOOM}

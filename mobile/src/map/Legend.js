@@ -5,18 +5,23 @@ import { View } from "react-native";
 import { scaleBar } from "#core/chart/scale.js";
 
 import Text from "~/components/Text";
-import { SPACE, themedStyles } from "~/theme";
+import { SPACE, themedStyles, TOUCH } from "~/theme";
 import { CHART_COLOURS } from "~/theme/chart";
 
 const LONGEST_BAR = 100;
 
-/** The scale and, where a coast is drawn, the warning and the credits. */
-function Legend({ view, charted }) {
+/** The scale and, where a coast is drawn, the warning and the credits. A `coarse` coast says why it is. */
+function Legend({ view, charted, coarse }) {
   const { t, i18n } = useTranslation("chart");
   const styles = useStyles();
   const { points, label } = scaleBar(view, LONGEST_BAR, i18n);
   return (
     <View style={styles.legend}>
+      {coarse && (
+        <Text testID="chart-coarse" variant="small" maxScale={1.2} style={styles.coarse}>
+          {t("coarse")}
+        </Text>
+      )}
       <View
         accessible
         role="img"
@@ -70,6 +75,16 @@ const useStyles = themedStyles(({ name, colors }) => {
       borderRightWidth: 1,
       borderColor: colors.text,
       backgroundColor,
+    },
+    coarse: {
+      margin: SPACE.s,
+      // Clear of the zoom buttons.
+      marginRight: TOUCH + 2 * SPACE.s,
+      paddingHorizontal: SPACE.s,
+      paddingVertical: SPACE.xs,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
     },
     credits: { paddingHorizontal: SPACE.s, paddingBottom: 1, backgroundColor },
   };

@@ -6,8 +6,8 @@ import { fitCamera } from "#core/chart/viewport.js";
 import Legend from "./Legend";
 import Drawing from "./plot/Drawing";
 import { homeCamera } from "./useCamera";
+import { useGround } from "./useGround";
 import { useSize } from "./useSize";
-import { useTiles } from "./useTiles";
 
 // Room for a symbol and its label.
 const PADDING = 34;
@@ -15,31 +15,34 @@ const PADDING = 34;
 const LONE_BOAT_ZOOM = 10;
 
 function cameraFor(overlays, size, fit) {
-  const { boat, marks = [], track = [] } = overlays;
-  if (!fit || marks.length === 0) return homeCamera(overlays, LONE_BOAT_ZOOM);
-  const circles = boat
-    ? [...marks, { ...boat, radiusM: boat.accuracyM }]
-    : [...marks, ...thinTrack(track)];
+  const { boat, marks = [], track = [], lines = [], circles = [] } = overlays;
+  const subjects = [
+    ...marks,
+    ...circles,
+    ...lines.flatMap(({ kind, points }) => (kind === "swept" ? [] : points)),
+  ];
+  if (!fit || subjects.length === 0) return homeCamera(overlays, LONE_BOAT_ZOOM);
+  const around = boat ? [{ ...boat, radiusM: boat.accuracyM }] : thinTrack(track);
   const padding = Math.min(PADDING, size.height / 4);
-  return fitCamera(circles, { ...size, padding });
+  return fitCamera([...subjects, ...around], { ...size, padding });
 }
 
 function Picture({ view, ...props }) {
-  const found = useTiles(view);
+  const ground = useGround(view);
   return (
     <>
-      <Drawing view={view} found={found} {...props} />
-      <Legend view={view} charted={found.tiles.length > 0} />
+      <Drawing view={view} ground={ground} {...props} />
+      <Legend view={view} charted={ground.tiles.pieces.length + ground.outline.known.length + ground.labels.length > 0} />
     </>
   );
 }
 
 /**
- * A picture of the `overlays` that fills its parent and takes no touch. With `fit` it scales
- * itself to hold the boat, the marks and their accuracy, or with no boat the
- * whole track. `onReady` is called once it is drawn.
+ * A picture of the `overlays` (see shapes.js) that fills its parent and takes no touch. With `fit` it
+ * scales itself to hold the marks, the circles, the lines to steer and the boat, or with no boat
+ * the whole track. `onReady` is called once it is drawn.
  */
-export default function Plot({ overlays, fit, onReady }) {
+export default function Plot({ overlays, fit, coordFormat, onReady }) {
   const [size, onLayout] = useSize();
   return (
     <View
@@ -51,6 +54,7 @@ export default function Plot({ overlays, fit, onReady }) {
         <Picture
           view={{ ...size, ...cameraFor(overlays, size, fit) }}
           overlays={overlays}
+          coordFormat={coordFormat}
           onReady={onReady}
         />
       )}

@@ -14,6 +14,7 @@ export const CHART_COLOURS = {
     casualty: "#B3121B",
     estimate: "#8A4B00",
     point: "#0B2239",
+    light: "#8E1A7B",
   },
   dark: {
     tiles: {
@@ -31,6 +32,7 @@ export const CHART_COLOURS = {
     casualty: "#FF7B7B",
     estimate: "#FFD875",
     point: "#F1F6FB",
+    light: "#F0A3E3",
   },
   // Symbols differ by their shape, never by hue.
   night: {
@@ -49,6 +51,7 @@ export const CHART_COLOURS = {
     casualty: "#FF6655",
     estimate: "#E04A3A",
     point: "#E04A3A",
+    light: "#E04A3A",
   },
 };
 

@@ -1,22 +1,18 @@
-import { useEffect, useState } from "react";
+import { Fragment } from "react";
 import { Platform, StyleSheet } from "react-native";
 import MapView, { UrlTile } from "react-native-maps";
 
 import { TILE_PIXELS } from "#core/chart/png.js";
-import { MAX_TILE_ZOOM, tileZoomFor } from "#core/chart/tiles.js";
+import { MAX_TILE_ZOOM } from "#core/chart/tiles.js";
 
 import { build } from "~/device/build";
 import { useAppTheme } from "~/theme";
-import { CHART_COLOURS, useChartColours } from "~/theme/chart";
+import { useChartColours } from "~/theme/chart";
 
-import { showsNames } from "../tiles/paint";
-import { useTiles } from "../useTiles";
 import NativeOverlays from "./NativeOverlays";
-import { createUnpacker } from "./unpack";
+import NativeShore from "./NativeShore";
 import { useNativeCamera } from "./useNativeCamera";
-
-// The library looks this many zooms up for a tile to scale, and then shows nothing.
-const MOST_ZOOMS_SCALED = 3;
+import { useUnpacked } from "./useUnpacked";
 
 // Each platform has its own way to leave out its base map, and Google's its links to directions.
 const OWN_TILES_ONLY = {
@@ -27,43 +23,11 @@ const OWN_TILES_ONLY = {
   ios: { tiles: { shouldReplaceMapContent: true } },
 };
 
-const covers = (coarsestZoom, zoom) =>
-  coarsestZoom === MAX_TILE_ZOOM ||
-  coarsestZoom >= Math.max(0, Math.ceil(zoom) - MOST_ZOOMS_SCALED);
-
-/** The folder of the view's tiles. Null if they do not cover it, or cannot be written. */
-function useUnpacked(view, found) {
-  const theme = useAppTheme().name;
-  // The map may ask for the zoom below ours. Those tiles also fill the edges during a drag.
-  const wider = useTiles({
-    ...view,
-    zoom: Math.max(0, tileZoomFor(view.zoom) - 1),
-  });
-  const [unpack] = useState(createUnpacker);
-  const [unpacked, setUnpacked] = useState(null);
-  const { current, tiles, coarsestZoom } = found;
-  const covered = covers(coarsestZoom, view.zoom);
-  const names = showsNames(coarsestZoom, view.zoom);
-
-  useEffect(() => {
-    if (!current) return;
-    const look = { theme, names, colours: CHART_COLOURS[theme].tiles };
-    // After the frame, since writing files holds the thread.
-    const timer = setTimeout(() => {
-      try {
-        setUnpacked(covered ? unpack([...tiles, ...wider.tiles], look) : null);
-      } catch {
-        setUnpacked(null);
-      }
-    });
-    return () => clearTimeout(timer);
-  }, [unpack, current, covered, tiles, wider.tiles, theme, names]);
-
-  return unpacked;
-}
-
-function TiledMap({ view, overlays, unpacked, move, onLongPress }) {
+function TiledMap({ view, overlays, ground, unpacked, move, onLongPress }) {
   const colours = useChartColours();
+  const { sheet, outline, labels } = ground;
+  // Another shore replaces every shape, which keeps them in order: the shore first, the boat last.
+  const shoreKey = [sheet.x, sheet.y, sheet.zoom, outline.known, labels.length, colours.halo].join();
   return (
     <MapView
       testID="native-map"
@@ -86,13 +50,16 @@ function TiledMap({ view, overlays, unpacked, move, onLongPress }) {
         maximumNativeZ={MAX_TILE_ZOOM}
         {...Platform.select(OWN_TILES_ONLY).tiles}
       />
-      <NativeOverlays zoom={view.zoom} overlays={overlays} colours={colours} />
+      <Fragment key={ground.close && shoreKey}>
+        <NativeShore sheet={sheet} outline={outline} labels={labels} colours={colours} />
+        <NativeOverlays zoom={view.zoom} overlays={overlays} colours={colours} />
+      </Fragment>
     </MapView>
   );
 }
 
-function MapOrFallback({ found, fallback, hidden, ...props }) {
-  const unpacked = useUnpacked(props.view, found);
+function MapOrFallback({ fallback, hidden, ...props }) {
+  const unpacked = useUnpacked(props.view, props.ground);
   // Android reads `userInterfaceStyle` only as the map is made.
   const { dark } = useAppTheme();
   if (!unpacked) return fallback;

@@ -4,7 +4,7 @@ import { Directory, File, Paths } from "expo-file-system";
 
 import { tilePath } from "#core/chart/tiles.js";
 
-import { paintTile } from "../tiles/paint";
+import { paintTile } from "../paintTile";
 
 const MOST_FILES = 400;
 
@@ -14,19 +14,19 @@ const root = () => new Directory(Paths.cache, "chart-view");
 export function createUnpacker() {
   const written = new Set();
   let revision = 0;
-  return function unpack(tiles, { theme, colours, names }) {
+  return function unpack(tiles, { folderName, colours, names }) {
     // A file left by an earlier run may be cut short, and Android's map crashes on one.
     if (written.size === 0 || written.size > MOST_FILES) {
       written.clear();
       if (root().exists) root().delete();
     }
-    const folder = new Directory(root(), names ? theme : `${theme}-bare`);
+    const folder = new Directory(root(), folderName);
     for (const tile of tiles) {
       const file = new File(folder, tilePath(tile));
       if (written.has(file.uri) && file.exists) continue;
       try {
         file.create({ intermediates: true, overwrite: true });
-        file.write(paintTile(tile.pixels, colours, names));
+        file.write(paintTile(tile.content, colours, names));
       } catch (error) {
         written.clear();
         throw error;

@@ -5,10 +5,11 @@ import { useChartColours } from "~/theme/chart";
 
 import Grid from "./Grid";
 import Overlays from "./Overlays";
+import Shore from "./Shore";
 import Tiles from "./Tiles";
 
-/** One view of the plot: the tiles that were `found`, the grid, and the overlays on top. */
-export default function Drawing({ view, overlays, found, onReady }) {
+/** One view of the plot: its ground, the grid, and the overlays on top. */
+export default function Drawing({ view, overlays, ground, coordFormat, onReady }) {
   const colours = useChartColours();
   return (
     <View
@@ -17,16 +18,19 @@ export default function Drawing({ view, overlays, found, onReady }) {
     >
       <Tiles
         view={view}
-        found={found}
+        ground={ground}
         colours={colours.tiles}
         onReady={onReady}
       />
+      {ground.close && (
+        <Shore view={view} sheet={ground.sheet} outline={ground.outline} labels={ground.labels} colours={colours} />
+      )}
       <Svg
         width={view.width}
         height={view.height}
         style={StyleSheet.absoluteFill}
       >
-        <Grid view={view} colours={colours} />
+        <Grid view={view} coordFormat={coordFormat} colours={colours} />
         <Overlays view={view} overlays={overlays} colours={colours} />
       </Svg>
     </View>

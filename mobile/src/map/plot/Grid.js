@@ -12,9 +12,9 @@ import { HaloText } from "../symbols";
 const CLEAR = { top: 30, bottom: 44, right: 70 };
 
 /** Parallels and meridians, labelled along the left and top edges. */
-function Grid({ view, colours }) {
+function Grid({ view, coordFormat, colours }) {
   const { language } = useTranslation().i18n;
-  const { parallels, meridians } = gridLines(view, { language });
+  const { parallels, meridians } = gridLines(view, { language, coordFormat });
   const font = {
     fill: useAppTheme().colors.muted,
     halo: `${colours.tiles.sea}cc`,

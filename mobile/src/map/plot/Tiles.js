@@ -5,7 +5,7 @@ import { Image, PixelRatio, StyleSheet, View } from "react-native";
 import { eastOf, project, worldPoints } from "#core/chart/projection.js";
 import { tileId } from "#core/chart/tiles.js";
 
-import { paintTile, showsNames } from "../tiles/paint";
+import { paintTile, showsNames } from "../paintTile";
 
 const snap = (points) => PixelRatio.roundToNearestPixel(points);
 
@@ -25,18 +25,18 @@ const Picture = memo(function Picture({ id, pixels, colours, names, onDrawn }) {
   );
 });
 
-/** The tiles of `useTiles`, finer over coarser. `onReady` is called once they all show. */
-function Tiles({ view, found, colours, onReady }) {
+/** The tiles of a Ground, finer over coarser. `onReady` is called once they all show. */
+function Tiles({ view, ground, colours, onReady }) {
   const [drawn, setDrawn] = useState([]);
   const ready =
-    found.current && found.tiles.every((tile) => drawn.includes(tileId(tile)));
+    ground.current && ground.tiles.pieces.every((tile) => drawn.includes(tileId(tile)));
   useEffect(() => {
     if (ready) onReady?.();
   }, [ready, onReady]);
 
   const centre = project(view);
   const size = worldPoints(view.zoom);
-  return found.tiles.map((tile) => {
+  return ground.tiles.pieces.map((tile) => {
     const share = 2 ** -tile.z;
     const east = eastOf(centre.x, (tile.x + 0.5) * share) - share / 2;
     const x = view.width / 2 + east * size;
@@ -56,9 +56,9 @@ function Tiles({ view, found, colours, onReady }) {
       >
         <Picture
           id={tileId(tile)}
-          pixels={tile.pixels}
+          pixels={tile.content}
           colours={colours}
-          names={showsNames(tile.z, view.zoom)}
+          names={!ground.close && showsNames(tile.z, view.zoom)}
           onDrawn={onReady && setDrawn}
         />
       </View>

@@ -6,30 +6,35 @@ import { formatDecimal } from "#core/format/number.js";
 import Button from "~/components/Button";
 import Row from "~/components/Row";
 import Section from "~/components/Section";
-import { chartTiles } from "~/map/tiles";
-import { CACHE_LIMIT_BYTES } from "~/map/tiles/cache";
+import reportError from "~/device/reportError";
+import { chartData } from "~/map/data";
+import { CACHE_LIMIT_BYTES } from "~/map/data/cache";
 import { showToast } from "~/stores/toast";
 
 import ConfirmAction from "~/containers/ConfirmAction";
 
 const MEGABYTE = 1e6;
 
-/** The Settings section that shows the room taken by downloaded tiles, and clears them. */
+/** The Settings section that shows the room taken by the downloaded chart, and clears it. */
 export default function ChartStorage() {
   const { t, i18n } = useTranslation("chart");
   const [bytes, setBytes] = useState(null);
   const [asking, setAsking] = useState(false);
 
   useEffect(() => {
-    const { cache, source } = chartTiles();
+    const { cache, shore, tiles } = chartData();
     const measure = () => cache.bytes().then(setBytes);
     measure();
-    return source.listen(measure);
+    const stops = [shore.listen(measure), tiles.listen(measure)];
+    return () => stops.forEach((stop) => stop());
   }, []);
 
   async function clear() {
-    const { cache } = chartTiles();
-    await cache.clear().catch(() => showToast(t("storage.failed")));
+    const { cache } = chartData();
+    await cache.clear().catch((error) => {
+ reportError("clearing the chart's cache", error);
+ showToast(t("storage.failed"));
+});
     setBytes(await cache.bytes());
   }
 
