@@ -9,14 +9,27 @@ const inDegrees = (steps, perDegree) => steps.map((step) => step / perDegree);
 const MINUTES = inDegrees([1, 2, 5, 10, 20, 30], 60);
 // The steps that are round in each coordinate format, in degrees.
 const STEPS = {
-  ddm: [...inDegrees([1, 2, 5, 10, 20, 50], 6000), ...MINUTES, ...WHOLE_DEGREES],
-  dms: [...inDegrees([0.5, 1, 2, 5, 10, 20, 30], 3600), ...MINUTES, ...WHOLE_DEGREES],
-  dd: [...inDegrees([2, 5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000], 10_000), ...WHOLE_DEGREES],
+  ddm: [
+    ...inDegrees([1, 2, 5, 10, 20, 50], 6000),
+    ...MINUTES,
+    ...WHOLE_DEGREES,
+  ],
+  dms: [
+    ...inDegrees([0.5, 1, 2, 5, 10, 20, 30], 3600),
+    ...MINUTES,
+    ...WHOLE_DEGREES,
+  ],
+  dd: [
+    ...inDegrees([2, 5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000], 10_000),
+    ...WHOLE_DEGREES,
+  ],
 };
 
 /** The multiples of the smallest step that keeps lines apart, in degrees. */
 function roundValues(steps, from, to, pointsPerDegree) {
-  const step = steps.find((size) => size * pointsPerDegree >= LEAST_GAP_POINTS) ?? steps.at(-1);
+  const step =
+    steps.find((size) => size * pointsPerDegree >= LEAST_GAP_POINTS) ??
+    steps.at(-1);
   const values = [];
   for (let n = Math.ceil(from / step); n * step <= to; n++) {
     values.push(n * step);
@@ -43,7 +56,8 @@ export function gridLines(view, { language, coordFormat = "ddm" }) {
   const latAt = (y) => positionAt(view, { x: 0, y }).lat;
   const stretch = 1 / Math.cos((view.lat * Math.PI) / 180);
   return {
-    parallels: roundValues(steps,
+    parallels: roundValues(
+      steps,
       latAt(view.height),
       latAt(0),
       perDegree * Math.min(stretch, 4),
@@ -51,11 +65,14 @@ export function gridLines(view, { language, coordFormat = "ddm" }) {
       y: view.height / 2 + (project({ lat, lon: 0 }).y - centre.y) * size,
       label: shorten(formatLat(lat, format)),
     })),
-    meridians: roundValues(steps,view.lon - reach, view.lon + reach, perDegree).map(
-      (lon) => ({
-        x: view.width / 2 + (lon - view.lon) * perDegree,
-        label: shorten(formatLon(wrap180(lon), format)),
-      }),
-    ),
+    meridians: roundValues(
+      steps,
+      view.lon - reach,
+      view.lon + reach,
+      perDegree,
+    ).map((lon) => ({
+      x: view.width / 2 + (lon - view.lon) * perDegree,
+      label: shorten(formatLon(wrap180(lon), format)),
+    })),
   };
 }

@@ -42,7 +42,9 @@ function nameBox({ name, kind }, side) {
  */
 export function layOutLandmarks(landmarks, sheet) {
   const place = toScreen(sheet);
-  const reachM = (Math.max(sheet.width, sheet.height) / 2) * metresPerPoint(sheet.lat, sheet.zoom);
+  const reachM =
+    (Math.max(sheet.width, sheet.height) / 2) *
+    metresPerPoint(sheet.lat, sheet.zoom);
   const marks = landmarks
     .around(sheet, reachM)
     .filter(({ kind }) => sheet.zoom >= KINDS[kind].drawnFrom)
@@ -57,7 +59,8 @@ export function layOutLandmarks(landmarks, sheet) {
 
   const names = [];
   function findRoom({ mark, x, y }) {
-    const named = sheet.zoom >= KINDS[mark.kind].namedFrom || mark.fame >= GREAT_FAME;
+    const named =
+      sheet.zoom >= KINDS[mark.kind].namedFrom || mark.fame >= GREAT_FAME;
     if (!mark.name || !named) return null;
     for (const side of new Set([mark.side, "e", "w", "n", "s"])) {
       const box = nameBox(mark, side);

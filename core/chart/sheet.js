@@ -11,11 +11,13 @@ const MARGIN_POINTS = 96;
 export function sheetAround(view) {
   const zoom = Math.round(view.zoom);
   const worldSize = worldPoints(zoom);
-  const snap = (share) => (Math.round((share * worldSize) / STEP_POINTS) * STEP_POINTS) / worldSize;
+  const snap = (share) =>
+    (Math.round((share * worldSize) / STEP_POINTS) * STEP_POINTS) / worldSize;
   const centre = project(view);
   const [x, y] = [snap(centre.x), snap(centre.y)];
   // Half a zoom further out, a view spans √2 times as much.
-  const span = (points) => Math.ceil(points * Math.SQRT2) + STEP_POINTS + 2 * MARGIN_POINTS;
+  const span = (points) =>
+    Math.ceil(points * Math.SQRT2) + STEP_POINTS + 2 * MARGIN_POINTS;
   return {
     ...unproject({ x, y }),
     x,
@@ -31,10 +33,14 @@ export function sheetAround(view) {
 export function positionsOn(sheet, points) {
   const positions = [];
   for (let at = 0; at < points.length; at += 2) {
-    const [x, y] = [points[at], points[at + 1]].map((part) => part / sheet.worldSize);
+    const [x, y] = [points[at], points[at + 1]].map(
+      (part) => part / sheet.worldSize,
+    );
     positions.push(unproject({ x: sheet.x + x, y: sheet.y + y }));
   }
   const isOn180 = ({ lon }) => Math.abs(lon) > LAST_LON;
   const side = Math.sign(positions.find((point) => !isOn180(point))?.lon ?? 1);
-  return positions.map((point) => (isOn180(point) ? { ...point, lon: side * LAST_LON } : point));
+  return positions.map((point) =>
+    isOn180(point) ? { ...point, lon: side * LAST_LON } : point,
+  );
 }

@@ -141,3 +141,22 @@ test("a track across 180° is split there, with no gap", () => {
     ],
   );
 });
+
+test("the grid's lines and labels follow the coordinate format", () => {
+  const view = { lat: 47.46, lon: -3.05, zoom: 15, width: 400, height: 400 };
+  const labels = (coordFormat) =>
+    gridLines(view, { language: "en", coordFormat }).meridians.map(
+      ({ label }) => label,
+    );
+  assert.deepEqual(labels("ddm"), [
+    "003° 03.5' W",
+    "003° 03' W",
+    "003° 02.5' W",
+  ]);
+  assert.deepEqual(labels("dms"), [
+    `003° 03' 20" W`,
+    "003° 03' W",
+    `003° 02' 40" W`,
+  ]);
+  assert.deepEqual(labels("dd"), ["003.055° W", "003.05° W", "003.045° W"]);
+});

@@ -21,4 +21,5 @@ export default function MapView({ ref, children, onMapReady, ...props }) {
 export const UrlTile = "UrlTile";
 export const Marker = "Marker";
 export const Polyline = "Polyline";
+export const Polygon = "MapPolygon";
 export const Circle = "MapCircle";

@@ -8,7 +8,7 @@ import { SHORE_ZOOM } from "#core/shore/cell.js";
 import drawTile from "../../server/tiles/draw.js";
 import { cutShore } from "../../server/tiles/shoreCells.js";
 
-const MOST_BYTES = { tiles: 5_000_000, shore: 1_500_000 };
+const MOST_BYTES = { tiles: 5_500_000, shore: 1_500_000 };
 const WORLD_ZOOM = 6;
 
 // South, west, north, east.

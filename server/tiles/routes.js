@@ -15,7 +15,11 @@ export default async function tilesRoutes(app) {
     const schema = {
       summary,
       tags: ["Chart"],
-      params: { type: "object", required: Object.keys(params), properties: params },
+      params: {
+        type: "object",
+        required: Object.keys(params),
+        properties: params,
+      },
       response: { 200: file(type) },
     };
     const config = { access: "public", budget: "bulk" };
@@ -31,7 +35,10 @@ export default async function tilesRoutes(app) {
           retryAfterSeconds: 10,
         });
       }
-      return reply.type(type).header("cache-control", `public, max-age=${WEEK_S}`).send(bytes);
+      return reply
+        .type(type)
+        .header("cache-control", `public, max-age=${WEEK_S}`)
+        .send(bytes);
     });
   }
 

@@ -44,11 +44,16 @@ export function createTileCache({
       }
     },
   });
-  const once = async (key, make) => (await files.fetch(key, { context: make })) ?? null;
+  const once = async (key, make) =>
+    (await files.fetch(key, { context: make })) ?? null;
 
   return {
-    tile: (tile) => once(`tile ${tileId(tile)}`, async () => toPng(await worker.run(tile), PALETTE)),
-    shore: ({ x, y }) => once(`shore ${x} ${y}`, () => worker.run({ x, y }, { name: "cutShore" })),
+    tile: (tile) =>
+      once(`tile ${tileId(tile)}`, async () =>
+        toPng(await worker.run(tile), PALETTE),
+      ),
+    shore: ({ x, y }) =>
+      once(`shore ${x} ${y}`, () => worker.run({ x, y }, { name: "cutShore" })),
     close: () => worker.destroy(),
   };
 }

@@ -4,6 +4,7 @@ import sharp from "sharp";
 import { DAY_COLOURS } from "#core/chart/palette.js";
 import { pixelsFromPng } from "#core/chart/png.js";
 import { project } from "#core/chart/projection.js";
+import { decodeShore } from "#core/shore/cell.js";
 import { startTestApp } from "../testing/testApp.js";
 import { createTileCache } from "./tileCache.js";
 
@@ -86,6 +87,14 @@ test("towns are named", async () => {
   const [column, row] = [x, y].map((at) => Math.floor(at * 2 ** 21));
   const colourAt = await picture(12, column >> 9, row >> 9);
   assert.equal(colourAt(column % 512, row % 512), DAY_COLOURS.letter);
+});
+
+test("a cell of the shore is one that the app accepts, and an impossible one is refused", async () => {
+  const shore = (path) => server.app.inject(`/shore/${path}`);
+  assert.ok(decodeShore((await shore("249/177")).rawPayload).length > 10);
+  assert.deepEqual(decodeShore((await shore("200/200")).rawPayload), []);
+  assert.equal((await shore("512/0")).statusCode, 404);
+  assert.equal((await shore("-1/0")).statusCode, 400);
 });
 
 test("an impossible tile is refused, with the reason", async () => {

@@ -15,5 +15,8 @@ export default function usePlace(position, options) {
     () => landmarks && findPlace(landmarks, { lat, lon, accuracyM }),
     [landmarks, lat, lon, accuracyM],
   );
-  return formatPlace(place, { ...options, language: options?.language ?? language });
+  return formatPlace(place, {
+    ...options,
+    language: options?.language ?? language,
+  });
 }

@@ -25,7 +25,12 @@ function SizedChart({ size, overlays, coordFormat, hidden, onLongPress }) {
   );
   const plot = (
     <Gestures move={move} onHold={onHold}>
-      <Drawing view={view} overlays={overlays} ground={ground} coordFormat={coordFormat} />
+      <Drawing
+        view={view}
+        overlays={overlays}
+        ground={ground}
+        coordFormat={coordFormat}
+      />
     </Gestures>
   );
   return (

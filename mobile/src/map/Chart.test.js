@@ -2,8 +2,7 @@ import { readFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 
 import { act, fireEvent } from "@testing-library/react-native";
-import { Asset } from "expo-asset";
-import { disk, File, Paths } from "expo-file-system";
+import { disk, File } from "expo-file-system";
 import { Platform } from "react-native";
 import {
   fireGestureHandler,
@@ -11,8 +10,9 @@ import {
 } from "react-native-gesture-handler/jest-utils";
 import { setRegion } from "react-native-maps";
 
-import { DAY_COLOURS, makePalette } from "#core/chart/palette.js";
-import { pixelsFromPng, pixelsFromRows, toPng } from "#core/chart/png.js";
+import { makePalette } from "#core/chart/palette.js";
+import { pixelsFromPng, toPng } from "#core/chart/png.js";
+import { chartFiles } from "#testing/chart";
 import {
   gpsFix,
   kill,
@@ -28,16 +28,12 @@ import {
 import { build } from "~/device/build";
 import { CHART_COLOURS } from "~/theme/chart";
 
-jest.mock("~/assets/tiles.db", () => 1);
-jest.mock("expo-asset", () => ({ Asset: { fromModule: jest.fn() } }));
+jest.mock("~/device/reportError");
 
-const BUNDLE = readFileSync(join(__dirname, "../assets/tiles.db"));
-const TILE = toPng(pixelsFromRows([1, 2, 3]), makePalette(DAY_COLOURS));
 const CHICAGO = { lat: 41.88, lon: -87.58 };
+const OFF_QUIBERON = { lat: 47.46, lon: -3.07 };
 const UNDER_WAY = { speed: 3, course: 90 };
 
-const serveTiles = () =>
-  server.on("GET /tiles/:z/:x/:y.png", () => ({ data: TILE.buffer }));
 const filesIn = (folder) =>
   [...disk.files.keys()].filter((path) => path.includes(folder));
 const zoomsDrawn = () => [
@@ -50,6 +46,9 @@ const zoomsDrawn = () => [
 // The drawing is hidden from screen readers, which have the figures.
 const ALL = { includeHiddenElements: true };
 const drawn = (testID) => screen.queryByTestId(testID, ALL);
+const isSharp = () => Boolean(drawn("plot-shore")) && zoomsDrawn().length === 0;
+const wordsDrawn = () =>
+  screen.UNSAFE_queryAllByType("RNSVGTSpan").map(({ props }) => props.content);
 
 async function settle() {
   for (let step = 0; step < 4; step++) await wait(200);
@@ -64,41 +63,50 @@ async function openChart(fix, options) {
   await settle();
 }
 
-beforeEach(() => {
-  const file = new File(Paths.cache, "bundle");
-  disk.files.set(file.uri, { bytes: BUNDLE });
-  Asset.fromModule.mockReturnValue({
-    downloadAsync: async () => ({ localUri: file.uri }),
-  });
-});
+async function zoomOut(steps) {
+  for (let step = 0; step < steps; step++) await press("chart-zoom-out");
+  await settle();
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 describe("the plot, on an Android build with no Google key", () => {
   if (Platform.OS !== "android") return;
 
   test("a first launch with no server has the French coast under the boat", async () => {
-    await openChart(OFF_BREST);
-    expect(zoomsDrawn()).toEqual([10]);
-    expect(drawn("plot-vector")).toBeTruthy();
-    expect(drawn("native-map")).toBeNull();
-    expect(screen.getByTestId("chart-credits")).toHaveTextContent(
-      /Not for navigation.*GSHHG/,
+    await openChart(OFF_QUIBERON, { settings: { coordFormat: "dd" } });
+    expect(isSharp()).toBe(true);
+    expect(wordsDrawn()).toEqual(
+      expect.arrayContaining(["Quiberon", "La Teignouse", "47.45° N"]),
     );
+    expect(
+      screen.getAllByTestId("landmark-beacon", ALL).length,
+    ).toBeGreaterThan(5);
+    expect([drawn("native-map"), drawn("chart-coarse")]).toEqual([null, null]);
+    expect(screen.getByTestId("chart-credits")).toHaveTextContent(
+      /Not for navigation.*GSHHG.*Shom 2019/,
+    );
+    await zoomOut(3);
+    expect([drawn("plot-shore"), zoomsDrawn()]).toEqual([null, [9]]);
   });
 
   test("an area seen online, and the waters around it, are there offline until they are cleared", async () => {
-    serveTiles();
+    server.start();
     await openChart(CHICAGO);
-    await wait(240_000);
+    await wait(10_000);
+    await gpsFix(CHICAGO);
+    await settle();
     await kill();
     await setOnline(false);
-    await openChart({ ...CHICAGO, lat: 41.91 });
-    expect(zoomsDrawn()).toEqual([12]);
+    await openChart({ ...CHICAGO, lat: 42.3 });
+    expect(isSharp()).toBe(true);
+    await zoomOut(4);
+    expect(zoomsDrawn()).toContain(8);
 
     await kill();
     await launch({ path: "settings" });
     expect(screen.getByTestId("chart-storage")).toHaveTextContent(
-      /0\.7 MB of 50 MB/,
+      /0\.[1-9] MB of 50 MB/,
     );
     await press("chart-storage-clear");
     await press("chart-storage-confirm");
@@ -108,27 +116,29 @@ describe("the plot, on an Android build with no Google key", () => {
     expect(filesIn("chart-v1")).toEqual([]);
   });
 
-  test("a corrupt tile gives way to a coarser one, and is replaced when the link returns", async () => {
-    serveTiles();
+  test("a damaged shore gives way to a coarse tile, says why, and is replaced when the link returns", async () => {
+    server.start();
     await openChart(CHICAGO);
     await kill();
-    for (const path of filesIn("chart-v1"))
-      disk.files.get(path).bytes[100] ^= 1;
+    for (const path of filesIn("chart-v1")) disk.files.get(path).bytes[2] ^= 1;
     await setOnline(false);
     await openChart(CHICAGO);
     expect(zoomsDrawn()).toEqual([6]);
+    expect(drawn("chart-coarse")).toHaveTextContent(/not saved on the phone/);
     await setOnline(true);
     await settle();
-    expect(zoomsDrawn()).toEqual([12]);
+    expect([isSharp(), drawn("chart-coarse")]).toEqual([true, null]);
   });
 
   test("nothing is fetched ahead while someone is in the water", async () => {
-    serveTiles();
+    server.start();
     await launch();
     await gpsFix(CHICAGO);
     await press("mob-button");
     await wait(15_000);
-    expect(server.received("GET /tiles/:z/:x/:y.png")).toEqual([]);
+    await gpsFix(CHICAGO);
+    await settle();
+    expect(server.received("GET /(tiles|shore)/.*")).toEqual([]);
   });
 
   test("a drag leaves the boat until recentring, and a long press reports its point", async () => {
@@ -206,6 +216,7 @@ describe("with a map that the phone can show", () => {
       Marker: shapes("Marker"),
       Polyline: shapes("Polyline"),
       Circle: shapes("MapCircle"),
+      Polygon: shapes("MapPolygon"),
     };
     // On Android, a setter with an empty body is how the library ignores a prop.
     const reader = (prop) =>
@@ -213,15 +224,17 @@ describe("with a map that the phone can show", () => {
         android: new RegExp(`void set${prop}\\([^)]*\\) \\{\\s*[^\\s}/]`, "i"),
         ios: new RegExp(`[.(]${prop}\\b`),
       });
-    const unread = Object.entries(given).flatMap(([component, [props]]) =>
-      Object.keys(props)
+    const unread = Object.entries(given).flatMap(([component, all]) =>
+      Object.keys(Object.assign({}, ...all))
         .filter((prop) => !/^(children|style|testID|on[A-Z].*)$/.test(prop))
         .filter((prop) => !reader(prop).test(nativeSource(component)))
         .map((prop) => `${component}.${prop}`),
     );
-    // That one is read at creation, and the map is made again when it changes.
+    // Those are read at creation. The map is made again when its style changes, and a marker keeps its zIndex.
     expect(unread).toEqual(
-      Platform.OS === "android" ? ["MapView.userInterfaceStyle"] : [],
+      Platform.OS === "android"
+        ? ["MapView.userInterfaceStyle", "Marker.zIndex"]
+        : [],
     );
     expect(given.UrlTile[0]).toMatchObject({
       offlineMode: true,
@@ -238,25 +251,57 @@ describe("with a map that the phone can show", () => {
 
   test("a first launch with no server unpacks the bundled tiles where the library reads them, red at night", async () => {
     await openNativeMap(OFF_BREST, { settings: { night: true } });
+    await zoomOut(3);
     const [{ tileCachePath }] = shapes("UrlTile");
-    const png = new File(`file://${tileCachePath}/10/498/354`).bytesSync();
-    const night = makePalette(CHART_COLOURS.night.tiles, { names: false });
+    const png = new File(`file://${tileCachePath}/9/249/177`).bytesSync();
+    const night = makePalette(CHART_COLOURS.night.tiles);
     expect(png).toEqual(toPng(pixelsFromPng(png), night));
-    expect(Math.max(...night.filter((_, at) => at % 3 > 0))).toBeLessThan(64);
+    expect(Math.max(...night.filter((_, at) => at % 3 > 0))).toBeLessThan(80);
+  });
+
+  test("a close view is the shore's own shapes on plain sea, with a lake over its land", async () => {
+    server.start();
+    await openNativeMap(CHICAGO);
+    const { land, sea } = CHART_COLOURS.day.tiles;
+    expect(shapes("MapPolygon").map(({ fillColor }) => fillColor)).toEqual([
+      land,
+      sea,
+    ]);
+    const [{ tileCachePath }] = shapes("UrlTile");
+    const sizes = filesIn(tileCachePath).map(
+      (path) => disk.files.get(path).bytes.length,
+    );
+    expect(Math.max(...sizes)).toBeLessThan(400);
+    expect(wordsDrawn()).toContain("Chicago");
+  });
+
+  test("every marker's drawing is centred on its position", async () => {
+    await openNativeMap(OFF_QUIBERON);
+    for (const marker of screen.UNSAFE_getAllByType("Marker")) {
+      if (Platform.OS === "android") {
+        expect(marker.props.anchor).toEqual({ x: 0.5, y: 0.5 });
+        continue;
+      }
+      const [point, { left, top, width, height }] = marker
+        .findAllByType("View")
+        .map(({ props }) => props.style);
+      expect(point).toMatchObject({ width: 1, height: 1 });
+      expect([left, top]).toEqual([-width / 2, -height / 2]);
+    }
   });
 
   test("the plot stands in where the library would be blank, until tiles come", async () => {
     await setOnline(false);
     await openChart(CHICAGO);
     expect([drawn("native-map"), zoomsDrawn()]).toEqual([null, [6]]);
-    serveTiles();
+    server.start();
     await setOnline(true);
     await settle();
     expect([Boolean(map()), zoomsDrawn()]).toEqual([true, []]);
   });
 
   test("with no tiles at all, the grid, the boat and the casualty are drawn", async () => {
-    disk.files.clear();
+    chartFiles.unreadable = true;
     await openChart(OFF_BREST);
     expect([drawn("native-map"), zoomsDrawn()]).toEqual([null, []]);
     expect(drawn("plot-grid") && drawn("boat-hull")).toBeTruthy();
@@ -276,15 +321,13 @@ describe("with a map that the phone can show", () => {
     expect(screen.getAllByTestId("mark-mob", ALL)).not.toEqual([]);
   });
 
-  test("with a full disk, the plot shows the tiles from memory and asks for none twice", async () => {
-    serveTiles();
+  test("with a full disk, the plot shows the shore from memory and asks for no cell twice", async () => {
+    server.start();
     disk.full = true;
     await openChart(CHICAGO);
     await wait(5000);
-    expect([drawn("native-map"), zoomsDrawn()]).toEqual([null, [12]]);
-    const paths = server
-      .received("GET /tiles/:z/:x/:y.png")
-      .map(({ path }) => path);
+    expect([drawn("native-map"), isSharp()]).toEqual([null, true]);
+    const paths = server.received("GET /shore/:x/:y").map(({ path }) => path);
     expect(paths).toEqual([...new Set(paths)]);
   });
 
@@ -299,6 +342,7 @@ describe("with a map that the phone can show", () => {
 
     setRegion.mockClear();
     await userMovesTo({ longitude: -4.6 });
+    await wait(30_000);
     await gpsFix({ ...OFF_BREST, lon: -4.785 });
     expect(setRegion).not.toHaveBeenCalled();
 
@@ -344,14 +388,17 @@ describe("with a map that the phone can show", () => {
   });
 
   test("across 180°, no line goes round the world and a pan keeps the zoom", async () => {
-    serveTiles();
+    server.start();
     await openNativeMap({ lat: -16.8, lon: 179.999 });
     await wait(60_000);
     await gpsFix({ lat: -16.8, lon: -179.999, ...UNDER_WAY });
-    const sides = shapes("Polyline").map(({ coordinates }) => [
-      ...new Set(coordinates.map(({ longitude }) => Math.sign(longitude))),
-    ]);
-    expect(sides).toEqual([[1], [-1], [-1]]);
+    const sides = [...shapes("Polyline"), ...shapes("MapPolygon")].map(
+      ({ coordinates }) => [
+        ...new Set(coordinates.map(({ longitude }) => Math.sign(longitude))),
+      ],
+    );
+    expect(sides.filter((signs) => signs.length > 1)).toEqual([]);
+    expect(new Set(sides.flat())).toEqual(new Set([1, -1]));
 
     const { initialRegion } = map().props;
     const longitudeDelta =

@@ -6,7 +6,8 @@ import { FONTS } from "~/theme";
 import { HaloText } from "./symbols";
 
 // As on a paper chart: a star for a light, and a spar on its foot for a beacon.
-const STAR = "M0 -6.5L1.6 -2.1L6.2 -2L2.6 0.9L3.8 5.3L0 2.7L-3.8 5.3L-2.6 0.9L-6.2 -2L-1.6 -2.1Z";
+const STAR =
+  "M0 -6.5L1.6 -2.1L6.2 -2L2.6 0.9L3.8 5.3L0 2.7L-3.8 5.3L-2.6 0.9L-6.2 -2L-1.6 -2.1Z";
 const SPAR = "M-3.5 1V-0.5H-0.9V-5H-2.6L0 -9.5L2.6 -5H0.9V-0.5H3.5V1Z";
 const ANCHORS = { e: "start", w: "end" };
 
@@ -18,7 +19,9 @@ function Landmark({ mark: { kind, name, box }, colours }) {
   return (
     <G testID={`landmark-${kind}`}>
       {kind === "town" && <Circle r={2} fill={ink} />}
-      {kind === "light" && <Path d={STAR} fill={ink} stroke={sea} strokeWidth={0.6} />}
+      {kind === "light" && (
+        <Path d={STAR} fill={ink} stroke={sea} strokeWidth={0.6} />
+      )}
       {kind === "beacon" && <Path d={SPAR} fill={ink} />}
       {box && (
         <HaloText

@@ -18,7 +18,12 @@ function Legend({ view, charted, coarse }) {
   return (
     <View style={styles.legend}>
       {coarse && (
-        <Text testID="chart-coarse" variant="small" maxScale={1.2} style={styles.coarse}>
+        <Text
+          testID="chart-coarse"
+          variant="small"
+          maxScale={1.2}
+          style={styles.coarse}
+        >
           {t("coarse")}
         </Text>
       )}

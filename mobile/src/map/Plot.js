@@ -21,8 +21,11 @@ function cameraFor(overlays, size, fit) {
     ...circles,
     ...lines.flatMap(({ kind, points }) => (kind === "swept" ? [] : points)),
   ];
-  if (!fit || subjects.length === 0) return homeCamera(overlays, LONE_BOAT_ZOOM);
-  const around = boat ? [{ ...boat, radiusM: boat.accuracyM }] : thinTrack(track);
+  if (!fit || subjects.length === 0)
+    return homeCamera(overlays, LONE_BOAT_ZOOM);
+  const around = boat
+    ? [{ ...boat, radiusM: boat.accuracyM }]
+    : thinTrack(track);
   const padding = Math.min(PADDING, size.height / 4);
   return fitCamera([...subjects, ...around], { ...size, padding });
 }
@@ -32,7 +35,15 @@ function Picture({ view, ...props }) {
   return (
     <>
       <Drawing view={view} ground={ground} {...props} />
-      <Legend view={view} charted={ground.tiles.pieces.length + ground.outline.known.length + ground.labels.length > 0} />
+      <Legend
+        view={view}
+        charted={
+          ground.tiles.pieces.length +
+            ground.outline.known.length +
+            ground.labels.length >
+          0
+        }
+      />
     </>
   );
 }

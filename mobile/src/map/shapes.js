@@ -23,29 +23,54 @@ const LINES = {
   leg: { colour: "point", width: 3.5, arrow: true },
   drift: { colour: "estimate", width: 2.5, dashed: true, arrow: true },
 };
-const CIRCLE_COLOURS = { search: "estimate", swing: "track", alarm: "casualty" };
+const CIRCLE_COLOURS = {
+  search: "estimate",
+  swing: "track",
+  alarm: "casualty",
+};
 const ARROW = { points: 10, angleDeg: 30 };
 
 function arrowhead(points, zoom) {
   const tip = points.at(-1);
   const back = bearingDeg(tip, points.at(-2));
   const lengthM = ARROW.points * metresPerPoint(tip.lat, zoom);
-  const barb = (side) => destination(tip, lengthM, back + side * ARROW.angleDeg);
+  const barb = (side) =>
+    destination(tip, lengthM, back + side * ARROW.angleDeg);
   return [barb(-1), tip, barb(1)];
 }
 
 /** The lines, lowest first, as `{ key, kind, points, colour, width, opacity, dashed }`. */
-export function linesOf({ boat, track = [], marks = [], lines = [] }, zoom, colours) {
+export function linesOf(
+  { boat, track = [], marks = [], lines = [] },
+  zoom,
+  colours,
+) {
   const target = boat && marks.find((mark) => mark.target);
   const course = boat && shownCourse(boat);
   const given = lines.map(({ id, kind, points, widthM = 0 }) => {
     const style = LINES[kind];
-    const width = Math.max(style.width, widthM / metresPerPoint(points[0]?.lat ?? 0, zoom));
-    return { ...style, key: id ?? kind, kind, points: thinTrack(points), width, colour: colours[style.colour] };
+    const width = Math.max(
+      style.width,
+      widthM / metresPerPoint(points[0]?.lat ?? 0, zoom),
+    );
+    return {
+      ...style,
+      key: id ?? kind,
+      kind,
+      points: thinTrack(points),
+      width,
+      colour: colours[style.colour],
+    };
   });
   return [
     ...given.filter(({ kind }) => kind === "swept"),
-    { kind: "track", points: thinTrack(track), colour: colours.track, width: 2.5, opacity: 0.7 },
+    {
+      kind: "track",
+      points: thinTrack(track),
+      colour: colours.track,
+      width: 2.5,
+      opacity: 0.7,
+    },
     ...given.filter(({ kind }) => kind !== "swept"),
     target && {
       kind: "target",
@@ -55,7 +80,14 @@ export function linesOf({ boat, track = [], marks = [], lines = [] }, zoom, colo
     },
     course != null && {
       kind: "vector",
-      points: [boat, destination(boat, vectorPoints(boat, zoom) * metresPerPoint(boat.lat, zoom), course)],
+      points: [
+        boat,
+        destination(
+          boat,
+          vectorPoints(boat, zoom) * metresPerPoint(boat.lat, zoom),
+          course,
+        ),
+      ],
       colour: colours.boat,
       arrow: true,
     },
@@ -64,7 +96,16 @@ export function linesOf({ boat, track = [], marks = [], lines = [] }, zoom, colo
     .map((line) => ({ key: line.kind, width: 2, opacity: 1, ...line }))
     .flatMap((line) =>
       line.arrow
-        ? [line, { ...line, key: `${line.key} arrow`, kind: "arrow", points: arrowhead(line.points, zoom), dashed: false }]
+        ? [
+            line,
+            {
+              ...line,
+              key: `${line.key} arrow`,
+              kind: "arrow",
+              points: arrowhead(line.points, zoom),
+              dashed: false,
+            },
+          ]
         : [line],
     );
 }
@@ -72,7 +113,14 @@ export function linesOf({ boat, track = [], marks = [], lines = [] }, zoom, colo
 /** The circles, as `{ key, kind, lat, lon, radiusM, colour, width, opacity }`. Those of kind "accuracy" are faint. */
 export function circlesOf({ boat, marks = [], circles = [] }, colours) {
   const accuracy = (key, { lat, lon }, radiusM, colour) => ({
-    key, kind: "accuracy", lat, lon, radiusM, colour, width: 1, opacity: 0.45,
+    key,
+    kind: "accuracy",
+    lat,
+    lon,
+    radiusM,
+    colour,
+    width: 1,
+    opacity: 0.45,
   });
   return [
     ...circles.map((circle) => ({
@@ -82,7 +130,15 @@ export function circlesOf({ boat, marks = [], circles = [] }, colours) {
       width: 2,
       opacity: 1,
     })),
-    boat && accuracy("around boat", boat, boat.accuracyM, boatColour(boat, colours)),
-    ...marks.map((mark) => accuracy(`around ${mark.id}`, mark, mark.radiusM, markColour(mark, colours))),
+    boat &&
+      accuracy("around boat", boat, boat.accuracyM, boatColour(boat, colours)),
+    ...marks.map((mark) =>
+      accuracy(
+        `around ${mark.id}`,
+        mark,
+        mark.radiusM,
+        markColour(mark, colours),
+      ),
+    ),
   ].filter((circle) => circle?.radiusM > 0);
 }

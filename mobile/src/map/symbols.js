@@ -7,7 +7,8 @@ import { validCourse } from "#core/format/units.js";
 import { FONTS } from "~/theme";
 
 const HULL = "M0 -15 C7 -8 9 1 7 12 L-7 12 C-9 1 -7 -8 0 -15 Z";
-const ANCHOR = "M0 -6V9M-4.5 -2.5H4.5M-8 3Q-7 9 0 9Q7 9 8 3M0 -6a2 2 0 1 1 0.01 0";
+const ANCHOR =
+  "M0 -6V9M-4.5 -2.5H4.5M-8 3Q-7 9 0 9Q7 9 8 3M0 -6a2 2 0 1 1 0.01 0";
 const VECTOR_SECONDS = 12 * 60;
 const MARK_COLOURS = {
   mob: "casualty",

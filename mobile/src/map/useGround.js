@@ -2,7 +2,12 @@ import { useMemo } from "react";
 
 import { layOutLandmarks } from "#core/chart/labels.js";
 import { sheetAround } from "#core/chart/sheet.js";
-import { tileId, tilesUnder, tileZoomFor, wrapTile } from "#core/chart/tiles.js";
+import {
+  tileId,
+  tilesUnder,
+  tileZoomFor,
+  wrapTile,
+} from "#core/chart/tiles.js";
 import { MAX_ZOOM } from "#core/chart/viewport.js";
 import { SHORE_ZOOM } from "#core/shore/cell.js";
 import { outlineIn } from "#core/shore/outline.js";
@@ -37,17 +42,24 @@ export function useGround(view) {
   const sheetText = JSON.stringify(sheetAround(view));
   const sheet = useMemo(() => JSON.parse(sheetText), [sheetText]);
 
-  const cellsUnder = (area) => (close && showsCoast ? tilesUnder(area, SHORE_ZOOM) : []);
+  const cellsUnder = (area) =>
+    close && showsCoast ? tilesUnder(area, SHORE_ZOOM) : [];
   const cells = usePieces(data.shore, cellsUnder(sheet));
   const cellIds = cells.pieces.map(tileId);
-  const sharp = close && cellsUnder(view).every((cell) => cellIds.includes(tileId(wrapTile(cell))));
+  const sharp =
+    close &&
+    cellsUnder(view).every((cell) => cellIds.includes(tileId(wrapTile(cell))));
 
   const needsTiles = !close || (!sharp && cells.asked !== undefined);
   const tileZoom = tileZoomFor(view.zoom);
-  const tiles = usePieces(data.tiles, needsTiles ? tilesUnder(view, tileZoom) : [], {
-    zoomsCoarser: TILE_ZOOMS_COARSER,
-    downloads: !close,
-  });
+  const tiles = usePieces(
+    data.tiles,
+    needsTiles ? tilesUnder(view, tileZoom) : [],
+    {
+      zoomsCoarser: TILE_ZOOMS_COARSER,
+      downloads: !close,
+    },
+  );
 
   const landmarks = useLandmarks();
   const outline = useMemo(

@@ -19,7 +19,9 @@ async function findBest(source, piece, zoomsCoarser) {
 }
 
 function describe(asked, best, failing) {
-  const byId = new Map(best.filter(Boolean).map((piece) => [tileId(piece), piece]));
+  const byId = new Map(
+    best.filter(Boolean).map((piece) => [tileId(piece), piece]),
+  );
   const ids = [...byId.keys()].sort((a, b) => a - b);
   const coarsestZoom = Math.min(...best.map((piece) => piece?.z ?? -1));
   return {
@@ -38,7 +40,11 @@ function describe(asked, best, failing) {
  * Beside `pieces`, the answer has `coarsestZoom` (-1 if one has no stand-in), `failing` (downloads
  * fail), and `current`, which is false while it still describes an earlier list.
  */
-export function usePieces(source, wanted, { zoomsCoarser = 0, downloads = true } = {}) {
+export function usePieces(
+  source,
+  wanted,
+  { zoomsCoarser = 0, downloads = true } = {},
+) {
   const asked = listed(wanted);
   const [found, setFound] = useState({ pieces: [], coarsestZoom: -1 });
 
@@ -46,7 +52,9 @@ export function usePieces(source, wanted, { zoomsCoarser = 0, downloads = true }
     const pieces = JSON.parse(asked);
     let latestLook = null;
     async function look() {
-      const thisLook = Promise.all(pieces.map((piece) => findBest(source, piece, zoomsCoarser)));
+      const thisLook = Promise.all(
+        pieces.map((piece) => findBest(source, piece, zoomsCoarser)),
+      );
       latestLook = thisLook;
       const best = await thisLook;
       if (thisLook !== latestLook) return;
@@ -66,7 +74,10 @@ export function usePieces(source, wanted, { zoomsCoarser = 0, downloads = true }
   useEffect(() => {
     if (!lacking) return;
     let stopWanting;
-    const timer = setTimeout(() => (stopWanting = source.want(JSON.parse(asked))), SETTLE_MS);
+    const timer = setTimeout(
+      () => (stopWanting = source.want(JSON.parse(asked))),
+      SETTLE_MS,
+    );
     return () => {
       clearTimeout(timer);
       stopWanting?.();

@@ -8,7 +8,13 @@ import { chartData } from "~/map/data";
 export const loadLandmarks = () => chartData().landmarks.open();
 
 /** `1.5 NM west of Quiberon`, or null: see `findPlace`. The options are those of `formatPlace`. */
-export function placeInWords(position, { language = i18n.language, spoken } = {}) {
+export function placeInWords(
+  position,
+  { language = i18n.language, spoken } = {},
+) {
   const landmarks = chartData().landmarks.content();
-  return landmarks && formatPlace(findPlace(landmarks, position), { language, spoken });
+  return (
+    landmarks &&
+    formatPlace(findPlace(landmarks, position), { language, spoken })
+  );
 }

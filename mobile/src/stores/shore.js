@@ -7,10 +7,17 @@ export async function loadShoreNear(position, radiusM) {
   const { shore, landmarks } = chartData();
   const [cells] = await Promise.all([
     Promise.all(
-      cellsAround(position, radiusM).map(async (cell) => ({ ...cell, rings: await shore.get(cell) })),
+      cellsAround(position, radiusM).map(async (cell) => ({
+        ...cell,
+        rings: await shore.get(cell),
+      })),
     ),
     landmarks.open(),
   ]);
   if (!landmarks.content() || cells.some(({ rings }) => !rings)) return null;
-  return shoreFrom({ cells, landmarks: landmarks.content() }, position, radiusM);
+  return shoreFrom(
+    { cells, landmarks: landmarks.content() },
+    position,
+    radiusM,
+  );
 }

@@ -37,7 +37,10 @@ export default function wireChart() {
     stopKeeping();
     keptCells = cells;
     const { shore, tiles } = chartData();
-    wishes = [shore.want(around(SHORE_ZOOM)), tiles.want(TILE_ZOOMS.flatMap(around))];
+    wishes = [
+      shore.want(around(SHORE_ZOOM)),
+      tiles.want(TILE_ZOOMS.flatMap(around)),
+    ];
   }
 
   return [

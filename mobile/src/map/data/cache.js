@@ -12,7 +12,9 @@ const BLOCK_BYTES = 4096;
  */
 export function createCache(files, limitBytes = CACHE_LIMIT_BYTES) {
   const remove = (name) =>
-    files.remove(name).catch((error) => reportError("trimming the chart's cache", error));
+    files
+      .remove(name)
+      .catch((error) => reportError("trimming the chart's cache", error));
   const namesById = new LRUCache({
     maxSize: limitBytes,
     // `clear` removes the whole folder at once.
@@ -23,7 +25,9 @@ export function createCache(files, limitBytes = CACHE_LIMIT_BYTES) {
 
   // A file's name is `order-id-blocks`, so that opening the cache reads no file.
   function add(name) {
-    const [order, id, blocks] = name.split("-").map((part) => parseInt(part, 10));
+    const [order, id, blocks] = name
+      .split("-")
+      .map((part) => parseInt(part, 10));
     if (!(blocks > 0)) return;
     namesById.set(id, name, { size: blocks * BLOCK_BYTES });
     lastOrder = Math.max(lastOrder, order);

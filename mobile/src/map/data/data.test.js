@@ -1,34 +1,36 @@
 import { disk } from "expo-file-system";
 
-import { writePack } from "#core/chart/pack.js";
-import { DAY_COLOURS } from "#core/chart/palette.js";
-import { pixelsFromRows } from "#core/chart/png.js";
+import { readPack, writePack } from "#core/chart/pack.js";
 import { tileId } from "#core/chart/tiles.js";
+import { decodeShore, encodeShore } from "#core/shore/cell.js";
 
+import { createBundle } from "./bundle";
 import { createCache } from "./cache";
 import { cacheFiles } from "./cacheFiles";
-import { paintTile } from "./paint";
-import {
-  BETWEEN_TILES_MS,
-  createPrefetch,
-  PREFETCH_DELAY_MS,
-} from "./prefetch";
-import { createTileSource, REST_MS } from "./source";
+import { createSource } from "./source";
 
-const pixels = pixelsFromRows([1, 2, 3]);
-const png = paintTile(pixels, DAY_COLOURS, true);
-const BREST = { z: 12, x: 1993, y: 1417 };
-const BUNDLE = writePack(new Map([[tileId({ z: 6, x: 31, y: 22 }), pixels]]));
+jest.mock("~/device/reportError");
+
+const file = encodeShore([[0, 0, 9, 0, 9, 9]]);
+const cell = (x) => ({ z: 9, x, y: 177 });
+const BUNDLE = writePack(new Map([[tileId(cell(0)), file]]));
 const never = () => new Promise(() => {});
 const refuse = () => Promise.reject(new Error("Unreachable"));
+const wait = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
-const sourceWith = (parts) =>
-  createTileSource({
-    readBundle: async () => BUNDLE,
+function start({ read = async () => BUNDLE } = {}) {
+  const download = jest.fn(async () => file);
+  const source = createSource({
+    bundle: createBundle(read, readPack),
     cache: createCache(cacheFiles),
-    fetchTile: async () => png,
-    ...parts,
+    cacheId: tileId,
+    download,
+    parseFile: decodeShore,
+    parseRecord: decodeShore,
   });
+  const asked = () => download.mock.calls.map(([{ x }]) => x);
+  return { source, download, asked };
+}
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -37,9 +39,9 @@ describe("the cache", () => {
   test("stays within its limit by dropping what was unused for longest, across restarts", async () => {
     const limit = 3 * 4096;
     const cache = createCache(cacheFiles, limit);
-    for (const id of [1, 2, 3]) await cache.put(id, png);
-    await cache.get(1);
-    await cache.put(4, png);
+    for (const id of [1, 2, 3]) await cache.put(id, file);
+    await cache.get(1, decodeShore);
+    await cache.put(4, file);
 
     const reopened = createCache(cacheFiles, limit);
     expect(await Promise.all([1, 2, 3, 4].map(reopened.has))).toEqual([
@@ -55,94 +57,66 @@ describe("the cache", () => {
 
   test("forgets a file that the system has purged", async () => {
     const cache = createCache(cacheFiles);
-    await cache.put(1, png);
+    await cache.put(1, file);
     disk.files.clear();
-    expect(await cache.get(1)).toBeNull();
+    expect(await cache.get(1, decodeShore)).toBeNull();
     expect(await cache.bytes()).toBe(0);
   });
 });
 
 describe("the source", () => {
-  test("downloads a tile once, however many ask", async () => {
-    const fetchTile = jest.fn(async () => png);
-    const source = sourceWith({ fetchTile });
-    expect(await source.find(BREST)).toMatchObject({ z: 6 });
-    await Promise.all([BREST, BREST].map(source.keep));
-    await source.keep(BREST);
-    expect(fetchTile).toHaveBeenCalledTimes(1);
-    expect(await source.find(BREST)).toEqual({ ...BREST, pixels });
+  test("downloads once what neither the bundle nor the cache has, the latest wish first", async () => {
+    const { source, asked } = start();
+    source.want([0, 1, 2].map(cell));
+    source.want([3, 2].map(cell));
+    await wait();
+    source.want([1, 2, 3].map(cell));
+    await wait();
+    expect(asked()).toEqual([3, 2, 1]);
+    expect(await source.get(cell(3))).toEqual(decodeShore(file));
   });
 
-  test("keeps no page that a Wi-Fi portal sends for a tile, and rests before asking again", async () => {
-    const fetchTile = jest.fn(async () => new Uint8Array(500).fill(60));
-    const source = sourceWith({ fetchTile });
-    expect(await source.keep(BREST)).toBe(false);
-    expect(await source.keep(BREST)).toBe(false);
-    expect([fetchTile.mock.calls.length, disk.files.size]).toEqual([1, 0]);
+  test("keeps no damaged piece, stops there, and goes on by itself after a pause", async () => {
+    const { source, download, asked } = start();
+    download.mockResolvedValueOnce(file.slice(1));
+    source.want([1, 2, 3, 4].map(cell));
+    await wait(5000);
+    expect([asked(), disk.files.size, source.isFailing()]).toEqual([
+      [1, 2, 3],
+      2,
+      true,
+    ]);
+    await wait(5000);
+    expect([asked().slice(3), disk.files.size, source.isFailing()]).toEqual([
+      [1, 4],
+      4,
+      false,
+    ]);
+  });
 
-    fetchTile.mockResolvedValue(png);
-    await jest.advanceTimersByTimeAsync(REST_MS);
-    expect(await source.keep(BREST)).toBe(true);
+  test("stops trying once nothing is wanted", async () => {
+    const { source, download } = start();
+    download.mockImplementation(refuse);
+    const stopWanting = source.want([cell(1)]);
+    await wait();
+    stopWanting();
+    await wait(600_000);
+    expect(download).toHaveBeenCalledTimes(1);
   });
 
   test("does not wait for a slow bundle", async () => {
-    const source = sourceWith({ readBundle: never });
-    const kept = source.keep(BREST);
-    await jest.advanceTimersByTimeAsync(1000);
-    expect(await kept).toBe(true);
+    const { source, asked } = start({ read: never });
+    source.want([cell(0)]);
+    await wait(1000);
+    expect(asked()).toEqual([0]);
   });
 
   test("reads the bundle again after a failure", async () => {
-    const readBundle = jest
-      .fn(async () => BUNDLE)
-      .mockImplementationOnce(refuse);
-    const source = sourceWith({ readBundle });
-    expect(await source.find(BREST)).toBeNull();
+    const read = jest.fn(async () => BUNDLE).mockImplementationOnce(refuse);
+    const { source } = start({ read });
+    expect(await source.get(cell(0))).toBeNull();
     source.resume();
-    await jest.advanceTimersByTimeAsync(0);
-    expect(await source.find(BREST)).toMatchObject({ z: 6 });
-  });
-});
-
-describe("the prefetch", () => {
-  const TILES_AROUND = 6 * 25;
-  const finish = () =>
-    jest.advanceTimersByTimeAsync(
-      PREFETCH_DELAY_MS + TILES_AROUND * BETWEEN_TILES_MS,
-    );
-
-  function start() {
-    const kept = new Set();
-    const keep = jest.fn(async (tile) => Boolean(kept.add(tileId(tile))));
-    const prefetch = createPrefetch({
-      has: async (tile) => kept.has(tileId(tile)),
-      keep,
-    });
-    prefetch.follow({ lat: 48.35, lon: -4.79 });
-    return { prefetch, keep, kept };
-  }
-
-  test("keeps each zoom around the boat, a tile at a time, and more as it moves on", async () => {
-    const { prefetch, kept } = start();
-    await jest.advanceTimersByTimeAsync(PREFETCH_DELAY_MS + BETWEEN_TILES_MS);
-    expect(kept.size).toBe(2);
-    await finish();
-    expect([kept.size, kept.has(tileId(BREST))]).toEqual([TILES_AROUND, true]);
-
-    prefetch.follow({ lat: 48.35, lon: -4.791 });
-    expect(jest.getTimerCount()).toBe(0);
-    prefetch.follow({ lat: 48.35, lon: -5 });
-    await finish();
-    expect(kept.size).toBeGreaterThan(TILES_AROUND);
-  });
-
-  test("stops at the first failure, and goes on when the link is back", async () => {
-    const { prefetch, keep, kept } = start();
-    keep.mockResolvedValueOnce(false);
-    await finish();
-    expect(keep).toHaveBeenCalledTimes(1);
-    prefetch.retry();
-    await finish();
-    expect(kept.size).toBe(TILES_AROUND);
+    await wait();
+    expect(await source.get(cell(0))).toHaveLength(1);
   });
 });

@@ -16,7 +16,12 @@ import { createSource } from "./source";
 const FIRST_CELL_ID = tileId({ z: MAX_TILE_ZOOM + 1, x: 0, y: 0 });
 
 async function download(url, signal) {
-  const { data } = await callServer({ url, signal, priority: "bulk", responseType: "arraybuffer" });
+  const { data } = await callServer({
+    url,
+    signal,
+    priority: "bulk",
+    responseType: "arraybuffer",
+  });
   return new Uint8Array(data);
 }
 
@@ -24,9 +29,15 @@ function openChartData() {
   const cache = createCache(cacheFiles);
   return {
     cache,
-    landmarks: createBundle(bundleReader(require("#core/places/landmarks.db")), readLandmarks),
+    landmarks: createBundle(
+      bundleReader(require("#core/places/landmarks.db")),
+      readLandmarks,
+    ),
     shore: createSource({
-      bundle: createBundle(bundleReader(require("~/assets/shore.db")), readPack),
+      bundle: createBundle(
+        bundleReader(require("~/assets/shore.db")),
+        readPack,
+      ),
       cache,
       cacheId: (cell) => FIRST_CELL_ID + tileId(cell),
       download: ({ x, y }, signal) => download(`/shore/${x}/${y}`, signal),
@@ -34,10 +45,14 @@ function openChartData() {
       parseRecord: decodeShore,
     }),
     tiles: createSource({
-      bundle: createBundle(bundleReader(require("~/assets/tiles.db")), readPack),
+      bundle: createBundle(
+        bundleReader(require("~/assets/tiles.db")),
+        readPack,
+      ),
       cache,
       cacheId: tileId,
-      download: (tile, signal) => download(`/tiles/${tilePath(tile)}.png`, signal),
+      download: (tile, signal) =>
+        download(`/tiles/${tilePath(tile)}.png`, signal),
       parseFile: pixelsFromPng,
       // The bundle holds a tile's pixels without the rest of the PNG.
       parseRecord: (pixels) => pixels,
@@ -53,7 +68,8 @@ export const chartData = () => (open ??= openChartData());
 const layers = () => (open ? [open.landmarks, open.shore, open.tiles] : []);
 
 /** Tries again whatever failed to load. */
-export const resumeChartData = () => layers().forEach((layer) => layer.resume());
+export const resumeChartData = () =>
+  layers().forEach((layer) => layer.resume());
 
 export function closeChartData() {
   layers().forEach((layer) => layer.close());

@@ -35,7 +35,11 @@ export function bundleReader(asset) {
       bytes.set(new Uint8Array(data), received);
       received += data.byteLength;
       const growth = Math.min(MOST_GROWTH, PIECE_MS / (Date.now() - startedAt));
-      pieceBytes = clamp(Math.round(pieceBytes * growth), PIECE_BYTES.least, PIECE_BYTES.most);
+      pieceBytes = clamp(
+        Math.round(pieceBytes * growth),
+        PIECE_BYTES.least,
+        PIECE_BYTES.most,
+      );
     }
     return bytes;
   };

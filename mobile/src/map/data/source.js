@@ -20,7 +20,14 @@ const RETRY = { firstMs: 10_000, longestMs: 5 * 60_000 };
  *   bundle, or null if it is damaged.
  * - `cacheId(piece)` is its number in the cache, which the layers share.
  */
-export function createSource({ bundle, cache, cacheId, download, parseFile, parseRecord }) {
+export function createSource({
+  bundle,
+  cache,
+  cacheId,
+  download,
+  parseFile,
+  parseRecord,
+}) {
   const changed = createSignal();
   const recent = new LRUCache({ max: PIECES_IN_MEMORY });
   // Lists of pieces to have on the phone, the latest first.
@@ -41,7 +48,9 @@ export function createSource({ bundle, cache, cacheId, download, parseFile, pars
     const id = cacheId(piece);
     if (!recent.has(id)) {
       const record = await inBundle(piece);
-      const content = record ? parseRecord(record) : await cache.get(id, parseFile);
+      const content = record
+        ? parseRecord(record)
+        : await cache.get(id, parseFile);
       if (content) recent.set(id, content);
     }
     return recent.get(id) ?? null;
@@ -49,7 +58,8 @@ export function createSource({ bundle, cache, cacheId, download, parseFile, pars
 
   async function keep(piece, signal) {
     const id = cacheId(piece);
-    if ((await inBundle(piece)) || (await cache.has(id))) return;
+    const kept = (await inBundle(piece)) || (await cache.has(id));
+    if (kept || signal.aborted) return;
     const bytes = await download(piece, signal);
     const content = parseFile(bytes);
     if (!content) throw new Error("A piece of the chart arrived damaged");
@@ -61,10 +71,16 @@ export function createSource({ bundle, cache, cacheId, download, parseFile, pars
   const downloads = createRetry(
     "downloading the chart",
     async (signal) => {
-      const pieces = [...new Map(wishes.flat().map((piece) => [tileId(piece), piece])).values()];
+      const pieces = [
+        ...new Map(
+          wishes.flat().map((piece) => [tileId(piece), piece]),
+        ).values(),
+      ];
       while (pieces.length > 0) {
         const outcomes = await Promise.allSettled(
-          pieces.splice(0, DOWNLOADS_AT_ONCE).map((piece) => keep(piece, signal)),
+          pieces
+            .splice(0, DOWNLOADS_AT_ONCE)
+            .map((piece) => keep(piece, signal)),
         );
         if (signal.aborted) return;
         const failure = outcomes.find(({ status }) => status === "rejected");

@@ -27,7 +27,14 @@ function TiledMap({ view, overlays, ground, unpacked, move, onLongPress }) {
   const colours = useChartColours();
   const { sheet, outline, labels } = ground;
   // Another shore replaces every shape, which keeps them in order: the shore first, the boat last.
-  const shoreKey = [sheet.x, sheet.y, sheet.zoom, outline.known, labels.length, colours.halo].join();
+  const shoreKey = [
+    sheet.x,
+    sheet.y,
+    sheet.zoom,
+    outline.known,
+    labels.length,
+    colours.halo,
+  ].join();
   return (
     <MapView
       testID="native-map"
@@ -51,8 +58,17 @@ function TiledMap({ view, overlays, ground, unpacked, move, onLongPress }) {
         {...Platform.select(OWN_TILES_ONLY).tiles}
       />
       <Fragment key={ground.close && shoreKey}>
-        <NativeShore sheet={sheet} outline={outline} labels={labels} colours={colours} />
-        <NativeOverlays zoom={view.zoom} overlays={overlays} colours={colours} />
+        <NativeShore
+          sheet={sheet}
+          outline={outline}
+          labels={labels}
+          colours={colours}
+        />
+        <NativeOverlays
+          zoom={view.zoom}
+          overlays={overlays}
+          colours={colours}
+        />
       </Fragment>
     </MapView>
   );

@@ -17,11 +17,16 @@ const OVER_SHORE = ANDROID && { zIndex: 2 };
 const HULL_STEP_DEG = 15;
 
 const withOpacity = (colour, opacity) =>
-  colour + Math.round(255 * opacity).toString(16).padStart(2, "0");
+  colour +
+  Math.round(255 * opacity)
+    .toString(16)
+    .padStart(2, "0");
 
 function BoatPin({ boat, colours }) {
   const course = shownCourse(boat);
-  const turn = ANDROID ? Math.round(course / HULL_STEP_DEG) * HULL_STEP_DEG : course;
+  const turn = ANDROID
+    ? Math.round(course / HULL_STEP_DEG) * HULL_STEP_DEG
+    : course;
   const look = [boatColour(boat, colours), course == null, ANDROID && turn];
   return (
     <Pin key={look.join()} position={boat} width={36} height={36} raised>
@@ -60,7 +65,13 @@ export default function NativeOverlays({ zoom, overlays, colours }) {
       )),
     ),
     ...marks.map((mark) => (
-      <Pin key={`${mark.id} ${mark.label} ${colours.halo}`} position={mark} width={96} height={64} raised>
+      <Pin
+        key={`${mark.id} ${mark.label} ${colours.halo}`}
+        position={mark}
+        width={96}
+        height={64}
+        raised
+      >
         <MarkSymbol mark={mark} colours={colours} />
       </Pin>
     )),

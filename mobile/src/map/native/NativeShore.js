@@ -14,11 +14,13 @@ const PIN_MARGIN = 12;
 // Android's polygons have no zIndex and lie at 0. On iOS, shapes lie in the order of their making.
 const OVER_LAND = Platform.OS === "android" && { zIndex: 1 };
 
-const pinSize = (offset = 0, size = 0) => 2 * (Math.abs(offset) + size / 2 + PIN_MARGIN);
+const pinSize = (offset = 0, size = 0) =>
+  2 * (Math.abs(offset) + size / 2 + PIN_MARGIN);
 
 /** What the plot's Shore draws, as the native map's own shapes. */
 function NativeShore({ sheet, outline, labels, colours }) {
-  const coordinatesOf = (points) => positionsOn(sheet, points).map(toCoordinate);
+  const coordinatesOf = (points) =>
+    positionsOn(sheet, points).map(toCoordinate);
   return (
     <>
       {/* A lake is painted over its land: Google's map fills no polygon whose hole touches its edge. */}
@@ -31,7 +33,13 @@ function NativeShore({ sheet, outline, labels, colours }) {
         />
       ))}
       {outline.coast.map((line, at) => (
-        <Polyline key={at} coordinates={coordinatesOf(line)} strokeColor={colours.tiles.shore} strokeWidth={1} {...OVER_LAND} />
+        <Polyline
+          key={at}
+          coordinates={coordinatesOf(line)}
+          strokeColor={colours.tiles.shore}
+          strokeWidth={1}
+          {...OVER_LAND}
+        />
       ))}
       {labels.map((mark) => (
         <Pin

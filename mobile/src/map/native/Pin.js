@@ -11,7 +11,11 @@ export default function Pin({ position, width, height, raised, children }) {
   const marker = { coordinate: toCoordinate(position), zIndex: raised ? 1 : 0 };
   const [left, top] = [-width / 2, -height / 2];
   const drawing = (
-    <Svg width={width} height={height} viewBox={`${left} ${top} ${width} ${height}`}>
+    <Svg
+      width={width}
+      height={height}
+      viewBox={`${left} ${top} ${width} ${height}`}
+    >
       {children}
     </Svg>
   );
@@ -27,7 +31,9 @@ export default function Pin({ position, width, height, raised, children }) {
   return (
     <Marker {...marker}>
       <View collapsable={false} style={styles.point}>
-        <View style={{ position: "absolute", left, top, width, height }}>{drawing}</View>
+        <View style={{ position: "absolute", left, top, width, height }}>
+          {drawing}
+        </View>
       </View>
     </Marker>
   );

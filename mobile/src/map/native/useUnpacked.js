@@ -35,7 +35,8 @@ export function useUnpacked(view, { close, sharp, sheet, tiles, current }) {
   );
   const covered = close
     ? sharp && extra.pieces.length > 0
-    : tiles.coarsestZoom >= Math.max(0, Math.ceil(view.zoom) - MOST_ZOOMS_SCALED);
+    : tiles.coarsestZoom >=
+      Math.max(0, Math.ceil(view.zoom) - MOST_ZOOMS_SCALED);
   const names = !close && showsNames(tiles.coarsestZoom, view.zoom);
 
   const [unpack] = useState(createUnpacker);
@@ -46,8 +47,13 @@ export function useUnpacked(view, { close, sharp, sheet, tiles, current }) {
     const timer = setTimeout(() => {
       if (!covered) return setUnpacked(null);
       try {
-        const pieces = close ? seaUnder(sheet, extra.pieces[0]) : [...tiles.pieces, ...extra.pieces];
-        const folderName = [theme, close ? "sea" : names ? "named" : "bare"].join("-");
+        const pieces = close
+          ? seaUnder(sheet, extra.pieces[0])
+          : [...tiles.pieces, ...extra.pieces];
+        const folderName = [
+          theme,
+          close ? "sea" : names ? "named" : "bare",
+        ].join("-");
         setUnpacked(unpack(pieces, { folderName, colours, names }));
       } catch (error) {
         reportError("unpacking tiles for the map", error);
@@ -55,7 +61,18 @@ export function useUnpacked(view, { close, sharp, sheet, tiles, current }) {
       }
     });
     return () => clearTimeout(timer);
-  }, [unpack, current, covered, close, sheet, tiles, extra, theme, colours, names]);
+  }, [
+    unpack,
+    current,
+    covered,
+    close,
+    sheet,
+    tiles,
+    extra,
+    theme,
+    colours,
+    names,
+  ]);
 
   return unpacked;
 }

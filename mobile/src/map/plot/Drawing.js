@@ -9,7 +9,13 @@ import Shore from "./Shore";
 import Tiles from "./Tiles";
 
 /** One view of the plot: its ground, the grid, and the overlays on top. */
-export default function Drawing({ view, overlays, ground, coordFormat, onReady }) {
+export default function Drawing({
+  view,
+  overlays,
+  ground,
+  coordFormat,
+  onReady,
+}) {
   const colours = useChartColours();
   return (
     <View
@@ -23,7 +29,13 @@ export default function Drawing({ view, overlays, ground, coordFormat, onReady }
         onReady={onReady}
       />
       {ground.close && (
-        <Shore view={view} sheet={ground.sheet} outline={ground.outline} labels={ground.labels} colours={colours} />
+        <Shore
+          view={view}
+          sheet={ground.sheet}
+          outline={ground.outline}
+          labels={ground.labels}
+          colours={colours}
+        />
       )}
       <Svg
         width={view.width}

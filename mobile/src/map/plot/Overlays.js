@@ -13,7 +13,9 @@ const LONGEST_DASHED = 4000;
 
 const pair = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;
 const isShort = ([first, ...rest]) =>
-  rest.every(({ x, y }) => Math.hypot(x - first.x, y - first.y) < LONGEST_DASHED);
+  rest.every(
+    ({ x, y }) => Math.hypot(x - first.x, y - first.y) < LONGEST_DASHED,
+  );
 
 /** The circles, the lines, the boat and the marks. */
 export default function Overlays({ view, overlays, colours }) {
@@ -57,7 +59,10 @@ export default function Overlays({ view, overlays, colours }) {
         );
       })}
       {boat && (
-        <G testID="plot-boat" transform={`translate(${pair(place(boat))}) rotate(${shownCourse(boat) ?? 0})`}>
+        <G
+          testID="plot-boat"
+          transform={`translate(${pair(place(boat))}) rotate(${shownCourse(boat) ?? 0})`}
+        >
           <BoatSymbol boat={boat} colours={colours} />
         </G>
       )}

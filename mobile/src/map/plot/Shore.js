@@ -10,7 +10,12 @@ import Landmark, { landmarkKey } from "../Landmark";
 const STROKES = { fringe: 7, shore: 2 };
 
 const pathOf = (lists) =>
-  lists.map((points) => `M${points.map((value) => Math.round(value * 10) / 10).join(" ")}`).join("");
+  lists
+    .map(
+      (points) =>
+        `M${points.map((value) => Math.round(value * 10) / 10).join(" ")}`,
+    )
+    .join("");
 
 /** The shore and the landmarks of a Ground. It is a picture of its own, which a fix does not draw again. */
 function Shore({ view, sheet, outline, labels, colours }) {
@@ -25,7 +30,11 @@ function Shore({ view, sheet, outline, labels, colours }) {
   };
   const scale = 2 ** (view.zoom - sheet.zoom);
   return (
-    <Svg width={view.width} height={view.height} style={StyleSheet.absoluteFill}>
+    <Svg
+      width={view.width}
+      height={view.height}
+      style={StyleSheet.absoluteFill}
+    >
       {known ? (
         <G testID="plot-shore" transform={`${moveTo(sheet)} scale(${scale})`}>
           <Path d={known} fill={colours.tiles.sea} />
@@ -40,7 +49,12 @@ function Shore({ view, sheet, outline, labels, colours }) {
               strokeLinecap="round"
             />
           ))}
-          <Path testID="plot-land" d={land} fill={colours.tiles.land} fillRule="evenodd" />
+          <Path
+            testID="plot-land"
+            d={land}
+            fill={colours.tiles.land}
+            fillRule="evenodd"
+          />
         </G>
       ) : null}
       {labels.map((mark) => (

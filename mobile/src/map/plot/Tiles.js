@@ -29,7 +29,8 @@ const Picture = memo(function Picture({ id, pixels, colours, names, onDrawn }) {
 function Tiles({ view, ground, colours, onReady }) {
   const [drawn, setDrawn] = useState([]);
   const ready =
-    ground.current && ground.tiles.pieces.every((tile) => drawn.includes(tileId(tile)));
+    ground.current &&
+    ground.tiles.pieces.every((tile) => drawn.includes(tileId(tile)));
   useEffect(() => {
     if (ready) onReady?.();
   }, [ready, onReady]);

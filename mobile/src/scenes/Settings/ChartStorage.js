@@ -32,9 +32,9 @@ export default function ChartStorage() {
   async function clear() {
     const { cache } = chartData();
     await cache.clear().catch((error) => {
- reportError("clearing the chart's cache", error);
- showToast(t("storage.failed"));
-});
+      reportError("clearing the chart's cache", error);
+      showToast(t("storage.failed"));
+    });
     setBytes(await cache.bytes());
   }
 
