@@ -3,6 +3,7 @@ import "react-native-gesture-handler/jestSetup";
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
 
+import "./chart";
 import { server } from "./server";
 
 jest.mock("@react-native-async-storage/async-storage", () =>

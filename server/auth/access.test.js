@@ -8,7 +8,7 @@ import { startTestApp } from "../testing/testApp.js";
 const FOR_ANYONE = [
   /^GET \/(app|console|docs)?(\/|$)/,
   /^GET \/(health|contacts|rescue-centres|advice|weather)$/,
-  /^GET \/tiles\//,
+  /^GET \/(tiles|shore)\//,
   /^POST \/assistance(\/calls)?$/,
   /^POST \/auth\/(code|verify|revoke)$/,
   // These two take their credentials in the first message.

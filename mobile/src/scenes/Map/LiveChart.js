@@ -3,6 +3,7 @@ import { useMemo, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 
 import useBoatOverlay from "~/hooks/useBoatOverlay";
+import useFormat from "~/hooks/useFormat";
 import useMobMarks from "~/hooks/useMobMarks";
 import useWhileFocused from "~/hooks/useWhileFocused";
 import Chart from "~/map/Chart";
@@ -12,6 +13,7 @@ import PointDialog from "./PointDialog";
 
 export default function LiveChart() {
   const focused = useIsFocused();
+  const { coordFormat } = useFormat();
   const boat = useBoatOverlay();
   const track = useWhileFocused(usePosition, (state) => state.track);
   const mobMarks = useMobMarks();
@@ -29,7 +31,12 @@ export default function LiveChart() {
   return (
     // The figures matter more than the picture, and outlive it.
     <ErrorBoundary fallback={null}>
-      <Chart overlays={overlays} hidden={!focused} onLongPress={setPoint} />
+      <Chart
+        overlays={overlays}
+        coordFormat={coordFormat}
+        hidden={!focused}
+        onLongPress={setPoint}
+      />
       {point && <PointDialog point={point} onDismiss={() => setPoint(null)} />}
     </ErrorBoundary>
   );

@@ -53,7 +53,12 @@ export default function PositionCard({
         />
       )}
       <View style={{ height: width * (photo ? 0.5 : 0.62) }}>
-        <Plot fit overlays={overlays} onReady={onMapReady} />
+        <Plot
+          fit
+          overlays={overlays}
+          coordFormat={format.coordFormat}
+          onReady={onMapReady}
+        />
       </View>
       <View style={styles.facts}>
         {cautions.map((caution, index) => (
