@@ -9,7 +9,7 @@ import { useRescueCentres } from "~/stores/rescueCentres";
 /** The leading number in the bottom bar, where it stays under the thumb however the page is scrolled. */
 export default function CallButton({ testID }) {
   const { t } = useTranslation("distress");
-  const centres = useRescueCentres(useRescueCentres.selectItems);
+  const centres = useRescueCentres();
   const [{ number }] = shortNumbers(centres, usePositionCountry());
   return (
     <Button
