@@ -1,10 +1,7 @@
 // A contact as the editor's form holds it, and back.
 import { cleanEditedContact } from "#core/directory/checks.js";
 import { BLANK_FIELDS } from "#core/directory/contacts.js";
-import {
-  positionText,
-  readPositionText,
-} from "#core/directory/positionText.js";
+import { positionText } from "#core/directory/positionText.js";
 import { shownNumber } from "#core/phone/numbers.js";
 import { readPosition } from "#core/position/typedCoordinate.js";
 
