@@ -16,6 +16,9 @@ export const startSession = ({ token, user }) =>
 export const endSession = ({ expired = false } = {}) =>
   useSession.setState({ token: null, email: null, expired });
 
+/** The signed-in operator's address. */
+export const useMyEmail = () => useSession(({ email }) => email);
+
 /** The key of an unsaved text about `subject`. It is the operator's own, as they may share a computer. */
 export const useDraftKey = (subject) =>
   useSession(({ email }) => `${email} ${subject}`);

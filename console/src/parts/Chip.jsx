@@ -3,7 +3,7 @@ export const Chip = ({ tone = "neutral", ...rest }) => (
   <span className="chip" data-tone={tone} {...rest} />
 );
 
-/** A choice between a few views of one list. `options` are `{ value, label }`. */
+/** A choice between a few views of one list. `options` are `{ value, label, count? }`. */
 export function Tabs({ label, options, value, onChange }) {
   return (
     <div className="tabs" role="group" aria-label={label}>
@@ -15,6 +15,7 @@ export function Tabs({ label, options, value, onChange }) {
           onClick={() => onChange(option.value)}
         >
           {option.label}
+          {option.count > 0 && <span className="count"> {option.count}</span>}
         </button>
       ))}
     </div>

@@ -15,8 +15,8 @@ export const Page = ({ title, actions, children }) => (
 );
 
 /** A bordered block with a heading. */
-export const Panel = ({ title, actions, children }) => (
-  <section className="panel stack">
+export const Panel = ({ title, actions, className = "", children }) => (
+  <section className={`panel stack ${className}`}>
     <div className="heading">
       <h2>{title}</h2>
       {actions && <div className="row">{actions}</div>}

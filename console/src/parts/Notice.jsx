@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Icon } from "./Button.jsx";
 
-/** A message in a page. `tone` is "info", "success", "warning", "error" or "emergency". */
+/** A message in a page. `tone` is "info", "success", "warning", "attention", "error" or "emergency". */
 export const Notice = ({ tone = "info", action, children, ...rest }) => (
   <div
     className="notice"

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { formatClock, formatDateTime } from "#core/format/index.js";
+import { formatClock, formatDate, formatDateTime } from "#core/format/index.js";
 
 import { serverNow } from "../api/index.js";
 
@@ -24,17 +24,23 @@ function formatAtOffset(time, minutes, language) {
   return `${text} ${offsetName(minutes)}`;
 }
 
+/** `6 Jan` */
+const formatDay = (time, options) =>
+  formatDate(time, options).replace(/\s\d+$/, "");
+
 /**
  * An instant in the operator's time zone, with its date unless that is today. `zone` adds the date
  * and names the zone. `offsetMinutes` (east of UTC) does so in the zone where it happened.
+ * `short` gives an earlier day without its year or time.
  */
-export function Time({ value, zone, offsetMinutes }) {
+export function Time({ value, zone, offsetMinutes, short }) {
   const { language } = useTranslation().i18n;
   const offset =
     offsetMinutes ?? (zone ? -new Date(value).getTimezoneOffset() : null);
   let text = formatClock(value);
   if (offset !== null) text = formatAtOffset(value, offset, language);
-  else if (!isToday(value)) text = formatDateTime(value, { language });
+  else if (!isToday(value))
+    text = (short ? formatDay : formatDateTime)(value, { language });
   return (
     <time dateTime={value} title={value}>
       {text}

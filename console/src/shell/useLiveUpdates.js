@@ -31,9 +31,10 @@ async function catchUp(path) {
 /** Keeps what is on screen in step with the server for as long as `token` is signed in. */
 export function useLiveUpdates(token) {
   useEffect(() => {
-    const disconnect = connectLive(token, ({ type }) =>
-      staleAfter[type]?.forEach(catchUp),
-    );
+    const disconnect = connectLive(token, (event) => {
+      for (const { onEvent } of subjects) onEvent?.(event);
+      staleAfter[event.type]?.forEach(catchUp);
+    });
     return () => {
       disconnect();
       queryClient.clear();

@@ -93,3 +93,18 @@ legend {
   white-space: pre-wrap;
   overflow-wrap: anywhere;
 }
+/* For screen readers alone. */
+.spoken-only {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  white-space: nowrap;
+  clip-path: inset(50%);
+}
+.filters {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-end;
+  gap: 0.5rem 0.75rem;
+}

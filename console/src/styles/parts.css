@@ -71,6 +71,9 @@
     border: 0;
     outline-offset: -2px;
   }
+  .count {
+    font-weight: 400;
+  }
   button:hover {
     color: var(--text);
   }
@@ -327,6 +330,7 @@
   width: 36rem;
   margin: auto;
   padding: 1.25rem;
+  font-size: 0.875rem;
   color: inherit;
   border-color: var(--outline);
   &[data-wide="true"] {

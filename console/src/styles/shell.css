@@ -22,7 +22,7 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 0.25rem 0.5rem;
-  padding: 0.4rem 0.75rem 0.4rem 1rem;
+  padding: 0.25rem 0.75rem 0.25rem 1rem;
   color: var(--on-header);
   background: var(--header);
   .button {
@@ -83,21 +83,28 @@
   display: flex;
   flex-direction: column;
   gap: 2px;
-  width: 12.5rem;
-  padding: 0.5rem;
+  width: 5.25rem;
+  padding: 0.35rem 0.25rem;
   overflow: auto;
   background: var(--surface);
   border-right: 1px solid var(--line);
   a {
     display: flex;
+    flex-direction: column;
     align-items: center;
-    gap: 0.6rem;
-    padding: 0.5rem 0.6rem;
+    gap: 0.15rem;
+    padding: 0.45rem 0.15rem;
+    font-size: 0.75rem;
     font-weight: 600;
+    line-height: 1.15;
+    text-align: center;
     color: var(--muted);
     text-decoration: none;
     border-radius: var(--radius);
     outline-offset: -2px;
+  }
+  .icon {
+    font-size: 1rem;
   }
   a:hover {
     background: var(--hover);
@@ -126,6 +133,9 @@
     white-space: nowrap;
     border-right: 0;
     border-bottom: 1px solid var(--line);
+    a {
+      flex: 1;
+    }
   }
   .brand > span:not(.chip),
   .header-operator {
@@ -133,17 +143,11 @@
   }
 }
 
-/* Names alone, then icons alone, so that every section stays in sight. */
-@media (38rem <= width < 50rem) {
-  .navigation .icon {
-    display: none;
-  }
-}
-@media (width < 38rem) {
+/* Icons alone, so that every section stays in sight. */
+@media (width < 48rem) {
   .navigation {
     padding-block: 0.25rem;
     a {
-      flex: 1;
       justify-content: center;
       min-height: 2.5rem;
     }

@@ -22,6 +22,12 @@
   --emergency: #c1121f;
   --on-emergency: #ffffff;
   --emergency-soft: light-dark(#fdecec, #301a21);
+  --danger: light-dark(#b3101c, #ff9a9f);
+  --attention: #ffc83d;
+  --on-attention: #2b1d00;
+  --selected: color-mix(in srgb, var(--primary) 16%, var(--surface));
+  --private: light-dark(#fdf8e1, #27261a);
+  --private-line: light-dark(#e3d9a8, #48452c);
   --live: #6ee7a0;
 
   --backdrop: rgb(6 18 32 / 55%);
@@ -51,6 +57,10 @@
 [data-tone="warning"] {
   color: var(--warning);
   background: var(--warning-soft);
+}
+[data-tone="attention"] {
+  color: var(--on-attention);
+  background: var(--attention);
 }
 [data-tone="error"] {
   color: var(--error);

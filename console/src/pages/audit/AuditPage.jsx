@@ -1,4 +1,5 @@
 import { mdiHistory, mdiRefresh } from "@mdi/js";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "wouter";
 
@@ -16,6 +17,8 @@ import {
   useAuditWords,
 } from "../../parts/index.js";
 import { RecordChanges } from "../directory/RecordChanges.jsx";
+import { CaseEventDetail } from "../queue/case/CaseEventDetail.jsx";
+import { AuditFilters } from "./AuditFilters.jsx";
 
 // The records that have a page of their own, and what each goes by.
 const PAGES = {
@@ -42,7 +45,9 @@ function Subject({ subject, detail }) {
 export function AuditPage() {
   const { t } = useTranslation("audit");
   const { actionName, actorName } = useAuditWords();
-  const list = useList("/operator/audit");
+  const [filters, setFilters] = useState({});
+  const isFiltered = Object.values(filters).some(Boolean);
+  const list = useList("/operator/audit", filters);
   const columns = [
     { header: t("when"), cell: ({ at }) => <Time value={at} /> },
     { header: t("who"), cell: actorName },
@@ -52,6 +57,7 @@ export function AuditPage() {
         <>
           <strong>{actionName(entry)}</strong>
           <div className="typed">
+            <CaseEventDetail entry={entry} />
             {entry.detail?.note}
             {/^(contact|centre)\./.test(entry.action) && (
               <RecordChanges entry={entry} />
@@ -78,13 +84,14 @@ export function AuditPage() {
         </Button>
       }
     >
+      <AuditFilters onChange={(change) => setFilters((others) => ({ ...others, ...change }))} />
       <Loaded query={list}>
         {(entries) => (
           <Table
             label={t("title")}
             columns={columns}
             rows={entries}
-            empty={<Empty icon={mdiHistory} title={t("empty")} />}
+            empty={<Empty icon={mdiHistory} title={t(isFiltered ? "noMatch" : "empty")} />}
           />
         )}
       </Loaded>

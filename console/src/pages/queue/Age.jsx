@@ -2,18 +2,17 @@ import { useTranslation } from "react-i18next";
 import { create } from "zustand";
 
 import { formatAge } from "#core/format/index.js";
+import { trustOfReport } from "#core/position/trust.js";
 
 import { serverNow } from "../../api/index.js";
 
-const useNow = create(() => serverNow());
+/** The server's time, every second. Select from it what is shown, so that little is redrawn. */
+export const useNow = create(() => serverNow());
 setInterval(() => useNow.setState(serverNow()), 1000);
 
-// A running app reports several times in this long.
-const OLD_AFTER_MS = 120_000;
-
-/** Whether a position is too old to trust. It turns true by itself. */
-export const useIsOld = (position) =>
-  useNow((now) => now - Date.parse(position?.at) > OLD_AFTER_MS);
+/** How far a reported position can be trusted at the time `now`. */
+export const trustAt = (position, now) =>
+  trustOfReport(position, now - Date.parse(position?.at));
 
 /** "4 min ago", kept up to date. */
 export function Age({ since }) {
@@ -22,4 +21,19 @@ export function Age({ since }) {
     formatAge(now - Date.parse(since), { language: i18n.language }),
   );
   return <time dateTime={since}>{t("ago", { age })}</time>;
+}
+
+/** How long a boat has waited, to the minute: "12 min". */
+export function Wait({ since }) {
+  const { language } = useTranslation().i18n;
+  const minutes = useNow((now) =>
+    Math.max(0, Math.floor((now - Date.parse(since)) / 60_000)),
+  );
+  return (
+    <time dateTime={since}>
+      {minutes < 120
+        ? `${minutes} min`
+        : formatAge(minutes * 60_000, { language })}
+    </time>
+  );
 }

@@ -1,105 +1,93 @@
-import {
-  mdiCheckCircleOutline,
-  mdiLifebuoy,
-  mdiMagnify,
-  mdiMessageTextOutline,
-} from "@mdi/js";
+import { mdiMessageTextOutline, mdiPhonePlus } from "@mdi/js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useLocation } from "wouter";
 
-import {
-  Button,
-  Empty,
-  Loaded,
-  MoreButton,
-  SearchField,
-  Tabs,
-} from "../../parts/index.js";
-import { entryPath, useEntries } from "./entries.js";
-import { EntryDetail } from "./EntryDetail.jsx";
-import { EntryList } from "./EntryList.jsx";
-import { PasteDialog } from "./PasteDialog.jsx";
+import { Button, SearchField } from "../../parts/index.js";
+import { CaseView } from "./case/CaseView.jsx";
+import { NewCaseDialog } from "./dialogs/FactsDialog.jsx";
+import { PasteDialog } from "./dialogs/PasteDialog.jsx";
+import { SourceDialog } from "./dialogs/SourceDialog.jsx";
+import { FloodNotice, UndoNotice } from "./list/FloodNotices.jsx";
+import { Queue } from "./list/Queue.jsx";
+import { Overview } from "./Overview.jsx";
+import { casePath } from "./paths.js";
+import { KEYS } from "./shortcuts.js";
 
-const VIEWS = ["open", "closed"];
-
-/** The queue, and beside it the entry `id`. */
+/** The queue, and beside it the case `id` or a map of them all. */
 export function QueuePage({ id }) {
   const { t } = useTranslation("queue");
   const [, navigate] = useLocation();
-  const [view, setView] = useState("open");
   const [search, setSearch] = useState("");
-  const [pasting, setPasting] = useState(false);
+  const [dialog, setDialog] = useState(null);
+  const [reviewedSource, setReviewedSource] = useState(null);
+  const [closedIds, setClosedIds] = useState(null);
   const [mergedId, setMergedId] = useState(null);
-  const list = useEntries(view, search);
-  const shown = search ? "search" : view;
+  const closeDialog = () => setDialog(null);
 
-  function showPasted(entry) {
-    setPasting(false);
-    setMergedId(entry.merged ? entry.id : null);
-    navigate(entryPath(entry));
+  function showFiled(row) {
+    closeDialog();
+    setMergedId(row.merged ? row.id : null);
+    navigate(casePath(row));
   }
 
   return (
     <div className="queue" data-open={Boolean(id)}>
-      <div className="queue-side">
-        <div className="queue-tools stack">
-          <div className="heading">
-            <h1>{t("title")}</h1>
-            <Button
-              icon={mdiMessageTextOutline}
-              onClick={() => setPasting(true)}
-            >
-              {t("paste.title")}
-            </Button>
-          </div>
-          <SearchField label={t("search")} onSearch={setSearch} />
-        </div>
-        {search ? (
-          <p className="queue-scope muted">{t("searchScope")}</p>
-        ) : (
-          <Tabs
-            label={t("views.label")}
-            options={VIEWS.map((value) => ({
-              value,
-              label: t(`views.${value}`),
-            }))}
-            value={view}
-            onChange={setView}
+      <section className="queue-side" aria-label={t("queue")}>
+        <h1 className="spoken-only">{t("title")}</h1>
+        <div className="queue-tools">
+          <SearchField
+            label={t("search")}
+            onSearch={setSearch}
+            accessKey={KEYS.search}
           />
-        )}
-        <div className="queue-list">
-          <Loaded query={list}>
-            {(entries) =>
-              entries.length > 0 ? (
-                <EntryList entries={entries} openId={id} />
-              ) : (
-                <Empty
-                  icon={search ? mdiMagnify : mdiCheckCircleOutline}
-                  title={t(`empty.${shown}.title`)}
-                >
-                  {t(`empty.${shown}.text`)}
-                </Empty>
-              )
-            }
-          </Loaded>
-          <MoreButton list={list} />
+          <Button
+            icon={mdiPhonePlus}
+            accessKey={KEYS.call}
+            onClick={() => setDialog("call")}
+          >
+            {t("facts.newAction")}
+          </Button>
+          <Button
+            icon={mdiMessageTextOutline}
+            label={t("paste.title")}
+            onClick={() => setDialog("paste")}
+          >
+            SMS
+          </Button>
         </div>
-      </div>
+        <Queue search={search} openId={id} />
+        <FloodNotice onReview={setReviewedSource} />
+        {closedIds && (
+          <UndoNotice ids={closedIds} onDone={() => setClosedIds(null)} />
+        )}
+      </section>
 
       <div className="queue-main">
         {id ? (
-          <EntryDetail key={id} id={id} justMerged={id === mergedId} />
+          <CaseView
+            key={id}
+            id={id}
+            justMerged={id === mergedId}
+            onReviewSource={setReviewedSource}
+          />
         ) : (
-          list.items.length > 0 && (
-            <Empty icon={mdiLifebuoy} title={t("choose.title")}>
-              {t("choose.text")}
-            </Empty>
-          )
+          <Overview />
         )}
       </div>
-      {pasting && (
-        <PasteDialog onFiled={showPasted} onClose={() => setPasting(false)} />
+
+      {dialog === "call" && (
+        <NewCaseDialog onFiled={showFiled} onClose={closeDialog} />
+      )}
+      {dialog === "paste" && (
+        <PasteDialog onFiled={showFiled} onClose={closeDialog} />
+      )}
+      {reviewedSource && (
+        <SourceDialog
+          source={reviewedSource}
+          onClosedCases={setClosedIds}
+          onClose={() => setReviewedSource(null)}
+        />
       )}
     </div>
   );

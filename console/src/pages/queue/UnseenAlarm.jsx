@@ -2,23 +2,33 @@ import { mdiBellRing } from "@mdi/js";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "wouter";
+import { useShallow } from "zustand/react/shallow";
 
+import { useMyEmail } from "../../api/index.js";
 import { useConnection } from "../../api/live.js";
 import { Icon } from "../../parts/index.js";
 import { useAlarm } from "../../sound.js";
-import { entryPath, isUnseen, useEntries } from "./entries.js";
+import { useNow } from "./Age.jsx";
+import { ringsFor } from "./cases.js";
+import { useKeptOpenCases, useOpenCases } from "./openCases.js";
+import { casePath } from "./paths.js";
+import { KEYS } from "./shortcuts.js";
 
-/** On every page: rings until each request and call is acknowledged, and leads to the longest waiting. */
+/** On every page: rings while any case has something unseen, and leads to the most pressing of them. */
 export function UnseenAlarm() {
   const { t } = useTranslation("queue");
-  const { items, hasNextPage, isError } = useEntries("open");
-  const unseen = items.filter(isUnseen);
-  const count = unseen.length;
+  const me = useMyEmail();
+  const { isError } = useKeptOpenCases();
+  const cases = useOpenCases((open) => open.cases);
+  const [count, firstId] = useNow(
+    useShallow((now) => {
+      const ringing = cases.filter(ringsFor(me, now));
+      return [ringing.length, ringing[0]?.id];
+    }),
+  );
   // The socket can be up while the list fails, and silence must always mean that nobody waits.
   const blind = useConnection((state) => state === "live") && isError;
-  const counted =
-    hasNextPage && count === items.length ? "unseenOver" : "unseen";
-  const label = blind ? t("unreadable") : count > 0 && t(counted, { count });
+  const label = blind ? t("unreadable") : count > 0 && t("unseen", { count });
 
   useAlarm("unseen", count > 0);
   useAlarm("cutOff", blind);
@@ -35,13 +45,12 @@ export function UnseenAlarm() {
     <div role="alert">
       {label && (
         <Link
-          href={count > 0 ? entryPath(unseen.at(-1)) : "/queue"}
+          href={count > 0 ? casePath({ id: firstId }) : "/queue"}
           className="button emergency"
+          accessKey={KEYS.next}
           data-testid="unseen-alarm"
         >
-          <span className="bell">
-            <Icon path={mdiBellRing} />
-          </span>
+          <Icon path={mdiBellRing} />
           {label}
         </Link>
       )}

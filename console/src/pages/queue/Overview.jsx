@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+
+import { CasesMap } from "./map/CasesMap.jsx";
+import { KEYS, MODIFIER } from "./shortcuts.js";
+
+const TONES = ["danger", "unseen", "in-hand"];
+
+/** What stands beside the queue while no case is open: every boat on one map, and the keys. */
+export function Overview() {
+  const { t } = useTranslation("queue");
+  return (
+    <div className="overview">
+      <CasesMap />
+      <ul className="map-legend">
+        {TONES.map((tone) => (
+          <li key={tone} data-case={tone}>
+            {t(`map.legend.${tone}`)}
+          </li>
+        ))}
+      </ul>
+      <p className="overview-keys muted">
+        <span>{t("keys.list")}</span>
+        <span>
+          <kbd>{MODIFIER}</kbd> +
+        </span>
+        {Object.entries(KEYS).map(([action, key]) => (
+          <span key={action}>
+            <kbd>{key.toUpperCase()}</kbd> {t(`keys.${action}`)}
+          </span>
+        ))}
+      </p>
+    </div>
+  );
+}

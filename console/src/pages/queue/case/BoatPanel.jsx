@@ -1,0 +1,56 @@
+import { mdiPencilOutline } from "@mdi/js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, Facts, Panel } from "../../../parts/index.js";
+import { CorrectionDialog } from "../dialogs/FactsDialog.jsx";
+import { descriptionOf, numbersOf } from "../words.js";
+import { PhoneLink } from "./PhoneLink.jsx";
+
+export function BoatPanel({ detail }) {
+  const { t, i18n } = useTranslation("queue");
+  const [correcting, setCorrecting] = useState(false);
+  const { boat, callerName, email, personsOnBoard } = detail;
+  const numbers = numbersOf(detail);
+
+  return (
+    <Panel
+      title={t("boat.title")}
+      actions={
+        <Button
+          variant="quiet"
+          icon={mdiPencilOutline}
+          onClick={() => setCorrecting(true)}
+        >
+          {t("facts.correctAction")}
+        </Button>
+      }
+    >
+      {numbers.map((number) => (
+        <PhoneLink
+          key={number}
+          number={number}
+          prefix={t("boat.callBack")}
+          data-testid="entry-call-back"
+        />
+      ))}
+      {numbers.length === 0 && <p className="muted">{t("boat.noNumber")}</p>}
+      <Facts
+        items={[
+          [
+            t("fields.personsOnBoard"),
+            <span data-testid="entry-persons">{personsOnBoard ?? "—"}</span>,
+          ],
+          callerName && [t("fields.callerName"), callerName],
+          email && [t("boat.signedIn"), email],
+          [t("boat.description"), descriptionOf(boat, t, i18n.language)],
+          boat?.mmsi && [t("fields.boat.mmsi"), boat.mmsi],
+          boat?.callSign && [t("fields.boat.callSign"), boat.callSign],
+        ]}
+      />
+      {correcting && (
+        <CorrectionDialog detail={detail} onClose={() => setCorrecting(false)} />
+      )}
+    </Panel>
+  );
+}

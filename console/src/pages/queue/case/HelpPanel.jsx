@@ -1,0 +1,68 @@
+import { mdiClipboardTextOutline } from "@mdi/js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, Chip, ErrorNotice, Panel, Time } from "../../../parts/index.js";
+import { useCaseAction } from "../cases.js";
+import { JobSheetDialog } from "../dialogs/JobSheetDialog.jsx";
+import { apiPath } from "../paths.js";
+
+/** Who is on the way, as the boater's screen says it, and the steps that follow. */
+export function HelpPanel({ detail }) {
+  const { t } = useTranslation("queue");
+  const [showsSheet, setShowsSheet] = useState(false);
+  const tow = useCaseAction("PATCH", apiPath(detail));
+  const withdraw = useCaseAction("DELETE", apiPath(detail, "dispatch"));
+  const { dispatch, underTowAt, closedAt, overdue, revision } = detail;
+  if (!dispatch) return null;
+
+  return (
+    <Panel
+      title={t(`help.${closedAt ? "sent" : underTowAt ? "towing" : "coming"}`)}
+      actions={
+        underTowAt ? (
+          <Chip tone="success">
+            {t("help.since")} <Time value={underTowAt} />
+          </Chip>
+        ) : (
+          <Chip tone={overdue ? "warning" : "info"}>
+            {t("help.expected")} <Time value={dispatch.etaAt} />
+          </Chip>
+        )
+      }
+    >
+      <strong className="typed" data-testid="entry-provider">
+        {dispatch.provider}
+      </strong>
+      <div className="row">
+        <Button
+          icon={mdiClipboardTextOutline}
+          onClick={() => setShowsSheet(true)}
+        >
+          {t("sheet.action")}
+        </Button>
+        {!underTowAt && !closedAt && (
+          <>
+            <Button
+              busy={tow.isPending}
+              onClick={() => tow.mutate({ status: "under_tow", revision })}
+            >
+              {t("help.underTow")}
+            </Button>
+            <Button
+              variant="quiet"
+              busy={withdraw.isPending}
+              onClick={() => confirm(t("help.withdrawAsk")) && withdraw.mutate()}
+            >
+              {t("help.withdraw")}
+            </Button>
+          </>
+        )}
+      </div>
+      <ErrorNotice error={tow.error ?? withdraw.error} ns="queue" />
+      {showsSheet && (
+        <JobSheetDialog detail={detail} onClose={() => setShowsSheet(false)} />
+      )}
+    </Panel>
+  );
+}
