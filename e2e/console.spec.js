@@ -116,7 +116,7 @@ test("a request rings on every page until acknowledged, and is worked by keyboar
     entry.getByRole("heading", { name: `Morgane ${shortReference(id)}` }),
   ).toBeFocused();
   await expect(entry).toContainText("Arrived 10 min after it was written");
-  await expect(page.getByTestId("entry-fix-age")).toContainText("Old position");
+  await expect(entry).toContainText("Last known position");
   await expect(page.getByTestId("entry-centre")).toContainText("CROSS Corsen");
   await expect(page.getByTestId("entry-call-back")).toHaveAttribute(
     "href",
@@ -162,9 +162,9 @@ test("notes, sea rescue, closing and search; markup stays text", async ({
   await note.fill(markup);
   await note.press("Control+Enter");
   await expect(page.getByText("The server could not do this")).toBeVisible();
-  await button(page, "Add the note").click();
+  await button(page, "Note it").click();
   await expect(note).toHaveValue("");
-  await expect(page.locator(".timeline")).toContainText(markup);
+  await expect(page.getByTestId("entry-notes")).toContainText(markup);
   await expect(page.locator("main").locator("img[src=x], b, i, u")).toHaveCount(
     0,
   );
@@ -172,16 +172,17 @@ test("notes, sea rescue, closing and search; markup stays text", async ({
   await button(page, "Passed to sea rescue…").click();
   await button(page, "Mark as passed").click();
   await button(page, "Close…").click();
-  await page.getByLabel("Outcome").fill("Towed to Camaret");
+  await button(page, "Close it").click();
+  await expect(page.getByText("Choose how it ended")).toBeVisible();
+  await page.getByLabel("Outcome").selectOption("towed");
+  await page.getByLabel("Private note (optional)").fill("Towed to Camaret");
   page.once("dialog", (question) => question.dismiss());
   await page.keyboard.press("Escape");
   await button(page, "Close it").click();
   await expect(page.getByText("Nobody is waiting")).toBeVisible();
 
   await page.getByRole("searchbox").fill(shortReference(id));
-  await expect(page.getByTestId("queue-entry")).toContainText(
-    /Closed.*Sea rescue/,
-  );
+  await expect(page.getByTestId("queue-entry")).toContainText("Towed in");
   await page.getByRole("link", { name: "Audit trail" }).click();
   await expect(page.locator("tbody tr").nth(0)).toContainText(
     "Towed to Camaret",
@@ -189,19 +190,24 @@ test("notes, sea rescue, closing and search; markup stays text", async ({
   await expect(page.locator("tbody tr").nth(2)).toContainText(markup);
 });
 
-test("a hidden tab rings even if its first look at the queue fails", async ({
+test("a hidden tab rings even if an event is lost and its next look at the queue fails", async ({
   page,
   standIn,
 }) => {
+  await page.routeWebSocket(/operator\/live/, (socket) =>
+    socket.onMessage(() => socket.send('{"type":"ready"}')),
+  );
+  await page.clock.install();
   await openConsole(page, standIn);
   await expect(page.getByText("Nobody is waiting")).toBeVisible();
-  await page.waitForTimeout(1000);
+  await page.waitForLoadState("networkidle");
   await page.evaluate(() => {
     Object.defineProperty(document, "visibilityState", { value: "hidden" });
     document.dispatchEvent(new Event("visibilitychange", { bubbles: true }));
   });
   standIn.fault({ method: "GET", path: /assistance/, status: 502, times: 1 });
   await send(standIn);
+  await page.clock.fastForward(31_000);
   await expect(page).toHaveTitle(/^1 unseen/);
 });
 
@@ -212,8 +218,8 @@ test("a position's age is right on a computer whose clock is slow", async ({
   await page.clock.setSystemTime(Date.now() - 600_000);
   const { id } = await send(standIn, { fixAt: secondsAgo(540) });
   await openConsole(page, standIn, { path: `/queue/${id}` });
-  await expect(page.getByTestId("entry")).toContainText("Old position");
-  await expect(page.getByTestId("entry")).toContainText("9 min ago");
+  await expect(page.getByTestId("entry")).toContainText("Last known position");
+  await expect(page.getByTestId("entry-fix-age")).toContainText("9 min old");
 });
 
 test("a note being typed outlives the sending of the last, and is its writer's alone", async ({
@@ -256,7 +262,7 @@ test("the slower of two operators is told who took it", async ({
   await expect(
     page.getByText("yann@example.com has just taken this one."),
   ).toBeVisible();
-  await expect(page.getByTestId("queue-entry")).toContainText("With yann");
+  await expect(page.getByTestId("queue-entry")).toContainText("yann");
 });
 
 test("a pasted SMS becomes its twin on screen, with the note being typed", async ({
@@ -282,7 +288,7 @@ test("a pasted SMS becomes its twin on screen, with the note being typed", async
   await expect(page.getByTestId("entry-reference")).toHaveText(
     shortReference(request.id),
   );
-  await expect(page.getByTestId("queue-entry")).toHaveText([/Morgane.*SMS/]);
+  await expect(page.getByTestId("queue-entry")).toHaveText([/Morgane/]);
   await expect(page.getByLabel("New note")).toHaveValue("Half a thought");
 });
 
@@ -303,7 +309,7 @@ test("a console that is cut off says so loudly, and catches up", async ({
   await expect.poll(playing).toEqual([UNSEEN]);
 
   standIn.fault({ path: "/operator/assistance", status: 500 });
-  await send(standIn);
+  await standIn.restart();
   await expect(page.getByTestId("unseen-alarm")).toHaveText(
     "The queue cannot be loaded",
   );
@@ -329,7 +335,7 @@ test("a link that dies without closing is noticed", async ({
 });
 
 for (const [language, dark, width] of [
-  ["en", false, 1366],
+  ["en", false, 1280],
   ["fr", true, 320],
 ]) {
   test(`the queue is accessible in ${language}, ${dark ? "dark" : "light"}, ${width} wide`, async ({

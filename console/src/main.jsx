@@ -9,9 +9,11 @@ import { createRoot } from "react-dom/client";
 
 import { startI18n } from "./i18n/index.js";
 import { App } from "./shell/App.jsx";
+import { applyBrand } from "./shell/insurer.js";
 import { subjects } from "./shell/subjects.js";
 import { ignoreStrayClicks } from "./steadyClicks.js";
 
+applyBrand();
 startI18n(subjects);
 ignoreStrayClicks();
 

@@ -31,6 +31,7 @@ function Navigation() {
           key={path}
           href={path}
           title={t(title)}
+          data-testid={`go-${path.slice(1)}`}
           aria-current={
             `${location}/`.startsWith(`${path}/`) ? "page" : undefined
           }

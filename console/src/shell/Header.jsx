@@ -1,9 +1,9 @@
-import { mdiLifebuoy, mdiWeatherNight, mdiWhiteBalanceSunny } from "@mdi/js";
+import { mdiWeatherNight, mdiWhiteBalanceSunny } from "@mdi/js";
 import { useTranslation } from "react-i18next";
 
-import { Button, Chip, Icon } from "../parts/index.js";
+import { Button, Chip } from "../parts/index.js";
 import { usePreferences } from "../preferences.js";
-import { insurer } from "./insurer.js";
+import { brand, insurer } from "./insurer.js";
 
 const OTHER_LANGUAGE = { en: ["fr", "Français"], fr: ["en", "English"] };
 
@@ -17,8 +17,8 @@ export function Header({ alarms, children }) {
         {t("skip")}
       </a>
       <p className="brand">
-        <Icon path={mdiLifebuoy} />
-        <strong>Marine Assistance</strong>
+        <img src={brand.icon} alt="" />
+        <strong>{brand.appName}</strong>
         <span>{t("console")}</span>
         {insurer.demo && <Chip tone="warning">{t("demo")}</Chip>}
       </p>

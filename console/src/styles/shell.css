@@ -33,9 +33,13 @@
   display: flex;
   align-items: center;
   gap: 0.6rem;
-  strong,
-  .icon {
+  strong {
     font-size: 1.0625rem;
+  }
+  img {
+    width: 1.875rem;
+    height: 1.875rem;
+    border-radius: var(--radius);
   }
 }
 .header-alarms {
@@ -172,7 +176,7 @@
     margin-inline: 0;
   }
   .brand strong,
-  .brand:has(.chip) .icon {
+  .brand:has(.chip) img {
     display: none;
   }
   .header-alarms {

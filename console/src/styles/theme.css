@@ -1,6 +1,7 @@
-/* Every colour of the console, as light-dark(light, dark). Red is for emergencies alone. */
+/* Every colour of the console, as light-dark(light, dark). Red is for emergencies alone.
+   The --brand colours are the insurer's, which shell/insurer.js sets. */
 :root {
-  --header: light-dark(#0b4a8b, #0b2f57);
+  --header: var(--brand-header);
   --on-header: #ffffff;
   --ground: light-dark(#eef3f8, #0c141d);
   --surface: light-dark(#ffffff, #15202c);
@@ -10,9 +11,9 @@
   --text: light-dark(#12263c, #e6edf5);
   --muted: light-dark(#4b5f75, #a5b5c6);
 
-  --primary: light-dark(#0b4a8b, #8ec3fa);
-  --on-primary: light-dark(#ffffff, #06203c);
-  --primary-soft: light-dark(#e0ecf9, #17324f);
+  --primary: var(--brand-text);
+  --on-primary: light-dark(#ffffff, #0c141d);
+  --primary-soft: var(--brand-soft);
   --success: light-dark(#145c33, #86dba5);
   --success-soft: light-dark(#dff3e6, #133523);
   --warning: light-dark(#6e4200, #ffd27a);

@@ -84,14 +84,23 @@ export function AuditPage() {
         </Button>
       }
     >
-      <AuditFilters onChange={(change) => setFilters((others) => ({ ...others, ...change }))} />
+      <AuditFilters
+        onChange={(change) =>
+          setFilters((others) => ({ ...others, ...change }))
+        }
+      />
       <Loaded query={list}>
         {(entries) => (
           <Table
             label={t("title")}
             columns={columns}
             rows={entries}
-            empty={<Empty icon={mdiHistory} title={t(isFiltered ? "noMatch" : "empty")} />}
+            empty={
+              <Empty
+                icon={mdiHistory}
+                title={t(isFiltered ? "noMatch" : "empty")}
+              />
+            }
           />
         )}
       </Loaded>

@@ -36,11 +36,14 @@ export function DaysChart({ days }) {
             key={bar.date}
             style={{ height: `${(100 * bar.count) / peak.count}%` }}
             // Worded when pointed at, as a hundred dates would slow the page's opening.
-            onPointerEnter={({ currentTarget }) => (currentTarget.title = wordsOf(bar))}
+            onPointerEnter={({ currentTarget }) =>
+              (currentTarget.title = wordsOf(bar))
+            }
           >
-            {bar.count > 0 && (bars.length <= MOST_NUMBERED_BARS || bar === peak) && (
-              <span>{bar.count}</span>
-            )}
+            {bar.count > 0 &&
+              (bars.length <= MOST_NUMBERED_BARS || bar === peak) && (
+                <span>{bar.count}</span>
+              )}
           </div>
         ))}
       </div>

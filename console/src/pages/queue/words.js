@@ -35,6 +35,7 @@ export const shortName = (email) => email.split("@")[0];
 
 /** Every number that this boat has given or written from. */
 export const numbersOf = ({ callbackNumber, contacts }) => [
-  ...new Set([callbackNumber, ...contacts.map(({ from }) => from)].filter(Boolean)),
+  ...new Set(
+    [callbackNumber, ...contacts.map(({ from }) => from)].filter(Boolean),
+  ),
 ];
-

@@ -49,7 +49,10 @@ export function BoatPanel({ detail }) {
         ]}
       />
       {correcting && (
-        <CorrectionDialog detail={detail} onClose={() => setCorrecting(false)} />
+        <CorrectionDialog
+          detail={detail}
+          onClose={() => setCorrecting(false)}
+        />
       )}
     </Panel>
   );

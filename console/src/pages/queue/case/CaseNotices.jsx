@@ -41,6 +41,7 @@ export function CaseNotices({ detail }) {
     detail.cancelledAt && "cancelled",
     detail.overdue && "overdue",
     detail.silent && "silent",
+    !detail.following && !detail.cancelledAt && "stopped",
     detail.late && "late",
   ].filter(Boolean);
   return (

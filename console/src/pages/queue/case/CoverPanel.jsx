@@ -8,7 +8,11 @@ import { Chip, Panel } from "../../../parts/index.js";
 import { insurerToday } from "../../../shell/insurer.js";
 import { dotted } from "../words.js";
 
-const CERTAINTY_TONES = { sure: "success", likely: "info", possible: "warning" };
+const CERTAINTY_TONES = {
+  sure: "success",
+  likely: "info",
+  possible: "warning",
+};
 
 function Match({ match }) {
   const { t, i18n } = useTranslation("queue");
@@ -47,7 +51,8 @@ export function CoverPanel({ detail }) {
   const { t } = useTranslation("queue");
   const { cover, policies, policyNumber, boat, callerName } = detail;
   const q = policyNumber ?? boat?.name ?? callerName ?? "";
-  const isListed = (number) => cover.some((match) => match.policyNumber === number);
+  const isListed = (number) =>
+    cover.some((match) => match.policyNumber === number);
   // Only the register proves a policy: anything else is the boater's word.
   const claimed = new Map([
     [policyNumber, false],

@@ -2,7 +2,13 @@ import { mdiClipboardTextOutline } from "@mdi/js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Chip, ErrorNotice, Panel, Time } from "../../../parts/index.js";
+import {
+  Button,
+  Chip,
+  ErrorNotice,
+  Panel,
+  Time,
+} from "../../../parts/index.js";
 import { useCaseAction } from "../cases.js";
 import { JobSheetDialog } from "../dialogs/JobSheetDialog.jsx";
 import { apiPath } from "../paths.js";
@@ -52,7 +58,9 @@ export function HelpPanel({ detail }) {
             <Button
               variant="quiet"
               busy={withdraw.isPending}
-              onClick={() => confirm(t("help.withdrawAsk")) && withdraw.mutate()}
+              onClick={() =>
+                confirm(t("help.withdrawAsk")) && withdraw.mutate()
+              }
             >
               {t("help.withdraw")}
             </Button>

@@ -16,7 +16,11 @@ export function HistoryPanel({ detail: { history, contacts } }) {
   const [first] = contacts;
   if (["call", "request"].includes(first?.kind)) {
     const action = first.kind === "call" ? "called" : "requested";
-    entries.unshift({ ...first, action: `assistance.${action}`, actor: "boater" });
+    entries.unshift({
+      ...first,
+      action: `assistance.${action}`,
+      actor: "boater",
+    });
   }
   return (
     <Panel title={t("history")}>

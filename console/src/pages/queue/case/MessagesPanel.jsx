@@ -18,7 +18,10 @@ import { useComposer } from "./useComposer.js";
 
 /** The question that a reply answers, if the desk has written again since. */
 function overtakenQuestion({ id, answers }, messages) {
-  const earlier = messages.slice(0, messages.findIndex((each) => each.id === id));
+  const earlier = messages.slice(
+    0,
+    messages.findIndex((each) => each.id === id),
+  );
   const latest = earlier.findLast(({ from }) => from === "desk");
   return latest?.id !== answers && earlier.find((each) => each.id === answers);
 }
@@ -28,7 +31,11 @@ function Message({ message, question }) {
   const { from, by, text, quick, at, deliveredAt } = message;
   return (
     <li data-from={from} data-quick={quick} data-testid="entry-message">
-      {question && <p className="message-facts">{t("messages.answers", { question: question.text })}</p>}
+      {question && (
+        <p className="message-facts">
+          {t("messages.answers", { question: question.text })}
+        </p>
+      )}
       <p className="typed">{quick ? t(`messages.quick.${quick}`) : text}</p>
       <p className="message-facts">
         {from === "desk" ? shortName(by ?? "") : t("messages.boater")} ·{" "}
@@ -61,7 +68,11 @@ function Thread({ messages }) {
     >
       <ol>
         {messages.map((message) => (
-          <Message key={message.id} message={message} question={overtakenQuestion(message, messages)} />
+          <Message
+            key={message.id}
+            message={message}
+            question={overtakenQuestion(message, messages)}
+          />
         ))}
       </ol>
     </div>

@@ -34,7 +34,9 @@ const useDoubts = (position, language) =>
     useShallow((now) => {
       const trust = trustAt(position, now);
       // Two figures, so that the circle is not drawn again every second.
-      const errorM = trust.obsolete ? null : Number(trust.errorM?.toPrecision(2));
+      const errorM = trust.obsolete
+        ? null
+        : Number(trust.errorM?.toPrecision(2));
       return { ...trustWords(trust, { language }), sure: trust.sure, errorM };
     }),
   );
@@ -43,7 +45,11 @@ function Watch({ report }) {
   const { language } = useTranslation().i18n;
   const { title, detail } = watchWords(report, { language });
   return (
-    <p className="watch" data-danger={isInDanger(report)} data-testid="entry-watch">
+    <p
+      className="watch"
+      data-danger={isInDanger(report)}
+      data-testid="entry-watch"
+    >
       <strong>{title}</strong> {detail}
     </p>
   );
@@ -53,7 +59,10 @@ function Located({ detail: { position, track, watch, battery, closedAt } }) {
   const { t, i18n } = useTranslation("queue");
   const options = { language: i18n.language };
   const place = usePlace(position);
-  const { title, doubt, error, sure, errorM } = useDoubts(position, i18n.language);
+  const { title, doubt, error, sure, errorM } = useDoubts(
+    position,
+    i18n.language,
+  );
   const subject = useMemo(
     () => ({ position, track, errorM }),
     [position, track, errorM],
@@ -108,7 +117,10 @@ function Located({ detail: { position, track, watch, battery, closedAt } }) {
           ],
           position.speedMs != null && [
             t("position.motion"),
-            dotted(formatSpeed(position.speedMs, options), formatCourse(position)),
+            dotted(
+              formatSpeed(position.speedMs, options),
+              formatCourse(position),
+            ),
           ],
           drift > Math.max(DRIFT_FROM_M, position.accuracyM ?? 0) && [
             t("position.drift"),

@@ -17,13 +17,16 @@ export function useCase(id) {
   const row = useOpenCases(({ byId }) => byId.get(detail?.id));
 
   // An open case that the list no longer has was closed or joined while the socket was down.
-  const isBehind = row ? row.revision > detail.revision : detail?.closedAt === null;
+  const isBehind = row
+    ? row.revision > detail.revision
+    : detail?.closedAt === null;
   const latestRevision = row?.revision;
   useEffect(() => {
     if (isBehind) refetch();
   }, [isBehind, latestRevision, refetch]);
 
-  const hasMoved = row?.revision === detail?.revision && row?.version > detail?.version;
+  const hasMoved =
+    row?.revision === detail?.revision && row?.version > detail?.version;
   useEffect(() => {
     if (!hasMoved || isFetching) return;
     client.setQueryData([path, undefined], (known) => ({

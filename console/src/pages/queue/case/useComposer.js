@@ -45,7 +45,8 @@ export function useComposer(detail, part, field, more) {
       value: text,
       onChange: ({ target }) => setText(target.value),
       onKeyDown(event) {
-        const isSendKey = event.key === "Enter" && (event.ctrlKey || event.metaKey);
+        const isSendKey =
+          event.key === "Enter" && (event.ctrlKey || event.metaKey);
         if (isSendKey) submit(event);
       },
     },

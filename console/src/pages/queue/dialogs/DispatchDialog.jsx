@@ -16,7 +16,10 @@ import { Providers } from "./Providers.jsx";
 import { Submit } from "./Submit.jsx";
 
 const resolver = checkedBy(({ provider, arrival }) =>
-  [!provider.trim() && "provider", !readArrival(arrival, serverNow()) && "arrival"]
+  [
+    !provider.trim() && "provider",
+    !readArrival(arrival, serverNow()) && "arrival",
+  ]
     .filter(Boolean)
     .map((field) => ({ field, message: `dispatch.problems.${field}` })),
 );
@@ -44,7 +47,10 @@ export function DispatchDialog({ detail, onClose, onDone }) {
       revision,
     });
   function choose(names) {
-    form.setValue("provider", names[detail.language ?? i18n.language], { shouldDirty: true, shouldValidate: true });
+    form.setValue("provider", names[detail.language ?? i18n.language], {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
     form.setFocus("arrival");
   }
 

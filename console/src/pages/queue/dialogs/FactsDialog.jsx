@@ -10,11 +10,25 @@ import { newId, useDraft } from "../drafts.js";
 import { apiPath, CASES } from "../paths.js";
 import { nameOf } from "../words.js";
 import { FactsFields } from "./FactsFields.jsx";
-import { editsOf, factsOf, problemsOf, textsOf, withEdits } from "./factsForm.js";
+import {
+  editsOf,
+  factsOf,
+  problemsOf,
+  textsOf,
+  withEdits,
+} from "./factsForm.js";
 import { Submit } from "./Submit.jsx";
 
 /** Only what the operator changed is sent, so a fact that the boater changed meanwhile stands. */
-function FactsDialog({ title, confirm, detail, draft, onEdit, action, onClose }) {
+function FactsDialog({
+  title,
+  confirm,
+  detail,
+  draft,
+  onEdit,
+  action,
+  onClose,
+}) {
   const { t, i18n } = useTranslation("queue");
   const [original] = useState(() => textsOf(detail, i18n.language));
   const [wasRestored] = useState(Boolean(draft));
@@ -29,7 +43,11 @@ function FactsDialog({ title, confirm, detail, draft, onEdit, action, onClose })
     onEdit(Object.keys(edits).length > 0 ? edits : null);
   });
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: (state) => keepDraft(state) }),
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: (state) => keepDraft(state),
+      }),
     [form],
   );
 

@@ -17,7 +17,9 @@ import { usePlace } from "../place.js";
 import { dotted } from "../words.js";
 
 const schemaOf = (field) =>
-  field.split(".").reduce((schema, part) => schema.properties[part], caseFactsSchema);
+  field
+    .split(".")
+    .reduce((schema, part) => schema.properties[part], caseFactsSchema);
 
 /** How the typed position reads, to say back to the caller. */
 function usePositionReading(control) {
@@ -26,7 +28,8 @@ function usePositionReading(control) {
   const position = useMemo(() => readPosition(typed), [typed]);
   const place = usePlace(position);
   return (
-    position.lat != null && dotted(formatPosition(position, { language }), place)
+    position.lat != null &&
+    dotted(formatPosition(position, { language }), place)
   );
 }
 
@@ -41,7 +44,9 @@ export function FactsFields({ form: { register, control, formState } }) {
       label: t(`fields.${name}`),
       autoComplete: "off",
       maxLength: schemaOf(name).maxLength,
-      error: error && (error.message?.[i18n.language] ?? t(`facts.problems.${name}`)),
+      error:
+        error &&
+        (error.message?.[i18n.language] ?? t(`facts.problems.${name}`)),
       ...register(name),
     };
   }
@@ -59,7 +64,10 @@ export function FactsFields({ form: { register, control, formState } }) {
   return (
     <div className="facts-form">
       <div className="wide">
-        <Field {...field("position")} hint={reading || t("facts.positionHint")} />
+        <Field
+          {...field("position")}
+          hint={reading || t("facts.positionHint")}
+        />
       </div>
       <Field type="tel" {...field("callbackNumber")} />
       <Field inputMode="numeric" {...field("personsOnBoard")} />

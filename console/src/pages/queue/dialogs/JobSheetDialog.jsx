@@ -16,7 +16,13 @@ import { insurer } from "../../../shell/insurer.js";
 import { trustAt } from "../Age.jsx";
 import { CopyButton } from "../CopyButton.jsx";
 import { usePlace } from "../place.js";
-import { descriptionOf, dotted, nameOf, numbersOf, summaryOf } from "../words.js";
+import {
+  descriptionOf,
+  dotted,
+  nameOf,
+  numbersOf,
+  summaryOf,
+} from "../words.js";
 
 /** What a provider needs to find and help the boat, as `[label, value]`. It holds no private note. */
 function sheetLines(detail, place, t, language) {
@@ -24,27 +30,43 @@ function sheetLines(detail, place, t, language) {
   const options = { language };
   const { title, doubt } = trustWords(trustAt(position, serverNow()), options);
   return [
-    [t("boat.description"), dotted(nameOf(detail, t), descriptionOf(boat, t, language))],
+    [
+      t("boat.description"),
+      dotted(nameOf(detail, t), descriptionOf(boat, t, language)),
+    ],
     [t("paste.request"), summaryOf(detail, t)],
     [t("fields.note"), detail.note],
     [
       position ? title : t("position.title"),
       position
-        ? dotted(formatPosition(position, options), formatUtc(position.at), doubt)
+        ? dotted(
+            formatPosition(position, options),
+            formatUtc(position.at),
+            doubt,
+          )
         : t("position.none"),
     ],
     [t("sheet.place"), place],
-    [t("sheet.watch"), watch && dotted(...Object.values(watchWords(watch, options)))],
+    [
+      t("sheet.watch"),
+      watch && dotted(...Object.values(watchWords(watch, options))),
+    ],
     [
       t("fields.callerName"),
-      dotted(detail.callerName, ...numbersOf(detail).map((n) => shownNumber(n))),
+      dotted(
+        detail.callerName,
+        ...numbersOf(detail).map((n) => shownNumber(n)),
+      ),
     ],
     [t("fields.boat.mmsi"), boat?.mmsi],
     [t("fields.boat.callSign"), boat?.callSign],
     [t("fields.policyNumber"), detail.policyNumber],
     [t("dispatch.provider"), dispatch?.provider],
     [t("help.expected"), dispatch && formatDateTime(dispatch.etaAt, options)],
-    [t("sheet.issued"), dotted(insurer.name, formatDateTime(serverNow(), options))],
+    [
+      t("sheet.issued"),
+      dotted(insurer.name, formatDateTime(serverNow(), options)),
+    ],
   ].filter(([, value]) => value);
 }
 

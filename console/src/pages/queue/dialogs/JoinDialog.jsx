@@ -58,7 +58,13 @@ export function JoinDialog({ detail, onClose }) {
         {rows.length === 0 && <p className="muted">{t("join.none")}</p>}
         <ul className="choices">
           {rows.map((row) => (
-            <CaseChoice key={row.id} row={row} type="radio" name="other" required />
+            <CaseChoice
+              key={row.id}
+              row={row}
+              type="radio"
+              name="other"
+              required
+            />
           ))}
         </ul>
         <Submit action={join} disabled={rows.length === 0}>

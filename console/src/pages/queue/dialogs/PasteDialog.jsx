@@ -9,12 +9,7 @@ import {
 import { formatDateTime, formatPosition } from "#core/format/index.js";
 import { findProblems } from "#core/validation.js";
 
-import {
-  checkedBy,
-  Dialog,
-  Facts,
-  Field,
-} from "../../../parts/index.js";
+import { checkedBy, Dialog, Facts, Field } from "../../../parts/index.js";
 import { useCaseAction } from "../cases.js";
 import { summaryOf } from "../words.js";
 import { Submit } from "./Submit.jsx";
@@ -30,7 +25,10 @@ function read(text) {
 
 const resolver = checkedBy(({ text, from }) => [
   ...(read(text).problem ? [{ field: "text" }] : []),
-  ...findProblems(pastedSmsSchema, { text, from: cleanNumber(from) || undefined }),
+  ...findProblems(pastedSmsSchema, {
+    text,
+    from: cleanNumber(from) || undefined,
+  }),
 ]);
 
 /** Takes an ASSIST text received by SMS, and shows how it reads before it is filed. */
@@ -90,7 +88,7 @@ export function PasteDialog({ onFiled, onClose }) {
             ]}
           />
         )}
-<Submit action={file}>{t("paste.submit")}</Submit>
+        <Submit action={file}>{t("paste.submit")}</Submit>
       </form>
     </Dialog>
   );

@@ -52,7 +52,11 @@ export function SourceDialog({ source, onClosedCases, onClose }) {
   }
 
   return (
-    <Dialog title={t("source.title", { count: rows.length })} onClose={onClose} wide>
+    <Dialog
+      title={t("source.title", { count: rows.length })}
+      onClose={onClose}
+      wide
+    >
       <form className="stack" onSubmit={submit}>
         <p>{t("source.text")}</p>
         <div className="source-tools">

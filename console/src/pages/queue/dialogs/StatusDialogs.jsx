@@ -20,7 +20,12 @@ function StatusDialog({ name, status, detail, onClose, onDone, children }) {
   // The dialog hides the case, so what came after it opened has not been seen.
   const [revision] = useState(detail.revision);
   const submit = ({ note, ...values }) =>
-    change.mutate({ status, revision, note: note.trim() || undefined, ...values });
+    change.mutate({
+      status,
+      revision,
+      note: note.trim() || undefined,
+      ...values,
+    });
 
   return (
     <Dialog

@@ -26,5 +26,7 @@ export function readArrival(typed, now) {
   if (!match) return null;
   const [hours, minutes] = [Number(match[1]), Number(match[3] ?? 0)];
   const isWait = match[2] === "h" && hours <= LONGEST_WAIT_IN_HOURS;
-  return isWait ? after(hours * 60 + minutes) : nextTimeOfDay(hours, minutes, now);
+  return isWait
+    ? after(hours * 60 + minutes)
+    : nextTimeOfDay(hours, minutes, now);
 }

@@ -20,6 +20,15 @@ test("an arrival is read as a wait or as a time of day", () => {
 });
 
 test("what is past, impossible or not a time is refused", () => {
-  for (const typed of ["", "0", "-5", "soon", "14:55", "25:00", "15:70", "1540"])
+  for (const typed of [
+    "",
+    "0",
+    "-5",
+    "soon",
+    "14:55",
+    "25:00",
+    "15:70",
+    "1540",
+  ])
     assert.equal(readArrival(typed, at(15, 0)), null, typed);
 });

@@ -28,7 +28,8 @@ const READERS = {
 /** The form's texts for a case, or for none. */
 export function textsOf(detail, language) {
   const texts = {};
-  for (const field of FIELDS) set(texts, field, String(get(detail, field) ?? ""));
+  for (const field of FIELDS)
+    set(texts, field, String(get(detail, field) ?? ""));
   texts.position = detail?.position
     ? formatPosition(detail.position, { language })
     : "";

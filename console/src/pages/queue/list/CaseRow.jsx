@@ -41,7 +41,9 @@ function Whereabouts({ row }) {
 /** What is unseen, else what is late, else how far the case has come. */
 function stateOf(row, t) {
   if (row.closedAt) return t(`outcomes.${row.outcome ?? "unknown"}`);
-  if (row.alerts.length > 0) return t(`alerts.${row.alerts.at(-1)}.short`);
+  // A danger is named beside the boat already.
+  const news = row.alerts.findLast((alert) => !row.dangers.includes(alert));
+  if (row.alerts.length > 0) return t(`alerts.${news ?? "new"}.short`);
   if (row.overdue) return t("alerts.overdue.short");
   if (row.silent) return t("alerts.silent.short");
   return t(`stages.${row.stage}`);
@@ -51,7 +53,8 @@ function Summary({ row }) {
   const { t } = useTranslation("queue");
   const me = useMyEmail();
   const [danger] = row.closedAt ? [] : row.dangers;
-  const owner = row.owner && (row.owner === me ? t("you") : shortName(row.owner));
+  const owner =
+    row.owner && (row.owner === me ? t("you") : shortName(row.owner));
   return (
     <>
       <strong className="case-name">{nameOf(row, t)}</strong>

@@ -69,6 +69,9 @@ export function drawCases({ map, frame }) {
     if (!hasChanged) return;
     for (const { row, marker } of drawn.values())
       if (toneOf(row) === "danger") marker.bringToFront();
-    frame(placed.map(({ position }) => [position.lat, position.lon]), { onlyIfHidden: hadCases });
+    frame(
+      placed.map(({ position }) => [position.lat, position.lon]),
+      { onlyIfHidden: hadCases },
+    );
   };
 }
