@@ -39,7 +39,7 @@ export function BoatPanel({ detail }) {
         items={[
           [
             t("fields.personsOnBoard"),
-            <span data-testid="entry-persons">{personsOnBoard ?? "—"}</span>,
+            <span key="persons" data-testid="entry-persons">{personsOnBoard ?? "—"}</span>,
           ],
           callerName && [t("fields.callerName"), callerName],
           email && [t("boat.signedIn"), email],

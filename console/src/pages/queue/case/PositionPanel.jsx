@@ -134,7 +134,7 @@ function Located({ detail: { position, track, watch, battery, closedAt } }) {
           ],
           battery != null && [
             t("position.battery"),
-            <Chip tone={battery <= LOW_BATTERY_PERCENT ? "warning" : "neutral"}>
+            <Chip key="battery" tone={battery <= LOW_BATTERY_PERCENT ? "warning" : "neutral"}>
               {t("position.percent", { percent: Math.round(battery) })}
             </Chip>,
           ],
