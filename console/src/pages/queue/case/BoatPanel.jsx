@@ -4,14 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { Button, Facts, Panel } from "../../../parts/index.js";
 import { CorrectionDialog } from "../dialogs/FactsDialog.jsx";
-import { descriptionOf, numbersOf } from "../words.js";
-import { PhoneLink } from "./PhoneLink.jsx";
+import { descriptionOf } from "../words.js";
 
 export function BoatPanel({ detail }) {
   const { t, i18n } = useTranslation("queue");
   const [correcting, setCorrecting] = useState(false);
   const { boat, callerName, email, personsOnBoard } = detail;
-  const numbers = numbersOf(detail);
 
   return (
     <Panel
@@ -26,20 +24,13 @@ export function BoatPanel({ detail }) {
         </Button>
       }
     >
-      {numbers.map((number) => (
-        <PhoneLink
-          key={number}
-          number={number}
-          prefix={t("boat.callBack")}
-          data-testid="entry-call-back"
-        />
-      ))}
-      {numbers.length === 0 && <p className="muted">{t("boat.noNumber")}</p>}
       <Facts
         items={[
           [
             t("fields.personsOnBoard"),
-            <span key="persons" data-testid="entry-persons">{personsOnBoard ?? "—"}</span>,
+            <span key="persons" data-testid="entry-persons">
+              {personsOnBoard ?? "—"}
+            </span>,
           ],
           callerName && [t("fields.callerName"), callerName],
           email && [t("boat.signedIn"), email],

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { formatAge } from "#core/format/index.js";
 
 import { Notice, Time, useAuditWords } from "../../../parts/index.js";
+import { PhoneLink } from "./PhoneLink.jsx";
 
 // These have a notice of their own, or need none.
 const SAID_ELSEWHERE = [
@@ -37,6 +38,8 @@ export function CaseNotices({ detail }) {
 
   const delay = formatAge(detail.delayS * 1000, { language: i18n.language });
   const news = detail.alerts.filter((name) => !SAID_ELSEWHERE.includes(name));
+  const centre =
+    detail.centres.find(({ inCharge }) => inCharge) ?? detail.centres[0];
   const warnings = [
     detail.cancelledAt && "cancelled",
     detail.overdue && "overdue",
@@ -47,7 +50,14 @@ export function CaseNotices({ detail }) {
   return (
     <>
       {detail.dangers.length > 0 && (
-        <Notice tone="emergency">
+        <Notice
+          tone="emergency"
+          action={
+            centre?.phone && (
+              <PhoneLink number={centre.phone} prefix={centre.name} />
+            )
+          }
+        >
           <strong>
             {detail.dangers.map((name) => t(`dangers.${name}`)).join(" · ")}.
           </strong>{" "}

@@ -8,6 +8,7 @@ import { Chip, Icon, Loaded, Notice, Time } from "../../../parts/index.js";
 import { Wait } from "../Age.jsx";
 import { nameOf, shortName, summaryOf } from "../words.js";
 import { BoatPanel } from "./BoatPanel.jsx";
+import { CallerStrip } from "./CallerStrip.jsx";
 import { CaseActions } from "./CaseActions.jsx";
 import { CaseNotices } from "./CaseNotices.jsx";
 import { CoverPanel } from "./CoverPanel.jsx";
@@ -43,23 +44,6 @@ function Standing({ detail }) {
         </Chip>
       )}
     </span>
-  );
-}
-
-/** What the boater wrote, and whatever a text or an earlier request said otherwise. */
-function Said({ detail: { note, contacts } }) {
-  const { t } = useTranslation("queue");
-  const others = contacts.filter((each) => each.note && each.note !== note);
-  if (!note && others.length === 0) return null;
-  return (
-    <blockquote className="case-said typed" data-testid="entry-note">
-      {note}
-      {others.map((contact) => (
-        <p key={contact.id} className="muted">
-          {t(`said.${contact.kind}`, { note: contact.note })}
-        </p>
-      ))}
-    </blockquote>
   );
 }
 
@@ -104,7 +88,7 @@ function Case({ detail, justMerged, onReviewSource }) {
           </Notice>
         )}
         <CaseNotices detail={detail} />
-        <Said detail={detail} />
+        <CallerStrip detail={detail} />
         <div className="case-columns">
           <div className="stack">
             <PositionPanel detail={detail} />

@@ -134,7 +134,10 @@ function Located({ detail: { position, track, watch, battery, closedAt } }) {
           ],
           battery != null && [
             t("position.battery"),
-            <Chip key="battery" tone={battery <= LOW_BATTERY_PERCENT ? "warning" : "neutral"}>
+            <Chip
+              key="battery"
+              tone={battery <= LOW_BATTERY_PERCENT ? "warning" : "neutral"}
+            >
               {t("position.percent", { percent: Math.round(battery) })}
             </Chip>,
           ],

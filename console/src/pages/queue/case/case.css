@@ -56,7 +56,13 @@
   max-width: 80rem;
   padding: 0.5rem 0.75rem 1rem;
   > .notice {
-    padding-block: 0.4rem;
+    padding: 0.3rem 0.75rem;
+  }
+  > .notice[data-tone="emergency"] {
+    --focus: var(--on-emergency);
+    .button {
+      border-color: transparent;
+    }
   }
   .panel {
     gap: 0.4rem;
@@ -78,12 +84,20 @@
     white-space: normal;
   }
 }
-.case-said {
-  padding: 0.45rem 0.75rem;
-  font-size: 0.9375rem;
+.caller-strip {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0.35rem 0.75rem;
+  min-height: 2.5rem;
+  padding: 0.25rem 0.75rem;
   background: var(--surface);
   border: 1px solid var(--line);
   border-radius: var(--radius);
+}
+.caller-strip blockquote {
+  flex: 1 1 16rem;
+  font-size: 0.9375rem;
 }
 .case-columns {
   display: grid;
@@ -111,6 +125,9 @@
     display: inline-block;
     margin-right: 0.35rem;
   }
+}
+.watch strong {
+  display: block;
 }
 .watch[data-danger="true"] {
   color: var(--danger);
