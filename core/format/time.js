@@ -34,6 +34,15 @@ export function formatElapsed(ms) {
   return hours ? `${hours}:${rest}` : rest;
 }
 
+/** A length of time that cannot be taken for a time of day: `45 s`, `20 min 14 s`, `5 h 02 min`. */
+export function formatDuration(ms) {
+  const seconds = Math.max(0, Math.floor(ms / 1000));
+  const minutes = Math.floor(seconds / 60);
+  if (minutes === 0) return `${seconds} s`;
+  if (minutes < 60) return `${minutes} min ${pad(seconds % 60, 2)} s`;
+  return `${Math.floor(minutes / 60)} h ${pad(minutes % 60, 2)} min`;
+}
+
 /** How old something is, in its largest unit: `12 s`, `4 min`, `3 h`, `2 d`. */
 export function formatAge(ms, { language = "en" } = {}) {
   const seconds = Math.max(0, Math.floor(ms / 1000));

@@ -20,6 +20,8 @@ const SIZES = {
   large: { iconSize: 28, fontSize: 20, maxScale: 1.6 },
   // The bottom bar keeps its height, so that the MOB button never moves.
   bar: { iconSize: 26, fontSize: 17, maxScale: 1.2, inBar: true },
+  // The same, as low as a thumb allows, for a screen that must not scroll.
+  low: { iconSize: 22, fontSize: 17, maxScale: 1.1, inBar: true },
   tab: { iconSize: 26, fontSize: 13, maxScale: 1, inBar: true },
 };
 
@@ -36,7 +38,7 @@ const labelLook = sharedStyle((color, fontSize) => ({
 }));
 
 /**
- * Paper's button in our look. `size` is `regular`, `large`, or for the bottom bar `bar` and
+ * Paper's button in our look. `size` is `regular`, `large`, `low`, or for the bottom bar `bar` and
  * `tab` (icon above the label). A patch lets its label wrap.
  */
 export default function Button({
@@ -87,6 +89,7 @@ export default function Button({
       style={[
         styles.button,
         inBar && styles.inBar,
+        size === "low" && { height: TOUCH },
         (disabled || busy) && styles.disabled,
         {
           backgroundColor: outlined ? colors.surface : fill,
@@ -113,6 +116,7 @@ const styles = StyleSheet.create({
   regular: { minHeight: TOUCH, paddingVertical: SPACE.s },
   large: { minHeight: 64 - 2 * BORDER, paddingVertical: SPACE.s },
   bar: { height: BAR.buttonHeight - 2 * BORDER, paddingHorizontal: SPACE.s },
+  low: { height: TOUCH - 2 * BORDER, paddingHorizontal: SPACE.s },
   tab: {
     height: BAR.buttonHeight - 2 * BORDER,
     flexDirection: "column",
