@@ -14,6 +14,7 @@ import reportError from "~/device/reportError";
 import linking from "~/navigation/linking";
 import { navigationRef, onNavigationReady } from "~/navigation/ref";
 import { noteFirstScreen } from "~/network/whenToSync";
+import { whenStorageLoaded } from "~/stores/persistence";
 import { useSettings } from "~/stores/settings";
 import makeTheme from "~/theme/makeTheme";
 import useSystemFontScale from "~/theme/useSystemFontScale";
@@ -24,7 +25,7 @@ const LONGEST_SPLASH_MS = 700;
 // Android holds it once in a process, so a start with no screen must not lift it.
 function liftSplash() {
   const timer = setTimeout(hide, LONGEST_SPLASH_MS);
-  useSettings.whenLoaded().then(hide);
+  whenStorageLoaded().then(hide);
   return () => clearTimeout(timer);
 }
 

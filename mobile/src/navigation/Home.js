@@ -4,11 +4,12 @@ import { useState } from "react";
 import Screen from "~/containers/Screen";
 import MapScene from "~/scenes/Map";
 import Onboarding from "~/scenes/Onboarding";
+import { useStorageLoaded } from "~/stores/persistence";
 import { useSettings } from "~/stores/settings";
 
 /** The first screen: onboarding once, then the map. Under a deep link it waits to be seen. */
 export default function Home() {
-  const loaded = useSettings((state) => state.loaded);
+  const loaded = useStorageLoaded();
   const onboarded = useSettings((state) => state.onboarded);
   const focused = useIsFocused();
   const [seen, setSeen] = useState(focused);

@@ -22,6 +22,16 @@ const openChannel = () =>
     importance: Notifications.AndroidImportance.HIGH,
   });
 
+/** Whether notifications can be shown, without asking. If the system will not say, they are taken to work. */
+export const canNotify = () =>
+  Notifications.getPermissionsAsync().then(
+    ({ granted }) => granted,
+    (error) => {
+      reportError("reading the permission to notify", error);
+      return true;
+    },
+  );
+
 /** Asks for permission if need be, and answers whether notifications can be shown. */
 export const askToNotify = () =>
   openChannel()

@@ -5,6 +5,9 @@ const taps = createSignal();
 // A page can only keep timers: what is scheduled goes with it.
 const withdrawals = new Map();
 
+export const canNotify = async () =>
+  window.Notification?.permission === "granted";
+
 export const askToNotify = async () =>
   (await window.Notification?.requestPermission()) === "granted";
 

@@ -8,7 +8,6 @@ import { statusWords } from "~/hooks/useHelpStatus";
 import i18n from "~/i18n";
 import { notify, withdrawNotification } from "~/notifications/local";
 import { pushChannel } from "~/notifications/pushChannel";
-import { useAccount } from "~/stores/account";
 import { useBoatCard } from "~/stores/boatCard";
 import { receiveStatus, useHelpLog } from "~/stores/helpLog";
 
@@ -62,7 +61,6 @@ async function receivePush(message) {
 export default function wireHelp() {
   // Read now, so that they are there for the first call.
   useBoatCard.whenLoaded();
-  useAccount.whenLoaded();
   return [
     ...runOutbox(),
     useHelpLog.subscribe(announceChanges),
