@@ -12,9 +12,15 @@ import {
 const CHICAGO = { lat: 41.88, lon: -87.58 };
 const MARSEILLE = { lat: 43.28, lon: 5.33 };
 
-const tiles = (page, zoom) => page.getByTestId(`tile-${zoom}`);
-const cutTiles = (page) =>
-  page.route("**/tiles/*/*/*.png", (route) => route.abort());
+const shore = (page) => page.getByTestId("plot-shore");
+const tiles = (page) => page.getByTestId(/^tile-/);
+const cutDownloads = (page) =>
+  page.route(/\/(tiles|shore)\/\d/, (route) => route.abort());
+
+async function expectSharp(page) {
+  await expect(shore(page)).toBeAttached();
+  await expect(tiles(page)).toHaveCount(0);
+}
 
 /** The chart's pixels, as `#rrggbb`. */
 async function coloursOf(page) {
@@ -51,15 +57,16 @@ test("the bundled coast is there with no tile server, and wherever the boat goes
   phone,
   context,
 }) => {
-  await cutTiles(page);
+  await cutDownloads(page);
   await phone.open();
-  await expect(tiles(page, 10).first()).toBeAttached();
+  await expectSharp(page);
   await expectLand(page);
 
   await context.setOffline(true);
   await phone.holdGps(MARSEILLE);
   await expect(page.getByTestId("map-lat")).toContainText("43°");
   await expectLand(page);
+  await expect(page.getByTestId("plot")).toContainText("Marseille");
   await expectAccessible(page);
 });
 
@@ -68,24 +75,27 @@ test("an area seen once is there after a restart with no tile server", async ({
   phone,
 }) => {
   await phone.open("", { fix: CHICAGO });
-  await expect(tiles(page, 12).first()).toBeAttached();
-  await expect(tiles(page, 6)).toHaveCount(0);
-  await cutTiles(page);
+  await expectSharp(page);
+  await cutDownloads(page);
   await page.reload();
-  await expect(tiles(page, 12).first()).toBeAttached();
+  await expectSharp(page);
   await expectLand(page);
+
+  await phone.holdGps({ lat: 39.55, lon: 2.63 });
+  await expect(page.getByTestId("chart-coarse")).toBeVisible();
+  await expectAccessible(page);
 });
 
 test("with no tiles at all, the grid and the boat are drawn", async ({
   page,
   phone,
 }) => {
-  await cutTiles(page);
+  await cutDownloads(page);
   await page.route("**/*.db", (route) => route.abort());
   await phone.open("", { fix: { ...OFF_BREST, speed: 3, course: 90 } });
   await expect(page.getByTestId("boat-hull")).toBeVisible();
   await expect(page.getByTestId("plot")).toContainText("48° 22' N");
-  await expect(page.getByTestId(/^tile-/)).toHaveCount(0);
+  await expect(tiles(page)).toHaveCount(0);
 });
 
 test("the chart drags, recentres, zooms and reports a long press", async ({
@@ -138,8 +148,7 @@ test("at night the chart holds nothing but red, across 180° too", async ({
     fix: { lat: -16.8, lon: 179.999 },
     settings: { night: true },
   });
-  await expect(tiles(page, 12).first()).toBeAttached();
-  await expect(tiles(page, 6)).toHaveCount(0);
+  await expectSharp(page);
   const colours = [...new Set(await coloursOf(page))];
   expect(colours.length).toBeGreaterThan(16);
   const channel = (colour, at) => parseInt(colour.slice(at, at + 2), 16);

@@ -2,10 +2,10 @@ const time = { type: "string", format: "date-time" };
 const number = { type: "number" };
 const text = { type: "string" };
 const orNull = (schema) => ({ ...schema, type: [schema.type, "null"] });
-const record = (properties) => ({
+const record = (always, sometimes) => ({
   type: "object",
-  required: Object.keys(properties),
-  properties,
+  required: Object.keys(always),
+  properties: { ...always, ...sometimes },
 });
 
 const point = {
@@ -45,13 +45,26 @@ export const snapshotSchema = record({
   },
   alerts: {
     type: "array",
-    items: record({
-      title: text,
-      severity: text,
-      onset: orNull(time),
-      expires: time,
-      area: orNull(text),
-      description: orNull(text),
-    }),
+    items: record(
+      {
+        title: text,
+        severity: text,
+        onset: orNull(time),
+        expires: {
+          ...time,
+          description: "Its end; with `openEnded`, that of its bulletin",
+        },
+        area: orNull(text),
+        description: orNull(text),
+      },
+      {
+        openEnded: {
+          type: "boolean",
+          description:
+            "It has no end time, and applies until it is no longer listed",
+        },
+        nextBulletinAt: { ...time, description: "When to look it up again" },
+      },
+    ),
   },
 });

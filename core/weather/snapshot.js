@@ -1,10 +1,13 @@
 import { distanceM, METRES_PER_NM } from "../geo.js";
+import { mayApply, withKnownAlerts } from "./alerts.js";
 import { beaufortForce } from "./beaufort.js";
 
 const HOUR_MS = 3_600_000;
 const STEP_MS = 3 * HOUR_MS;
 const HORIZON_MS = 48 * HOUR_MS;
 const FRESH_FOR_MS = 3 * HOUR_MS;
+// A run is published after about 5 hours, and replaced 6 hours later. This allows for one that is missed.
+const OLD_RUN_MS = 18 * HOUR_MS;
 const BOAT_REACH_M = 20 * METRES_PER_NM;
 const SAME_PLACE_M = METRES_PER_NM;
 const KEPT_SNAPSHOTS = 16;
@@ -17,14 +20,11 @@ const GALE_TITLE =
 export const isInTable = (time, now) =>
   time + STEP_MS > now && time <= now + HORIZON_MS;
 
-/** Whether an alert has yet to end. */
-export const isUnexpired = (alert, now) => Date.parse(alert.expires) > now;
-
-/** The snapshot without its past steps and expired alerts. */
+/** The snapshot without its past steps and ended alerts. */
 export const currentPart = (snapshot, now) => ({
   ...snapshot,
   steps: snapshot.steps.filter((step) => Date.parse(step.time) + STEP_MS > now),
-  alerts: snapshot.alerts.filter((alert) => isUnexpired(alert, now)),
+  alerts: snapshot.alerts.filter((alert) => mayApply(alert, now)),
 });
 
 /** Whether a snapshot is three hours old. One from the future, after a change of clock, has no known age and counts as old. */
@@ -33,36 +33,53 @@ export function isOld(snapshot, now) {
   return !(age > -60_000 && age < FRESH_FOR_MS);
 }
 
-/** Whether a snapshot was made for somewhere within `reachM` of `point`. */
-export const isNear = (snapshot, point, reachM = BOAT_REACH_M) =>
+/** Whether the server had long been without a new run of the model when it gave this snapshot. */
+export const isFromOldRun = ({ fetchedAt, modelRunAt }) =>
+  Date.parse(fetchedAt) - Date.parse(modelRunAt) > OLD_RUN_MS;
+
+const isNear = (snapshot, point, reachM = BOAT_REACH_M) =>
   distanceM(snapshot, point) <= reachM;
 
-/** Whether a snapshot can be shown without asking the server. A `chosen` point wants its very own. */
+/** Whether a snapshot is that of `point`. The boat keeps its own for 20 NM; one is shared with a `chosen` point only at the same place. */
+export const servesPoint = (snapshot, point) =>
+  isNear(
+    snapshot,
+    point,
+    snapshot.forBoat && !point.chosen ? BOAT_REACH_M : SAME_PLACE_M,
+  );
+
+/** Whether a snapshot's forecast can be shown without asking the server. */
 export const isFresh = (snapshot, point, now) =>
-  isNear(snapshot, point, point.chosen ? SAME_PLACE_M : BOAT_REACH_M) &&
-  !isOld(snapshot, now);
+  servesPoint(snapshot, point) && !isOld(snapshot, now);
 
 /**
- * The best of a cache kept newest first: the nearest fresh snapshot, else the newest near `point`.
+ * The best of a cache kept newest first: the newest snapshot of `point`, else the newest near it.
  * The boat, unlike a chosen point, falls back on the nearest of all. Null if there is none.
  */
-export function snapshotFor(cache, point, now) {
+export function snapshotFor(cache, point) {
   const nearestFirst = [...cache].sort(
     (a, b) => distanceM(a, point) - distanceM(b, point),
   );
   return (
-    nearestFirst.find((snapshot) => isFresh(snapshot, point, now)) ??
+    cache.find((snapshot) => servesPoint(snapshot, point)) ??
     cache.find((snapshot) => isNear(snapshot, point)) ??
     (point.chosen ? null : (nearestFirst[0] ?? null))
   );
 }
 
-/** The cache with `snapshot` first, in place of any for the same place. */
-export const withSnapshot = (cache, snapshot) =>
-  [
-    snapshot,
+/** The cache with `snapshot` first, in place of any for the same place. A failed look-up erases no alert. */
+export function withSnapshot(cache, snapshot) {
+  const point = {
+    lat: snapshot.lat,
+    lon: snapshot.lon,
+    chosen: !snapshot.forBoat,
+  };
+  const earlier = cache.find((other) => servesPoint(other, point));
+  return [
+    withKnownAlerts(snapshot, earlier),
     ...cache.filter((other) => !isNear(other, snapshot, SAME_PLACE_M)),
   ].slice(0, KEPT_SNAPSHOTS);
+}
 
 /** The first step of force 7 or more, if any. */
 export const firstGaleStep = ({ steps }) =>

@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { destination, METRES_PER_NM } from "../geo.js";
-import { beaufortForce } from "./beaufort.js";
+import { doubtAboutAlerts, needsLookUp } from "./alerts.js";
+import { beaufortForce, forceToBeware } from "./beaufort.js";
 import {
   callsForGaleAdvice,
   currentPart,
@@ -20,6 +21,8 @@ const away = (miles, from = HERE) =>
 const snapshot = (changes) => ({
   ...HERE,
   fetchedAt: iso(0),
+  forBoat: true,
+  alertsStatus: "known",
   steps: [],
   alerts: [],
   ...changes,
@@ -56,18 +59,78 @@ test("past steps and expired alerts drop out; the step under way stays", () => {
   assert.deepEqual([left, active], [steps.slice(1), alerts.slice(1)]);
 });
 
-test("looking at another place keeps the boat's forecast", () => {
-  const cache = withSnapshot([snapshot()], snapshot(away(15)));
-  assert.equal(snapshotFor(cache, away(5), NOON), cache[1]);
-  assert.equal(snapshotFor(cache, away(70), NOON), cache[0]);
-  assert.equal(snapshotFor([], HERE, NOON), null);
+test("a chosen point's forecast is never taken for the boat's, and leaves the boat's in place", () => {
+  const chosen = snapshot({ ...away(11), forBoat: false });
+  assert.ok(!isFresh(chosen, HERE, NOON));
+  const cache = withSnapshot([snapshot()], chosen);
+  assert.equal(snapshotFor(cache, away(9)), cache[1]);
+  assert.equal(snapshotFor(cache, away(70)), cache[0]);
+  assert.equal(snapshotFor([], HERE), null);
+});
+
+test("a gust counts from a force above the wind", () => {
+  const forces = [
+    [14, 20],
+    [14, 28],
+    [19, 28],
+    [30, 30],
+  ].map(([windKn, gustKn]) => forceToBeware({ windKn, gustKn }));
+  assert.deepEqual(forces, [4, 6, 6, 7]);
+});
+
+test("an empty list of alerts is up to date only for a quarter of an hour and 2 NM", () => {
+  const doubt = (point, minutes) =>
+    doubtAboutAlerts(snapshot(), point, NOON + minutes * 60_000);
+  assert.deepEqual(
+    [
+      doubt(away(1.9), 14),
+      doubt(HERE, 15),
+      doubt(away(2.1), 0),
+      doubt(HERE, -60),
+    ],
+    [null, "old", "elsewhere", "old"],
+  );
+});
+
+test("alerts are looked up again when a bulletin lapses or the look-up failed, and not before", () => {
+  const due = (changes, hours) =>
+    needsLookUp(snapshot(changes), NOON + hours * HOUR);
+  const gale = { alerts: [{ expires: iso(9), nextBulletinAt: iso(2) }] };
+  const late = { alerts: [{ expires: iso(-1), openEnded: true }] };
+  const failed = { alertsStatus: "unavailable" };
+  assert.deepEqual(
+    [due({}, 2.9), due(gale, 1.9), due(late, 0.05), due(failed, 0.01)],
+    Array(4).fill(false),
+  );
+  assert.deepEqual(
+    [due(gale, 2), due(late, 0.1), due(failed, 0.02)],
+    Array(3).fill(true),
+  );
+});
+
+test("failed look-ups keep a known alert with its date, until one works", () => {
+  const gale = { title: "Gale Warning", area: "Off Hatteras" };
+  const failed = (hours, alerts = []) =>
+    snapshot({
+      ...away(3 * hours),
+      fetchedAt: iso(hours),
+      alertsStatus: "unavailable",
+      alerts,
+    });
+  const cache = [failed(1), failed(2)].reduce(withSnapshot, [
+    snapshot({ alerts: [gale] }),
+  ]);
+  assert.deepEqual(cache[0].alerts, [{ ...gale, lastListedAt: iso(0) }]);
+  assert.deepEqual(withSnapshot(cache, failed(3, [gale]))[0].alerts, [gale]);
+  assert.deepEqual(withSnapshot(cache, snapshot(away(6)))[0].alerts, []);
+  assert.deepEqual(withSnapshot(cache, failed(20))[0].alerts, []);
 });
 
 test("a chosen point wants its own forecast, and never shows a distant one", () => {
   const chosen = (miles) => ({ ...away(miles), chosen: true });
   assert.ok(isFresh(snapshot(), chosen(0.5), NOON));
   assert.ok(!isFresh(snapshot(), chosen(5), NOON));
-  assert.equal(snapshotFor([snapshot()], chosen(25), NOON), null);
+  assert.equal(snapshotFor([snapshot()], chosen(25)), null);
 });
 
 test("the cache stays small, and always gives the latest snapshot for its place", () => {
@@ -79,9 +142,7 @@ test("the cache stays small, and always gives the latest snapshot for its place"
         return places.every((miles) => {
           const latest = snapshot(away(miles));
           cache = withSnapshot(cache, latest);
-          return (
-            cache.length <= 16 && snapshotFor(cache, latest, NOON) === latest
-          );
+          return cache.length <= 16 && snapshotFor(cache, latest) === latest;
         });
       },
     ),

@@ -43,8 +43,10 @@ const alertFrom = (properties) => ({
     ? properties.severity
     : "Unknown",
   onset: properties.onset ? iso(properties.onset) : null,
-  // `expires` only says when the next bulletin is due.
+  // The agency's `expires` only says when the next bulletin is due.
   expires: iso(properties.ends ?? properties.expires),
+  openEnded: !properties.ends,
+  nextBulletinAt: iso(properties.expires ?? properties.ends),
   area: properties.areaDesc ?? null,
   description: properties.description ?? null,
 });

@@ -1,5 +1,5 @@
 import { destination, METRES_PER_NM } from "#core/geo.js";
-import { isUnexpired } from "#core/weather/snapshot.js";
+import { mayApply } from "#core/weather/alerts.js";
 import { createAlertSource, mayBeUsWaters } from "./alerts.js";
 import { createCycleKeeper } from "./cycleKeeper.js";
 import { stepsAt, watersAround } from "./forecast.js";
@@ -62,7 +62,7 @@ export function createWeather({ folder, source, log, now = Date.now }) {
       source: status === "not_covered" ? "global" : "us",
       steps,
       alertsStatus: status,
-      alerts: alerts.filter((alert) => isUnexpired(alert, time)),
+      alerts: alerts.filter((alert) => mayApply(alert, time)),
     };
   }
 

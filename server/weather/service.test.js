@@ -114,7 +114,7 @@ test("in US waters", async (t) => {
     "the agency's alerts are added, without those that have ended",
     async () => {
       noaa.alerts = () =>
-        alertReply(gale, { event: "Small Craft Advisory", expires: iso(4) });
+        alertReply(gale, { event: "Small Craft Advisory", ends: iso(4) });
       const snapshot = await weather.snapshot({ lat: 35, lon: -66 });
       assert.deepEqual(findProblems(snapshotSchema, snapshot), []);
       assert.deepEqual(

@@ -9,10 +9,10 @@ import {
   server,
   wait,
 } from "#testing/phone";
-import { serveWeather } from "#testing/weather";
 
 test("Acceptance 7: an hour after a fetch, Weather makes no call and shows the earlier time", async () => {
-  serveWeather();
+  server.start();
+  server.forecast();
   await launch({ path: "weather" });
   await gpsFix(OFF_BREST);
   await wait();

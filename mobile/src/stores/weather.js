@@ -1,41 +1,39 @@
+import { create } from "zustand";
+import { persist } from "zustand/middleware";
+
 import { findProblems } from "#core/validation.js";
 import { snapshotSchema } from "#core/weather/schemas.js";
 import { withSnapshot } from "#core/weather/snapshot.js";
-import { http } from "~/network/http";
+import { callServer } from "~/network/client";
 import { STORAGE_KEYS } from "~/storage/keys";
 
-import createStoredStore from "./createStoredStore";
+import { onPhone } from "./persistence";
 
 const isSnapshot = (value) => findProblems(snapshotSchema, value).length === 0;
 
-/** The forecasts fetched lately, newest first. */
-export const useWeather = createStoredStore({
-  key: STORAGE_KEYS.weather,
-  initial: { snapshots: [] },
-  isSound: ({ snapshots }) => snapshots.every(isSnapshot),
-});
+/** The forecasts fetched lately, newest first. Each is a `snapshotSchema`, and `forBoat` if it was fetched at the boat. */
+export const useWeather = create(
+  persist(
+    () => ({ snapshots: [] }),
+    onPhone(STORAGE_KEYS.weather, { snapshots: [isSnapshot] }),
+  ),
+);
 
-function problemOf({ response }) {
-  if (!response) return "unreachable";
-  if (response.status !== 503 || !response.data?.code) return "failed";
-  return response.data.code === "downloading" ? "downloading" : "noForecast";
-}
-
-/** Fetches and keeps the forecast at a point. Answers null, or "unreachable", "downloading", "noForecast" or "failed". */
-export async function fetchWeather({ lat, lon }) {
-  try {
-    const { data } = await http.get("/weather", {
-      params: { lat: lat.toFixed(5), lon: lon.toFixed(5) },
-    });
-    // A marina's Wi-Fi answers everything with its own sign-in page.
-    if (!isSnapshot(data)) return "failed";
-    // Its age is measured on the phone's clock, so that clock must date it.
-    const snapshot = { ...data, fetchedAt: new Date().toISOString() };
-    useWeather.setState(({ snapshots }) => ({
-      snapshots: withSnapshot(snapshots, snapshot),
-    }));
-    return null;
-  } catch (error) {
-    return problemOf(error);
-  }
+/** Fetches and keeps the forecast at the boat, or at a `chosen` point. It rejects as `callServer` does. */
+export async function fetchWeather({ lat, lon, chosen }, signal) {
+  const { data } = await callServer({
+    url: "/weather",
+    params: { lat: lat.toFixed(5), lon: lon.toFixed(5) },
+    accepts: isSnapshot,
+    signal,
+  });
+  // Its age is measured on the phone's clock, so that clock must date it.
+  const snapshot = {
+    ...data,
+    fetchedAt: new Date().toISOString(),
+    forBoat: !chosen,
+  };
+  useWeather.setState(({ snapshots }) => ({
+    snapshots: withSnapshot(snapshots, snapshot),
+  }));
 }

@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+
 import { DAY_COLOURS } from "#core/chart/palette.js";
 
 import { useAppTheme } from "./index";
@@ -6,9 +8,7 @@ import { useAppTheme } from "./index";
 export const CHART_COLOURS = {
   day: {
     tiles: DAY_COLOURS,
-    grid: "rgba(11, 74, 139, 0.16)",
     halo: "#FFFFFF",
-    boat: "#0B4A8B",
     old: "#5B6B7C",
     track: "#1F6FC0",
     casualty: "#B3121B",
@@ -24,9 +24,7 @@ export const CHART_COLOURS = {
       land: "#2c3236",
       letter: "#c9d6e2",
     },
-    grid: "rgba(156, 203, 255, 0.14)",
     halo: "#07111B",
-    boat: "#8CC4FF",
     old: "#9AA9B8",
     track: "#5BA3EE",
     casualty: "#FF7B7B",
@@ -43,9 +41,7 @@ export const CHART_COLOURS = {
       land: "#240604",
       letter: "#d2402f",
     },
-    grid: "rgba(255, 68, 51, 0.16)",
     halo: "#000000",
-    boat: "#FF6655",
     old: "#B8301F",
     track: "#B8301F",
     casualty: "#FF6655",
@@ -55,4 +51,12 @@ export const CHART_COLOURS = {
   },
 };
 
-export const useChartColours = () => CHART_COLOURS[useAppTheme().name];
+/** The theme's chart colours, with the `boat` and the `grid` in the insurer's. */
+export function useChartColours() {
+  const { name, tones } = useAppTheme();
+  const boat = tones.primary.text;
+  return useMemo(
+    () => ({ ...CHART_COLOURS[name], boat, grid: `${boat}26` }),
+    [name, boat],
+  );
+}

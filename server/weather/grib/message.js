@@ -40,7 +40,10 @@ function sectionsOf(message) {
     if (length < 5 || offset + length > end) {
       throw new Error("A GRIB section is truncated");
     }
-    sections[message[offset + 4]] = message.subarray(offset, offset + length);
+    const number = message[offset + 4];
+    if (sections[number])
+      throw new Error("A GRIB message with several fields is not supported");
+    sections[number] = message.subarray(offset, offset + length);
     offset += length;
   }
   const absent = [1, 3, 4, 5, 6, 7].find((number) => !sections[number]);

@@ -42,7 +42,8 @@ function complex(template, data, count) {
   if (start < count) throw new Error("The GRIB groups hold too few values");
 
   for (let index = 0; index < order; index++) {
-    values[index] = readSigned(data, index * size, size);
+    // Unlike the smallest difference, the first values have no sign.
+    values[index] = data.readUIntBE(index * size, size);
   }
   for (let index = order; index < count; index++) {
     values[index] +=

@@ -1,8 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { formatDistance, formatPosition } from "#core/format/index.js";
+import {
+  formatAge,
+  formatDistance,
+  formatPosition,
+} from "#core/format/index.js";
 import { distanceM } from "#core/geo.js";
+import { isFromOldRun } from "#core/weather/snapshot.js";
 import IconButton from "~/components/IconButton";
 import Notice from "~/components/Notice";
 import Text from "~/components/Text";
@@ -11,9 +16,10 @@ import { SPACE, TOUCH, useAppTheme } from "~/theme";
 
 import { dayAndClock } from "./days";
 
-/** Where and when the forecast is for, and why it may not be the latest. */
+/** Where and when the forecast is for, and why it may not be the latest. `caution` is the doubt about the boat's position. */
 export default function Heading({
   point,
+  caution,
   snapshot,
   greyed,
   problem,
@@ -27,19 +33,33 @@ export default function Heading({
   const distance = point && formatDistance(distanceM(snapshot, point), format);
   const elsewhere = !point || greyed === "far";
   const place = elsewhere ? "last" : point.chosen ? "chosen" : "boat";
+  // Fetching an old run again does not make it new.
+  const updatedAt = isFromOldRun(snapshot)
+    ? snapshot.modelRunAt
+    : snapshot.fetchedAt;
+  const facts = {
+    distance,
+    age: formatAge(now - Date.parse(updatedAt), format),
+    end: dayAndClock(snapshot.steps.at(-1).time, now, format.language),
+  };
   return (
     <>
       <View style={styles.line}>
         <View style={styles.words}>
-          <Text variant="heading" role="heading" aria-level={2}>
-            {t(`place.${place}`)}
+          <Text
+            testID="weather-place"
+            variant="heading"
+            role="heading"
+            aria-level={2}
+          >
+            {(place === "boat" && caution) || t(`place.${place}`)}
           </Text>
           <Text testID="weather-position" variant="small" muted>
             {formatPosition(snapshot, format)}
           </Text>
           <Text testID="weather-updated" variant="small" weight="semibold">
             {t("updated", {
-              time: dayAndClock(snapshot.fetchedAt, now, format.language),
+              time: dayAndClock(updatedAt, now, format.language),
             })}
           </Text>
         </View>
@@ -66,8 +86,12 @@ export default function Heading({
           testID={greyed ? "weather-greyed" : "weather-problem"}
           tone={greyed && greyed !== "offline" ? "warning" : "neutral"}
           icon={greyed === "offline" ? "cloud-off-outline" : "history"}
-          title={t(`greyed.${greyed ?? "notRefreshed"}`, { distance })}
-          message={problem && t(`problem.${problem}`)}
+          title={t(`greyed.${greyed ?? "notRefreshed"}`, facts)}
+          message={
+            problem
+              ? t(`problem.${problem}`)
+              : greyed === "oldRun" && t("oldRun", facts)
+          }
         />
       )}
     </>

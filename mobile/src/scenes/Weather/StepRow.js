@@ -9,7 +9,7 @@ import {
   UNKNOWN,
 } from "#core/format/index.js";
 import { KNOTS_PER_MS } from "#core/geo.js";
-import { beaufortForce } from "#core/weather/beaufort.js";
+import { beaufortForce, forceToBeware } from "#core/weather/beaufort.js";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import useFormat from "~/hooks/useFormat";
@@ -28,15 +28,16 @@ export const COLUMNS = StyleSheet.create({
   pressure: column(44),
 });
 
-// Tinted up to force 6; solid from force 7, where a small boat should stay in port.
-function forceColours(force, tones) {
+// Colour only ever warns: tinted from force 5, and solid from force 7. A lighter wind has none.
+function forceColours(force, { colors, tones }) {
   if (force >= 7) {
     const { fill, onFill, edge } = force === 7 ? tones.warning : tones.danger;
     return { ground: fill, ink: onFill, edge };
   }
-  const { soft, text } =
-    force <= 3 ? tones.primary : force <= 5 ? tones.success : tones.warning;
-  return { ground: soft, ink: text, edge: soft };
+  const { soft, text } = tones.warning;
+  return force >= 5
+    ? { ground: soft, ink: text, edge: text }
+    : { ink: colors.text, edge: "transparent" };
 }
 
 function useValues(step) {
@@ -64,7 +65,7 @@ export default function StepRow({ step, greyed }) {
   const values = useValues(step);
   const { ground, ink, edge } = greyed
     ? { ink: colors.muted, edge: colors.border }
-    : forceColours(values.force, tones);
+    : forceColours(forceToBeware(step), { colors, tones });
   const lines = [
     "wind",
     "gust",

@@ -6,8 +6,7 @@ import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
 import PositionNotice from "~/containers/PositionNotice";
 import Screen from "~/containers/Screen";
-import useWhileFocused from "~/hooks/useWhileFocused";
-import { usePosition } from "~/stores/position";
+import useTrust from "~/hooks/useTrust";
 
 import Alerts from "./Alerts";
 import Coverage from "./Coverage";
@@ -54,16 +53,21 @@ function Missing({ point, loading, problem, refresh }) {
   );
 }
 
-function Forecast({ point }) {
+function Forecast({ point, caution }) {
   const forecast = useForecast(point);
-  const { snapshot, greyed, now } = forecast;
+  const { snapshot, greyed, alertsDoubt, now } = forecast;
   return (
     <Screen>
       {!point?.chosen && <PositionNotice offersVoyage />}
       {snapshot ? (
         <>
-          <Alerts snapshot={snapshot} greyed={Boolean(greyed)} now={now} />
-          <Heading point={point} {...forecast} />
+          <Alerts
+            snapshot={snapshot}
+            point={point}
+            doubt={alertsDoubt}
+            now={now}
+          />
+          <Heading point={point} caution={caution} {...forecast} />
           <GaleLink snapshot={snapshot} now={now} />
           <ForecastTable steps={snapshot.steps} greyed={Boolean(greyed)} />
           <Coverage snapshot={snapshot} />
@@ -76,9 +80,8 @@ function Forecast({ point }) {
 }
 
 function BoatForecast() {
-  return (
-    <Forecast point={useWhileFocused(usePosition, (state) => state.fix)} />
-  );
+  const { fix, words } = useTrust();
+  return <Forecast point={fix} caution={words.caution} />;
 }
 
 /** The forecast at the route's `lat` and `lon`, or without them at the boat. */

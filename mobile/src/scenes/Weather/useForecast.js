@@ -1,56 +1,80 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 
+import { doubtAboutAlerts, needsLookUp } from "#core/weather/alerts.js";
 import {
   currentPart,
   isFresh,
-  isNear,
+  isFromOldRun,
   isOld,
+  servesPoint,
   snapshotFor,
 } from "#core/weather/snapshot.js";
 import useNow from "~/hooks/useNow";
+import { createRetry } from "~/network/retry";
 import { useHealth } from "~/stores/health";
+import { useStorageLoaded } from "~/stores/persistence";
 import { fetchWeather, useWeather } from "~/stores/weather";
 
-// Also how often a forecast that could not be fetched is asked for again.
 const TICK_MS = 30_000;
+const RETRY = { firstMs: 10_000 };
 
 function whyGreyed(snapshot, point, now, online) {
   if (!point) return "noPosition";
-  if (!isNear(snapshot, point)) return "far";
+  if (!servesPoint(snapshot, point)) return "far";
+  if (isFromOldRun(snapshot)) return "oldRun";
   if (isOld(snapshot, now)) return "old";
-  if (!isFresh(snapshot, point, now)) return "far";
   return online ? null : "offline";
 }
 
+function problemOf({ code, status }) {
+  if (code === "unreachable" || code === "downloading") return code;
+  return status === 503 ? "noForecast" : "failed";
+}
+
 /**
- * The forecast to show for `point`, fetched when the cache has no fresh one; with no point, the
- * latest. `greyed` says why it cannot be taken at face value, `problem` why the last fetch failed.
+ * The forecast to show for `point`; with no point, the latest. It is fetched when the cache has no
+ * fresh one or `refresh` is called, and tried again until that works or the screen is left.
+ * `greyed` says why the table cannot be taken at face value, `alertsDoubt` why the alerts cannot,
+ * and `problem` why the last fetch failed.
  */
 export default function useForecast(point) {
-  const { snapshots, loaded } = useWeather();
+  const { snapshots } = useWeather();
+  const loaded = useStorageLoaded();
   const online = useHealth((state) => state.online);
   const focused = useIsFocused();
   const now = useNow(TICK_MS);
   const [{ loading, problem }, setAttempt] = useState({});
-  const asking = useRef(false);
+  const [unansweredRefreshes, setUnansweredRefreshes] = useState(0);
 
-  const cached = point ? snapshotFor(snapshots, point, now) : snapshots[0];
+  const cached = point ? snapshotFor(snapshots, point) : snapshots[0];
+  const upToDate =
+    cached && point && isFresh(cached, point, now) && !needsLookUp(cached, now);
   const wanted = Boolean(
-    loaded && focused && point && !(cached && isFresh(cached, point, now)),
+    loaded && focused && point && (!upToDate || unansweredRefreshes > 0),
   );
 
-  async function refresh() {
-    if (asking.current || !point) return;
-    asking.current = true;
+  const attempt = useEffectEvent(async (signal) => {
     setAttempt((last) => ({ ...last, loading: true }));
-    const result = await fetchWeather(point);
-    setAttempt({ problem: result });
-    asking.current = false;
-  }
-
-  const fetchIfWanted = useEffectEvent(() => wanted && refresh());
-  useEffect(() => void fetchIfWanted(), [wanted, now, online]);
+    try {
+      await fetchWeather(point, signal);
+      setAttempt({});
+      setUnansweredRefreshes(0);
+    } catch (error) {
+      if (!signal.aborted) setAttempt({ problem: problemOf(error) });
+      throw error;
+    }
+  });
+  useEffect(() => {
+    if (!wanted) return;
+    const attempts = createRetry(
+      "fetching the forecast",
+      (signal) => attempt(signal),
+      RETRY,
+    );
+    attempts.start();
+    return attempts.stop;
+  }, [wanted, unansweredRefreshes, online]);
 
   const snapshot = useMemo(
     () => cached && currentPart(cached, now),
@@ -59,9 +83,10 @@ export default function useForecast(point) {
   return {
     snapshot: snapshot?.steps.length ? snapshot : null,
     greyed: cached && whyGreyed(cached, point, now, online),
+    alertsDoubt: cached && doubtAboutAlerts(cached, point, now),
     now,
-    loading: Boolean(loading) || !loaded,
-    problem,
-    refresh,
+    loading: wanted && Boolean(loading),
+    problem: wanted ? problem : null,
+    refresh: () => setUnansweredRefreshes((count) => count + 1),
   };
 }
