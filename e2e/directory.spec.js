@@ -181,7 +181,7 @@ test("a local contact saved again after a lost answer is stored once, and its hi
     return route.abort();
   });
   await button(page, "Save").click();
-  await expect(page.getByRole("alert")).toBeVisible();
+  await expect(page.getByText("The server did not answer.")).toBeVisible();
   await page.getByLabel("Show open or closed").check();
   await button(page, "Save").click();
   await page.getByRole("link", { name: "Made-up tug" }).click();

@@ -2,10 +2,9 @@ import { readFile, rename, stat, writeFile } from "node:fs/promises";
 
 import { Option } from "commander";
 
-import { databaseSetting } from "../db/connect.js";
 import { guardAgainstMixing } from "../db/demoGuard.js";
 import { readCorrections } from "./centres.js";
-import { hasContacts, readContacts, seedContacts } from "./contacts.js";
+import { readContacts, seedContacts } from "./contacts.js";
 import {
   MAX_FILE_BYTES,
   applyImport,
@@ -100,11 +99,6 @@ export default function directoryCommands(program, { withDatabase, print }) {
     .action((given) =>
       withDatabase(async ({ db, config, insurer }) => {
         await guardAgainstMixing(db, config.demo);
-        // A new database would date the old profile today, and phones would prefer it to the server's list.
-        if (!(await hasContacts(db)))
-          throw new Error(
-            `${databaseSetting(config)}: this database has no directory. Name the one that the service uses.`,
-          );
         const file = given ?? config.insurerFile;
         if (!file) throw new Error("Name a file, or set INSURER_FILE.");
         const { version, items } = await readContacts(db);

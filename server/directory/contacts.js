@@ -16,7 +16,6 @@ import {
   withEveryField,
 } from "#core/directory/contacts.js";
 import { newId } from "#core/directory/newId.js";
-import { isSeeded } from "../db/seedOnce.js";
 import { httpError } from "../web/errors.js";
 import { auditEntries, compareContacts } from "./changes.js";
 import { latestEdits } from "./history.js";
@@ -39,9 +38,6 @@ export const seedContacts = (db, { contacts, contactsVersion }) =>
     version: versionAfter(contactsVersion),
     content: contacts,
   });
-
-/** Whether the database has a directory yet. */
-export const hasContacts = (db) => isSeeded(db, LIST);
 
 /** `{ version, items }` as they are stored. */
 export const readContacts = listReader(LIST, ({ version, content }) => ({

@@ -304,7 +304,7 @@ test("no profile is written from a database that the service never used", async 
   t.after(remove);
   const profile = join(env.DATA_DIR, "insurer.json");
   const { stderr } = await runCli(["contacts", "write-profile", profile], env);
-  assert.match(stderr, /DATA\w+: this database has no directory/);
+  assert.match(stderr, /DATA\w+: no service has used/);
   await assert.rejects(readFile(profile), { code: "ENOENT" });
 });
 

@@ -125,10 +125,7 @@ export function ContactList({ directory: { items, country, timeZone } }) {
     }),
   );
   const movable = (contact) =>
-    !query &&
-    contact !== undefined &&
-    contact.id !== DESK_ID &&
-    sectionOf(contact) !== "local";
+    !query && contact !== undefined && contact.id !== DESK_ID;
 
   return (
     <Page
