@@ -28,9 +28,8 @@ export const createIndex = (fields, options) =>
     ...options,
   });
 
-let vocabulary;
-
-function loadVocabulary() {
+/** The words of need: which needs each entry means, and an index of the single words. */
+export function createVocabulary() {
   const needsByEntry = new Map();
   for (const [need, text] of Object.entries(WORDS_BY_NEED)) {
     for (const entry of text.split(",")) {
@@ -54,26 +53,29 @@ export function withOneSlip(word) {
   return { combineWith: "OR", queries: [edits, ...swaps] };
 }
 
-function needsFound(query, options) {
-  const { index, needsByEntry } = vocabulary;
+function needsFound({ index, needsByEntry }, query, options) {
   const found = index.search(query, options);
   // Only the closest words count: "pane" is "panne", not "pain".
   const closest = found.filter(({ score }) => score >= found[0].score * 0.95);
   return [...new Set(closest.flatMap(({ id }) => needsByEntry.get(id)))];
 }
 
-function readWord(word, { isLast, isName }) {
+function readWord(word, { isLast, isName, vocabulary }) {
   const needs = vocabulary.needsByEntry.get(word);
   if (needs) return { word, needs, match: "exact" };
   const plain = { word, needs: [], match: isLast ? "start" : "exact" };
   if (/\d/.test(word) || isName(word)) return plain;
   if (isLast && word.length >= SHORTEST_START_OF_A_NEED) {
-    const started = needsFound(word, { prefix: true });
+    const started = needsFound(vocabulary, word, { prefix: true });
     if (started.length > 0) return { ...plain, needs: started };
   }
   if (word.length < SHORTEST_WORD_WITH_A_SLIP || isName(word, isLast))
     return plain;
-  return { word, needs: needsFound(withOneSlip(word)), match: "slip" };
+  return {
+    word,
+    needs: needsFound(vocabulary, withOneSlip(word)),
+    match: "slip",
+  };
 }
 
 /**
@@ -81,8 +83,7 @@ function readWord(word, { isLast, isName }) {
  * names: "exact", as the "start" of one (it may still be being typed), or with a "slip".
  * `isName(word, orItsStart)` says whether a contact has the word, in which case it is no slip.
  */
-export function readQuery(query, isName) {
-  vocabulary ??= loadVocabulary();
+export function readQuery(query, { vocabulary, isName }) {
   const words = wordsIn(query)
     .slice(0, MAX_WORDS)
     .map((word) => word.slice(0, MAX_WORD_LENGTH));
@@ -91,7 +92,13 @@ export function readQuery(query, isName) {
     let length = Math.min(LONGEST_PHRASE, words.length);
     const phrase = () => words.slice(0, length).join(" ");
     while (length > 1 && !vocabulary.needsByEntry.has(phrase())) length -= 1;
-    terms.push(readWord(phrase(), { isLast: length === words.length, isName }));
+    terms.push(
+      readWord(phrase(), {
+        isLast: length === words.length,
+        isName,
+        vocabulary,
+      }),
+    );
     words.splice(0, length);
   }
   return terms;

@@ -1,5 +1,10 @@
 import { DESK_ID, isLocal } from "./contacts.js";
-import { createIndex, readQuery, withOneSlip } from "./readQuery.js";
+import {
+  createIndex,
+  createVocabulary,
+  readQuery,
+  withOneSlip,
+} from "./readQuery.js";
 
 const LOOKS_LIKE_A_NUMBER = /^[\d\s+().-]+$/;
 const SHORTEST_PART_OF_A_NUMBER = 4;
@@ -98,6 +103,7 @@ export function createSearch(contacts, centres = []) {
     local: createShelf(local, contactDocument),
     centres: createShelf(centres, centreDocument),
   };
+  const vocabulary = createVocabulary();
   const all = Object.values(shelves);
 
   function prepare() {
@@ -112,7 +118,7 @@ export function createSearch(contacts, centres = []) {
 
   function find(query) {
     const fits = byAddress(query);
-    const terms = readQuery(query, isName);
+    const terms = readQuery(query, { vocabulary, isName });
     const danger = terms.some(({ needs }) => needs.includes("danger"));
     if (fits) {
       const isShort = terms.length === 1;

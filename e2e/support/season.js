@@ -63,7 +63,12 @@ export function growDirectory({ db }, count) {
       id: `office-${index}`,
       title: { fr: title("fr"), en: title("en") },
       phone: `+3319900${5000 + index}`,
-      ...(model.kind && { lat, lon, port: name.slice(0, 80) }),
+      ...(model.kind && {
+        lat,
+        lon,
+        port: name.slice(0, 80),
+        schedule: { ...model.schedule, timeZone: demo.timeZone },
+      }),
     };
   });
   return editContacts({ db, actor: "test" }, () => [

@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useRef } from "react";
+import { memo, useCallback, useDeferredValue, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
@@ -16,6 +16,9 @@ import Freshness from "./Freshness";
 import Heading from "./Heading";
 import LocalHeading from "./LocalHeading";
 import NearestRescue from "./NearestRescue";
+
+// A heading and the rows that fill a phone's screen.
+const FIRST_ROWS = 3;
 
 // How each type of row in rows.js is drawn.
 const DRAW = {
@@ -53,6 +56,8 @@ function Results({ rows, filter, header }) {
   const { t } = useTranslation("directory");
   const clock = useInsurerClock();
   const goTo = useGoTo();
+  // A keystroke draws what is in sight at once, and the rows below when there is time.
+  const isSettled = useDeferredValue(filter) === filter;
   const list = useRef(null);
   const shownFilter = useRef(filter);
   useEffect(() => {
@@ -70,12 +75,11 @@ function Results({ rows, filter, header }) {
     <FlatList
       ref={list}
       testID="contacts-list"
-      data={rows}
+      data={isSettled ? rows : rows.slice(0, FIRST_ROWS)}
       renderItem={renderItem}
-      // A heading and the rows that fill a phone's screen. The others follow as it slides in.
-      initialNumToRender={4}
-      maxToRenderPerBatch={4}
-      windowSize={filter ? 2 : 9}
+      initialNumToRender={FIRST_ROWS}
+      maxToRenderPerBatch={2}
+      windowSize={filter ? 2 : 5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
