@@ -23,7 +23,6 @@ import {
   type,
   wait,
 } from "#testing/phone";
-import { serveWeather } from "#testing/weather";
 import { build } from "~/device/build";
 import { navigate } from "~/navigation/ref";
 import { useClaimDrafts } from "~/stores/claimDrafts";
@@ -47,7 +46,7 @@ async function open(name) {
 
 async function useEverything() {
   server.start();
-  serveWeather();
+  server.forecast();
   server.on("GET /rescue-centres", () => ({
     data: {
       version: "2099-01-01T00:00:00Z",
