@@ -8,8 +8,9 @@ import { controlAccess } from "./auth/access.js";
 import { createMailer } from "./auth/mailer.js";
 import authRoutes from "./auth/routes.js";
 import claimRoutes from "./claims/routes.js";
-import { openDatabase } from "./db/connect.js";
+import { explainFailure, openDatabase } from "./db/connect.js";
 import { guardAgainstMixing } from "./db/demoGuard.js";
+import { isOutOfRoom } from "./db/portable.js";
 import directoryRoutes from "./directory/routes.js";
 import { scheduleHousekeeping } from "./operations/housekeeping.js";
 import healthRoutes from "./operations/routes.js";
@@ -72,8 +73,8 @@ export async function buildApp(config, { showMail, logStream, sites }) {
     ...loggingOptions(config.logLevel, logStream),
     trustProxy: config.trustProxy,
     bodyLimit: 256 * 1024,
-    // Long enough for a 10 MB photo on a poor link.
-    requestTimeout: 10 * 60_000,
+    // Long enough for a 10 MB photo at 20 kbit/s.
+    requestTimeout: 90 * 60_000,
     pluginTimeout: 120_000,
     schemaErrorFormatter: invalidInput,
   });
@@ -99,7 +100,7 @@ export async function buildApp(config, { showMail, logStream, sites }) {
     await app.register(siteRoutes, { sites });
   } catch (error) {
     await app.close();
-    throw error;
+    throw isOutOfRoom(error) ? explainFailure(config, error) : error;
   }
   return app;
 }

@@ -11,6 +11,7 @@ import {
 } from "#core/assistance/schemas.js";
 import { watchReportSchema } from "#core/watch/report.js";
 import { auditEntry } from "../audit/trail.js";
+import { coverMatchSchema } from "../policies/cover.js";
 import {
   arrayOf,
   flag,
@@ -181,5 +182,5 @@ export const caseDetail = record({
     "As in /rescue-centres, with `distanceM` and `inCharge`.",
   ),
   siblings: arrayOf(caseRow),
-  cover: arrayOf({ type: "object" }),
+  cover: arrayOf(coverMatchSchema),
 });

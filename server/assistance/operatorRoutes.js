@@ -8,6 +8,7 @@ import { rankCentres, shortlist } from "#core/rescue/ranking.js";
 import { auditTrail } from "../audit/trail.js";
 import { listOperators } from "../auth/operators.js";
 import { listCentres } from "../directory/centres.js";
+import { findCover } from "../policies/cover.js";
 import { httpError } from "../web/errors.js";
 import { pageQuery } from "../web/paging.js";
 import { arrayOf, listOf, pageOf, record, text } from "../web/replies.js";
@@ -97,7 +98,12 @@ async function readDetail(db, id) {
     centres: found.position
       ? shortlist(rankCentres(centres, found.position), 1)
       : [],
-    cover: [],
+    cover: await findCover(db, {
+      policyNumber: found.policyNumber,
+      boatName: found.boat?.name,
+      holderName: found.callerName,
+      email,
+    }),
   };
 }
 

@@ -1,6 +1,6 @@
 import { httpError } from "../web/errors.js";
 import { paginate } from "../web/paging.js";
-import { fromRow } from "./record.js";
+import { auditSubjectsOf, fromRow } from "./record.js";
 import { numberKey, numbersOf, searchPattern } from "./search.js";
 import { CLOSED_KEYS } from "./triage.js";
 
@@ -135,4 +135,17 @@ export async function emailOf(db, { userId }) {
     .where("id", "=", userId)
     .executeTakeFirst();
   return user?.email ?? null;
+}
+
+/** How the audit trail names the cases that have this id, or have had this reference. */
+export async function subjectsOfCases(db, typed) {
+  const rows = await rowsAnsweringTo(db, [typed]).execute();
+  const reference = typed.replace(/^(\d{3})\D?(\d{3})$/, "$1 $2");
+  if (/^\d{3} \d{3}$/.test(reference)) {
+    const { items } = await listCases(db, { q: reference, limit: 200 });
+    const hasIt = (record) =>
+      [record.reference, ...record.otherReferences].includes(reference);
+    rows.push(...items.filter((row) => hasIt(fromRow(row))));
+  }
+  return rows.map(fromRow).flatMap(auditSubjectsOf);
 }

@@ -1,6 +1,36 @@
+import { subjectsOfCases } from "../assistance/queries.js";
 import { pageQuery, paginate } from "../web/paging.js";
+import { periodQuery, readPeriod } from "../web/period.js";
 import { pageOf } from "../web/replies.js";
-import { auditEntry, toAuditEntry } from "./trail.js";
+import { auditEntry, firstIdAt, toAuditEntry } from "./trail.js";
+
+const words = (description) => ({
+  type: "string",
+  maxLength: 300,
+  description,
+});
+
+async function findEntries(db, query, timeZone) {
+  const { start, end } = readPeriod(query, timeZone);
+  let entries = db.selectFrom("auditTrail").selectAll();
+  if (query.subject) entries = entries.where("subject", "=", query.subject);
+  if (query.actor)
+    entries = entries.where("actor", "=", query.actor.trim().toLowerCase());
+  // Ids follow the time, and are indexed.
+  if (query.from) entries = entries.where("id", ">=", firstIdAt(start));
+  if (query.to) entries = entries.where("id", "<", firstIdAt(end));
+  if (query.case)
+    entries = entries.where("subject", "in", [
+      "",
+      ...(await subjectsOfCases(db, query.case.trim())),
+    ]);
+  return paginate(entries, {
+    by: ["id"],
+    direction: "desc",
+    cursor: query.cursor,
+    limit: query.limit,
+  });
+}
 
 export default async function auditRoutes(app) {
   app.get(
@@ -14,21 +44,21 @@ export default async function auditRoutes(app) {
           type: "object",
           properties: {
             ...pageQuery,
-            subject: { type: "string", maxLength: 300 },
+            ...periodQuery,
+            subject: words("Such as claim:<id>"),
+            case: words("A case's id or reference"),
+            actor: words("An operator's email address"),
           },
         },
         response: { 200: pageOf(auditEntry) },
       },
     },
-    async ({ query: { subject, cursor, limit } }) => {
-      let entries = app.db.selectFrom("auditTrail").selectAll();
-      if (subject) entries = entries.where("subject", "=", subject);
-      const { items, next } = await paginate(entries, {
-        by: ["id"],
-        direction: "desc",
-        cursor,
-        limit,
-      });
+    async ({ query }) => {
+      const { items, next } = await findEntries(
+        app.db,
+        query,
+        app.insurer.timeZone,
+      );
       return { items: items.map(toAuditEntry), next };
     },
   );

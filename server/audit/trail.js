@@ -15,9 +15,14 @@ let lastTick = 0;
 
 /** Ids sort by time, and within one millisecond by the order in which this server wrote them. */
 function nextId(now) {
-  lastTick = Math.max(lastTick + 1, now * 1000);
+  const wasClockSetBack = lastTick > (now + 1000) * 1000;
+  lastTick = wasClockSetBack ? now * 1000 : Math.max(lastTick + 1, now * 1000);
   return `${String(lastTick).padStart(16, "0")}${randomBytes(4).toString("hex")}`;
 }
+
+/** What sorts before the id of every entry written from `time` on. */
+export const firstIdAt = (time) =>
+  String(Date.parse(time) * 1000).padStart(16, "0");
 
 /** Notes who did what to `subject` ("claim:<id>"). Pass the transaction that makes the change. */
 export async function recordAudit(db, { actor, action, subject, detail }) {

@@ -2,6 +2,7 @@ import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 import { Kysely } from "kysely";
 import { migrate } from "./migrate.js";
+import { isOutOfRoom } from "./portable.js";
 import { postgres } from "./postgres.js";
 import { sqlite } from "./sqlite.js";
 
@@ -12,6 +13,17 @@ export const sqliteFile = (config) =>
 /** The setting that names the database, for a message about it. */
 export const databaseSetting = (config) =>
   config.databaseUrl ? "DATABASE_URL" : "DATA_DIR";
+
+/** A failure to start on the database, in words that name the setting and say what to do. */
+export function explainFailure(config, error) {
+  const disk = config.databaseUrl
+    ? "PostgreSQL's disk"
+    : `the disk that holds ${config.dataDir}`;
+  const cause = isOutOfRoom(error)
+    ? `${disk} is full, or refuses writes (${error.code}). Free some space and start again; nothing stored is lost.`
+    : `cannot open the database (${error.message || error.code})`;
+  return new Error(`${databaseSetting(config)}: ${cause}`, { cause: error });
+}
 
 /**
  * Opens and migrates the database that the settings name.
@@ -30,10 +42,7 @@ export async function openDatabase(config) {
     return { db, listen };
   } catch (error) {
     await db?.destroy();
-    throw new Error(
-      `${databaseSetting(config)}: cannot open the database (${error.message || error.code})`,
-      { cause: error },
-    );
+    throw explainFailure(config, error);
   }
 }
 

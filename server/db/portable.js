@@ -38,3 +38,10 @@ const UNAVAILABLE_MESSAGE =
 /** Whether an error means "the database is down, busy or full", which passes, and not a fault of ours. */
 export const isUnavailable = (error) =>
   UNAVAILABLE_CODE.test(error.code) || UNAVAILABLE_MESSAGE.test(error.message);
+
+// SQLite reports a full disk as an I/O error when it cannot make or grow its side files.
+const NO_ROOM_CODE =
+  /^(SQLITE_(FULL|IOERR_(WRITE|TRUNCATE|SHMOPEN|SHMSIZE|FSYNC))|ENOSPC|EDQUOT|EFBIG|53100)$/;
+
+/** Whether an error means that the disk takes no more. */
+export const isOutOfRoom = (error) => NO_ROOM_CODE.test(error.code);

@@ -37,11 +37,6 @@ function snapshot(from, to, { alone = false } = {}) {
 const dumpPostgres = (config, scratch, progress) =>
   withDatabase(config, (db) =>
     withDatabase(scratch, async (copy) => {
-      // A wrong address would otherwise give a backup of nothing, night after night.
-      if ((await countRows(db, "facts")) === 0)
-        throw new Error(
-          "DATABASE_URL: no Marine Assistance database has been served from here.",
-        );
       const tables = await listTables(copy);
       await db
         .transaction()

@@ -3,7 +3,9 @@ import { execFileSync, spawnSync } from "node:child_process";
 import { once } from "node:events";
 import { request } from "node:http";
 import { test } from "node:test";
+import { fileURLToPath } from "node:url";
 import { aRequest } from "../assistance/testing.js";
+import { freshEnvironment } from "../testing/environment.js";
 import { eventually } from "../testing/eventually.js";
 import { httpCaller } from "../testing/http.js";
 import { spawnServer } from "../testing/processes.js";
@@ -78,5 +80,32 @@ test(
     await healthIs(200);
     assert.equal(await ask("during"), 201);
     assert.deepEqual(await storedIds(), ["before", "during"]);
+  },
+);
+
+test(
+  "on a full disk the server says why it cannot start",
+  { skip },
+  async (t) => {
+    const { env, remove } = await freshEnvironment();
+    t.after(remove);
+    const cli = fileURLToPath(new URL("../cli.js", import.meta.url));
+    // With no room at all it fails as it opens the database, and with a little as it migrates.
+    for (const bytes of [0, 65_536]) {
+      const { status, stderr } = spawnSync(
+        "prlimit",
+        [`--fsize=${bytes}`, process.execPath, cli, "serve"],
+        {
+          env: { ...process.env, ...env },
+          encoding: "utf8",
+          timeout: 60_000,
+        },
+      );
+      assert.equal(status, 1);
+      assert.match(
+        stderr,
+        /^DATA_DIR: the disk that holds .* is full.*Free some space/,
+      );
+    }
   },
 );

@@ -11,7 +11,7 @@ import { eventually } from "./eventually.js";
 const DEBIAN = "/usr/lib/postgresql";
 
 /** The folder of PostgreSQL's server programs, or undefined where it is not installed. */
-function findPostgres() {
+export function findPostgres() {
   const versions = existsSync(DEBIAN)
     ? readdirSync(DEBIAN).sort((a, b) => b - a)
     : [];
