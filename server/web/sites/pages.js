@@ -3,7 +3,7 @@ import { brandOf } from "#core/insurer/brand.js";
 import { profileForBoaters } from "#core/insurer/profile.js";
 import { shownNumber } from "#core/phone/numbers.js";
 
-const escapeHtml = (text) =>
+export const escapeHtml = (text) =>
   text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
 const dataScript = (id, value) =>
