@@ -27,7 +27,6 @@ const SOURCES = {
   console: [
     "core",
     "console/src",
-    "console/public",
     "console/index.html",
     "console/vite.config.js",
     "package-lock.json",
