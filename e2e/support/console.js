@@ -16,8 +16,8 @@ export async function openConsole(
     "console.session": { token: operator.token, email: operator.user.email },
     "console.preferences": { language, dark },
   };
-  // A file of the console's own gives the storage's origin without starting the console.
-  await page.goto(`${server.url}/console/icon.svg`);
+  // Any answer of the server's gives the storage's origin without starting the console.
+  await page.goto(`${server.url}/health`);
   await page.evaluate((entries) => {
     for (const [key, state] of entries)
       localStorage.setItem(key, JSON.stringify({ state, version: 1 }));

@@ -78,6 +78,11 @@ export async function aBusySaturday(server) {
       situation,
       note,
       ...(n === 34 && { reason: "medical", note: "Chest pain" }),
+      ...(n === 38 && {
+        reason: "breakdown",
+        situation: "drifting",
+        note: "Engine dead, and the wind is onshore",
+      }),
       boat: { name, type: "sail", lengthM: 9.5, colour: "white" },
       personsOnBoard: 2 + (n % 4),
       callbackNumber: `+336399800${10 + n}`,

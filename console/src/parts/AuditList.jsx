@@ -23,7 +23,7 @@ export function AuditList({ entries, describe }) {
           <Time value={entry.at} />
           <div>
             <strong>{actionName(entry)}</strong>{" "}
-            <span className="muted">{actorName(entry)}</span>
+            <span className="muted">· {actorName(entry)}</span>
             <div className="typed">{describe?.(entry)}</div>
           </div>
         </li>

@@ -10,7 +10,7 @@ export const checkedBy = (check) =>
       version: 1,
       vendor: "marine-assistance",
       validate(value) {
-        const issues = check(value).map(({ field, message }) => ({
+        const issues = check(value).map(({ field, message = "invalid" }) => ({
           path: field.split("."),
           message,
         }));

@@ -11,7 +11,7 @@ export const insurer = JSON.parse(
 /** The insurer's name and colours, and the icon that the server draws from its logo. */
 export const brand = { ...brandOf(insurer), icon: "/app/icon.png" };
 
-/** Gives the page the insurer's icon, and the colours that theme.css builds on. */
+/** Gives the page the insurer's colours, which theme.css builds on. */
 export function applyBrand() {
   for (const name of ["header", "soft", "text"]) {
     document.documentElement.style.setProperty(
@@ -19,7 +19,6 @@ export function applyBrand() {
       `light-dark(${brand.light[name]}, ${brand.dark[name]})`,
     );
   }
-  document.querySelector("link[rel=icon]").href = brand.icon;
 }
 
 /** Today in the insurer's time zone, such as "2027-08-07". */

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { CasesMap } from "./map/CasesMap.jsx";
-import { KEYS, MODIFIER } from "./shortcuts.js";
+import { KEYS } from "./shortcuts.js";
 
 const TONES = ["danger", "unseen", "in-hand"];
 
@@ -20,12 +20,9 @@ export function Overview() {
       </ul>
       <p className="overview-keys muted">
         <span>{t("keys.list")}</span>
-        <span>
-          <kbd>{MODIFIER}</kbd> +
-        </span>
         {Object.entries(KEYS).map(([action, key]) => (
           <span key={action}>
-            <kbd>{key.toUpperCase()}</kbd> {t(`keys.${action}`)}
+            <kbd>{key}</kbd> {t(`keys.${action}`)}
           </span>
         ))}
       </p>

@@ -39,11 +39,11 @@ export function QueuePage({ id }) {
           <SearchField
             label={t("search")}
             onSearch={setSearch}
-            accessKey={KEYS.search}
+            aria-keyshortcuts={KEYS.search}
           />
           <Button
             icon={mdiPhonePlus}
-            accessKey={KEYS.call}
+            aria-keyshortcuts={KEYS.call}
             onClick={() => setDialog("call")}
           >
             {t("facts.newAction")}

@@ -12,7 +12,7 @@ import { useNow } from "./Age.jsx";
 import { ringsFor } from "./cases.js";
 import { useKeptOpenCases, useOpenCases } from "./openCases.js";
 import { casePath } from "./paths.js";
-import { KEYS } from "./shortcuts.js";
+import { followShortcut, KEYS } from "./shortcuts.js";
 
 /** On every page: rings while any case has something unseen, and leads to the most pressing of them. */
 export function UnseenAlarm() {
@@ -30,6 +30,10 @@ export function UnseenAlarm() {
   const blind = useConnection((state) => state === "live") && isError;
   const label = blind ? t("unreadable") : count > 0 && t("unseen", { count });
 
+  useEffect(() => {
+    addEventListener("keydown", followShortcut);
+    return () => removeEventListener("keydown", followShortcut);
+  }, []);
   useAlarm("unseen", count > 0);
   useAlarm("cutOff", blind);
   useEffect(() => {
@@ -47,7 +51,7 @@ export function UnseenAlarm() {
         <Link
           href={count > 0 ? casePath({ id: firstId }) : "/queue"}
           className="button emergency"
-          accessKey={KEYS.next}
+          aria-keyshortcuts={KEYS.next}
           data-testid="unseen-alarm"
         >
           <Icon path={mdiBellRing} />

@@ -36,7 +36,7 @@ export function CaseActions({ detail, onDone }) {
   const opener = (name, variant) => (
     <Button
       variant={variant}
-      accessKey={KEYS[name]}
+      aria-keyshortcuts={KEYS[name]}
       onClick={() => setDialog(name)}
     >
       {t(`${name}.action`)}
@@ -69,7 +69,7 @@ export function CaseActions({ detail, onDone }) {
             <Button
               variant="primary"
               icon={mdiCheck}
-              accessKey={KEYS.acknowledge}
+              aria-keyshortcuts={KEYS.acknowledge}
               busy={acknowledge.isPending}
               onClick={() =>
                 acknowledge.mutate({ status: "acknowledged", revision })

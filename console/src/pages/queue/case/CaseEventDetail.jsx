@@ -22,8 +22,9 @@ function Changes({ changes }) {
   }
   return Object.entries(changes).map(([field, { from, to }]) => (
     <p key={field}>
-      <span className="muted">{t(`fields.${field}`)}</span> {shown(field, from)}{" "}
-      → {shown(field, to)}
+      <span className="muted">{t(`fields.${field}`)}</span>{" "}
+      {from != null && from !== "" && `${shown(field, from)} → `}
+      {shown(field, to)}
     </p>
   ));
 }

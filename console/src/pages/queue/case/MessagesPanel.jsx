@@ -131,7 +131,7 @@ export function MessagesPanel({ detail }) {
             ref={input}
             label={t(`messages.write.${detail.language ?? "unknown"}`)}
             lang={language}
-            accessKey={KEYS.message}
+            aria-keyshortcuts={KEYS.message}
             error={
               isTooLong && t("messages.tooLong", { most: MAX_MESSAGE_LENGTH })
             }

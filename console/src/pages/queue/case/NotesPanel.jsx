@@ -46,7 +46,7 @@ export function NotesPanel({ detail }) {
         <Field
           {...composer.field}
           label={t("notes.write")}
-          accessKey={KEYS.note}
+          aria-keyshortcuts={KEYS.note}
           maxLength={MAX_OPERATOR_TEXT}
         />
         <Button type="submit" icon={mdiLock} busy={composer.isPending}>
