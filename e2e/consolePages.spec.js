@@ -105,6 +105,8 @@ test("the directory and the desk's dialogs are accessible, in French, dark and 3
   }
   await expectSoundDialog(button(page, "Transmis aux secours…"));
   await expectSoundDialog(button(page, "Clôturer…"));
+  await expectSoundDialog(button(page, "Envoyer l’aide…"));
+  await expectSoundDialog(button(page, "Corriger…"));
 
   await page.getByRole("link", { name: "Centres de sauvetage" }).click();
   await page.getByRole("searchbox").fill("corsen");

@@ -105,7 +105,7 @@ test("a customer's case shows the cover, and its job sheet holds no private note
 }) => {
   await context.grantPermissions(["clipboard-read", "clipboard-write"]);
   const as = await insuredSkipper(standIn);
-  const boat = await aBoat(standIn, { note: "=engine dead" }, { as });
+  const boat = await aBoat(standIn, { boat: { name: "Morgane" } }, { as });
   const operator = await openConsole(page, standIn, {
     path: `/queue/${boat.id}`,
   });

@@ -87,7 +87,8 @@ async function load({ signal }) {
   for (const row of listed) {
     const known = rows.get(row.id);
     // The same object spares its row a redraw.
-    fresh.set(row.id, known?.version === row.version ? known : row);
+    const isSame = known?.version === row.version && known.order === row.order;
+    fresh.set(row.id, isSame ? known : row);
   }
   for (const id of changed) {
     const heard = rows.get(id);
