@@ -9,33 +9,15 @@ import {
   SMALL_PHONE,
   test,
 } from "./support/fixtures.js";
-import { east, holdEnd, setSail, storedEvents } from "./support/mob.js";
-
-// Runs in the page: notes what is played and said, holds the screen lock, and can skip time as sleep does.
-function watchDevice() {
-  const device = (window.device = {
-    played: [],
-    said: [],
-    locks: 0,
-    skippedMs: 0,
-  });
-  const { play } = HTMLMediaElement.prototype;
-  HTMLMediaElement.prototype.play = function () {
-    device.player = this;
-    return play.call(this).then(() => device.played.push(this.duration));
-  };
-  speechSynthesis.speak = ({ text }) => device.said.push(text);
-  navigator.wakeLock.request = async () => {
-    device.locks += 1;
-    return { release: () => (device.locks -= 1) };
-  };
-  const now = performance.now.bind(performance);
-  performance.now = () => now() + device.skippedMs;
-}
-
-const device = (page, name) => page.evaluate((key) => window.device[key], name);
-const skip = (page, ms) =>
-  page.evaluate((more) => (window.device.skippedMs += more), ms);
+import {
+  device,
+  east,
+  holdEnd,
+  setSail,
+  skip,
+  storedEvents,
+  watchDevice,
+} from "./support/mob.js";
 
 test.beforeEach(({ page }) => page.addInitScript(watchDevice));
 
@@ -49,11 +31,12 @@ test("one press marks, sounds and guides; only a long press ends it, everywhere"
 
   await expect(page.getByTestId("mob-lon")).toHaveText("014° 07.404' E");
   await expect(page.getByTestId("mob-bearing")).toHaveText("180°");
+  await page.getByTestId("mob-skip").click();
   await expect(page.getByTestId("mob-turn")).toHaveText("Turn right 40°");
   await expect.poll(() => device(page, "played")).toContain(4.5);
   await skip(page, 5000);
   await expect
-    .poll(() => device(page, "said"))
+    .poll(async () => (await device(page, "said")).join(" "))
     .toContain("Bearing one eight zero. 100 metres. Turn right 40.");
   await expectAccessible(page);
 
@@ -91,7 +74,7 @@ test("with no fix, from onboarding, the time is kept and the first fix is marked
   expect(await storedEvents(page)).toMatchObject([{ lat: null }]);
 
   await phone.gps(east(0));
-  await expect(page.getByTestId("mob-doubt")).toContainText("Late mark");
+  await expect(page.getByTestId("mob-doubt")).toContainText("late");
   await phone.gps(east(50));
   await expect(page.getByTestId("mob-metres")).toHaveText("50 m");
 
@@ -114,10 +97,7 @@ test("a sighting gives an estimate, and the track survives a restart into the GP
 
   await skip(page, 300_000);
   await phone.holdGps(east(0));
-  await page.getByTestId("mob-steer-estimate").click();
-  await expect(page.getByTestId("mob-target")).toHaveText(
-    "Bearing to the estimate",
-  );
+  await expect(page.getByTestId("mob-target")).toHaveText("To the estimate");
   await expect(page.getByTestId("mob-metres")).toHaveText(
     /^(29|30|31|32)\d m$/,
   );
@@ -178,6 +158,7 @@ test("Back, signing out and Weather leave the event running, and the arrow takes
   expect(await device(page, "locks")).toBe(1);
 
   await page.getByTestId("mob-banner").click();
+  await page.getByTestId("mob-skip").click();
   await expect(page.getByTestId("mob-arrow")).toHaveAttribute(
     "style",
     /rotate\(-1deg\)/,
@@ -214,6 +195,29 @@ test("a drill dials nothing, and the MOB button over its dialog starts a real ev
   await expect(
     page.getByRole("heading", { name: "Man overboard", exact: true }),
   ).toBeVisible();
+});
+
+test("the finger that held End presses nothing on the summary", async ({
+  page,
+  phone,
+}) => {
+  await setSail(phone);
+  await page.getByTestId("mob-button").click();
+  const { x, y, width, height } = await page
+    .getByTestId("mob-end")
+    .boundingBox();
+  await holdEnd(page);
+  const under = await page.evaluate(
+    (points) =>
+      points.map((point) =>
+        document.elementFromPoint(...point).closest("button, [role=button]"),
+      ),
+    [
+      [x + 2, y + height / 2],
+      [x + width / 2, y + height / 2],
+    ],
+  );
+  expect(under).toEqual([null, null]);
 });
 
 test("in French at 200% on a small phone, no figure or button is cut", async ({

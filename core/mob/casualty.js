@@ -1,6 +1,7 @@
 import { trustOfMark } from "../position/trust.js";
 import { estimateDrift } from "./drift.js";
-import { followedMark, sightingsOf } from "./event.js";
+import { followedMark } from "./event.js";
+import { lastKnown } from "./sightings.js";
 
 /**
  * @typedef {object} Casualty  What rescuers are told of an event.
@@ -13,16 +14,24 @@ import { followedMark, sightingsOf } from "./event.js";
  * @property {boolean} ended  The event is over, and the person may be back on board.
  */
 
+/** An ended event gives no estimate: nothing has followed the drift since. */
 export function casualtyOf(event) {
   const mark = followedMark(event);
-  const last = sightingsOf(event, mark.id).at(-1) ?? mark;
-  const drift = estimateDrift(event, mark.id);
+  const last = lastKnown(event);
+  const ended = event.status === "ended";
+  const drift = ended ? null : estimateDrift(event);
   const { lat, lon, at } = last;
   return {
     at: mark.at,
-    count: 1,
+    count: 1 + event.marks.filter(({ anotherPerson }) => anotherPerson).length,
     last: { lat, lon, at, seen: last !== mark, trust: trustOfMark(last) },
-    estimate: drift && { ...drift, driftMs: drift.speedMs },
-    ended: event.status === "ended",
+    estimate: drift && {
+      lat: drift.lat,
+      lon: drift.lon,
+      radiusM: drift.radiusM,
+      setDeg: drift.setDeg,
+      driftMs: drift.speedMs,
+    },
+    ended,
   };
 }

@@ -1,17 +1,55 @@
-// The rules of one man-overboard event. `now` is `{ wall, steady }`: the phone's
-// clock, which may be set either way, and the steady clock of this run.
-import { isStale } from "../position/pipeline.js";
+// One man-overboard event, and its marks.
+import { isStale, OBSOLETE_AFTER_MS } from "../position/pipeline.js";
 import { createMark, improves, isPlaced, place } from "./marks.js";
 
-export const EVENT_VERSION = 1;
-const DOUBLE_TAP_MS = 2000;
-// Past this age a mark is too far astern to leave a novice steering to it.
-const USELESS_FIX_MS = 120_000;
-// So is a younger one when a fix follows the press at once, as on unlocking a pocketed phone.
-const POCKETED_FIX_MS = 30_000;
-const PROMPT_FIX_MS = 10_000;
+/**
+ * @typedef {object} Now  The phone's clocks at one moment, in milliseconds.
+ * @property {number} wall       The time of day, which may be set either way.
+ * @property {number} steady     Counts sleep, but takes a wall clock set forward for sleep too.
+ * @property {?number} awake     A clock that nobody can set. It is null while the phone is free to sleep, which stops it.
+ *
+ * @typedef {object} Event  Every `elapsedMs` and `sinceMs` in it is counted from the first press.
+ * @property {string} id
+ * @property {boolean} drill
+ * @property {boolean} simulated  It began on the demo's simulated positions, and takes no others.
+ * @property {"active"|"ended"} status
+ * @property {?number} lat        With `lon`, the position of the first mark.
+ * @property {?number} lon
+ * @property {string} startedAt
+ * @property {?string} endedAt
+ * @property {number} elapsedMs
+ * @property {Now} clock          When `elapsedMs` was last counted.
+ * @property {number} lastPressMs
+ * @property {object[]} marks     One for each press, and one for a much better fix: see marks.js.
+ * @property {object[]} sightings Of the person beside the boat. Each is a mark with the `markId` being followed.
+ * @property {object[]} buoys     The same, of the lifebuoy.
+ * @property {{ markId: string, kind: "best"|"mark"|"sighting"|"estimate" }} target  Where to steer.
+ * @property {?string} offeredId  A further mark that the helm has not yet taken or declined.
+ * @property {{ name: string, sinceMs: number }} step  See steps.js.
+ * @property {boolean} rescueTold
+ * @property {?string} boatType   From the boat card.
+ * @property {?{ fromDeg: number, speedMs: number }} wind  From the cached forecast.
+ * @property {?object} lying      The stopped boat's drift: see lying.js.
+ * @property {?object} search     See search.js.
+ * @property {object[]} legs      The latest legs searched: see square.js.
+ */
 
-/** The event's own `lat` and `lon` are always those of its first mark. */
+export const EVENT_VERSION = 1;
+export const DOUBLE_TAP_MS = 2000;
+
+/** What an event starts with, and what one stored by an earlier release lacks. */
+export const EVENT_DEFAULTS = {
+  simulated: false,
+  buoys: [],
+  step: { name: "return", sinceMs: 0 },
+  rescueTold: false,
+  boatType: null,
+  wind: null,
+  lying: null,
+  search: null,
+  legs: [],
+};
+
 const withMarks = (event, marks) => ({
   ...event,
   marks,
@@ -29,9 +67,11 @@ const withTime = (event, now, passedMs) => ({
 export function startEvent({ id, now, fix, drill }) {
   const mark = createMark({ id, now, fix, elapsedMs: 0 });
   const event = {
+    ...EVENT_DEFAULTS,
     version: EVENT_VERSION,
     id,
     drill,
+    simulated: fix?.simulated === true,
     status: "active",
     startedAt: mark.at,
     endedAt: null,
@@ -39,19 +79,27 @@ export function startEvent({ id, now, fix, drill }) {
     clock: now,
     lastPressMs: 0,
     sightings: [],
-    target: { markId: id, kind: "mark" },
+    target: { markId: id, kind: "best" },
     offeredId: null,
+    step: { name: "throw", sinceMs: 0 },
   };
   return withMarks(event, [mark]);
 }
 
 /** Counts the time that passed within this run. */
-export const advance = (event, now) =>
-  withTime(event, now, now.steady - event.clock.steady);
+export function advance(event, now) {
+  const clock =
+    now.awake != null && event.clock.awake != null ? "awake" : "steady";
+  return withTime(event, now, now[clock] - event.clock[clock]);
+}
 
 /** Counts the time that passed while the event was not running: only the phone's clock knows it. */
 export const wake = (event, now) =>
   withTime(event, now, now.wall - event.clock.wall);
+
+/** The fix, or null when only one of it and the event is simulated. */
+export const ownFix = (event, fix) =>
+  fix && (fix.simulated === true) === event.simulated ? fix : null;
 
 /** Adds the marks that the event lacks, and offers to steer to the last. */
 export function addMarks(event, marks) {
@@ -67,73 +115,112 @@ export function addMarks(event, marks) {
 export function pressAgain(event, { id, now, fix }) {
   const { elapsedMs, lastPressMs } = event;
   const pressed = { ...event, lastPressMs: elapsedMs };
-  return elapsedMs - lastPressMs < DOUBLE_TAP_MS
-    ? pressed
-    : addMarks(pressed, [createMark({ id, now, fix, elapsedMs })]);
+  if (elapsedMs - lastPressMs < DOUBLE_TAP_MS) return pressed;
+  return addMarks(pressed, [
+    createMark({ id, now, fix: ownFix(event, fix), elapsedMs }),
+  ]);
 }
 
-function offerBetterMark(event, mark, fix, gapMs) {
+/** The better mark takes the doubtful one's place as the target, and as the mark on offer. */
+function addBetterMark(event, mark, fix, gapMs) {
   const { at, elapsedMs } = mark;
   const id = `${mark.id}+`;
+  if (findMark(event, id)) return event;
   const better = place({ id, at, elapsedMs, betterFor: mark.id }, fix, gapMs);
-  const offered = addMarks(event, [better]);
-  const tooOldMs = gapMs <= PROMPT_FIX_MS ? POCKETED_FIX_MS : USELESS_FIX_MS;
-  const follow =
-    offered !== event &&
-    mark.fixAgeMs > tooOldMs &&
-    event.target.markId === mark.id;
-  return follow ? steerTo(offered, { markId: id, kind: "mark" }) : offered;
+  const replaced = (markId) => (markId === mark.id ? id : markId);
+  return {
+    ...withMarks(event, [...event.marks, better]),
+    target: { ...event.target, markId: replaced(event.target.markId) },
+    offeredId: replaced(event.offeredId),
+  };
 }
 
 /**
- * A live fix places the marks that had none. A placed mark never moves: when the
- * fix is a much better guess than a doubtful one, it becomes a mark of its own.
+ * A live fix places the marks that had none, if they are less than an hour old. A placed mark
+ * never moves: when the fix is a much better guess than a doubtful one, it becomes a mark of its own.
  */
 export function takeFix(event, fix) {
-  if (isStale(fix, event.clock.steady)) return event;
+  if (!ownFix(event, fix) || isStale(fix, event.clock.steady)) return event;
   const gapMs = (mark) => Math.max(1, event.elapsedMs - mark.elapsedMs);
-  const placed = event.marks.every(isPlaced)
-    ? event
-    : withMarks(
+  const isRecent = (mark) => gapMs(mark) <= OBSOLETE_AFTER_MS;
+  const isWaiting = (mark) => !isPlaced(mark) && isRecent(mark);
+  const placed = event.marks.some(isWaiting)
+    ? withMarks(
         event,
         event.marks.map((mark) =>
-          isPlaced(mark) ? mark : place(mark, fix, gapMs(mark)),
+          isWaiting(mark) ? place(mark, fix, gapMs(mark)) : mark,
         ),
-      );
+      )
+    : event;
   return placed.marks
-    .filter((mark) => !mark.betterFor && improves(fix, mark, gapMs(mark)))
+    .filter((mark) => !mark.betterFor && isRecent(mark))
+    .filter((mark) => improves(fix, mark, gapMs(mark)))
     .reduce(
-      (next, mark) => offerBetterMark(next, mark, fix, gapMs(mark)),
+      (next, mark) => addBetterMark(next, mark, fix, gapMs(mark)),
       placed,
     );
 }
 
-/** Records that the casualty being followed is beside the boat. It needs a live fix. */
-export function addSighting(event, { id, now, fix }) {
-  if (!fix || isStale(fix, now.steady)) return event;
-  const { elapsedMs, sightings, target } = event;
-  const last = sightings.at(-1);
-  if (last && elapsedMs - last.elapsedMs < DOUBLE_TAP_MS) return event;
-  const sighting = {
-    ...createMark({ id, now, fix, elapsedMs }),
-    markId: target.markId,
-  };
-  return { ...event, sightings: [...sightings, sighting] };
-}
-
-export const removeSighting = (event, id) => ({
-  ...event,
-  sightings: event.sightings.filter((sighting) => sighting.id !== id),
-});
-
-/** Chooses where to steer: `{ markId, kind }`, the kind being "mark", "sighting" or "estimate". */
+/** Chooses where to steer. A search under way starts again from there. */
 export function steerTo(event, target) {
   if (!findMark(event, target.markId)) return event;
   const answered = target.markId === event.offeredId;
-  return { ...event, target, offeredId: answered ? null : event.offeredId };
+  return leaveSquare({
+    ...event,
+    target,
+    offeredId: answered ? null : event.offeredId,
+  });
 }
 
+/** Sends a search under way back to the best-known position, for a new square. */
+export const leaveSquare = (event) =>
+  event.search
+    ? { ...event, search: { ...event.search, square: null, blindMs: 0 } }
+    : event;
+
 export const declineOffer = (event) => ({ ...event, offeredId: null });
+
+/** The id of the press that a mark stands for. A better mark shares it with the mark that it replaced. */
+export const pressOf = (mark) => mark.betterFor ?? mark.id;
+
+/** One mark for each press, in their order: the better one where there is one. */
+export const currentMarks = ({ marks }) =>
+  marks
+    .filter((mark) => !mark.betterFor)
+    .map(
+      (mark) => marks.find(({ betterFor }) => betterFor === mark.id) ?? mark,
+    );
+
+/** Removes the marks of a stray press, and gives its sightings to the first. The first press is never removed. */
+export function removeMark(event, id) {
+  const [first] = currentMarks(event);
+  const stray = findMark(event, id);
+  if (!stray || pressOf(stray) === pressOf(first)) return event;
+  const marks = event.marks.filter((mark) => pressOf(mark) !== pressOf(stray));
+  const isKept = (markId) => marks.some((mark) => mark.id === markId);
+  const rehome = (point) =>
+    isKept(point.markId) ? point : { ...point, markId: first.id };
+  const next = {
+    ...withMarks(event, marks),
+    sightings: event.sightings.map(rehome),
+    buoys: event.buoys.map(rehome),
+    target: rehome(event.target),
+    offeredId: isKept(event.offeredId) ? event.offeredId : null,
+  };
+  return next.target === event.target ? next : leaveSquare(next);
+}
+
+/** Says whether a further mark is somebody else, which rescuers are then told. */
+export function setAnotherPerson(event, id, anotherPerson) {
+  const mark = findMark(event, id);
+  if (!mark) return event;
+  return withMarks(
+    event,
+    event.marks.map((each) =>
+      each.id === pressOf(mark) ? { ...each, anotherPerson } : each,
+    ),
+  );
+}
 
 /** Ends the event at the time that it last counted. */
 export const endEvent = (event) => ({
@@ -158,9 +245,8 @@ export const findMark = (event, id) =>
 /** The mark of the casualty being followed. */
 export const followedMark = (event) => findMark(event, event.target.markId);
 
-/** Marks are numbered from 1, in the order in which they were made. */
+/** Presses are numbered from 1, in their order. */
 export const markNumber = (event, id) =>
-  event.marks.findIndex((mark) => mark.id === id) + 1;
-
-export const sightingsOf = (event, markId) =>
-  event.sightings.filter((sighting) => sighting.markId === markId);
+  currentMarks(event)
+    .map(pressOf)
+    .indexOf(pressOf(findMark(event, id))) + 1;

@@ -1,16 +1,19 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { bestFix } from "../position/error.js";
+import { trustOfMark } from "../position/trust.js";
+import { casualtyOf } from "./casualty.js";
 import {
-  addSighting,
   advance,
   followedMark,
-  pressAgain,
+  markNumber,
+  removeMark,
+  setAnotherPerson,
   steerTo,
   takeFix,
   wake,
 } from "./event.js";
-import { markDoubt } from "./marks.js";
+import { addSighting } from "./sightings.js";
 import {
   SPLASH,
   START,
@@ -18,17 +21,15 @@ import {
   east,
   eventAt,
   fixAt,
+  pressedAt,
   seenAt,
   tapAt,
 } from "./testing.js";
 
 const fixArrives = (event, seconds, values) =>
   takeFix(advance(event, at(seconds)), fixAt(seconds, values));
-const pressedAt = (event, seconds, values) =>
-  pressAgain(
-    advance(event, at(seconds)),
-    tapAt(seconds, fixAt(seconds, values)),
-  );
+const doubtOf = (mark) =>
+  ["old", "late", "rough"].find((doubt) => trustOfMark(mark)[doubt]) ?? null;
 
 test("an event keeps its position as numbers, with the fix's age and accuracy", () => {
   const event = eventAt(
@@ -49,7 +50,7 @@ test("an event keeps its position as numbers, with the fix's age and accuracy", 
   );
   assert.equal(event.marks[0].fixAgeMs, 2000);
   assert.equal(event.marks[0].accuracyM, 8);
-  assert.equal(markDoubt(event.marks[0]), null);
+  assert.equal(doubtOf(event.marks[0]), null);
 });
 
 test("a good fix beats a coarse one that came after it, until it is too old", () => {
@@ -60,9 +61,9 @@ test("a good fix beats a coarse one that came after it, until it is too old", ()
 });
 
 test("a fix is old after 10 s, and no fix at all after 10 min", () => {
-  assert.equal(markDoubt(eventAt(fixAt(-10)).marks[0]), null);
-  assert.equal(markDoubt(eventAt(fixAt(-11)).marks[0]), "old");
-  assert.equal(markDoubt(eventAt(fixAt(-601)).marks[0]), "waiting");
+  assert.equal(doubtOf(eventAt(fixAt(-10)).marks[0]), null);
+  assert.equal(doubtOf(eventAt(fixAt(-11)).marks[0]), "old");
+  assert.equal(eventAt(fixAt(-601)).lat, null);
 });
 
 test("with no fix the time is kept, and the first live fix is taken and labelled late", () => {
@@ -73,15 +74,15 @@ test("with no fix the time is kept, and the first live fix is taken and labelled
   event = fixArrives(fixArrives(event, 8), 9, east(50));
   assert.deepEqual({ lat: event.lat, lon: event.lon }, SPLASH);
   assert.equal(Date.parse(event.startedAt), START);
-  assert.equal(markDoubt(event.marks[0]), "late");
+  assert.equal(doubtOf(event.marks[0]), "late");
   assert.equal(event.marks[0].lateMs, 8000);
   assert.equal(event.marks.length, 1);
 });
 
-test("a much better fix is offered once beside a doubtful mark, which stays", () => {
+test("a much better fix is followed at once, beside the doubtful mark, which stays", () => {
   for (const doubtful of [
     fixAt(-25, { speedMs: 8 }),
-    fixAt(0, { accuracyM: 800 }),
+    fixAt(0, { accuracyM: 2000 }),
   ]) {
     const event = fixArrives(
       fixArrives(eventAt(doubtful), 2, east(200)),
@@ -92,8 +93,9 @@ test("a much better fix is offered once beside a doubtful mark, which stays", ()
       event.marks.map(({ lon }) => lon),
       [SPLASH.lon, east(200).lon],
     );
-    assert.equal(event.offeredId, event.marks[1].id);
-    assert.equal(followedMark(event), event.marks[0]);
+    assert.equal(event.offeredId, null);
+    assert.equal(followedMark(event), event.marks[1]);
+    assert.equal(markNumber(event, event.target.markId), 1);
   }
 });
 
@@ -107,9 +109,6 @@ test("guidance follows the fix that comes as a pocketed phone is unlocked", () =
   const event = fixArrives(eventAt(fixAt(-110)), 1, east(333));
   assert.equal(event.lon, SPLASH.lon);
   assert.equal(followedMark(event).lon, east(333).lon);
-  const slow = fixArrives(eventAt(fixAt(-110)), 20, east(390));
-  assert.equal(followedMark(slow), slow.marks[0]);
-  assert.equal(slow.offeredId, slow.marks[1].id);
 });
 
 test("so it does when the boat was stopped as the phone was pocketed", () => {
@@ -157,9 +156,57 @@ test("elapsed time ignores the phone's clock within a run, and never goes back a
   assert.equal(wake(event, { wall: 0, steady: 0 }).elapsedMs, 40_000);
 });
 
-test("a sighting needs a live fix, and a double tap makes one", () => {
+test("a clock set forward adds no time while the phone is awake, and sleep still counts", () => {
+  const awake = (seconds, steadyS) => ({
+    ...at(steadyS),
+    awake: seconds * 1000,
+  });
+  const event = advance(eventAt(), awake(10, 10));
+  assert.equal(advance(event, awake(11, 3611)).elapsedMs, 11_000);
+  assert.equal(advance(event, { ...at(70), awake: null }).elapsedMs, 70_000);
+});
+
+test("a sighting takes the best fix there is, with its doubt, and a double tap makes one", () => {
   const event = advance(eventAt(), at(60));
-  assert.equal(addSighting(event, tapAt(60, fixAt(40))), event);
-  assert.equal(addSighting(event, tapAt(60, null)), event);
+  const sightingFrom = (fix) => addSighting(event, tapAt(60, fix)).sightings[0];
+  assert.equal(sightingFrom(fixAt(45)).errorM, 50);
+  assert.equal(sightingFrom(fixAt(60, { accuracyM: 400 })), undefined);
+  assert.equal(sightingFrom(null), undefined);
   assert.equal(seenAt(seenAt(event, 60), 61).sightings.length, 1);
+});
+
+test("rescuers are told the age and the likely error of a mark made after 9 min without GPS", () => {
+  const { last } = casualtyOf(eventAt(fixAt(-540, { speedMs: 3.087 })));
+  assert.deepEqual([last.trust.old, last.trust.errorM], [true, 1672]);
+});
+
+test("a mark that has waited over an hour is never given a position", () => {
+  assert.equal(fixArrives(eventAt(null), 86_400).lat, null);
+});
+
+test("simulated and real fixes never place each other's marks", () => {
+  const simulated = { simulated: true };
+  assert.equal(fixArrives(eventAt(null), 5, simulated).lat, null);
+  assert.equal(pressedAt(eventAt(), 30, simulated).marks[1].lat, null);
+  assert.equal(seenAt(eventAt(), 30, simulated).sightings.length, 0);
+  const demo = eventAt(fixAt(0, simulated));
+  assert.ok(casualtyOf(demo).last.trust.simulated);
+  assert.equal(pressedAt(demo, 30).marks[1].lat, null);
+});
+
+test("a stray mark can be removed and leaves its sightings, but the first mark cannot", () => {
+  const twice = pressedAt(eventAt(), 30, east(90));
+  const following = steerTo(twice, { markId: "tap-30", kind: "best" });
+  const event = removeMark(seenAt(following, 90, east(20)), "tap-30");
+  assert.deepEqual(
+    [event.marks.length, event.target.markId, casualtyOf(event).last.lon],
+    [1, "tap-0", east(20).lon],
+  );
+  assert.equal(removeMark(twice, "tap-0"), twice);
+});
+
+test("a second press is a second casualty only once the user says so", () => {
+  const twice = pressedAt(eventAt(), 30, east(90));
+  assert.equal(casualtyOf(twice).count, 1);
+  assert.equal(casualtyOf(setAnotherPerson(twice, "tap-30", true)).count, 2);
 });

@@ -30,7 +30,7 @@ const describe = ({ accuracyM, fixAgeMs, lateMs }) =>
 
 /** An event as GPX 1.1: its marks and sightings as waypoints, and the boat's track. */
 export function toGpx(event, track) {
-  const prefix = event.drill ? "DRILL" : "MOB";
+  const prefix = event.drill ? "DRILL" : event.simulated ? "SIMULATED" : "MOB";
   const time = (point) => `<time>${timeAt(event, point.elapsedMs)}</time>`;
   const waypoints = (points, name, symbol) =>
     points.flatMap((point, index) =>
@@ -45,6 +45,7 @@ export function toGpx(event, track) {
     `  <metadata><name>${prefix}</name><time>${timeAt(event, 0)}</time></metadata>`,
     ...waypoints(event.marks, prefix, "Man Overboard"),
     ...waypoints(event.sightings, "SEEN", "Flag"),
+    ...waypoints(event.buoys, "LIFEBUOY", "Buoy, White"),
     `  <trk><name>${prefix} ${timeAt(event, 0)}</name>`,
     ...segments(track).flatMap((points) => [
       "    <trkseg>",

@@ -1,40 +1,32 @@
 import { validCourse } from "../format/units.js";
 import { bearingDeg, distanceM, wrap180 } from "../geo.js";
 import { fixAgeMs, GOOD_ACCURACY_M, isStale } from "../position/pipeline.js";
-import { estimateDrift } from "./drift.js";
-import { followedMark, sightingsOf } from "./event.js";
-import { isPlaced } from "./marks.js";
+import { ownFix } from "./event.js";
+import { isFarOut, isPlaced } from "./marks.js";
+import { placesOf } from "./places.js";
+import { legOf } from "./search.js";
+import { directionOf, minus, towards, ZERO } from "./vectors.js";
 
 /** Distances are also given in metres below this. */
 export const CLOSE_M = 1000;
 
 const NO_DIRECTION_M = 1;
 const ALONGSIDE_M = 15;
+const ARRIVED_M = 30;
+// Unseen for longer than this, a person cannot be taken to be where they were.
+const STILL_THERE_MS = 120_000;
+// About 3.5 knots: a boat that goes faster is not recovering anyone.
+const RECOVERY_SPEED_MS = 1.8;
+const TURN_ROUND_DEG = 155;
 const TURN_STEP_DEG = 5;
 // Nearer than this many times its error, a fix can put the bearing out by 15° or more.
 const ERRORS_AWAY = 4;
 
-/** Where the helm may steer for the casualty being followed: `{ mark, sighting, estimate }`. */
-function destinations(event) {
-  const mark = followedMark(event);
-  return {
-    mark,
-    sighting: sightingsOf(event, mark.id).at(-1) ?? null,
-    estimate: estimateDrift(event, mark.id),
-  };
-}
-
-/** The chosen destination, or the next best when it no longer exists. */
-function chosenKind(event, places) {
-  const { kind } = event.target;
-  if (places[kind]) return kind;
-  return places.sighting ? "sighting" : "mark";
-}
-
-/** The order for the helm: `{ side: "left" | "right" | "ahead", degrees }`. */
+/** The order for the helm: `{ side: "left" | "right" | "round" | "ahead", degrees }`. */
 export function helmOrder(turnDeg) {
   const degrees = Math.round(Math.abs(turnDeg) / TURN_STEP_DEG) * TURN_STEP_DEG;
   if (degrees <= TURN_STEP_DEG) return { side: "ahead", degrees: 0 };
+  if (degrees >= TURN_ROUND_DEG) return { side: "round", degrees };
   return { side: turnDeg < 0 ? "left" : "right", degrees };
 }
 
@@ -65,9 +57,50 @@ export function guide(point, fix, steady) {
   };
 }
 
-/** All that the helm is told: the `places` on offer, the `kind` chosen, and the `way` to it. */
-export function guidanceFor(event, fix) {
-  const places = destinations(event);
-  const kind = chosenKind(event, places);
-  return { places, kind, way: guide(places[kind], fix, event.clock.steady) };
+/** The turn onto a leg's heading, as far as GPS can tell how the boat is heading through the water. */
+function turnToLeg(leg, fix, { estimate }) {
+  const course = validCourse(fix);
+  if (course === null || !leg.byGps) return null;
+  const way = minus(towards(course, fix.speedMs), estimate?.velocity ?? ZERO);
+  return wrap180(leg.headingDeg - directionOf(way));
+}
+
+/** What to do once the first steps are over and nobody is searching. */
+function approachStep(event, fix, { last, doubt }, way) {
+  if (!way || way.old || way.vague) return "return";
+  const unseenMs = event.elapsedMs - last.elapsedMs;
+  const isSeen = event.sightings.includes(last);
+  const isSlow = (fix.speedMs ?? 0) < RECOVERY_SPEED_MS;
+  // A boat that has stopped beside the person drifts with them, away from the sighting.
+  const isAttending =
+    isSeen &&
+    unseenMs < 5 * STILL_THERE_MS &&
+    isSlow &&
+    distanceM(fix, doubt) <
+      Math.min(doubt.radiusM, ARRIVED_M + unseenMs / 2000);
+  if (isAttending) return "recover";
+  if (way.distanceM > ARRIVED_M) return "return";
+  if (unseenMs >= STILL_THERE_MS || isFarOut(last)) return "look";
+  const isClosing = way.turnDeg !== null && Math.abs(way.turnDeg) < 90;
+  return isSlow || isClosing ? "recover" : "return";
+}
+
+/**
+ * All that the helm is told: what `placesOf` gives, the `way` to the chosen place, the search's
+ * `leg` or null, and the `step`. That is "throw", "stop", "call", "return", "look" or "recover",
+ * or in a search "start" and then "leg".
+ */
+export function guidanceFor(event, anyFix) {
+  const fix = ownFix(event, anyFix);
+  const where = placesOf(event);
+  const way = guide(where.places[where.kind], fix, event.clock.steady);
+  const guidance = { ...where, way, leg: null, step: event.step.name };
+  if (event.search?.square) {
+    const leg = legOf(event);
+    const turnDeg = way && !way.old ? turnToLeg(leg, fix, where.places) : null;
+    return { ...guidance, step: "leg", leg: { ...leg, turnDeg } };
+  }
+  if (event.search) return { ...guidance, step: "start" };
+  if (guidance.step !== "return") return guidance;
+  return { ...guidance, step: approachStep(event, fix, where, way) };
 }

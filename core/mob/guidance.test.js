@@ -3,10 +3,19 @@ import { test } from "node:test";
 import fc from "fast-check";
 import geodesic from "geographiclib-geodesic";
 import { METRES_PER_NM, wrap180 } from "../geo.js";
-import { removeSighting, steerTo } from "./event.js";
+import { advance, steerTo, takeFix } from "./event.js";
 import { guidanceFor, guide, helmOrder } from "./guidance.js";
-import { SPLASH, east, eventAt, fixAt, seenAt } from "./testing.js";
-import { isSpeechDue, situation, spokenMetres } from "./voice.js";
+import { removeSighting } from "./sightings.js";
+import { goToStep } from "./steps.js";
+import {
+  SPLASH,
+  at,
+  east,
+  eventAt,
+  fixAt,
+  pressedAt,
+  seenAt,
+} from "./testing.js";
 
 const from = (metres, values, steady = 0) =>
   guide(SPLASH, fixAt(0, { ...east(metres), ...values }), steady);
@@ -92,32 +101,49 @@ test("on the mark itself there is no direction", () => {
   assert.equal(guide(eventAt(null).marks[0], fixAt(0), 0), null);
 });
 
-test("guidance falls back when its sighting is taken back", () => {
-  const seen = seenAt(eventAt(), 300, east(154));
+test("a turn of nearly 180° is a turn round", () => {
+  assert.equal(helmOrder(-178).side, "round");
+  assert.equal(helmOrder(150).side, "right");
+});
+
+test("guidance steers to the best-known position unless the helm chooses another", () => {
   const kindOf = (event) => guidanceFor(event, null).kind;
-  assert.equal(kindOf(seen), "mark");
-  const event = steerTo(seen, { markId: seen.id, kind: "estimate" });
-  assert.equal(kindOf(event), "estimate");
-  assert.equal(kindOf(removeSighting(event, "tap-300")), "mark");
+  const seen = seenAt(eventAt(), 300, east(154));
+  assert.equal(kindOf(seen), "sighting");
+  const later = advance(seen, at(400));
+  assert.equal(kindOf(later), "estimate");
+  assert.equal(
+    kindOf(steerTo(later, { markId: seen.id, kind: "mark" })),
+    "mark",
+  );
+  assert.equal(kindOf(removeSighting(later, "tap-300")), "mark");
 });
 
-test("the voice speaks more often as the boat closes", () => {
-  const secondsBetween = (metres) => {
-    const last = { steady: 0, situation: "steer" };
-    let seconds = 0;
-    while (!isSpeechDue(from(metres), last, seconds * 1000)) seconds += 1;
-    return seconds;
-  };
-  assert.deepEqual([2000, 600, 200, 50].map(secondsBetween), [30, 20, 10, 7]);
+test("the sightings stay on offer while another mark is followed", () => {
+  const twice = pressedAt(seenAt(eventAt(), 300, east(154)), 320, east(400));
+  const { places, kind } = guidanceFor(
+    steerTo(twice, { markId: "tap-320", kind: "best" }),
+    null,
+  );
+  assert.deepEqual([kind, places.sighting.id], ["mark", "tap-300"]);
+  assert.equal(Math.round(places.estimate.setDeg), 90);
 });
 
-test("the voice tells of a lost GPS without waiting for its turn", () => {
-  const lost = from(2000, {}, 11_000);
-  assert.equal(situation(lost), "old");
-  assert.ok(isSpeechDue(lost, { steady: 5000, situation: "steer" }, 11_000));
-  assert.ok(!isSpeechDue(lost, { steady: 5000, situation: "old" }, 11_000));
-});
-
-test("spoken distances are round", () => {
-  assert.deepEqual([33, 98, 154].map(spokenMetres), [35, 100, 150]);
+test("the person is called close only beside a fresh and sure position", () => {
+  const stepAt = (event, seconds, values) =>
+    guidanceFor(
+      advance(goToStep(event, "return"), at(seconds)),
+      fixAt(seconds, { speedMs: 1, ...values }),
+    ).step;
+  assert.equal(stepAt(eventAt(), 90, east(10)), "recover");
+  assert.equal(stepAt(eventAt(), 90, east(200)), "return");
+  assert.equal(stepAt(eventAt(), 5, { ...east(20), speedMs: 3 }), "return");
+  assert.equal(stepAt(eventAt(), 1200, east(10)), "look");
+  assert.equal(stepAt(eventAt(fixAt(-540)), 10, east(10)), "look");
+  const late = takeFix(advance(eventAt(null), at(1200)), fixAt(1200));
+  assert.equal(stepAt(late, 1201), "look");
+  assert.equal(
+    stepAt(seenAt(eventAt(), 1200, east(500)), 1400, east(560)),
+    "recover",
+  );
 });

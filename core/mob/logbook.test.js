@@ -107,3 +107,36 @@ test("damaged and newer records are not taken for events", () => {
     assert.equal(isEvent(record), false);
   }
 });
+
+test("a press long after a forgotten event, or far from it, is a new event", () => {
+  const running = press(LOADED, tapAt(0));
+  const pressed = (seconds, metres) =>
+    press(running, tapAt(seconds, fixAt(seconds, east(metres))));
+  for (const [seconds, metres] of [
+    [5 * 3600, 21 * 1852],
+    [5 * 3600, 0],
+    [2400, 7400],
+  ]) {
+    const { active, past } = pressed(seconds, metres);
+    assert.deepEqual(
+      [active.id, active.elapsedMs, past[0].id, past[0].status],
+      [`tap-${seconds}`, 0, "tap-0", "ended"],
+    );
+  }
+  assert.equal(pressed(1200, 1500).active.id, "tap-0");
+});
+
+test("so is one that comes before storage has loaded", () => {
+  const early = press(EMPTY_LOGBOOK, tapAt(86_400));
+  const { active, past } = restore(
+    early,
+    stored(press(LOADED, tapAt(0))),
+    at(86_401),
+  );
+  assert.deepEqual([active.id, past[0].id], ["tap-86400", "tap-0"]);
+});
+
+test("yesterday's event cannot be resumed, so its record stays as it was", () => {
+  const ended = end(press(LOADED, tapAt(0, null)), at(60));
+  assert.equal(resume(ended, "tap-0", at(86_400)), ended);
+});

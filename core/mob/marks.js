@@ -1,10 +1,24 @@
 import { distanceM } from "../geo.js";
 import { errorM } from "../position/error.js";
-import {
-  GOOD_ACCURACY_M,
-  STALE_AFTER_MS,
-  fixAgeMs,
-} from "../position/pipeline.js";
+import { GOOD_ACCURACY_M, fixAgeMs } from "../position/pipeline.js";
+import { trustOfMark } from "../position/trust.js";
+
+/**
+ * @typedef {object} Mark  Where the boat was at a press. All but the first three fields wait for a fix.
+ * @property {string} id
+ * @property {string} at         The time of the press.
+ * @property {number} elapsedMs
+ * @property {?number} lat
+ * @property {?number} lon
+ * @property {number} accuracyM  The receiver's own figure.
+ * @property {number} fixAgeMs   How long before the press the fix was taken.
+ * @property {number} lateMs     How long after it.
+ * @property {number} errorM     The accuracy, plus the boat's run in that gap.
+ * @property {?number} speedMs
+ * @property {boolean} [simulated]
+ * @property {string} [betterFor]       The id of the doubtful mark that this one replaces.
+ * @property {boolean} [anotherPerson]  The user has said that somebody else fell in here.
+ */
 
 // An older fix, such as yesterday's berth, says nothing of where the boat is.
 const RECENT_MS = 600_000;
@@ -24,6 +38,8 @@ export function place(mark, fix, gapMs) {
     fixAgeMs: Math.max(0, Math.round(-gapMs)),
     lateMs: Math.max(0, Math.round(gapMs)),
     errorM: Math.round(errorM(fix, gapMs)),
+    speedMs: fix.speedMs,
+    ...(fix.simulated && { simulated: true }),
   };
 }
 
@@ -37,20 +53,16 @@ export function createMark({ id, now, fix, elapsedMs }) {
 
 export const isPlaced = (mark) => mark.lat !== null;
 
-/** Why a mark may be far from the splash: "waiting", "late", "old", "coarse", or null. */
-export function markDoubt(mark) {
-  if (!isPlaced(mark)) return "waiting";
-  if (mark.lateMs > 0) return "late";
-  if (mark.fixAgeMs > STALE_AFTER_MS) return "old";
-  return mark.accuracyM > GOOD_ACCURACY_M ? "coarse" : null;
-}
+/** Whether a mark may be so far from the splash that being beside it means nothing. */
+export const isFarOut = (mark) => trustOfMark(mark).errorM > GOOD_ACCURACY_M;
 
 const isMuchBetter = (fixErrorM, markErrorM) =>
   markErrorM > TOLERABLE_ERROR_M && fixErrorM < markErrorM / 2;
 
 /** Whether a later fix is a much better guess at the splash than a doubtful mark. */
 export function improves(fix, mark, gapMs) {
-  if (markDoubt(mark) === null || fix.accuracyM > GOOD_ACCURACY_M) return false;
+  const { old, late, rough } = trustOfMark(mark);
+  if (!(old || late || rough) || fix.accuracyM > GOOD_ACCURACY_M) return false;
   if (isMuchBetter(errorM(fix, gapMs), mark.errorM)) return true;
   // The boat may have gathered way since the mark's fix: the run between the two tells.
   const runM = distanceM(mark, fix) - mark.accuracyM - fix.accuracyM;

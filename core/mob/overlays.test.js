@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { advance, pressAgain, steerTo } from "./event.js";
-import { guidanceMarks, nearTarget } from "./overlays.js";
-import { at, east, eventAt, fixAt, seenAt, tapAt } from "./testing.js";
+import { steerTo } from "./event.js";
+import { guidanceMarks, helmOverlays } from "./overlays.js";
+import { placesOf } from "./places.js";
+import { east, eventAt, fixAt, pressedAt, seenAt } from "./testing.js";
 
 const drawn = (marks) =>
   marks.map(({ kind, label, target }) => [kind, label, target]);
@@ -21,13 +22,14 @@ test("the map gets the mark, the sighting and the labelled estimate, and knows t
   assert.deepEqual(guidanceMarks(eventAt(null), "Estimate"), []);
 });
 
-test("a forgotten mark far away stays out of the helm's plot", () => {
-  const again = pressAgain(
-    advance(eventAt(), at(9000)),
-    tapAt(9000, fixAt(9000, east(20_000))),
-  );
-  const event = steerTo(again, { markId: "tap-9000", kind: "mark" });
-  assert.deepEqual(drawn(nearTarget(guidanceMarks(event, "Estimate"))), [
-    ["mob", "MOB 2", true],
-  ]);
+test("a mark is drawn in the circle of its likely error, not of the receiver's", () => {
+  const [mark] = guidanceMarks(eventAt(fixAt(-540)), "Estimate");
+  assert.equal(mark.radiusM, 1625);
+});
+
+test("another mark far away stays out of the helm's plot", () => {
+  const again = pressedAt(eventAt(), 900, east(3000));
+  const event = steerTo(again, { markId: "tap-900", kind: "best" });
+  const { marks } = helmOverlays(event, placesOf(event), null, "Estimate");
+  assert.deepEqual(drawn(marks), [["mob", "MOB 2", true]]);
 });

@@ -1,6 +1,8 @@
 // What the tests of this folder share.
 import { destination } from "../geo.js";
-import { addSighting, advance, startEvent } from "./event.js";
+import { advance, pressAgain, startEvent } from "./event.js";
+import { progress } from "./progress.js";
+import { addSighting } from "./sightings.js";
 
 export const SPLASH = { lat: 48, lon: -5 };
 export const START = Date.parse("2027-01-06T14:03:22Z");
@@ -12,6 +14,8 @@ export const at = (seconds) => ({
 });
 
 export const east = (metres) => destination(SPLASH, metres, 90);
+
+export const north = (metres) => destination(SPLASH, metres, 0);
 
 export const fixAt = (seconds, values) => ({
   ...SPLASH,
@@ -34,4 +38,17 @@ export const seenAt = (event, seconds, values) =>
   addSighting(
     advance(event, at(seconds)),
     tapAt(seconds, fixAt(seconds, values)),
+  );
+
+export const pressedAt = (event, seconds, values) =>
+  pressAgain(
+    advance(event, at(seconds)),
+    tapAt(seconds, fixAt(seconds, values)),
+  );
+
+/** The event at a later second, with the boat's fix. `values` of null stands for a lost GPS. */
+export const tickAt = (event, seconds, values) =>
+  progress(
+    advance(event, at(seconds)),
+    values === null ? null : fixAt(seconds, values),
   );

@@ -32,3 +32,30 @@ export const storedEvents = (page) =>
       .filter((key) => key.startsWith("marine-assistance/mob/"))
       .map((key) => JSON.parse(localStorage.getItem(key))),
   );
+
+// Runs in the page: notes what is played and said, holds the screen lock, and can skip time as sleep does.
+export function watchDevice() {
+  const device = (window.device = {
+    played: [],
+    said: [],
+    locks: 0,
+    skippedMs: 0,
+  });
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    device.player = this;
+    return play.call(this).then(() => device.played.push(this.duration));
+  };
+  speechSynthesis.speak = ({ text }) => device.said.push(text);
+  navigator.wakeLock.request = async () => {
+    device.locks += 1;
+    return { release: () => (device.locks -= 1) };
+  };
+  const now = performance.now.bind(performance);
+  performance.now = () => now() + device.skippedMs;
+}
+
+export const device = (page, name) =>
+  page.evaluate((key) => window.device[key], name);
+export const skip = (page, ms) =>
+  page.evaluate((more) => (window.device.skippedMs += more), ms);

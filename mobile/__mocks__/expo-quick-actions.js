@@ -1,21 +1,18 @@
+// Follows the library as patched: an action that nobody listens to waits, and is then reported once.
 const listeners = new Set();
-
-/** The action that launched the app, if any. */
-export let initial;
+let pending = null;
 
 /** The icon's menu, as a test uses it. */
 export const homeScreen = {
   items: [],
-  launchWith(action) {
-    initial = action;
-  },
   choose(action) {
+    pending = listeners.size === 0 ? action : null;
     listeners.forEach((listener) => listener(action));
   },
 };
 
 export function reset() {
-  initial = undefined;
+  pending = null;
   homeScreen.items = [];
 }
 
@@ -25,5 +22,6 @@ export async function setItems(items) {
 
 export function addListener(listener) {
   listeners.add(listener);
+  Promise.resolve().then(() => pending && homeScreen.choose(pending));
   return { remove: () => listeners.delete(listener) };
 }

@@ -1,6 +1,7 @@
 // What the man-overboard tests share.
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent } from "@testing-library/react-native";
+import { voice } from "expo-speech";
 
 import { destination } from "#core/geo.js";
 import { STORAGE_KEYS } from "~/storage/keys";
@@ -21,8 +22,21 @@ export async function sailTo(metres, values) {
   });
 }
 
-/** Skips time as a sleeping phone does: no timer fires. */
+/** Moves the wall clock alone, as sleep does, or somebody who sets it. No timer fires. */
 export const sleep = (ms) => jest.setSystemTime(Date.now() + ms);
+
+/** The boat proves to be somewhere else: a jump is believed once a second reading agrees. */
+export async function jumpTo(metres, values) {
+  await sailTo(metres, values);
+  await sailTo(metres, values);
+}
+
+/** Lets time pass on both clocks without firing the timers on the way, which is quick. */
+export function skip(ms) {
+  const now = performance.now.bind(performance);
+  performance.now = () => now() + ms;
+  sleep(ms);
+}
 
 /** Launches the app and presses MOB off Brest. */
 export async function fallOverboard(options) {
@@ -38,6 +52,8 @@ export async function holdEnd(ms = 2000) {
   if (isShown("mob-end")) fireEvent(button, "pressOut");
   await wait();
 }
+
+export const sentences = () => voice.spoken.map(({ text }) => text);
 
 export const storedEvents = () =>
   Object.entries(AsyncStorage.__INTERNAL_MOCK_STORAGE__)

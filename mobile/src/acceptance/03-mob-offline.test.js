@@ -1,6 +1,6 @@
 import { speaker } from "expo-audio";
 
-import { sailTo, shown, storedEvents } from "#testing/mob";
+import { jumpTo, sailTo, shown, storedEvents } from "#testing/mob";
 import { gpsFix, launch, OFF_BREST, press, setOnline } from "#testing/phone";
 
 test("Acceptance 3: in airplane mode one press marks, sounds the alarm and guides", async () => {
@@ -21,8 +21,8 @@ test("Acceptance 3: in airplane mode one press marks, sounds the alarm and guide
   expect(shown("mob-metres")).toHaveTextContent("33 m");
   expect(shown("mob-distance")).toHaveTextContent("0.02 NM");
 
-  await sailTo(-1852);
+  await jumpTo(-1852);
   expect(shown("mob-bearing")).toHaveTextContent("090°");
   expect(shown("mob-distance")).toHaveTextContent("1.00 NM");
-  expect(shown("mob-elapsed")).toHaveTextContent("00:02");
+  expect(shown("mob-elapsed")).toHaveTextContent("00:03");
 });

@@ -3,25 +3,36 @@ import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import useEmergencyText from "~/hooks/useEmergencyText";
 import useMarkWords from "~/hooks/useMarkWords";
+import useMobCasualty from "~/hooks/useMobCasualty";
 import useRadioBoat from "~/hooks/useRadioBoat";
+import { placeInWords } from "~/stores/place";
 import { showToast } from "~/stores/toast";
 
-/** Texts a mark to the emergency contacts. Without any it shows nothing: this is no time to add them. */
-export default function TextMark({ mark, testID }) {
+/** Texts the casualty's position to the emergency contacts. Without any it shows nothing: this is no time to add them. */
+export default function TextMark({ testID }) {
   const { t } = useTranslation("mob", { keyPrefix: "text" });
   const { contacts, send } = useEmergencyText();
   const { name: boat } = useRadioBoat();
+  const casualty = useMobCasualty();
   const words = useMarkWords();
-  if (contacts.length === 0) return null;
+  if (contacts.length === 0 || !casualty) return null;
 
   async function text() {
-    const alert = t(boat ? "alertFrom" : "alert", {
-      boat,
-      place: words.place(mark),
-    });
-    const result = await send(
-      [alert, words.doubt(mark), t("request")].filter(Boolean).join(" "),
-    );
+    const { last, estimate } = casualty;
+    const place = words.place(last);
+    const sentences = [
+      t(boat ? "alertFrom" : "alert", {
+        boat,
+        place: last.seen ? t("lastSeen", { place }) : place,
+      }),
+      last.trust.known &&
+        placeInWords({ ...last, accuracyM: last.trust.errorM }),
+      last.trust.known && words.doubt(last),
+      estimate && words.estimate(estimate),
+      estimate && words.drift(estimate.setDeg, estimate.driftMs),
+      t(last.trust.simulated ? "simulated" : "request"),
+    ];
+    const result = await send(`${sentences.filter(Boolean).join(". ")}.`);
     if (result === "sent" || result === "unknown") showToast(t(result));
   }
 

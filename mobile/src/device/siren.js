@@ -49,6 +49,9 @@ export function closeAudio() {
   return setIsAudioActiveAsync(false);
 }
 
+/** Whether sound is being played, which keeps the phone from sleeping. */
+export const isAudioRunning = () => sentinel?.playing === true;
+
 /** Whether a call has the loudspeaker. After one, Android restarts the sentinel by itself and iOS does not. */
 export function isAudioTaken() {
   if (!sentinel) return false;

@@ -8,6 +8,7 @@ let siren = null;
 export const openAudio = () => {};
 export const closeAudio = () => {};
 export const takeAudioBack = () => true;
+export const isAudioRunning = () => false;
 export const isAudioTaken = () => false;
 
 export function playSiren({ loop }) {

@@ -5,7 +5,7 @@ import { useMob } from "~/stores/mob";
 
 import useWhileFocused from "./useWhileFocused";
 
-/** The active `event` with its guidance (`places`, `kind`, `way`), or null when there is none. */
+/** The active `event` with its guidance (see `guidanceFor`), or null when there is none. */
 export default function useGuidance() {
   const event = useWhileFocused(useMob, (state) => state.active);
   const boat = useWhileFocused(useMob, (state) => state.boat);

@@ -6,11 +6,12 @@ import { createEventWriter } from "~/storage/mobEvents";
 
 import {
   endMob,
+  loadMob,
   pressMob,
   recordSighting,
   resumeMob,
   startDrill,
-  syncMob,
+  startSearch,
   takeFix,
   tickMob,
   useMob,
@@ -18,6 +19,7 @@ import {
 import { usePosition } from "./position";
 
 const mockClock = { steady: 0, wall: 0 };
+jest.mock("~/device/appState", () => ({ isInFront: () => false }));
 jest.mock("~/device/clock", () => ({ steadyNow: () => mockClock.steady }));
 
 // Storage as on a phone: operations land in order, some time later, and a kill drops those still waiting.
@@ -46,7 +48,7 @@ function restart() {
     true,
   );
   usePosition.setState(usePosition.getInitialState(), true);
-  syncMob();
+  loadMob();
 }
 
 beforeEach(() => {
@@ -74,6 +76,7 @@ const STEPS = {
   end: endMob,
   drill: startDrill,
   seen: recordSighting,
+  lost: startSearch,
   resume: () => resumeMob(useMob.getState().past[0]?.id),
   async write(amount) {
     for (let count = amount % 8; count >= 0; count -= 1) await landOne();

@@ -4,8 +4,10 @@ import {
   spellDigits,
 } from "#core/format/index.js";
 import { METRES_PER_NM } from "#core/geo.js";
-import { CLOSE_M, guidanceFor, helmOrder } from "#core/mob/guidance.js";
-import { isSpeechDue, situation, spokenMetres } from "#core/mob/voice.js";
+import { CLOSE_M, guidanceFor } from "#core/mob/guidance.js";
+import { nextSentence, NOTHING_SAID, spokenMetres } from "#core/mob/voice.js";
+import { trustOfMark } from "#core/position/trust.js";
+import { trustWords } from "#core/position/trustWords.js";
 import { steadyNow } from "~/device/clock";
 import { say } from "~/device/speech";
 import { isOnCall, onCallStart } from "~/device/speechCalls";
@@ -15,64 +17,50 @@ import { MOB, resetSound, stopSound, useMobSound } from "~/stores/mobSound";
 
 const t = (key, values) => i18n.t(`mob:speech.${key}`, values);
 
-function figures({ bearingDeg, distanceM, turnDeg }) {
+function inWords([name, values = {}]) {
   const { language } = i18n;
-  const order = turnDeg !== null && helmOrder(turnDeg);
-  return [
-    bearingDeg !== null &&
-      t("bearing", {
-        digits: spellDigits(formatBearing(bearingDeg).slice(0, 3), language),
-      }),
-    distanceM < CLOSE_M
-      ? t("metres", { value: spokenMetres(distanceM) })
+  const { headingDeg, metres, point } = values;
+  if (name === "doubt")
+    return t(name, trustWords(trustOfMark(point), { language }));
+  if (name === "distance")
+    return metres < CLOSE_M
+      ? t("metres", { value: spokenMetres(metres) })
       : t("miles", {
-          value: formatDecimal(distanceM / METRES_PER_NM, 1, language),
-        }),
-    order && t(order.side, order),
-  ];
+          value: formatDecimal(metres / METRES_PER_NM, 1, language),
+        });
+  const digits =
+    headingDeg !== undefined &&
+    spellDigits(formatBearing(headingDeg).slice(0, 3), language);
+  return t(name, { ...values, digits });
 }
 
-function sentence(event, { way, kind }) {
-  const words = {
-    unknown: () => [t("unknown")],
-    old: () => [t("old"), ...figures(way)],
-    vague: () => [t("vague"), ...figures(way)],
-    alongside: () => [t("alongside")],
-    steer: () => figures(way),
-  }[situation(way)]();
-  return [
-    event.drill && t("drill"),
-    kind === "estimate" && t("estimate"),
-    ...words,
-  ]
-    .filter(Boolean)
-    .join(" ");
-}
-
-/**
- * Speaks the guidance of the active event until it is stopped. It follows the
- * event's changes and has no timer, because with the screen off only fixes arrive.
- */
+/** Speaks the guidance of the active event until it is stopped. It follows the event's changes, and has no timer of its own. */
 export default function speakGuidance() {
-  let last = null;
+  let said = NOTHING_SAID;
 
   function speakIfDue({ active, boat }, before) {
     // An event's first moment belongs to the alarm.
-    if (active?.id !== before.active?.id) return;
-    const { alarmUntil, muted } = useMobSound.getState();
+    if (!active || active.id !== before.active?.id) return;
     const onCall = isOnCall();
-    useMobSound.setState({ onCall });
-    const steady = steadyNow();
-    if (alarmUntil !== null && steady >= alarmUntil)
-      useMobSound.setState({ alarmUntil: null });
-    if (!active || muted || onCall || steady < alarmUntil) {
-      last = null;
+    const { alarmUntil, muted } = useMobSound.getState();
+    const isSounding = alarmUntil !== null && steadyNow() < alarmUntil;
+    useMobSound.setState({
+      onCall,
+      alarmUntil: isSounding ? alarmUntil : null,
+    });
+    if (muted || onCall || isSounding) {
+      said = NOTHING_SAID;
       return;
     }
-    const guidance = guidanceFor(active, boat);
-    if (!isSpeechDue(guidance.way, last, steady)) return;
-    last = { steady, situation: situation(guidance.way) };
-    say(MOB, sentence(active, guidance), i18n.language);
+    const sentence = nextSentence(active, guidanceFor(active, boat), said);
+    if (!sentence) return;
+    said = sentence.said;
+    const phrases = [
+      ...(active.drill ? [["drill"]] : []),
+      ...(active.simulated ? [["simulated"]] : []),
+      ...sentence.phrases,
+    ];
+    say(MOB, phrases.map(inWords).join(" "), i18n.language);
   }
 
   const stops = [

@@ -20,7 +20,7 @@ function Banner() {
   const guidance = useGuidance();
   if (!guidance) return null;
 
-  const { event, kind, way } = guidance;
+  const { event, kind, way, leg } = guidance;
   const options = { language: i18n.language };
   const figures = way
     ? [
@@ -32,13 +32,16 @@ function Banner() {
         way.vague && unbroken(formatAccuracy(way.accuracyM, options)),
         way.old && t("banner.old", { age: formatAge(way.ageMs, options) }),
       ]
-    : [t("helm.unknown")];
+    : [t("figures.unknown")];
+  const order = leg && [
+    t("step.steer", { heading: formatBearing(leg.headingDeg) }),
+  ];
   return (
     <Strip
       testID="mob-banner"
       tone={event.drill ? "warning" : "danger"}
       icon="lifebuoy"
-      label={[event.drill ? t("drill.tag") : "MOB", ...figures]
+      label={[event.drill ? t("drill.tag") : "MOB", ...(order ?? figures)]
         .filter(Boolean)
         .join(" · ")}
       action={t("banner.action")}
@@ -47,7 +50,7 @@ function Banner() {
   );
 }
 
-/** Bearing and distance on every other screen while an event is active, and the way back to guidance. */
+/** Bearing and distance, or the search's heading, on every other screen while an event is active, and the way back to guidance. */
 export default function MobBanner() {
   return useRoute().name === "Mob" ? null : <Banner />;
 }

@@ -1,63 +1,74 @@
 import { useTranslation } from "react-i18next";
 
-import {
-  formatAccuracy,
-  formatBearing,
-  formatClock,
-  formatDecimal,
-  formatPosition,
-  SPEED_UNITS,
-} from "#core/format/index.js";
+import { formatClock } from "#core/format/index.js";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import Text from "~/components/Text";
-import useFormat from "~/hooks/useFormat";
-import useGuidance from "~/hooks/useGuidance";
-import { removeSighting } from "~/stores/mob";
+import useMarkWords from "~/hooks/useMarkWords";
+import { measureDrift, removeSighting } from "~/stores/mob";
 
-const KNOTS = SPEED_UNITS.kn;
+import BuoyButton from "./BuoyButton";
 
 function Estimate({ estimate }) {
-  const { t } = useTranslation("mob");
-  const options = useFormat();
-  const { language } = options;
-  // Not formatSpeed, which shows a slow boat as stopped: a person drifts at a fraction of a knot.
-  const speed = `${formatDecimal(estimate.speedMs * KNOTS.perMs, 1, language)} ${KNOTS[language]}`;
+  const { t } = useTranslation("mob", { keyPrefix: "drift" });
+  const words = useMarkWords();
+  const sources = [...estimate.sources, ...(estimate.windUsed ? ["wind"] : [])];
   return (
     <>
       <Text testID="mob-drift" variant="strong">
-        {t("drift.measured", { set: formatBearing(estimate.setDeg), speed })}
+        {words.drift(estimate.setDeg, estimate.speedMs)}
       </Text>
       <Text testID="mob-estimate" variant="small">
-        {t("drift.estimate", {
-          position: formatPosition(estimate, options),
-          accuracy: formatAccuracy(estimate.radiusM, { language }),
+        {words.estimate(estimate)}
+      </Text>
+      <Text testID="mob-drift-sources" variant="small" muted>
+        {t("restsOn", {
+          sources: sources.map((source) => t(`source.${source}`)).join(", "),
         })}
       </Text>
     </>
   );
 }
 
-/** What the sightings say of the drift, or how to get some. */
-export default function Drift() {
+/** What is known of the drift and what that rests on, with the ways to learn more. */
+export default function Drift({ guidance: { event, places } }) {
   const { t } = useTranslation("mob");
-  const { sighting, estimate } = useGuidance()?.places ?? {};
+  const { lying, search } = event;
+  const latest = [...event.sightings, ...event.buoys]
+    .sort((a, b) => a.elapsedMs - b.elapsedMs)
+    .at(-1);
+  const isMeasuring = lying && !lying.done;
   return (
     <Card>
-      {estimate ? (
-        <Estimate estimate={estimate} />
+      {places.estimate ? (
+        <Estimate estimate={places.estimate} />
       ) : (
         <Text testID="mob-no-drift" variant="small">
-          {t(sighting ? "drift.tooClose" : "seen.hint")}
+          {t(latest || lying?.done ? "drift.notYet" : "drift.unknown")}
         </Text>
       )}
-      {sighting && (
+      {isMeasuring && (
+        <Text testID="mob-measuring" variant="strong">
+          {t("drift.measuring")}
+        </Text>
+      )}
+      {!search && !isMeasuring && (
+        <Button
+          testID="mob-measure"
+          outlined
+          icon="waves-arrow-right"
+          label={t("drift.measure")}
+          onPress={measureDrift}
+        />
+      )}
+      {!search && <BuoyButton icon="lifebuoy" />}
+      {latest && (
         <Button
           testID="mob-unsee"
           outlined
           icon="undo"
-          label={t("seen.remove", { time: formatClock(sighting.at) })}
-          onPress={() => removeSighting(sighting.id)}
+          label={t("seen.remove", { time: formatClock(latest.at) })}
+          onPress={() => removeSighting(latest.id)}
         />
       )}
     </Card>

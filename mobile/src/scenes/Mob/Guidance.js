@@ -1,48 +1,43 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { useEffect, useLayoutEffect, useRef } from "react";
+import {
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 
-import FirstActions from "~/containers/FirstActions";
-import MobInstruments from "~/containers/MobInstruments";
+import Button from "~/components/Button";
 import PositionNotice from "~/containers/PositionNotice";
 import Screen, { CONTENT_STYLE } from "~/containers/Screen";
 import { forgetDialling } from "~/device/speechCalls";
-import useGuidance from "~/hooks/useGuidance";
-import { useMob } from "~/stores/mob";
+import useGoTo from "~/hooks/useGoTo";
 import { SPACE } from "~/theme";
 
-import CallRescue from "./CallRescue";
-import Drift from "./Drift";
+import Details from "./Details";
 import EndButton from "./EndButton";
-
-import LivePlot from "./LivePlot";
-import MarkCard from "./MarkCard";
-import MarkNotices from "./MarkNotices";
-import Targets from "./Targets";
+import Figures from "./Figures";
+import Questions from "./Questions";
+import Rehearsal from "./Rehearsal";
+import Step from "./Step";
 import Tools from "./Tools";
 
-// After this the first actions give their place to the plot.
-const FIRST_MINUTES_MS = 120_000;
-const CONTENT = [CONTENT_STYLE, { gap: SPACE.s, paddingTop: SPACE.s }];
+const SCROLLED = [CONTENT_STYLE, { gap: SPACE.s, paddingTop: SPACE.s }];
+const PINNED = [CONTENT_STYLE, { flexGrow: 0, gap: 6, paddingVertical: 6 }];
 
-function Instruments() {
-  const guidance = useGuidance();
-  return guidance && <MobInstruments guidance={guidance} />;
-}
-
-/** The figures stay on top and the two ways out under the thumb, while the rest scrolls. */
-export default function Guidance() {
+/** The figures stay on top and the answers under the thumb. Between them is one instruction, with the rest a scroll away. */
+export default function Guidance({ guidance }) {
   const { t } = useTranslation("mob");
   const navigation = useNavigation();
-  const drill = useMob(({ active }) => active?.drill);
-  const offeredId = useMob(({ active }) => active?.offeredId);
-  const justMarked = useMob(
-    ({ active }) =>
-      active && active.elapsedMs - active.lastPressMs < FIRST_MINUTES_MS,
-  );
-
+  const goTo = useGoTo();
   const scroll = useRef(null);
+  const [rehearsing, setRehearsing] = useState(false);
+  // What lies under the instruction is drawn after it, and never holds it up.
+  const deferred = useDeferredValue(guidance, null);
+  const { event, step } = guidance;
+  const { drill } = event;
 
   useLayoutEffect(() => {
     if (!drill) return undefined;
@@ -51,15 +46,24 @@ export default function Guidance() {
   }, [drill, navigation, t]);
 
   useEffect(() => {
-    if (offeredId) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [offeredId]);
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
 
   // A dialer that never hid the app reports no return; coming back here is one.
   useFocusEffect(forgetDialling);
 
+  const open = (screen) => (drill ? setRehearsing(true) : goTo(screen));
+  const openScript = () => open("Script");
   const actions = (
     <>
-      <CallRescue drill={drill} />
+      <Button
+        testID="mob-call-rescue"
+        size="bar"
+        icon="phone"
+        outlined
+        label={t("callRescue")}
+        onPress={() => open("Distress")}
+      />
       <EndButton drill={drill} />
     </>
   );
@@ -69,18 +73,19 @@ export default function Guidance() {
       scroll={false}
       actions={actions}
     >
-      <Instruments />
-      <ScrollView ref={scroll} tabIndex={0} contentContainerStyle={CONTENT}>
-        <Tools />
+      <Figures guidance={guidance} />
+      <ScrollView ref={scroll} tabIndex={0} contentContainerStyle={SCROLLED}>
+        <Step guidance={guidance} onCall={openScript} />
         <PositionNotice accessOnly />
-        <MarkNotices />
-        <Targets />
-        {justMarked && <FirstActions />}
-        <LivePlot />
-        <Drift />
-        {!justMarked && <FirstActions />}
-        <MarkCard drill={drill} />
+        {deferred && <Details guidance={deferred} />}
       </ScrollView>
+      <View style={PINNED}>
+        <Questions guidance={guidance} onCall={openScript} />
+        <Tools step={step} />
+      </View>
+      {rehearsing && (
+        <Rehearsal event={event} onClose={() => setRehearsing(false)} />
+      )}
     </Screen>
   );
 }

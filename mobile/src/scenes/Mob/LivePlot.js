@@ -1,20 +1,19 @@
-import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
 
-import { nearTarget } from "#core/mob/overlays.js";
+import { helmOverlays } from "#core/mob/overlays.js";
 import MobPlot from "~/containers/MobPlot";
 import useBoatOverlay from "~/hooks/useBoatOverlay";
-import useMobMarks from "~/hooks/useMobMarks";
 import useWhileFocused from "~/hooks/useWhileFocused";
 import { useMobTrail } from "~/stores/mobTrail";
 
-export default function LivePlot() {
+export default function LivePlot({ guidance }) {
+  const { t } = useTranslation("mob");
+  const { event } = guidance;
   const boat = useBoatOverlay();
-  const marks = useMobMarks();
-  const track = useWhileFocused(useMobTrail, (trail) => trail.points);
-  const overlays = useMemo(
-    () => ({ boat, track, marks: nearTarget(marks) }),
-    [boat, track, marks],
-  );
-
-  return boat || marks.length > 0 ? <MobPlot overlays={overlays} /> : null;
+  const trail = useWhileFocused(useMobTrail, ({ points }) => points);
+  const drawn = helmOverlays(event, guidance, boat, t("target.estimate"));
+  if (!boat && drawn.marks.length === 0) return null;
+  // The track lies on the ground and the search moves with the water, so the two would not line up.
+  const track = event.search?.square ? [] : trail;
+  return <MobPlot overlays={{ ...drawn, boat, track }} />;
 }

@@ -1,31 +1,46 @@
 import { useTranslation } from "react-i18next";
 
 import {
-  formatAccuracy,
-  formatAge,
   formatClock,
+  formatDistance,
   formatLat,
   formatLon,
 } from "#core/format/index.js";
-import { followedMark } from "#core/mob/event.js";
-import { isPlaced } from "#core/mob/marks.js";
+import { CLOSE_M } from "#core/mob/guidance.js";
+import { trustOfMark } from "#core/position/trust.js";
+import { trustWords } from "#core/position/trustWords.js";
 import Card, { CARD_INSET } from "~/components/Card";
 import Figure from "~/components/Figure";
 import Text from "~/components/Text";
 import TextMark from "~/containers/TextMark";
 import useContentWidth from "~/hooks/useContentWidth";
 import useFormat from "~/hooks/useFormat";
-import { useMob } from "~/stores/mob";
+import usePlace from "~/hooks/usePlace";
+import { useTracking } from "~/stores/tracking";
+
+function Fact({ label, testID, children }) {
+  return (
+    <Text variant="small">
+      {label}{" "}
+      <Text testID={testID} variant="small" weight="bold">
+        {children}
+      </Text>
+    </Text>
+  );
+}
 
 /** The mark being followed, and when the event began. */
-export default function MarkCard({ drill }) {
+export default function MarkCard({ guidance: { event, places, way } }) {
   const { t } = useTranslation("mob");
   const options = useFormat();
   const width = useContentWidth() - CARD_INSET;
-  const mark = useMob(({ active }) => active && followedMark(active));
-  const startedAt = useMob(({ active }) => active?.startedAt);
-  const foregroundOnly = useMob((state) => state.foregroundOnly);
-  if (!mark) return null;
+  const foregroundOnly = useTracking((state) => state.foregroundOnly);
+  const { mark } = places;
+  const trust = trustOfMark(mark);
+  const place = usePlace(
+    trust.known ? { ...mark, accuracyM: trust.errorM } : null,
+  );
+  const { error, caution } = trustWords(trust, options);
 
   const lon = formatLon(mark.lon, options);
   return (
@@ -39,21 +54,29 @@ export default function MarkCard({ drill }) {
       <Figure testID="mob-lon" size={26} width={width}>
         {lon}
       </Figure>
-      {isPlaced(mark) && (
-        <Text testID="mob-accuracy" variant="small">
-          {t(mark.lateMs > 0 ? "mark.accuracy" : "mark.accuracyAndAge", {
-            accuracy: formatAccuracy(mark.accuracyM, options),
-            age: formatAge(mark.fixAgeMs, options),
-          })}
+      {place && (
+        <Text testID="mob-place" variant="heading">
+          {place}
         </Text>
       )}
-      <Text variant="small">
-        {t("mark.started")}{" "}
-        <Text testID="mob-started" variant="small" weight="bold">
-          {formatClock(startedAt, { seconds: true })}
+      {trust.known && (
+        <Text
+          testID="mob-accuracy"
+          variant="small"
+          tone={caution ? "warning" : undefined}
+        >
+          {caution ?? t("mark.accuracy", { error })}
         </Text>
-      </Text>
-      {!drill && <TextMark mark={mark} testID="mob-text-contacts" />}
+      )}
+      <Fact label={t("mark.started")} testID="mob-started">
+        {formatClock(event.startedAt, { seconds: true })}
+      </Fact>
+      {way?.distanceM < CLOSE_M && (
+        <Fact label={t("mark.distance")} testID="mob-distance">
+          {formatDistance(way.distanceM, options)}
+        </Fact>
+      )}
+      <TextMark testID="mob-text-contacts" />
       {foregroundOnly && (
         <Text
           testID="mob-foreground-only"

@@ -1,36 +1,29 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import Button from "~/components/Button";
-import useGoTo from "~/hooks/useGoTo";
-import { recordSighting } from "~/stores/mob";
+import IconButton from "~/components/IconButton";
+import { recordSighting, startSearch } from "~/stores/mob";
 import {
   muteVoice,
   stopSound,
   unmuteVoice,
   useMobSound,
 } from "~/stores/mobSound";
-import { usePosition } from "~/stores/position";
-import { showToast } from "~/stores/toast";
+import { BAR, themedStyles } from "~/theme";
+
+import BuoyButton from "./BuoyButton";
+import useSightingToast from "./useSightingToast";
 
 // One button: it silences the alarm first, and then switches the voice.
 const SOUND = {
-  alarm: {
-    testID: "mob-silence",
-    icon: "bell-off",
-    tone: "warning",
-    onPress: stopSound,
-  },
-  on: {
-    testID: "mob-mute",
-    icon: "volume-high",
-    outlined: true,
-    onPress: muteVoice,
-  },
+  alarm: { testID: "mob-silence", icon: "bell-off", onPress: stopSound },
+  on: { testID: "mob-mute", icon: "volume-high", onPress: muteVoice },
   off: {
     testID: "mob-unmute",
     icon: "volume-off",
-    tone: "neutral",
+    tone: "warning",
     onPress: unmuteVoice,
   },
 };
@@ -40,39 +33,51 @@ function soundState({ alarmUntil, muted, onCall }) {
   return muted || onCall ? "off" : "on";
 }
 
-export default function Tools() {
+/** The two things that the helm can report, and the sound. The likelier report is filled. */
+function Tools({ step }) {
   const { t } = useTranslation("mob");
-  const goTo = useGoTo();
+  const styles = useStyles();
   const sound = useMobSound(soundState);
-
-  function see() {
-    const { fix, stale } = usePosition.getState();
-    if (recordSighting()) showToast(t("seen.done"));
-    else if (!fix || stale) showToast(t("seen.noFix"));
-  }
-
+  const confirm = useSightingToast();
+  const isSearching = step === "start" || step === "leg";
   return (
     <View style={styles.row}>
-      <Button size="tab" label={t(`sound.${sound}`)} {...SOUND[sound]} />
+      {isSearching ? (
+        <BuoyButton size="bar" />
+      ) : (
+        <Button
+          testID="mob-lost"
+          size="bar"
+          outlined={step !== "look"}
+          label={t("search.start")}
+          onPress={startSearch}
+        />
+      )}
       <Button
         testID="mob-seen"
-        size="tab"
-        outlined
-        icon="eye-check"
+        size="bar"
+        outlined={!isSearching}
         label={t("seen.button")}
         accessibilityHint={t("seen.hint")}
-        onPress={see}
+        onPress={() => confirm(recordSighting())}
       />
-      <Button
-        testID="mob-recovery"
-        size="tab"
-        outlined
-        icon="hand-heart"
-        label={t("recovery.button")}
-        onPress={() => goTo("MobRecovery")}
+      <IconButton
+        label={t(`sound.${sound}`)}
+        style={styles.sound}
+        {...SOUND[sound]}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: "row", gap: 6 } });
+export default memo(Tools);
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: { flexDirection: "row", gap: 6 },
+  sound: {
+    width: 56,
+    height: BAR.buttonHeight,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+  },
+}));

@@ -2,12 +2,14 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 
 import Screen from "~/containers/Screen";
+import useGuidance from "~/hooks/useGuidance";
 import { useMob } from "~/stores/mob";
 
 import Guidance from "./Guidance";
 
 export default function Mob({ navigation }) {
-  const id = useMob(({ active }) => active?.id);
+  const guidance = useGuidance();
+  const id = guidance?.event.id;
   const loaded = useMob((state) => state.loaded);
   const [shownId, setShownId] = useState(id);
   if (id && id !== shownId) setShownId(id);
@@ -22,5 +24,5 @@ export default function Mob({ navigation }) {
     }, [id, loaded, navigation, shownId]),
   );
 
-  return id ? <Guidance key={id} /> : <Screen />;
+  return id ? <Guidance key={id} guidance={guidance} /> : <Screen />;
 }

@@ -2,9 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
 import Notice from "~/components/Notice";
-import Section from "~/components/Section";
 import Text from "~/components/Text";
-import FirstActions from "~/containers/FirstActions";
 import Screen from "~/containers/Screen";
 import { startDrill, useMob } from "~/stores/mob";
 
@@ -26,10 +24,8 @@ export default function MobDrill() {
           onPress={startDrill}
         />
       )}
+      <Text>{t("drill.search")}</Text>
       <Notice title={t("drill.safe.title")} message={t("drill.safe.message")} />
-      <Section title={t("first.title")}>
-        <FirstActions />
-      </Section>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { currentMarks } from "#core/mob/event.js";
 import { gpxFileName, toGpx } from "#core/mob/gpx.js";
 import { eventMarks } from "#core/mob/overlays.js";
 import { isPlaced } from "#core/mob/marks.js";
@@ -10,6 +11,7 @@ import Button from "~/components/Button";
 import Dialog from "~/components/Dialog";
 import Row from "~/components/Row";
 import MobPlot from "~/containers/MobPlot";
+import reportError from "~/device/reportError";
 import { shareAsFile } from "~/device/shareSheet";
 import useMarkWords from "~/hooks/useMarkWords";
 import { forgetMob } from "~/stores/mob";
@@ -29,7 +31,10 @@ export default function Record({ event }) {
   useEffect(() => {
     loadTrack(event.id).then(
       (points) => setTrack(outline(points)),
-      () => showToast(t("noTrack")),
+      (error) => {
+        reportError("reading a track", error);
+        showToast(t("noTrack"));
+      },
     );
   }, [event, t]);
 
@@ -42,7 +47,8 @@ export default function Record({ event }) {
         title: t("export"),
         content,
       });
-    } catch {
+    } catch (error) {
+      reportError("exporting a track", error);
       showToast(t("exportFailed"));
     }
   }
@@ -67,8 +73,9 @@ export default function Record({ event }) {
   return (
     <>
       {marks.length > 0 && <MobPlot overlays={{ boat: null, track, marks }} />}
-      {rows(event.marks, "mark", "map-marker")}
+      {rows(currentMarks(event), "mark", "map-marker")}
       {rows(event.sightings, "sighting", "eye-check")}
+      {rows(event.buoys, "buoy", "lifebuoy")}
       <Button
         testID="mob-export"
         icon="export-variant"

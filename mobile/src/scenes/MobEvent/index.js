@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
-import { formatDateTime, formatElapsed } from "#core/format/index.js";
+import { formatDateTime, formatDuration } from "#core/format/index.js";
 import { canResume } from "#core/mob/logbook.js";
 import Button from "~/components/Button";
 import Card, { CARD_INSET } from "~/components/Card";
@@ -11,6 +12,7 @@ import Text from "~/components/Text";
 import Screen from "~/containers/Screen";
 import useContentWidth from "~/hooks/useContentWidth";
 import useGoTo from "~/hooks/useGoTo";
+import useNow from "~/hooks/useNow";
 import { resumeMob, useMob } from "~/stores/mob";
 
 import Record from "./Record";
@@ -22,7 +24,8 @@ export default function MobEvent({ route, navigation }) {
   const goTo = useGoTo();
   const width = useContentWidth() - CARD_INSET;
   const event = useMob(({ past }) => past.find((each) => each.id === id));
-  const resumable = useMob((book) => canResume(book, event));
+  const now = useNow(60_000);
+  const resumable = useMob((book) => canResume(book, event, now));
   const loaded = useMob((state) => state.loaded);
 
   function resume() {
@@ -30,15 +33,19 @@ export default function MobEvent({ route, navigation }) {
     resumeMob(id);
   }
 
+  // The finger that held End is still on the glass, so its place in the bar is left empty.
   const done = (
-    <Button
-      testID="mob-done"
-      size="bar"
-      outlined
-      icon="map-outline"
-      label={t("summary.done")}
-      onPress={() => goTo("Map")}
-    />
+    <>
+      <Button
+        testID="mob-done"
+        size="bar"
+        outlined
+        icon="map-outline"
+        label={t("summary.done")}
+        onPress={() => goTo("Map")}
+      />
+      {justEnded && <View style={styles.endPlace} />}
+    </>
   );
   if (!event)
     return (
@@ -59,7 +66,7 @@ export default function MobEvent({ route, navigation }) {
           {t("summary.taken")}
         </Text>
         <Figure testID="mob-time-taken" size={44} width={width}>
-          {formatElapsed(event.elapsedMs)}
+          {formatDuration(event.elapsedMs)}
         </Figure>
         {resumable && (
           <Button
@@ -82,7 +89,7 @@ export default function MobEvent({ route, navigation }) {
             outlined
             icon="phone"
             label={t("callRescue")}
-            onPress={() => goTo("Distress")}
+            onPress={() => goTo("Distress", { eventId: id })}
           />
         </Notice>
       )}
@@ -90,3 +97,5 @@ export default function MobEvent({ route, navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ endPlace: { width: 78 } });

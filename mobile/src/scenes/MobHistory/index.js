@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
-import { formatDateTime, formatElapsed } from "#core/format/index.js";
+import { formatDateTime, formatDuration } from "#core/format/index.js";
 import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
 import Row from "~/components/Row";
@@ -15,13 +15,13 @@ export default function MobHistory() {
   const past = useMob((state) => state.past);
   const loaded = useMob((state) => state.loaded);
 
-  const row = ({ item: { id, drill, startedAt, elapsedMs } }) => (
+  const row = ({ item: { id, drill, simulated, startedAt, elapsedMs } }) => (
     <Row
       testID="mob-history-row"
       icon={drill ? "timer-outline" : "lifebuoy"}
       tone={drill ? undefined : "danger"}
-      title={t(drill ? "drill.tag" : "title")}
-      description={`${formatDateTime(startedAt, { language: i18n.language })}\n${t("history.lasted", { time: formatElapsed(elapsedMs) })}`}
+      title={t(drill ? "drill.tag" : simulated ? "history.simulated" : "title")}
+      description={`${formatDateTime(startedAt, { language: i18n.language })}\n${t("history.lasted", { time: formatDuration(elapsedMs) })}`}
       onPress={() => goTo("MobEvent", { id })}
     />
   );

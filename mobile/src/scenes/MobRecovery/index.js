@@ -7,7 +7,7 @@ import Text from "~/components/Text";
 import Screen from "~/containers/Screen";
 import { SPACE } from "~/theme";
 
-const TOPICS = ["approach", "lift", "cold", "search"];
+const TOPICS = ["approach", "lift", "cold"];
 
 export default function MobRecovery() {
   const { t } = useTranslation("mob", { keyPrefix: "recovery" });

@@ -1,0 +1,31 @@
+// What an event does by itself, each second and at each fix.
+import { validCourse } from "../format/units.js";
+import { fixAgeMs, GOOD_ACCURACY_M, isStale } from "../position/pipeline.js";
+import { ownFix } from "./event.js";
+import { followLying } from "./lying.js";
+import { followSearch } from "./search.js";
+import { followSteps } from "./steps.js";
+
+/** The boat's place on the event's clock, with its motion. It is null unless the fix is live and good. */
+export function boatIn(event, anyFix) {
+  const fix = ownFix(event, anyFix);
+  const { steady } = event.clock;
+  if (!fix || isStale(fix, steady) || fix.accuracyM > GOOD_ACCURACY_M)
+    return null;
+  const { lat, lon, accuracyM, speedMs } = fix;
+  const elapsedMs = event.elapsedMs - fixAgeMs(fix, steady);
+  return {
+    lat,
+    lon,
+    elapsedMs,
+    accuracyM,
+    speedMs,
+    courseDeg: validCourse(fix),
+  };
+}
+
+/** Takes the boat's latest fix, which may be old or null, into an event whose time has been counted. */
+export function progress(event, fix) {
+  const boat = boatIn(event, fix);
+  return followSearch(followSteps(followLying(event, boat), boat), boat);
+}

@@ -1,0 +1,106 @@
+// The expanding square: every turn is 90° to the right, and the legs are 1, 1, 2, 2, 3, 3… spacings long.
+import { wrap180, wrap360 } from "../geo.js";
+import {
+  along,
+  directionOf,
+  lengthOf,
+  meanOf,
+  minus,
+  plus,
+  towards,
+  velocityOf,
+} from "./vectors.js";
+
+/**
+ * @typedef {object} Leg  A leg that has been searched.
+ * @property {{ lat: number, lon: number, elapsedMs: number }} from
+ * @property {{ lat: number, lon: number, elapsedMs: number }} to
+ * @property {?number} headingDeg  Null unless it was steered by compass from end to end.
+ */
+
+const LEAST_LEGS = 4;
+const MOST_LEGS = 12;
+const SHORTEST_LEG_MS = 5000;
+// What a helm is out by on each leg, in heading and speed together, as a share of the speed.
+const HELM_ERROR = 0.13;
+// Legs that fit worse than this were not steered as asked, and say nothing of the water.
+const WORST_FIT = 0.3;
+const WORST_COMPASS_DEG = 40;
+const SLOWEST_MS = 0.7;
+
+/** Legs are counted from 0. */
+export const legHeading = ({ firstDeg }, leg) => wrap360(firstDeg + 90 * leg);
+
+/** Where a leg ends, as a vector from the centre. */
+export function cornerOf(square, leg) {
+  // After 1, 2, 3, 4… legs along one axis, the boat is 1, −1, 2, −2… spacings out on it.
+  const outM = (legs) =>
+    square.spacingM * (legs % 2 === 1 ? (legs + 1) / 2 : -legs / 2);
+  return plus(
+    towards(square.firstDeg, outM(Math.floor(leg / 2) + 1)),
+    towards(square.firstDeg + 90, outM(Math.floor((leg + 1) / 2))),
+  );
+}
+
+/** A vector as seen from a boat on a heading: `north` is ahead and `east` to starboard. */
+const seenFrom = (headingDeg, vector) => ({
+  east: along(vector, headingDeg + 90),
+  north: along(vector, headingDeg),
+});
+
+/**
+ * What GPS says of legs steered by compass: `{ velocity, errorMs, elapsedMs, speedMs }`, or null.
+ * Round four sides the boat's own way cancels out, whatever its speed and its compass error, and
+ * the `velocity` that is left has carried the pattern. `speedMs` is the speed through the water.
+ */
+export function measureLegs(legs) {
+  if (!measured.has(legs)) measured.set(legs, fitLegs(legs));
+  return measured.get(legs);
+}
+
+// The legs change only at a corner, and are asked about several times a second.
+const measured = new WeakMap();
+
+function fitLegs(legs) {
+  const usable = legs.filter(
+    ({ from, to, headingDeg }) =>
+      headingDeg !== null && to.elapsedMs - from.elapsedMs >= SHORTEST_LEG_MS,
+  );
+  const runs = usable.slice(-MOST_LEGS).map(({ from, to, headingDeg }) => ({
+    headingDeg,
+    velocity: velocityOf(from, to),
+    elapsedMs: (from.elapsedMs + to.elapsedMs) / 2,
+  }));
+  const sides = [0, 90, 180, 270].map((side) =>
+    runs.filter(({ headingDeg }) => headingDeg === side),
+  );
+  if (runs.length < LEAST_LEGS || sides.some((side) => side.length === 0))
+    return null;
+
+  const velocity = meanOf(
+    sides.map((side) => meanOf(side.map((run) => run.velocity))),
+  );
+  const ways = runs.map((run) =>
+    seenFrom(run.headingDeg, minus(run.velocity, velocity)),
+  );
+  const way = meanOf(ways);
+  const speedMs = lengthOf(way);
+  const squares = ways.map((each) => lengthOf(minus(each, way)) ** 2);
+  // Two of the legs are spent on finding the velocity and the way.
+  const misfitMs = Math.sqrt(sum(squares) / (runs.length - 2));
+  if (
+    speedMs < SLOWEST_MS ||
+    misfitMs > WORST_FIT * speedMs ||
+    Math.abs(wrap180(directionOf(way))) > WORST_COMPASS_DEG
+  )
+    return null;
+  const spread = Math.sqrt(sum(sides.map((side) => 1 / side.length))) / 4;
+  return {
+    velocity,
+    errorMs: Math.max(misfitMs, HELM_ERROR * speedMs) * spread,
+    elapsedMs: sum(runs.map((run) => run.elapsedMs)) / runs.length,
+    speedMs,
+  };
+}
+
+const sum = (numbers) => numbers.reduce((total, each) => total + each, 0);
