@@ -24,6 +24,13 @@ export const wrap180 = (degrees) =>
 export const distanceM = (from, to) =>
   (getDistance(from, to, MILLIMETRE) * MEAN_RADIUS_M) / GEOLIB_RADIUS_M;
 
+/** The distance on a flat Earth: good to 1% within 100 km, and many times quicker. */
+export function roughDistanceM(from, to) {
+  const radians = Math.PI / 180;
+  const east = wrap180(to.lon - from.lon) * Math.cos(from.lat * radians);
+  return Math.hypot(east, to.lat - from.lat) * radians * MEAN_RADIUS_M;
+}
+
 /** Initial great-circle bearing, in degrees true. */
 export const bearingDeg = (from, to) => getGreatCircleBearing(from, to);
 

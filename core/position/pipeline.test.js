@@ -156,7 +156,10 @@ test("the 180° meridian breaks neither track nor course", () => {
     at(25, { lat: -16.8, lon: -179.999 }),
   ];
   assert.equal(formatCourse(fixes[1]), "090°");
-  assert.equal(fixes.reduce(extendTrack, []).length, 2);
+  assert.equal(
+    fixes.reduce((track, fix) => extendTrack(track, fix), []).length,
+    2,
+  );
 });
 
 test("whatever arrives, the fix is a real place with sane figures, and memory is bounded", () => {

@@ -1,23 +1,39 @@
+// The demo's simulations.
 import { destination, wrap360 } from "../geo.js";
 
 // A wide circle in open water, off the Goulet de Brest.
-const CENTRE = { lat: 48.3, lon: -4.69 };
-const RADIUS_M = 1300;
-const SPEED_MS = 3.1;
+const CIRCLE = { lat: 48.3, lon: -4.69, radiusM: 1300, speedMs: 3.1 };
+// A dead engine off the wild coast of Quiberon, in a westerly.
+const DRIFT = { lat: 47.485, lon: -3.161, speedMs: 0.8, courseDeg: 85 };
 
-/** The demo's simulated voyage: the reading that a phone would give at a time. */
-export function simulatedReading(timestamp) {
-  const seconds = timestamp / 1000;
-  const angle = wrap360(((seconds * SPEED_MS) / RADIUS_M) * (180 / Math.PI));
-  const { lat, lon } = destination(CENTRE, RADIUS_M, angle);
-  return {
-    timestamp,
-    coords: {
-      latitude: lat,
-      longitude: lon,
-      accuracy: 5,
-      speed: SPEED_MS,
-      heading: wrap360(angle + 90),
-    },
+function circle(timestamp) {
+  const { radiusM, speedMs } = CIRCLE;
+  const radians = ((timestamp / 1000) * speedMs) / radiusM;
+  const angle = wrap360((radians * 180) / Math.PI);
+  const courseDeg = wrap360(angle + 90);
+  return { ...destination(CIRCLE, radiusM, angle), speedMs, courseDeg };
+}
+
+function driftAshore() {
+  let start = null;
+  return (timestamp) => {
+    start ??= timestamp;
+    const runM = (DRIFT.speedMs * (timestamp - start)) / 1000;
+    return { ...DRIFT, ...destination(DRIFT, runM, DRIFT.courseDeg) };
   };
 }
+
+/** Each starts a simulation, and gives the function from a time to the boat's `{ lat, lon, speedMs, courseDeg }`. */
+export const SCENARIOS = { voyage: () => circle, drift: driftAshore };
+
+/** The reading that a phone would give on a simulated boat. */
+export const toReading = ({ lat, lon, speedMs, courseDeg }, timestamp) => ({
+  timestamp,
+  coords: {
+    latitude: lat,
+    longitude: lon,
+    accuracy: 5,
+    speed: speedMs,
+    heading: courseDeg,
+  },
+});

@@ -5,6 +5,7 @@ import Card, { CARD_INSET } from "~/components/Card";
 import PositionReadout from "~/components/PositionReadout";
 import Text from "~/components/Text";
 import useContentWidth from "~/hooks/useContentWidth";
+import usePlace from "~/hooks/usePlace";
 import useTrust from "~/hooks/useTrust";
 
 const TIGHT = { gap: 2, paddingVertical: 8 };
@@ -13,6 +14,7 @@ const TIGHT = { gap: 2, paddingVertical: 8 };
 export default function BoatPosition({ testID, named }) {
   const { t, i18n } = useTranslation("map");
   const { fix, trust, words } = useTrust();
+  const place = usePlace({ ...fix, accuracyM: trust.errorM });
   const width = useContentWidth() - CARD_INSET;
   const tone = fix && !trust.sure ? "warning" : undefined;
   const heading = [
@@ -28,6 +30,7 @@ export default function BoatPosition({ testID, named }) {
       <PositionReadout
         testID={testID}
         point={fix}
+        place={place}
         doubt={words.doubt}
         width={width}
         size={fix ? undefined : 18}

@@ -93,7 +93,7 @@ export default function PositionNotice({
           testID="simulation-start"
           outlined
           label={t("simulation.start")}
-          onPress={() => setSimulating(true)}
+          onPress={() => setSimulating("voyage")}
         />
       )}
     </Notice>

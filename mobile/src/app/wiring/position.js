@@ -1,4 +1,4 @@
-import { simulatedReading } from "#core/position/voyage.js";
+import { SCENARIOS, toReading } from "#core/position/voyage.js";
 import { onFrontChange, onReturn } from "~/device/appState";
 import { atNextSecond, every } from "~/device/timers";
 import { watchPosition } from "~/location/watch";
@@ -20,7 +20,9 @@ const RECHECK_ACCESS_MS = 2000;
 const SAVE_FIX_MS = 30_000;
 
 function simulate() {
-  const step = () => receiveSimulatedReading(simulatedReading(Date.now()));
+  const boatAt = (SCENARIOS[usePosition.getState().simulating] ?? SCENARIOS.voyage)();
+  const step = () =>
+    receiveSimulatedReading(toReading(boatAt(Date.now()), Date.now()));
   step();
   return every(1000, step);
 }

@@ -10,6 +10,7 @@ import Card, { CARD_INSET } from "~/components/Card";
 import PositionReadout from "~/components/PositionReadout";
 import Text from "~/components/Text";
 import useContentWidth from "~/hooks/useContentWidth";
+import usePlace from "~/hooks/usePlace";
 
 const TIGHT = { gap: 2, paddingVertical: 8 };
 
@@ -20,6 +21,7 @@ export default function Casualty({ casualty }) {
   const width = useContentWidth() - CARD_INSET;
   const { at, count, last, estimate, ended } = casualty;
   const words = trustWords(last.trust, options);
+  const place = usePlace({ ...last, accuracyM: last.trust.errorM });
   const facts = [
     t("when", { time: formatUtc(at) }),
     last.seen && t("seen", { time: formatUtc(last.at) }),
@@ -33,6 +35,7 @@ export default function Casualty({ casualty }) {
       <PositionReadout
         testID="distress-mob"
         point={last}
+        place={place}
         doubt={words.caution}
         width={width}
         size={last.trust.known ? 36 : 18}

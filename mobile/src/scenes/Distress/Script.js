@@ -8,6 +8,7 @@ import Choice from "~/components/Choice";
 import Text from "~/components/Text";
 import Screen from "~/containers/Screen";
 import useMobCasualty from "~/hooks/useMobCasualty";
+import usePlace from "~/hooks/usePlace";
 import useRadioBoat from "~/hooks/useRadioBoat";
 import useTrust from "~/hooks/useTrust";
 
@@ -51,12 +52,18 @@ export default function Script({ route }) {
   const boat = useRadioBoat();
   const isAboutCasualty = kind === "mayday" && casualty?.last.trust.known;
   const point = isAboutCasualty ? casualty.last : position.fix;
+  const { errorM } = (isAboutCasualty ? casualty.last : position).trust;
+  const place = usePlace(
+    { ...point, accuracyM: errorM },
+    { language, spoken: true },
+  );
   const lines = radioScript({
     kind,
     language,
     boat,
     position,
     casualty,
+    place,
     reason,
     situation,
   });

@@ -212,7 +212,7 @@ describe("the simulated voyage", () => {
     build.demo = false;
     Location.system.status = "denied";
     await launch();
-    await act(() => setSimulating(true));
+    await act(() => setSimulating("voyage"));
     await wait(2000);
     expect(isShown("simulation-start")).toBe(false);
     expectShown({ lat: "—" });

@@ -1,0 +1,95 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+
+import Action from "~/components/Action";
+import Button from "~/components/Button";
+import Notice from "~/components/Notice";
+import Text from "~/components/Text";
+import PositionNotice from "~/containers/PositionNotice";
+import Screen from "~/containers/Screen";
+import useGoTo from "~/hooks/useGoTo";
+import { askToNotify } from "~/notifications/local";
+import { useTracking } from "~/stores/tracking";
+import { answerAlarm, dropAnchor, useWatch } from "~/stores/watch";
+import { selectTrouble } from "~/stores/watchWords";
+
+import AnchorControls from "./AnchorControls";
+import State from "./State";
+import SwingPlot from "./SwingPlot";
+
+function startAnchorWatch() {
+  dropAnchor();
+  askToNotify();
+}
+
+export default function Watch() {
+  const { t } = useTranslation("watch");
+  const goTo = useGoTo();
+  const anchor = useWatch((state) => state.anchor);
+  const alarm = useWatch((state) => state.alarm);
+  const trouble = useWatch(selectTrouble);
+  const shoreMissing = useWatch((state) => state.shoreMissing);
+  const foregroundOnly = useTracking((state) => state.foregroundOnly);
+  useFocusEffect(
+    useCallback(() => {
+      useWatch.setState({ viewing: true });
+      return () => void useWatch.setState({ viewing: false });
+    }, []),
+  );
+
+  const rescue = (
+    <Button
+      testID="watch-rescue"
+      size="bar"
+      tone="danger"
+      outlined
+      icon="alarm-light"
+      label={t("rescue")}
+      onPress={() => {
+        answerAlarm();
+        goTo("Distress");
+      }}
+    />
+  );
+  const isInDanger = trouble === "shore" || trouble === "dragging";
+  return (
+    <Screen actions={isInDanger ? rescue : undefined}>
+      <State />
+      {alarm && (
+        <Button
+          testID="watch-silence"
+          size="large"
+          icon="volume-off"
+          label={t("silence")}
+          onPress={answerAlarm}
+        />
+      )}
+      <PositionNotice accessOnly />
+      {!anchor && (
+        <Action
+          testID="watch-anchor"
+          icon="anchor"
+          title={t("drop.title")}
+          description={t("drop.when")}
+          onPress={startAnchorWatch}
+        />
+      )}
+      {anchor?.lat != null && <SwingPlot anchor={anchor} />}
+      {anchor && <AnchorControls anchor={anchor} />}
+      {anchor && foregroundOnly && (
+        <Notice
+          testID="watch-keep-open"
+          tone="warning"
+          message={t("keepOpen")}
+        />
+      )}
+      {!anchor && shoreMissing && (
+        <Notice testID="watch-no-shore" tone="warning" message={t("noShore")} />
+      )}
+      <Text testID="watch-limits" variant="small">
+        {`${t("untried")} ${t(anchor ? "limits.anchor" : "limits.adrift")}`}
+      </Text>
+    </Screen>
+  );
+}
