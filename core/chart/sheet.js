@@ -6,8 +6,10 @@ import { LAST_LON } from "./track.js";
 const STEP_POINTS = 128;
 // Keeps the cuts along the sheet's edges out of sight, and covers a short drag of the native map.
 const MARGIN_POINTS = 96;
+// Finer detail would not show.
+const LEAST_STEP_POINTS = 1.5;
 
-/** The sheet that holds a view: a view too, with its centre also as `x, y`, and its `worldSize` in points. */
+/** The sheet that holds a view: a view too, and a frame for `outlineIn`, in points. */
 export function sheetAround(view) {
   const zoom = Math.round(view.zoom);
   const worldSize = worldPoints(zoom);
@@ -24,6 +26,7 @@ export function sheetAround(view) {
     y,
     zoom,
     worldSize,
+    leastStep: LEAST_STEP_POINTS,
     width: span(view.width),
     height: span(view.height),
   };

@@ -10,6 +10,14 @@ const HANDICAP_NM = 0.5;
 // A distance is measured from an island's middle. Close to a large one, a listener would take it from the shore.
 const SMALL_ISLAND_M = 1200;
 const ISLAND_RADII = 2;
+// A boat some way behind a town is off another coast: the Gulf of Saint-Florent is not "west of Bastia".
+const BEHIND = { leastNm: 3, shareOfFame: 0.5 };
+
+/** Whether a boat `east` and `north` miles from a town lies on the side where the town's land is. */
+function isBehind({ kind, side }, east, north) {
+  const inland = { e: east, w: -east, n: north, s: -north }[side];
+  return kind === "town" && inland > BEHIND.leastNm;
+}
 
 function bestKnown(landmarks, { lat, lon }) {
   const reachM = MOST_FAME * REACH_NM_PER_FAME * METRES_PER_NM;
@@ -18,9 +26,12 @@ function bestKnown(landmarks, { lat, lon }) {
   let leastCost = Infinity;
   for (const mark of landmarks.around({ lat, lon }, reachM)) {
     if (mark.fame === 0) continue;
-    const miles =
-      60 * Math.hypot(mark.lat - lat, wrap180(mark.lon - lon) * squeeze);
-    const cost = (miles + HANDICAP_NM) / mark.fame;
+    const east = 60 * wrap180(lon - mark.lon) * squeeze;
+    const north = 60 * (lat - mark.lat);
+    const miles = Math.hypot(east, north);
+    const fame =
+      mark.fame * (isBehind(mark, east, north) ? BEHIND.shareOfFame : 1);
+    const cost = (miles + HANDICAP_NM) / fame;
     const tooFar = miles > mark.fame * REACH_NM_PER_FAME;
     const tooLarge =
       mark.radiusM > SMALL_ISLAND_M &&

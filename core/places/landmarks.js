@@ -12,7 +12,7 @@ import { METRES_PER_NM, wrap180 } from "../geo.js";
  * @property {number} lon
  * @property {number} fame    How well it is known, up to 3. At 0 no place is given from it.
  * @property {number} radiusM An island's. It is 0 for the rest.
- * @property {string} side    Where the chart sets its name, clear of the water: "n", "e", "s" or "w".
+ * @property {string} side    For a town, where its land lies. The chart sets its name there: "n", "e", "s" or "w".
  */
 
 export const LANDMARK_ZOOM = 8;

@@ -49,7 +49,9 @@ const ISLAND_FAME = 2.4;
 const OFFSHORE_BEACON = { fame: 0.9, leastRangeNm: 7, leastFromLandM: 1500 };
 // A town further than this from the water is seldom a harbour.
 const WATERSIDE_M = 1300;
-const INLAND_SHARE_OF_FAME = 0.55;
+// A town this near a better-known one is taken for a part of it.
+const SUBURB_M = 3500;
+const LESSER_SHARE_OF_FAME = 0.55;
 
 const folder = process.argv[2];
 if (!folder)
@@ -62,6 +64,7 @@ const readList = (file) =>
     lon: Number(row.lon),
     rangeNm: Number(row.range_nm),
   }));
+const tenths = (value) => Number(value.toFixed(1));
 const fameBy = (steps, value) => steps.find(([least]) => value >= least)[1];
 const isWithin = (metres, a, b) =>
   Math.abs(a.lat - b.lat) < 0.1 && distanceM(a, b) < metres;
@@ -88,16 +91,27 @@ function town({ name, lat, lon, side }) {
   const waterside =
     population >= 50_000 || isNearCoast({ lat, lon }, WATERSIDE_M);
   const fame =
-    fameBy(TOWN_FAME, population) * (waterside ? 1 : INLAND_SHARE_OF_FAME);
+    fameBy(TOWN_FAME, population) * (waterside ? 1 : LESSER_SHARE_OF_FAME);
   return {
     name: TOWNS_SAID_AS[name] ?? withCurlyQuotes(name),
     kind: "town",
     lat,
     lon,
     side,
+    population,
     // A name with a figure in it is a district's.
-    fame: /\d/.test(name) ? 0 : Number(fame.toFixed(1)),
+    fame: /\d/.test(name) ? 0 : tenths(fame),
   };
+}
+
+function demoteSuburb(place, largeTowns) {
+  const isSuburb = largeTowns.some(
+    (other) =>
+      other.population > place.population && isWithin(SUBURB_M, place, other),
+  );
+  return isSuburb
+    ? { ...place, fame: tenths(place.fame * LESSER_SHARE_OF_FAME) }
+    : place;
 }
 
 const island = (place) => ({
@@ -153,6 +167,7 @@ const places = decompressJson(readFileSync(PLACES_FILE))
   // Neighbours share the cells of the shore, which are slow to cut.
   .sort((a, b) => Math.floor(a.lon) - Math.floor(b.lon) || a.lat - b.lat);
 const towns = places.filter(({ kind }) => kind !== "island").map(town);
+const largeTowns = towns.filter(({ fame }) => fame > 2);
 const marks = [
   // A buoy may have moved since the list was made.
   ...readList("shom-marks.csv")
@@ -161,7 +176,7 @@ const marks = [
   ...readList("nga-lights.csv").flatMap(ngaLight),
 ];
 const landmarks = [
-  ...towns,
+  ...towns.map((place) => demoteSuburb(place, largeTowns)),
   ...places.filter(({ kind }) => kind === "island").map(island),
   ...marks.map((mark) => giveWayToTowns(mark, towns)),
 ];

@@ -79,9 +79,12 @@ export const TOO_LONG = new Set([
 /** On the coasts that Shom covers, the only lights taken from NGA: Shom's list lacks their names. */
 export const MISSING_FROM_SHOM = new Set(["Cap Frehel", "Les Triagoz"]);
 
-/** Towns that GeoNames gives in English, or under a former name. */
+/** Towns that GeoNames gives under another name than the one that is said. */
 export const TOWNS_SAID_AS = {
   "Hôpital-Camfrout": "L’Hôpital-Camfrout",
+  Donostia: "San Sebastián",
+  "Le Touquet-Paris-Plage": "Le Touquet",
+  "Port-en-Bessin-Huppain": "Port-en-Bessin",
   Dunkirk: "Dunkerque",
   "Cherbourg-Octeville": "Cherbourg",
 };

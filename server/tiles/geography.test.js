@@ -36,7 +36,12 @@ test("a place is given from the mark that a local would choose", () => {
   );
   assert.match(words({ lat: 47.1, lon: -3.2 }), /south of Belle-Île$/);
   assert.match(words({ lat: 51.09, lon: 2.36 }), /north of Dunkerque$/);
-  assert.match(words({ lat: 14.5, lon: -61.15 }), /NM/);
+  assert.match(words({ lat: 42.78, lon: 9.31 }), /north of Saint-Florent$/);
+  assert.match(words({ lat: 49.66, lon: -1.64 }), /of Cherbourg$/);
+  assert.match(
+    words({ lat: 14.58, lon: -61.1 }),
+    /south-west of Fort-de-France$/,
+  );
   assert.match(words({ lat: 50.15, lon: -4.26 }), /south of Eddystone light$/);
 });
 

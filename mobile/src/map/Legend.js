@@ -48,7 +48,7 @@ function Legend({ view, charted, coarse }) {
           testID="chart-credits"
           muted
           size={10}
-          maxScale={1.1}
+          maxScale={1}
           style={styles.credits}
         >
           {t("notForNavigation")} · {t("credits")}

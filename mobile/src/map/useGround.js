@@ -18,7 +18,6 @@ import { usePieces } from "./usePieces";
 
 // Scaled up more than 64 times, a coast is only a smear.
 const TILE_ZOOMS_COARSER = 6;
-const LEAST_STEP_POINTS = 1.5;
 
 /**
  * @typedef {object} Ground  What lies under the overlays. Both maps draw from it.
@@ -66,7 +65,7 @@ export function useGround(view) {
     () =>
       outlineIn(
         cells.pieces.map((cell) => ({ ...cell, rings: cell.content })),
-        { ...sheet, leastStep: LEAST_STEP_POINTS },
+        sheet,
       ),
     [cells.pieces, sheet],
   );

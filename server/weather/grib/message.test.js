@@ -90,6 +90,24 @@ test("reads JPEG 2000 at both depths", () => {
   }
 });
 
+test("the first values of complex packing have no sign", () => {
+  const message = encode({
+    packing: "complex",
+    order: 1,
+    values: Array(12).fill(0),
+  });
+  const sectionSeven = message.indexOf(Buffer.from([6, 255])) + 2;
+  message[sectionSeven + 5] = 0x80;
+  assert.ok(read(message)[0].values.every((value) => value > 0));
+});
+
+test("refuses a message that holds several fields", () => {
+  const one = encode();
+  const two = Buffer.concat([one.subarray(0, -4), one.subarray(109)]);
+  two.writeBigUInt64BE(BigInt(two.length), 8);
+  assert.throws(() => read(two), /several fields/);
+});
+
 test("refuses a message cut at any length", () => {
   const whole = encode({ packing: "complex" });
   for (let length = 0; length < whole.length; length++) {

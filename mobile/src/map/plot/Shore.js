@@ -9,34 +9,23 @@ import Landmark, { landmarkKey } from "../Landmark";
 // The land covers the inner half of each.
 const STROKES = { fringe: 7, shore: 2 };
 
+const tenths = (value) => Math.round(value * 10) / 10;
 const pathOf = (lists) =>
-  lists
-    .map(
-      (points) =>
-        `M${points.map((value) => Math.round(value * 10) / 10).join(" ")}`,
-    )
-    .join("");
+  lists.map((points) => `M${points.map(tenths).join(" ")}`).join("");
+const moveTo = ({ x, y }) => `translate(${tenths(x)} ${tenths(y)})`;
 
-/** The shore and the landmarks of a Ground. It is a picture of its own, which a fix does not draw again. */
-function Shore({ view, sheet, outline, labels, colours }) {
+/** A sheet at a zoom, around its centre. */
+const Sheet = memo(function Sheet({ sheet, zoom, outline, labels, colours }) {
   const [known, coast, land] = useMemo(
     () => [outline.known, outline.coast, outline.land].map(pathOf),
     [outline],
   );
-  const place = toScreen(view);
-  const moveTo = (position) => {
-    const { x, y } = place(position);
-    return `translate(${x.toFixed(1)} ${y.toFixed(1)})`;
-  };
-  const scale = 2 ** (view.zoom - sheet.zoom);
+  const place = toScreen({ ...sheet, zoom, width: 0, height: 0 });
+  const scale = 2 ** (zoom - sheet.zoom);
   return (
-    <Svg
-      width={view.width}
-      height={view.height}
-      style={StyleSheet.absoluteFill}
-    >
+    <>
       {known ? (
-        <G testID="plot-shore" transform={`${moveTo(sheet)} scale(${scale})`}>
+        <G testID="plot-shore" transform={`scale(${scale})`}>
           <Path d={known} fill={colours.tiles.sea} />
           {Object.entries(STROKES).map(([colour, width]) => (
             <Path
@@ -49,19 +38,29 @@ function Shore({ view, sheet, outline, labels, colours }) {
               strokeLinecap="round"
             />
           ))}
-          <Path
-            testID="plot-land"
-            d={land}
-            fill={colours.tiles.land}
-            fillRule="evenodd"
-          />
+          <Path d={land} fill={colours.tiles.land} fillRule="evenodd" />
         </G>
       ) : null}
       {labels.map((mark) => (
-        <G key={landmarkKey(mark)} transform={moveTo(mark)}>
+        <G key={landmarkKey(mark)} transform={moveTo(place(mark))}>
           <Landmark mark={mark} colours={colours} />
         </G>
       ))}
+    </>
+  );
+});
+
+/** The shore and the landmarks of a Ground. It is a picture of its own, which a fix at most slides. */
+function Shore({ view, ...props }) {
+  return (
+    <Svg
+      width={view.width}
+      height={view.height}
+      style={StyleSheet.absoluteFill}
+    >
+      <G transform={moveTo(toScreen(view)(props.sheet))}>
+        <Sheet zoom={view.zoom} {...props} />
+      </G>
     </Svg>
   );
 }
