@@ -20,6 +20,7 @@ export const SCREENS = {
   ClaimsService: inMenu("claims-service"),
   Advice: inMenu("advice"),
   Article: inMenu("advice", "advice-first-steps"),
+  Watch: inMenu("watch"),
   BoatCard: inMenu("boat-card"),
   HelpLog: inMenu("help-log"),
   RequestStatus: inMenu("help-log", "log-request"),

@@ -6,12 +6,19 @@ import MobBanner from "~/containers/MobBanner";
 import RequestBanner from "~/containers/RequestBanner";
 import SimulationBanner from "~/containers/SimulationBanner";
 import StorageBanner from "~/containers/StorageBanner";
+import WatchBanner from "~/containers/WatchBanner";
 import Crash from "~/scenes/Crash";
 
 import Header from "./Header";
 
 const FILL = { flex: 1 };
-const BANNERS = [SimulationBanner, MobBanner, RequestBanner, StorageBanner];
+const BANNERS = [
+  SimulationBanner,
+  MobBanner,
+  WatchBanner,
+  RequestBanner,
+  StorageBanner,
+];
 
 /** What surrounds every screen: header, banners, and a boundary that keeps its crash to itself. */
 export default function ScreenFrame({ route, options, children }) {

@@ -30,6 +30,12 @@ export default [
     load: () => require("~/scenes/Distress/Script").default,
   },
   {
+    name: "Watch",
+    path: "watch",
+    title: "watch:title",
+    load: () => require("~/scenes/Watch").default,
+  },
+  {
     name: "Help",
     path: "help",
     title: "common:help",

@@ -7,12 +7,14 @@ import wirePosition from "./position";
 import wirePush from "./push";
 import wireShare from "./share";
 import wireShell from "./shell";
+import wireWatch from "./watch";
 
 // Each joins the stores of one subject to the device, and returns the functions that undo it.
 const WIRES = [
   wireShell,
   wirePosition,
   wireMob,
+  wireWatch,
   wireHelp,
   wireDirectory,
   wireChart,

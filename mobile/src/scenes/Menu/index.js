@@ -20,6 +20,7 @@ const GROUPS = {
     Advice: "lightbulb-on-outline",
   },
   aboard: {
+    Watch: "anchor",
     BoatCard: "sail-boat",
     HelpLog: "phone-log-outline",
     MobDrill: "timer-outline",
@@ -28,6 +29,12 @@ const GROUPS = {
   app: { Account: "account-outline", Settings: "cog-outline" },
 };
 
+// The demo's simulations, and the screen on which each is best seen.
+const SIMULATIONS = [
+  { id: "simulation", scenario: "voyage", screen: "Map" },
+  { id: "simulation-drift", scenario: "drift", screen: "Watch" },
+];
+
 const kebab = (name) => name.replace(/\B[A-Z]/g, "-$&").toLowerCase();
 
 export default function Menu() {
@@ -35,9 +42,9 @@ export default function Menu() {
   const goTo = useGoTo();
   const simulating = usePosition((state) => state.simulating);
 
-  function startVoyage() {
-    setSimulating(true);
-    goTo("Map");
+  function simulate({ scenario, screen }) {
+    setSimulating(scenario);
+    goTo(screen);
   }
 
   return (
@@ -56,14 +63,17 @@ export default function Menu() {
           {group === "app" && <PrivacyRow />}
         </Section>
       ))}
-      {build.demo && !simulating && (
-        <Row
-          testID="menu-simulation"
-          icon="flask-outline"
-          title={t("simulation")}
-          onPress={startVoyage}
-        />
-      )}
+      {build.demo &&
+        !simulating &&
+        SIMULATIONS.map((simulation) => (
+          <Row
+            key={simulation.id}
+            testID={`menu-${simulation.id}`}
+            icon="flask-outline"
+            title={t(simulation.id)}
+            onPress={() => simulate(simulation)}
+          />
+        ))}
       <DemoTag />
       <Logo size={56} />
       <Text variant="small" muted>

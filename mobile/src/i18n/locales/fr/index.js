@@ -1,6 +1,7 @@
 import common from "./common.json";
 import map from "./map.json";
 import distress from "./distress.json";
+import watch from "./watch.json";
 import onboarding from "./onboarding.json";
 import help from "./help.json";
 import mob from "./mob.json";
@@ -15,6 +16,7 @@ export default {
   common,
   map,
   distress,
+  watch,
   onboarding,
   help,
   mob,
