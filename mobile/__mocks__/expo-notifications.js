@@ -26,6 +26,11 @@ export const requestPermissionsAsync = jest.fn(async () => ({
   status: "granted",
 }));
 
+export const getPermissionsAsync = jest.fn(async () => ({
+  granted: true,
+  status: "granted",
+}));
+
 export const scheduleNotificationAsync = jest.fn(
   async ({ identifier = `n${requests.size}`, ...request }) => {
     if (isDue(request) || tray.pending().length < MOST_PENDING)
