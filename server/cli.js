@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from "commander";
 import manifest from "../package.json" with { type: "json" };
+import accountCommands from "./account/commands.js";
 import operatorCommands from "./auth/commands.js";
 import { requireServedDatabase } from "./cliDatabase.js";
 import { readConfig, SETTINGS } from "./config.js";
@@ -51,6 +52,7 @@ const program = new Command("marine-assistance")
 for (const addCommands of [
   operationsCommands,
   operatorCommands,
+  accountCommands,
   directoryCommands,
   policyCommands,
   weatherCommands,

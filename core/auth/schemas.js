@@ -27,3 +27,6 @@ export const isEmail = (text) =>
 
 /** The one spelling under which an address is stored and compared. */
 export const normaliseEmail = (text) => text.trim().toLowerCase();
+
+/** How long a sign-in code works. */
+export const CODE_MINUTES = 10;

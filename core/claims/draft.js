@@ -1,28 +1,107 @@
+import {
+  readCoordinate,
+  wholePositionIn,
+} from "../position/typedCoordinate.js";
 import { claimProblems, tidyClaim } from "./rules.js";
-import { parseCoordinate } from "../position/typedCoordinate.js";
 
-/** The claim that a draft would submit. A draft keeps its position as typed. */
-export const claimFromDraft = (draft) =>
-  tidyClaim({
-    id: draft.id,
+const AXES = ["lat", "lon"];
+
+/** How far this device's clock was ahead of UTC at a date. */
+export const utcOffsetAt = (date) => 0 - date.getTimezoneOffset();
+
+/**
+ * A draft is these fields as the form holds them, with its position as typed. It may also have:
+ * - `boatName` and `policyNumber`, of the policy that was chosen;
+ * - `unconfirmed`, if it was submitted and no answer came;
+ * - `lost`, if it was a claim until the server lost it, and `resend` until it is edited.
+ */
+export const blankDraft = (id, now) => ({
+  id,
+  policyId: null,
+  type: null,
+  occurredAt: now.toISOString(),
+  utcOffsetMinutes: utcOffsetAt(now),
+  description: "",
+  thirdParty: false,
+  thirdPartyInfo: "",
+  lat: "",
+  lon: "",
+});
+
+/** The form's own fields of a draft. */
+export function typedPart(draft) {
+  const blank = blankDraft(draft.id, new Date(draft.occurredAt));
+  return Object.fromEntries(
+    Object.entries(blank).map(([field, value]) => [
+      field,
+      draft[field] ?? value,
+    ]),
+  );
+}
+
+export function statusOfDraft({ lost, unconfirmed }) {
+  if (unconfirmed) return "unconfirmed";
+  return lost ? "lost" : "draft";
+}
+
+// A whole position may have been typed into one field, with the other left empty.
+function readAxes(draft) {
+  const filled = AXES.filter((axis) => draft[axis].trim());
+  const whole =
+    filled.length === 1 && wholePositionIn(draft[filled[0]], filled[0]);
+  return AXES.map((axis) =>
+    whole ? { value: whole[axis] } : readCoordinate(draft[axis], axis),
+  );
+}
+
+/** The claim that a draft would submit. */
+export function claimFromDraft(draft) {
+  const [lat, lon] = readAxes(draft);
+  return tidyClaim({
+    ...typedPart(draft),
     policyId: draft.policyId ?? undefined,
-    occurredAt: draft.occurredAt,
     type: draft.type ?? undefined,
-    lat: parseCoordinate(draft.lat, "lat"),
-    lon: parseCoordinate(draft.lon, "lon"),
-    description: draft.description,
-    thirdParty: draft.thirdParty,
-    thirdPartyInfo: draft.thirdPartyInfo,
+    lat: lat.value,
+    lon: lon.value,
   });
+}
 
-/** What the customer must still correct in a draft. */
-export const draftProblems = (draft, now) =>
-  claimProblems(claimFromDraft(draft), now);
+/** The draft that would submit a claim again. */
+export const draftFromClaim = (claim) => ({
+  ...typedPart(claim),
+  lat: claim.lat?.toFixed(9) ?? "",
+  lon: claim.lon?.toFixed(9) ?? "",
+  boatName: claim.boatName,
+  policyNumber: claim.policyNumber,
+});
+
+/** What the customer must still correct in a draft. An unreadable coordinate brings its cause in `words`. */
+export function draftProblems(draft, now) {
+  const unreadable = readAxes(draft)
+    .map(({ cause, message }, index) => ({
+      field: AXES[index],
+      keyword: cause,
+      words: message,
+    }))
+    .filter(({ keyword }) => keyword);
+  const others = claimProblems(claimFromDraft(draft), now);
+  const isHalfMissing = ({ keyword }) =>
+    keyword === "pair" && unreadable.length > 0;
+  return [
+    ...unreadable,
+    ...others.filter((problem) => !isHalfMissing(problem)),
+  ];
+}
 
 /** The fields in which a draft differs from the claim that was stored from it. */
-export const unsentFields = (draft, stored) =>
-  Object.fromEntries(
-    Object.entries(claimFromDraft(draft)).filter(
+export function unsentFields(draft, stored) {
+  const { policyId, utcOffsetMinutes, ...fields } = claimFromDraft(draft);
+  const { boatName, policyNumber } = draft;
+  if (policyId !== stored.policyId && boatName)
+    Object.assign(fields, { boatName, policyNumber });
+  return Object.fromEntries(
+    Object.entries(fields).filter(
       ([field, value]) => (value ?? null) !== stored[field],
     ),
   );
+}

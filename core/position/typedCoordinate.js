@@ -15,6 +15,10 @@ const CAUSES = {
     en: "Add the hemisphere: N or S, and E or W.",
     fr: "Ajoutez l’hémisphère : N ou S, et E ou O.",
   },
+  brackets: {
+    en: "Brackets may stand for a minus sign. Write the sign, or N, S, E or W.",
+    fr: "Des parenthèses peuvent valoir un signe moins. Écrivez le signe, ou N, S, E ou O.",
+  },
   twoSigns: {
     en: "Give a sign or a letter, not both.",
     fr: "Indiquez un signe ou une lettre, pas les deux.",
@@ -52,7 +56,7 @@ const SPELLINGS = [
   [/SOUTH|SUD/g, "S"],
   [/WEST|OUEST|(?<![A-Z])O(?![A-Z])/g, "W"],
   [/EAST|EST/g, "E"],
-  [/^GEO:|[()[\]]/g, " "],
+  [/^GEO:/, ""],
   // The mark may stand before the decimals, as on French charts: 21',500.
   [/(\d)([°'"])[.,](\d+)(?![\d.,]*[°'"])/g, "$1.$3$2"],
   [/\s+/g, " "],
@@ -88,7 +92,8 @@ function splitFigures(figures, axis, hasLetter) {
 
 function readOne(spelled, axis) {
   const match = COORDINATE.exec(spelled.replace(LABELS[axis], ""));
-  if (!match) return refuse("unreadable");
+  if (!match)
+    return refuse(/^\(.*\)$/.test(spelled) ? "brackets" : "unreadable");
   const [, before, degrees, minutes, seconds, mark, after] = match;
   const { limit, signs } = AXES[axis];
   const side = before || after;
@@ -161,7 +166,9 @@ const GAPS =
  */
 export function readPosition(text) {
   if (text.length > LONGEST_TEXT) return refuse("unreadable");
-  const spelled = inOneSpelling(text);
+  const spelled = inOneSpelling(
+    text.replace(/^\s*[([]([^()]*)[)\]]\s*$/, "$1"),
+  );
   if (!spelled) return { lat: null, lon: null };
   const readings = [...spelled.matchAll(GAPS)].map(({ 0: gap, index }) =>
     readHalves(spelled.slice(0, index), gap, spelled.slice(index + gap.length)),
@@ -187,9 +194,4 @@ export function wholePositionIn(text, axis) {
   if (!readCoordinate(text, axis).cause) return null;
   const position = readPosition(text);
   return position.cause ? null : position;
-}
-
-export function parseCoordinate(text, axis) {
-  const { value, cause } = readCoordinate(text, axis);
-  return cause ? NaN : value;
 }

@@ -34,6 +34,7 @@ test("a coordinate is read as sailors write it, or refused with its cause", () =
     ],
     "-48.35833": ["48 21.5 Sud", "-48 21.5"],
     noHemisphere: ["48 21.5"],
+    brackets: ["(3.2065)"],
     twoSigns: ["-48.3 N"],
     wrongAxis: ["4 47.25 W"],
     overSixty: ["48 61 N"],

@@ -1,8 +1,28 @@
 // The steps that the tests of customers share, against the real server.
-import { launch, press, server, type, wait } from "./phone";
+import { disk } from "expo-file-system";
+import { __choose } from "expo-image-picker";
+
+import { kill, launch, press, server, type, wait } from "./phone";
 
 export const STORY = "The mooring line parted and the bow hit the pontoon.";
 export const SKIPPER = "skipper@example.com";
+export const PHOTO = { width: 4000, height: 3000 };
+
+export const keptPhotos = () =>
+  [...disk.files.keys()].filter((uri) => uri.includes("claim-photos"));
+
+/** On a draft or a claim, adds pictures from the gallery. */
+export async function pickPhotos(pictures) {
+  __choose(pictures);
+  await press("claim-photo-gallery");
+}
+
+/** Kills the app, opens it at a deep link, and lets it catch up with the server. */
+export async function restartAt(path) {
+  await kill();
+  await launch({ path });
+  await wait(1000);
+}
 
 /** On the sign-in screen, asks for a code and gives the one that was mailed. */
 export async function enterCode(email = SKIPPER) {

@@ -1,11 +1,11 @@
 import { randomInt } from "node:crypto";
 import { sql } from "kysely";
+import { CODE_MINUTES } from "#core/auth/schemas.js";
 import { httpError } from "../web/errors.js";
 import { forgetAttempts, refundAttempt, spendAttempt } from "./limits.js";
 import { digest } from "./secrets.js";
 import { openSession } from "./sessions.js";
 
-export const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 const QUARTER_HOUR_MS = 15 * 60_000;
 // A sign-in that succeeds is taken off these counts, so they limit abuse alone.

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import nodemailer from "nodemailer";
+import { brandOf } from "#core/insurer/brand.js";
 
 const SMTP_TIMEOUT_MS = 10_000;
 
@@ -10,11 +11,14 @@ function sender({ mailFrom, insurer }) {
   const domain = insurer.contacts
     .find(({ email }) => email)
     ?.email.split("@")[1];
-  return { name: insurer.name, address: `no-reply@${domain ?? "localhost"}` };
+  return {
+    name: brandOf(insurer).appName,
+    address: `no-reply@${domain ?? "localhost"}`,
+  };
 }
 
 /**
- * Returns `sendMail({ to, subject, text })`, which goes over SMTP. With no mail server it
+ * Returns `sendMail(message)`, as Nodemailer takes it, which goes over SMTP. With no mail server it
  * saves each mail in DATA_DIR/mail and hands it to `show`.
  */
 export function createMailer(config, show) {

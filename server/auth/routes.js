@@ -32,7 +32,7 @@ const languageOf = ({ body, headers }) =>
   body.language ?? (/^fr\b/i.test(headers["accept-language"]) ? "fr" : "en");
 
 export default async function authRoutes(app) {
-  const { db, insurer } = app;
+  const { db } = app;
   if (app.config.demo)
     await seedOnce(db, "operators", (trx) =>
       addOperator(trx, DEMO_OPERATOR, "demo"),
@@ -53,8 +53,8 @@ export default async function authRoutes(app) {
       const email = normaliseEmail(request.body.email);
       const language = languageOf(request);
       await issueCode(db, { email, address: clientAddress(request) }, (code) =>
-        app
-          .sendMail(codeMail({ email, code, insurer, language }))
+        codeMail(app.config, { email, code, language })
+          .then(app.sendMail)
           .catch((error) => {
             request.log.error({ err: error }, "sign-in mail not sent");
             throw httpError(

@@ -6,6 +6,7 @@ import { text } from "node:stream/consumers";
 import { test } from "node:test";
 import { SMTPServer } from "smtp-server";
 import { startTestApp } from "../testing/testApp.js";
+import { codeMail } from "./codeMail.js";
 
 const MINUTE = 60_000;
 const DAY = 1440 * MINUTE;
@@ -148,7 +149,7 @@ test("a code is one person's, expires, and allows five tries even when they come
 
   await ask(email);
   await guess(5);
-  assert.equal((await verify(email)).status, 401);
+  assert.equal((await verify(email)).body.code, "code_spent");
 
   await ask(email);
   await guess(4);
@@ -221,4 +222,22 @@ test("a token ends at sign-out, and expires sooner for an operator", async (t) =
 
   await app.housekeeping.run();
   assert.deepEqual(await db.selectFrom("sessions").selectAll().execute(), []);
+});
+
+test("the mail carries the insurer's name as text, its colour and its icon", async () => {
+  const insurer = {
+    name: "Mer & Vent",
+    appName: "<Cap> Sûr",
+    colour: "#00695c",
+  };
+  const mail = await codeMail(
+    { insurer },
+    { email: "anne@example.com", code: "123456", language: "fr" },
+  );
+  assert.match(mail.text, /<Cap> Sûr est 123456/);
+  assert.match(
+    mail.html,
+    /background:#00695c[^]*cid:icon[^]*&#60;Cap&#62; Sûr[^]*Mer &#38; Vent/,
+  );
+  assert.equal(mail.attachments[0].content.toString("ascii", 1, 4), "PNG");
 });

@@ -127,6 +127,30 @@ test("operators filter and page the claims", async () => {
   );
 });
 
+test("a period's claims export for a French spreadsheet, with text as text", async () => {
+  const occurredAt = `${new Date().getFullYear() - 1}-01-06T15:34:00Z`;
+  const description = "=HYPERLINK(1); the pulpit is bent";
+  const { body: claim } = await submit({
+    occurredAt,
+    utcOffsetMinutes: -240,
+    description,
+  });
+  const exported = async (query) =>
+    (
+      await call("GET", `/operator/claims.csv${query}`, { as: operator })
+    ).body.split("\r\n");
+
+  const [header, ...rows] = await exported("");
+  assert.match(header, /^\ufeffRéférence;/);
+  assert.match(
+    rows.find((row) => row.startsWith(claim.reference)),
+    /;DEMO-0001;Morgane;.*-01-06 16:34;.*-01-06 11:34;"?48,35833"?;"?-4,7875"?;Non;;0;"'=HYPERLINK/,
+  );
+  assert.deepEqual((await exported("?to=2020-01-01&language=en")).slice(1), [
+    "",
+  ]);
+});
+
 test("deleting an account ends its sessions and links; the insurer keeps its claims", async () => {
   const { id } = (await submit()).body;
   assert.equal((await call("DELETE", "/account", { as: skipper })).status, 200);

@@ -11,11 +11,15 @@ import { preparePhoto } from "./image.js";
 import { getClaim, reviseClaim } from "./queries.js";
 import { claimReply, photoReply } from "./schemas.js";
 
+const STALLED_AFTER_MS = 120_000;
+
 const refusal = (status, code, message) =>
   httpError(status, message, { code, field: "photo" });
 
 async function readUpload(request) {
   let bytes;
+  // An upload may take as long as it needs, but not stand still.
+  request.raw.socket.setTimeout?.(STALLED_AFTER_MS);
   try {
     const part = request.isMultipart() ? await request.file() : undefined;
     if (part?.fieldname === "photo") bytes = await part.toBuffer();

@@ -126,3 +126,49 @@ test("an upload cut off halfway stores nothing, and can be sent again", async ()
   await call("POST", path, { as: skipper, headers, body });
   assert.deepEqual(await claim.photoIds(), ["cut"]);
 });
+
+test("photos that a phone has announced are awaited until they come or are withdrawn", async () => {
+  const body = aClaim(skipper.policy, { awaitedPhotoIds: ["a", "b"] });
+  await call("POST", "/claims", { as: skipper, body });
+  const announce = (change, as = skipper) =>
+    call("POST", `/claims/${body.id}/awaited-photos`, { as, body: change });
+  await call("POST", `/claims/${body.id}/photos?photoId=a`, {
+    as: skipper,
+    ...(await asUpload(jpeg)),
+  });
+
+  assert.deepEqual((await announce({ add: ["c"] })).body.awaitedPhotoIds, [
+    "b",
+    "c",
+  ]);
+  assert.deepEqual((await announce({ remove: ["b"] })).body.awaitedPhotoIds, [
+    "c",
+  ]);
+  const stranger = await service.signIn("stranger@example.com");
+  assert.equal((await announce({ add: ["d"] }, stranger)).status, 404);
+});
+
+test("photos are decoded one at a time, and a good one is never called no image", async (t) => {
+  const claim = await newClaim();
+  const { toBuffer } = sharp.prototype;
+  let [decoding, most] = [0, 0];
+  const spy = t.mock.method(sharp.prototype, "toBuffer", function () {
+    most = Math.max(most, ++decoding);
+    return toBuffer.call(this).finally(() => decoding--);
+  });
+  await Promise.all(
+    [..."abcdef"].map((id) => claim.upload(jpeg, { query: `?photoId=${id}` })),
+  );
+  assert.deepEqual([most, (await claim.photoIds()).length], [1, 6]);
+
+  spy.mock.mockImplementation(async () => {
+    throw new Error("VipsJpeg: Insufficient memory (case 4)");
+  });
+  assert.equal((await claim.upload(jpeg)).status, 503);
+
+  // The frame's header says 9000 by 9000 pixels.
+  const huge = Buffer.from(jpeg);
+  const frame = huge.indexOf("ffc0", 0, "hex");
+  for (const offset of [5, 7]) huge.writeUInt16BE(9000, frame + offset);
+  assert.equal((await claim.upload(huge)).body.code, "photo_too_large");
+});

@@ -5,6 +5,7 @@ import { rowsUnder, toEntry } from "../policies/cover.js";
 import { withKeys } from "../policies/matching.js";
 import { pageQuery } from "../web/paging.js";
 import { pageOf } from "../web/replies.js";
+import exportRoute from "./export.js";
 import photoRoutes from "./photoRoutes.js";
 import { getClaim, listClaims, submitClaim } from "./queries.js";
 import { claimFile, claimReply } from "./schemas.js";
@@ -34,6 +35,7 @@ async function entriesOf(db, claim) {
 export default async function claimRoutes(app) {
   const { db } = app;
   await app.register(photoRoutes);
+  await app.register(exportRoute);
 
   app.get(
     "/claims",

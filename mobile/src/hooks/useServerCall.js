@@ -1,19 +1,26 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { failureOf } from "~/network/customers";
+import { reportFailure } from "~/network/customers";
 
 /** `run(call)` answers whether the call succeeded; `busy` and `failure`, in words, describe the latest. */
 export default function useServerCall() {
   const { t } = useTranslation("customers", { keyPrefix: "failure" });
-  const [{ busy, code }, setState] = useState({ busy: false });
+  const [{ busy, error }, setState] = useState({ busy: false });
 
   async function run(call) {
     setState({ busy: true });
-    const failed = await call().then(() => null, failureOf);
-    setState({ busy: false, code: failed });
-    return !failed;
+    try {
+      await call();
+      setState({ busy: false });
+      return true;
+    } catch (failed) {
+      reportFailure("acting on an account or a claim", failed);
+      setState({ busy: false, error: failed });
+      return false;
+    }
   }
 
-  return { run, busy, failure: code && t([code, "server"]) };
+  const cause = error?.status === 429 ? "tooMany" : String(error?.code);
+  return { run, busy, failure: error && t([cause, "server"]) };
 }

@@ -10,7 +10,6 @@ export const STORAGE_KEYS = {
   advice: "marine-assistance/advice",
   // Each man-overboard event is stored under this key, a slash and its id.
   mob: "marine-assistance/mob",
-  cases: "marine-assistance/cases",
   requests: "marine-assistance/requests",
   requestDraft: "marine-assistance/requests/draft",
   boatCard: "marine-assistance/boatCard",

@@ -1,7 +1,13 @@
 import uuid from "react-native-uuid";
 
 import { PHOTO_LIMITS } from "#core/claims/schemas.js";
-import { failureOf, getThumbnail, postPhoto } from "~/network/customers";
+import {
+  getThumbnail,
+  postAwaitedPhotos,
+  postPhoto,
+  reportFailure,
+} from "~/network/customers";
+import { createRetry } from "~/network/retry";
 import {
   deletePhoto,
   keepPhoto,
@@ -10,8 +16,8 @@ import {
   writePhoto,
 } from "~/storage/photoFiles";
 
-import { useClaimDrafts } from "./claimDrafts";
-import { useClaims, whenClaimsLoaded } from "./claims";
+import { changePhoto, isUnsent, useClaimDrafts } from "./claimDrafts";
+import { getClaim, noteClaims, refreshClaims } from "./claims";
 import { inSession, sessionToken } from "./session";
 
 // Sending the same file again would get the same answer.
@@ -25,54 +31,89 @@ export const photosOf = (claimId, storedIds, taken) => [
   ),
 ];
 
-const change = (id, changes) =>
-  useClaimDrafts.setState(({ photos }) => ({
-    photos: photos.map((photo) =>
-      photo.id === id ? { ...photo, ...changes } : photo,
-    ),
-  }));
-
-function waitingPhotos() {
-  const submitted = new Set(useClaims.getState().claims.map(({ id }) => id));
-  return useClaimDrafts
+const unsentPhotos = () =>
+  useClaimDrafts
     .getState()
-    .photos.filter(
-      ({ claimId, uploadState, refusal }) =>
-        submitted.has(claimId) && uploadState !== "done" && !refusal,
+    .photos.filter((photo) => isUnsent(photo) && getClaim(photo.claimId));
+
+// A few bytes get through long before a photo does, and tell operators what to expect.
+async function announcePhotos() {
+  const unsent = unsentPhotos();
+  for (const claimId of new Set(unsent.map((photo) => photo.claimId))) {
+    const { awaitedPhotoIds = [], photoIds } = getClaim(claimId);
+    const own = unsent.filter(
+      (photo) => photo.claimId === claimId && !photoIds.includes(photo.id),
     );
+    const idsOf = (isWanted) =>
+      own
+        .filter(isWanted)
+        .map(({ id }) => id)
+        .slice(0, PHOTO_LIMITS.count);
+    const add = idsOf(
+      ({ id, refusal }) => !refusal && !awaitedPhotoIds.includes(id),
+    );
+    const remove = idsOf(
+      ({ id, refusal }) => refusal && awaitedPhotoIds.includes(id),
+    );
+    if (add.length + remove.length > 0)
+      noteClaims([
+        await inSession(() => postAwaitedPhotos(claimId, { add, remove })),
+      ]);
+  }
 }
 
-async function upload(photo) {
+/** Uploads one photo, and answers the error if it is worth trying again. */
+async function upload(photo, signal) {
+  useClaimDrafts.setState({ uploading: photo.id });
   try {
     const file = await photoPart(photo.id);
-    if (!file) return { uploadState: "failed", refusal: "missing" };
-    await inSession(() => postPhoto(photo, file));
-    return { uploadState: "done" };
+    if (file) await inSession(() => postPhoto(photo, file, signal));
+    changePhoto(
+      photo.id,
+      file
+        ? { uploadState: "done" }
+        : { uploadState: "failed", refusal: "missing" },
+    );
   } catch (error) {
-    const refusal = REFUSALS.find((code) => code === failureOf(error));
-    return { uploadState: "failed", refusal };
+    const refusal = REFUSALS.find((code) => code === error.code);
+    changePhoto(photo.id, { uploadState: "failed", refusal });
+    if (error.status === 404) await refreshClaims();
+    if (!refusal) return error;
+  } finally {
+    if (!signal.aborted) useClaimDrafts.setState({ uploading: null });
   }
 }
 
-async function uploadInTurn() {
-  const tried = new Set();
-  const next = () => waitingPhotos().find(({ id }) => !tried.has(id));
-  for (let photo = next(); photo; photo = next()) {
-    tried.add(photo.id);
-    useClaimDrafts.setState({ uploading: photo.id });
-    change(photo.id, await upload(photo));
-  }
-  useClaimDrafts.setState({ uploading: null });
-}
-
-let pass;
-
-/** Tries each waiting photo once, one at a time so that a weak link finishes some. A call meanwhile joins that pass. */
-export async function uploadPhotos() {
-  await whenClaimsLoaded();
+// One at a time, so that a weak link finishes some.
+async function uploadInTurn(signal) {
   if (!(await sessionToken())) return;
-  if (!useClaimDrafts.getState().uploading) pass = uploadInTurn();
-  await pass;
+  const tried = new Set();
+  let failure;
+  while (!signal.aborted) {
+    await announcePhotos().catch((error) =>
+      reportFailure("announcing photos", error),
+    );
+    const photo = unsentPhotos().find(
+      ({ id, refusal }) => !refusal && !tried.has(id),
+    );
+    if (!photo || signal.aborted) break;
+    tried.add(photo.id);
+    failure = (await upload(photo, signal)) ?? failure;
+  }
+  if (failure) throw failure;
+}
+
+const uploads = createRetry("sending claim photos", uploadInTurn, {
+  firstMs: 10_000,
+});
+
+/** Sends the waiting photos, and goes on trying until all have gone. Resolves at the end of the attempt. */
+export const uploadPhotos = () => uploads.start();
+
+/** Gives up the upload under way, whose link has gone or whose user has signed out. */
+export function stopUploads() {
+  uploads.stop();
+  useClaimDrafts.setState({ uploading: null });
 }
 
 /** Adds a compressed picture to a draft or claim. A rejection's `code` is `tooLarge` over 10 MB. */
@@ -82,6 +123,8 @@ export async function addPhoto(claimId, { uri }) {
     await deletePhoto(id);
     throw Object.assign(new Error("Photo too large"), { code: "tooLarge" });
   }
+  if (useClaimDrafts.getState().ended[claimId] === "deleted")
+    return deletePhoto(id);
   useClaimDrafts.setState(({ photos }) => ({
     photos: [...photos, { id, claimId, uploadState: "pending" }],
   }));

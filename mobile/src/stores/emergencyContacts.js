@@ -1,21 +1,21 @@
 import uuid from "react-native-uuid";
+import { create } from "zustand";
+import { persist } from "zustand/middleware";
 
 import { STORAGE_KEYS } from "~/storage/keys";
 
-import createStoredStore from "./createStoredStore";
+import { isText, onPhone } from "./persistence";
+
+const isContact = ({ id, name, phone }) =>
+  [id, name, phone ?? ""].every(isText);
 
 /** The people who are texted the position, as `{ id, name, phone }`, where `phone` may be null. Signing out keeps them. */
-export const useEmergencyContacts = createStoredStore({
-  key: STORAGE_KEYS.shareContacts,
-  initial: { contacts: [] },
-  isSound: ({ contacts }) =>
-    contacts.every(({ id, name, phone }) =>
-      [id, name, phone ?? ""].every((field) => typeof field === "string"),
-    ),
-  merge: (stored, current) => ({
-    contacts: [...stored.contacts, ...current.contacts],
-  }),
-});
+export const useEmergencyContacts = create(
+  persist(
+    () => ({ contacts: [] }),
+    onPhone(STORAGE_KEYS.shareContacts, { contacts: [isContact] }),
+  ),
+);
 
 /** Adds a contact, or replaces the one with the same `id`. */
 export function saveEmergencyContact({ id = uuid.v4(), name, phone = null }) {

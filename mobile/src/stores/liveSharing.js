@@ -1,3 +1,6 @@
+import { create } from "zustand";
+import { persist } from "zustand/middleware";
+
 import {
   endOf,
   isRunning,
@@ -13,24 +16,24 @@ import {
 } from "~/notifications/local";
 import { STORAGE_KEYS } from "~/storage/keys";
 
-import createStoredStore from "./createStoredStore";
+import { onPhone, whenStorageLoaded } from "./persistence";
+
+const isSession = ({ minutes, startedAt, answeredAt }) =>
+  LIVE_SHARE_MINUTES.includes(minutes) &&
+  [startedAt, answeredAt].every(Number.isFinite);
 
 /** `session` is null or `{ minutes, startedAt, answeredAt }`. */
-export const useLiveSharing = createStoredStore({
-  key: STORAGE_KEYS.liveShare,
-  initial: { session: null },
-  isSound: ({ session }) =>
-    session === null ||
-    (LIVE_SHARE_MINUTES.includes(session.minutes) &&
-      [session.startedAt, session.answeredAt].every(Number.isFinite)),
-});
+export const useLiveSharing = create(
+  persist(
+    () => ({ session: null }),
+    onPhone(STORAGE_KEYS.liveShare, { session: isSession }),
+  ),
+);
 
 const queue = inOrder();
 const inTurn = (job) =>
   queue(() =>
-    useLiveSharing
-      .whenLoaded()
-      .then(() => job(useLiveSharing.getState().session)),
+    whenStorageLoaded().then(() => job(useLiveSharing.getState().session)),
   );
 const idAt = (time) => `live-share-${time}`;
 const withdraw = (times) =>
@@ -73,8 +76,7 @@ export async function startLiveSharing(minutes) {
     await end(previous);
     const now = Date.now();
     const session = { minutes, startedAt: now, answeredAt: now };
-    useLiveSharing.setState({ session });
-    await useLiveSharing.whenSaved();
+    await useLiveSharing.setState({ session });
     if (!(await schedule(session))) await end(session);
   });
   return useLiveSharing.getState().session !== null;

@@ -1,4 +1,9 @@
-import { deleteLink, getPolicies, postLink } from "~/network/customers";
+import {
+  deleteLink,
+  getPolicies,
+  postLink,
+  reportFailure,
+} from "~/network/customers";
 
 import { useAccount } from "./account";
 import { inSession } from "./session";
@@ -13,11 +18,18 @@ export const notePolicy = (policy) =>
 /** Fetches the linked policies; offline, the known ones stay. */
 export async function refreshPolicies() {
   const known = useAccount.getState().policies;
-  const policies = await inSession(getPolicies).catch(() => null);
-  // A link made or approved meanwhile is newer than this answer.
-  const current = useAccount.getState().policies;
-  if (policies && (current === known || !current.length)) {
-    useAccount.setState({ policies });
+  try {
+    const { items } = await inSession(getPolicies);
+    // A link made or approved meanwhile is newer than this answer.
+    const current = useAccount.getState().policies;
+    const isNewest = current === known || current.length === 0;
+    useAccount.setState({
+      policies: isNewest ? items : current,
+      policiesFailed: false,
+    });
+  } catch (error) {
+    reportFailure("fetching the policies", error);
+    useAccount.setState({ policiesFailed: error.code !== "signed_out" });
   }
 }
 

@@ -1,29 +1,38 @@
+import { create } from "zustand";
+import { persist } from "zustand/middleware";
+
 import { COORD_FORMATS, SPEED_UNITS } from "#core/format/index.js";
 import { LANGUAGES } from "~/i18n";
 import { STORAGE_KEYS } from "~/storage/keys";
 
-import createStoredStore from "./createStoredStore";
+import { isBoolean, onPhone } from "./persistence";
 
 export const THEME_CHOICES = ["auto", "day", "dark"];
 export const LANGUAGE_CHOICES = ["auto", ...LANGUAGES];
 
-export const useSettings = createStoredStore({
-  key: STORAGE_KEYS.settings,
-  // Night lies over the chosen theme, so that leaving it goes back to that one.
-  initial: {
-    onboarded: false,
-    speedUnit: "kn",
-    coordFormat: "ddm",
-    language: "auto",
-    theme: "auto",
-    night: false,
-  },
-  isSound: ({ speedUnit, coordFormat, language, theme }) =>
-    speedUnit in SPEED_UNITS &&
-    COORD_FORMATS.includes(coordFormat) &&
-    LANGUAGE_CHOICES.includes(language) &&
-    THEME_CHOICES.includes(theme),
-});
+const isOneOf = (choices) => (value) => choices.includes(value);
+
+export const useSettings = create(
+  persist(
+    () => ({
+      onboarded: false,
+      speedUnit: "kn",
+      coordFormat: "ddm",
+      language: "auto",
+      theme: "auto",
+      // Night lies over the chosen theme, so that leaving it goes back to that one.
+      night: false,
+    }),
+    onPhone(STORAGE_KEYS.settings, {
+      onboarded: isBoolean,
+      speedUnit: isOneOf(Object.keys(SPEED_UNITS)),
+      coordFormat: isOneOf(COORD_FORMATS),
+      language: isOneOf(LANGUAGE_CHOICES),
+      theme: isOneOf(THEME_CHOICES),
+      night: isBoolean,
+    }),
+  ),
+);
 
 export const changeSettings = (changes) => useSettings.setState(changes);
 

@@ -1,20 +1,30 @@
-import { deleteUser, postCode, postSignOut } from "~/network/customers";
+import reportError from "~/device/reportError";
+import { deleteUser, postCode, postCodeRequest } from "~/network/customers";
 import { withdrawNotification } from "~/notifications/local";
 import { deleteAllPhotos } from "~/storage/photoFiles";
 
 import { NO_ACCOUNT, useAccount } from "./account";
-import { NO_DRAFTS, useClaimDrafts } from "./claimDrafts";
-import { uploadPhotos } from "./claimPhotos";
-import { refreshClaims, useClaims, whenClaimsLoaded } from "./claims";
+import { forgetDrafts } from "./claimDrafts";
+import { stopUploads, uploadPhotos } from "./claimPhotos";
+import { refreshClaims, useClaims } from "./claims";
 import { refreshPolicies } from "./policies";
-import { dropToken, inSession, keepToken, sessionToken } from "./session";
+import { dropToken, endSession, keepToken, sessionToken } from "./session";
 
 /** Brings the signed-in user's policies and claims up to date, and sends their waiting photos. */
 export async function syncAccount() {
   if (!(await sessionToken())) return;
-  await Promise.all([refreshPolicies(), refreshClaims()]);
-  await uploadPhotos();
+  await refreshPolicies();
+  await refreshClaims();
+  uploadPhotos();
 }
+
+/** Asks for a code. The step is stored, since reading the mail may mean leaving the screen or the app. */
+export async function requestCode(email, language) {
+  await postCodeRequest({ email, language });
+  useAccount.setState({ codeSent: { email, at: Date.now() } });
+}
+
+export const forgetCode = () => useAccount.setState({ codeSent: null });
 
 export async function signIn(emailAndCode) {
   const { token, user } = await postCode(emailAndCode);
@@ -22,35 +32,35 @@ export async function signIn(emailAndCode) {
   useAccount.setState({
     user: { id: user.id, email: user.email },
     expired: false,
+    codeSent: null,
   });
   syncAccount();
 }
 
-// Only what belongs to the customer: marks, requests and the boat card stay.
+// Only what belongs to the customer: marks, cases and the boat card stay.
 async function forgetUser() {
-  await whenClaimsLoaded();
-  const ids = [
-    ...useClaims.getState().claims,
-    ...useAccount.getState().policies,
-  ].map(({ id }) => id);
-  const dropped = dropToken();
+  const claimIds = useClaims.getState().claims.map(({ id }) => id);
+  const policyIds = useAccount.getState().policies.map(({ id }) => id);
+  stopUploads();
   useAccount.setState(NO_ACCOUNT);
   useClaims.setState({ claims: [], stale: false });
-  useClaimDrafts.setState(({ wipes }) => ({ ...NO_DRAFTS, wipes: wipes + 1 }));
-  await Promise.allSettled([
-    dropped,
-    deleteAllPhotos(),
-    ...ids.map(withdrawNotification),
+  forgetDrafts(claimIds);
+  await Promise.all([
+    deleteAllPhotos().catch((error) =>
+      reportError("deleting the photos", error),
+    ),
+    ...[...claimIds, ...policyIds].map(withdrawNotification),
   ]);
 }
 
-/** Works offline too: without its token, the phone is sent nothing more of this user's. */
+/** Works offline too. */
 export async function signOut() {
-  await inSession(postSignOut).catch(() => {});
+  await endSession();
   await forgetUser();
 }
 
 export async function deleteAccount() {
   await deleteUser();
+  await dropToken();
   await forgetUser();
 }

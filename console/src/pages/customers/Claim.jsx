@@ -1,18 +1,23 @@
 import { useTranslation } from "react-i18next";
 import { Link } from "wouter";
 
+import { validityOn } from "#core/claims/cover.js";
 import { nextStatuses } from "#core/claims/rules.js";
-import { formatDateTime, formatPosition } from "#core/format/index.js";
+import { formatPosition } from "#core/format/index.js";
 import { api, useAction, useResource } from "../../api/index.js";
 import {
   AuditList,
   Button,
+  Chip,
   ErrorNotice,
   Facts,
   Loaded,
   Page,
   Panel,
+  Time,
 } from "../../parts/index.js";
+import { Validity } from "./Entry.jsx";
+import { OccurredAt } from "./OccurredAt.jsx";
 import { Photos } from "./Photos.jsx";
 import { StatusChip } from "./StatusChip.jsx";
 
@@ -58,6 +63,29 @@ function Progress({ claim }) {
   );
 }
 
+function Policy({
+  claim: { policyNumber, register, occurredAt, utcOffsetMinutes },
+}) {
+  const { t } = useTranslation("customers");
+  const day = new Date(Date.parse(occurredAt) + utcOffsetMinutes * 60_000)
+    .toISOString()
+    .slice(0, 10);
+  const entry =
+    register.find((one) => validityOn(one, day) === "valid") ?? register[0];
+  return (
+    <>
+      {policyNumber}
+      <div>
+        {entry ? (
+          <Validity entry={entry} day={day} />
+        ) : (
+          <Chip tone="warning">{t("claims.leftRegister")}</Chip>
+        )}
+      </div>
+    </>
+  );
+}
+
 function Declaration({ claim }) {
   const { t, i18n } = useTranslation("customers");
   const options = { language: i18n.language };
@@ -67,7 +95,7 @@ function Declaration({ claim }) {
       <Facts
         items={[
           [t("boat"), claim.boatName],
-          [t("policy"), claim.policyNumber],
+          [t("policy"), <Policy key="policy" claim={claim} />],
           [
             t("customer"),
             <a
@@ -78,7 +106,7 @@ function Declaration({ claim }) {
             </a>,
           ],
           [t("claims.type"), t(`type.${claim.type}`)],
-          [t("claims.occurredAt"), formatDateTime(claim.occurredAt, options)],
+          [t("claims.occurredAt"), <OccurredAt key="time" claim={claim} />],
           [
             t("claims.position"),
             claim.lat !== null && formatPosition(claim, options),

@@ -1,13 +1,16 @@
-import { mdiFileDocumentEditOutline } from "@mdi/js";
+import { mdiFileDocumentEditOutline, mdiTrayArrowDown } from "@mdi/js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "wouter";
 
 import { CLAIM_STATUSES } from "#core/claims/rules.js";
 import { CLAIM_TYPES } from "#core/claims/schemas.js";
-import { useList } from "../../api/index.js";
+import { download, useAction, useList } from "../../api/index.js";
 import {
+  Button,
+  Chip,
   Empty,
+  ErrorNotice,
   Field,
   Loaded,
   MoreButton,
@@ -18,6 +21,7 @@ import {
   Time,
 } from "../../parts/index.js";
 import { Claim } from "./Claim.jsx";
+import { OccurredAt } from "./OccurredAt.jsx";
 import { StatusChip, statusOptions } from "./StatusChip.jsx";
 
 const columns = (t) => [
@@ -41,13 +45,23 @@ const columns = (t) => [
   { header: t("claims.type"), cell: ({ type }) => t(`type.${type}`) },
   {
     header: t("claims.occurredAt"),
-    cell: ({ occurredAt }) => <Time value={occurredAt} />,
+    cell: (claim) => <OccurredAt claim={claim} />,
   },
   {
     header: t("claims.createdAt"),
     cell: ({ createdAt }) => <Time value={createdAt} />,
   },
-  { header: t("claims.photos"), cell: ({ photoIds }) => photoIds.length },
+  {
+    header: t("claims.photos"),
+    cell: ({ photoIds, awaitedPhotoIds: { length: count } }) => (
+      <>
+        {photoIds.length}{" "}
+        {count > 0 && (
+          <Chip tone="warning">{t("claims.toCome", { count })}</Chip>
+        )}
+      </>
+    ),
+  },
   {
     header: t("status.label"),
     cell: ({ status }) => <StatusChip status={status} />,
@@ -56,16 +70,31 @@ const columns = (t) => [
 
 /** The list of claims, or one of them. The filters stay while a claim is open. */
 export function Claims({ id }) {
-  const { t } = useTranslation("customers");
+  const { t, i18n } = useTranslation("customers");
   const [filters, setFilters] = useState({ status: "", type: "", q: "" });
   const filter = (name) => (value) =>
     setFilters((others) => ({ ...others, [name]: value }));
   const list = useList("/operator/claims", filters, { enabled: !id });
+  const exporting = useAction(() =>
+    download("/operator/claims.csv", "claims.csv", { language: i18n.language }),
+  );
   if (id) return <Claim key={id} id={id} />;
 
   const filtered = Object.values(filters).some(Boolean);
   return (
-    <Page title={t("claims.title")}>
+    <Page
+      title={t("claims.title")}
+      actions={
+        <Button
+          icon={mdiTrayArrowDown}
+          busy={exporting.isPending}
+          onClick={() => exporting.mutate()}
+        >
+          {t("claims.export")}
+        </Button>
+      }
+    >
+      <ErrorNotice error={exporting.error} />
       <div className="row customer-filters">
         <Tabs
           label={t("status.label")}

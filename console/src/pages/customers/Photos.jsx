@@ -7,6 +7,7 @@ import {
   Dialog,
   ErrorNotice,
   Loaded,
+  Notice,
   Panel,
 } from "../../parts/index.js";
 
@@ -70,11 +71,17 @@ function Thumbnail(photo) {
 }
 
 /** A claim's photos, each of which opens at full size. */
-export function Photos({ claim: { id, reference, photoIds } }) {
+export function Photos({
+  claim: { id, reference, photoIds, awaitedPhotoIds },
+}) {
+  const count = awaitedPhotoIds.length;
   const { t } = useTranslation("customers");
   return (
     <Panel title={t("claims.photos")}>
-      {photoIds.length ? (
+      {count > 0 && (
+        <Notice tone="warning">{t("claims.awaited", { count })}</Notice>
+      )}
+      {photoIds.length > 0 && (
         <ul className="claim-photos">
           {photoIds.map((photoId, index) => (
             <Thumbnail
@@ -85,7 +92,8 @@ export function Photos({ claim: { id, reference, photoIds } }) {
             />
           ))}
         </ul>
-      ) : (
+      )}
+      {photoIds.length + count === 0 && (
         <p className="muted">{t("claims.noPhotos")}</p>
       )}
     </Panel>

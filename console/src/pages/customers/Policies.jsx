@@ -18,6 +18,7 @@ import {
   Tabs,
   Time,
 } from "../../parts/index.js";
+import { Approval, Candidate } from "./Approval.jsx";
 import { Register } from "./Register.jsx";
 import { StatusChip, statusOptions } from "./StatusChip.jsx";
 
@@ -25,41 +26,74 @@ function Evidence({ register }) {
   const { t } = useTranslation("customers");
   if (!register.length) return <Chip>{t("policies.unknownNumber")}</Chip>;
   return register.map((entry, index) => (
-    <div key={index}>
-      <div>
-        {entry.boatName}{" "}
-        {!entry.sameBoat && <Chip tone="warning">{t("policies.differs")}</Chip>}
-      </div>
-      <div className="muted">
-        {entry.holderEmail ?? t("policies.noEmail")}{" "}
-        {entry.holderEmail && !entry.sameEmail && (
-          <Chip tone="warning">{t("policies.differs")}</Chip>
-        )}
-      </div>
-    </div>
+    <Candidate key={index} entry={entry} />
   ));
 }
 
-function Verdicts({ link, decide }) {
+function Status({ status, inRegister, refusedBefore }) {
   const { t } = useTranslation("customers");
+  if (inRegister === false)
+    return <Chip tone="warning">{t("policies.leftRegister")}</Chip>;
+  return (
+    <>
+      <StatusChip status={status} />{" "}
+      {refusedBefore && <Chip>{t("policies.refusedBefore")}</Chip>}
+    </>
+  );
+}
+
+// By a link's status, each status that an operator can give it, with the button's name.
+const VERDICTS = {
+  pending: { verified: "approve", refused: "refuse" },
+  verified: { pending: "undo", refused: "refuse" },
+  refused: { pending: "lift" },
+};
+
+function Verdicts({ link, onVerdict, busy }) {
+  const { t } = useTranslation("customers");
+  const isUntied = link.inRegister === false && link.register.length > 0;
+  const verdicts = {
+    ...(isUntied && { verified: "tie" }),
+    ...VERDICTS[link.status],
+  };
   return (
     <div className="row">
-      {["verified", "refused"]
-        .filter((status) => status !== link.status)
-        .map((status) => (
-          <Button
-            key={status}
-            busy={decide.isPending}
-            onClick={() => decide.mutate({ id: link.id, status })}
-          >
-            {t(`policies.verdict.${status}`)}
-          </Button>
-        ))}
+      {Object.entries(verdicts).map(([status, name]) => (
+        <Button
+          key={status}
+          busy={busy}
+          onClick={() => onVerdict(link, status)}
+        >
+          {t(`policies.verdict.${name}`)}
+        </Button>
+      ))}
     </div>
   );
 }
 
-const columns = (t, decide) => [
+function Decided({ decide: { data: policy, variables, mutate } }) {
+  const { t } = useTranslation("customers");
+  const { link } = variables;
+  const canUndo = link.status === "pending" && policy.status !== "pending";
+  return (
+    <Notice
+      tone="success"
+      action={
+        canUndo && (
+          <Button onClick={() => mutate({ link, status: "pending" })}>
+            {t("policies.undo")}
+          </Button>
+        )
+      }
+    >
+      {t(`policies.decided.${policy.status}`, {
+        replace: { ...policy, email: link.email },
+      })}
+    </Notice>
+  );
+}
+
+const columns = (t, onVerdict, busy) => [
   {
     header: t("policies.askedAt"),
     cell: ({ createdAt }) => <Time value={createdAt} />,
@@ -77,11 +111,11 @@ const columns = (t, decide) => [
   { header: t("policies.registered"), cell: (link) => <Evidence {...link} /> },
   {
     header: t("status.label"),
-    cell: ({ status }) => <StatusChip status={status} />,
+    cell: (link) => <Status {...link} />,
   },
   {
     header: t("policies.decision"),
-    cell: (link) => <Verdicts link={link} decide={decide} />,
+    cell: (link) => <Verdicts link={link} onVerdict={onVerdict} busy={busy} />,
   },
 ];
 
@@ -92,9 +126,16 @@ export function Policies() {
   const [q, setQ] = useState("");
   const list = useList("/operator/policies", { status, q });
   const decide = useAction(
-    ({ id, ...body }) => api("PATCH", `/operator/policies/${id}`, { body }),
+    ({ link, ...body }) =>
+      api("PATCH", `/operator/policies/${link.id}`, { body }),
     { refreshes: ["/operator/policies"] },
   );
+  const [approving, setApproving] = useState(null);
+  function giveVerdict(link, verdict) {
+    decide.reset();
+    if (verdict === "verified") setApproving(link);
+    else decide.mutate({ link, status: verdict });
+  }
   const idle = status === "pending" && !q;
 
   return (
@@ -110,19 +151,21 @@ export function Policies() {
         <SearchField label={t("policies.search")} onSearch={setQ} />
       </div>
       <p className="muted">{t("policies.caution")}</p>
-      <ErrorNotice error={decide.error} />
-      {decide.isSuccess && (
-        <Notice tone="success">
-          {t(`policies.decided.${decide.variables.status}`, {
-            replace: decide.data,
-          })}
-        </Notice>
+      {approving ? (
+        <Approval
+          link={approving}
+          decide={decide}
+          onClose={() => setApproving(null)}
+        />
+      ) : (
+        <ErrorNotice error={decide.error} ns="customers" />
       )}
+      {decide.isSuccess && <Decided decide={decide} />}
       <Loaded query={list}>
         {(rows) => (
           <Table
             label={t("policies.links")}
-            columns={columns(t, decide)}
+            columns={columns(t, giveVerdict, decide.isPending)}
             rows={rows}
             empty={
               <Empty

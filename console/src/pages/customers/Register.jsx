@@ -1,72 +1,58 @@
 import { mdiUpload } from "@mdi/js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useSearch } from "wouter";
 
 import { formatDateTime } from "#core/format/index.js";
 import { api, useAction, useResource } from "../../api/index.js";
 import {
   Button,
-  Dialog,
-  FileField,
+  Empty,
   ImportProblems,
   Loaded,
   Notice,
   Panel,
+  SearchField,
   useAuditWords,
 } from "../../parts/index.js";
+import { EntryTable } from "./Entry.jsx";
+import { ImportDialog } from "./ImportDialog.jsx";
 
 const PATH = "/operator/register";
 
-function Problems({ error }) {
+function Results({ q }) {
   const { t } = useTranslation("customers");
-  const names = t("register.columnNames", { returnObjects: true });
-  return <ImportProblems error={error} columnNames={names} />;
-}
-
-function ImportDialog({ upload, onClose }) {
-  const { t } = useTranslation("customers");
-  const [file, setFile] = useState(null);
-  function choose(chosen) {
-    setFile(chosen);
-    if (upload.isError) upload.reset();
-  }
-  function submit(event) {
-    event.preventDefault();
-    upload.mutate(file, {
-      onSuccess: onClose,
-      // A browser cannot send a file that was mended after it was chosen.
-      onError: ({ body }) => body.problems && setFile(null),
-    });
-  }
   return (
-    <Dialog title={t("register.import")} onClose={onClose}>
-      <form className="stack" onSubmit={submit}>
-        <p>{t("register.replaces")}</p>
-        <FileField hint={t("register.columns")} file={file} onChoose={choose} />
-        <Problems error={upload.error} />
-        <div className="row end">
-          <Button
-            type="submit"
-            variant="primary"
-            busy={!file || upload.isPending}
-          >
-            {t(upload.isPending ? "register.importing" : "register.replace")}
-          </Button>
-        </div>
-      </form>
-    </Dialog>
+    <Loaded query={useResource(`${PATH}/entries`, { q })}>
+      {({ items, more }) => (
+        <>
+          <EntryTable
+            label={t("register.title")}
+            entries={items}
+            empty={
+              <Empty title={t("noMatch")}>{t("register.searchHint")}</Empty>
+            }
+          />
+          {more && <p className="muted">{t("register.more")}</p>}
+        </>
+      )}
+    </Loaded>
   );
 }
 
-/** The register's size and age, and its import. */
+/** The register's size and age, its search, which `?q=` starts, and its import. */
 export function Register() {
   const { t, i18n } = useTranslation("customers");
   const [open, setOpen] = useState(false);
+  const [q, setQ] = useState(new URLSearchParams(useSearch()).get("q") ?? "");
   const { actorName } = useAuditWords();
   const register = useResource(PATH);
-  const upload = useAction((body) => api("PUT", PATH, { body }), {
-    refreshes: [PATH, "/operator/policies"],
-  });
+  const upload = useAction(
+    ({ file, shrink }) => api("PUT", PATH, { body: file, query: { shrink } }),
+    {
+      refreshes: [PATH, "/operator/policies"],
+    },
+  );
 
   return (
     <Panel
@@ -96,8 +82,14 @@ export function Register() {
       {open ? (
         <ImportDialog upload={upload} onClose={() => setOpen(false)} />
       ) : (
-        <Problems error={upload.error} />
+        <ImportProblems error={upload.error} />
       )}
+      <SearchField
+        label={t("register.search")}
+        defaultValue={q}
+        onSearch={setQ}
+      />
+      {q && <Results q={q} />}
     </Panel>
   );
 }

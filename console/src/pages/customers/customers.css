@@ -39,3 +39,14 @@
   max-height: 70vh;
   margin: auto;
 }
+
+.register-choices {
+  margin: 0;
+  padding: 0;
+  border: 0;
+}
+.register-choices legend {
+  margin-bottom: 0.5rem;
+  padding: 0;
+  font-weight: 700;
+}

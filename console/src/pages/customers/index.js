@@ -25,6 +25,6 @@ export default {
   ],
   live: {
     "claim.changed": ["/operator/claims"],
-    "policy.changed": ["/operator/policies"],
+    "policy.changed": ["/operator/policies", "/operator/register"],
   },
 };

@@ -1,23 +1,22 @@
 import { declarationDeadline } from "#core/claims/deadline.js";
 import { build } from "~/device/build";
-import { every } from "~/device/timers";
 import i18n from "~/i18n";
 import { onBackgroundTurn } from "~/network/backgroundTurn";
+import { onLinkChange } from "~/network/connectivity";
 import { onTokenRefused, setTokenSource } from "~/network/credentials";
-import { onChanceToSync } from "~/network/opportunities";
+import { onChanceToSync } from "~/network/whenToSync";
 import { notify, withdrawNotification } from "~/notifications/local";
 import { pushChannel } from "~/notifications/pushChannel";
 import { useAccount } from "~/stores/account";
 import { refreshAdvice } from "~/stores/advice";
 import { useClaimDrafts } from "~/stores/claimDrafts";
-import { uploadPhotos } from "~/stores/claimPhotos";
-import { noteStatus, useClaims } from "~/stores/claims";
+import { stopUploads, uploadPhotos } from "~/stores/claimPhotos";
+import { noteStatus } from "~/stores/claims";
+import { whenStorageLoaded } from "~/stores/persistence";
 import { notePolicy, refreshPolicies } from "~/stores/policies";
-import { expireSession, sessionToken } from "~/stores/session";
+import { expireSession, revocations, sessionToken } from "~/stores/session";
 import { syncAccount } from "~/stores/signIn";
-import whileState from "~/stores/whileState";
 
-const PHOTO_RETRY_MS = 30_000;
 const REMINDER_TIME = "T09:00:00";
 
 const t = (key, values) => i18n.t(`customers:${key}`, values);
@@ -32,7 +31,6 @@ const ON_PUSH = {
       route: { name: "Claim", params: { id } },
     });
     await noteStatus(message);
-    await useClaims.whenSaved();
   },
   async "policy.status"({ policy }) {
     notePolicy(policy);
@@ -48,7 +46,7 @@ const ON_PUSH = {
 };
 
 async function receive(message) {
-  await useAccount.whenLoaded();
+  await whenStorageLoaded();
   if (useAccount.getState().user) await ON_PUSH[message.type]?.(message);
 }
 
@@ -87,6 +85,7 @@ export default function wireCustomers() {
     onTokenRefused(expireSession),
     pushChannel.onMessage(receive),
     onChanceToSync(() => {
+      revocations.restart();
       syncAccount();
       refreshAdvice();
     }),
@@ -94,13 +93,14 @@ export default function wireCustomers() {
       // An upload that was under way when the app was put away has probably broken.
       if (useClaimDrafts.getState().uploading) await uploadPhotos();
       await uploadPhotos();
-      await useClaimDrafts.whenSaved();
+      await revocations.start();
     }),
     useClaimDrafts.subscribe(followDeadlines),
-    whileState(
-      useClaimDrafts,
-      ({ photos }) => photos.some((photo) => photo.uploadState === "failed"),
-      () => every(PHOTO_RETRY_MS, uploadPhotos),
-    ),
+    onLinkChange((online) => {
+      // An upload cannot outlive its link, and would otherwise be waited for.
+      if (online || !useClaimDrafts.getState().uploading) return;
+      stopUploads();
+      uploadPhotos();
+    }),
   ];
 }

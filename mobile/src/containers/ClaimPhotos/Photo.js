@@ -6,6 +6,7 @@ import Icon from "~/components/Icon";
 import IconButton from "~/components/IconButton";
 import Tag from "~/components/Tag";
 import Text from "~/components/Text";
+import { reportFailure } from "~/network/customers";
 import { removePhotos, useClaimDrafts } from "~/stores/claimDrafts";
 import { loadPhoto } from "~/stores/claimPhotos";
 import { RADIUS, SPACE, themedStyles } from "~/theme";
@@ -28,7 +29,9 @@ export default function Photo({
   const state = sending ? "sending" : uploadState;
   const [uri, setUri] = useState(null);
   useEffect(() => {
-    loadPhoto({ id, claimId }).then(setUri, () => {});
+    loadPhoto({ id, claimId }).then(setUri, (error) =>
+      reportFailure("showing a photo", error),
+    );
   }, [id, claimId]);
 
   return (

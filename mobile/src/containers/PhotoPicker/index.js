@@ -6,6 +6,7 @@ import Button from "~/components/Button";
 import Notice from "~/components/Notice";
 import { askForCamera } from "~/device/camera";
 import { compressPhoto, pickPhotos } from "~/device/photos";
+import reportError from "~/device/reportError";
 import { SPACE } from "~/theme";
 
 import CameraDialog from "./CameraDialog";
@@ -26,18 +27,22 @@ export default function PhotoPicker({ limit, onPhoto, testID }) {
     setProblem(uris.length > limit ? "tooMany" : null);
     // One at a time: a decoded photo is large, and one bad file must not lose the others.
     for (const uri of uris.slice(0, limit)) {
-      const photo = await compressPhoto(uri).catch(() => null);
+      const photo = await compressPhoto(uri).catch((error) =>
+        reportError("reading a photo", error),
+      );
       try {
         if (photo) await onPhoto(photo);
         else setProblem("unreadable");
       } catch (error) {
+        reportError("keeping a photo", error);
         setProblem(error.code === "tooLarge" ? "tooLarge" : "notKept");
       }
     }
     setBusy(null);
   }
 
-  function cameraFailed() {
+  function cameraFailed(error) {
+    reportError("using the camera", error);
     setShooting(false);
     setProblem("noCamera");
   }
@@ -51,7 +56,10 @@ export default function PhotoPicker({ limit, onPhoto, testID }) {
   const openGallery = () =>
     pickPhotos(limit).then(
       (uris) => take("gallery", uris),
-      () => setProblem("unreadable"),
+      (error) => {
+        reportError("opening the gallery", error);
+        setProblem("unreadable");
+      },
     );
 
   const button = (source, icon, onPress) => (

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
 import IconButton from "~/components/IconButton";
+import Notice from "~/components/Notice";
 import Row from "~/components/Row";
 import Section from "~/components/Section";
 import Tag from "~/components/Tag";
@@ -59,11 +60,12 @@ function Policy({ id, boatName, policyNumber, status, verified }) {
   );
 }
 
-export default function Profile({ user, policies }) {
+export default function Profile({ user, policies, policiesFailed }) {
   const { t } = useTranslation("customers");
   const goTo = useGoTo();
   const [adding, setAdding] = useState(false);
   const [deleting, setDeleting] = useState(false);
+  const hasNoBoat = policies.length === 0 && !policiesFailed;
   useEffect(() => void refreshPolicies(), []);
 
   return (
@@ -84,11 +86,24 @@ export default function Profile({ user, policies }) {
         description={t("account.signedIn")}
       />
       <Section title={t("account.boats")}>
-        {!policies.length && <Text muted>{t("account.noBoat")}</Text>}
+        {policiesFailed && (
+          <Notice
+            testID="policies-failed"
+            tone="warning"
+            message={t("account.unchecked")}
+          >
+            <Button
+              outlined
+              label={t("common:retry")}
+              onPress={refreshPolicies}
+            />
+          </Notice>
+        )}
+        {hasNoBoat && <Text muted>{t("account.noBoat")}</Text>}
         {policies.map((policy) => (
           <Policy key={policy.id} {...policy} />
         ))}
-        {adding || !policies.length ? (
+        {adding || hasNoBoat ? (
           <LinkForm onLinked={() => setAdding(false)} />
         ) : (
           <Button

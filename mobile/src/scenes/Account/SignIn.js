@@ -1,7 +1,7 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
+  CODE_MINUTES,
   codeAnswerSchema,
   codeRequestSchema,
   normaliseEmail,
@@ -13,29 +13,31 @@ import Section from "~/components/Section";
 import Text from "~/components/Text";
 import Screen from "~/containers/Screen";
 import SignOut from "~/containers/SignOut";
+import useNow from "~/hooks/useNow";
 import useSchemaForm from "~/hooks/useSchemaForm";
 import useServerCall from "~/hooks/useServerCall";
-import { postCodeRequest } from "~/network/customers";
-import { signIn } from "~/stores/signIn";
+import { useAccount } from "~/stores/account";
+import { forgetCode, requestCode, signIn } from "~/stores/signIn";
 import { showToast } from "~/stores/toast";
 
 /** Sign-in by email code. After an expiry the address is fixed, since the drafts here are that user's. */
 export default function SignIn({ expiredEmail }) {
   const { t, i18n } = useTranslation("customers", { keyPrefix: "signIn" });
-  const [sentTo, setSentTo] = useState(null);
+  const codeSent = useAccount((state) => state.codeSent);
+  const isCodeAlive = useNow(60_000) - codeSent?.at < CODE_MINUTES * 60_000;
+  const sentTo = isCodeAlive ? codeSent.email : null;
   const { run, busy, failure } = useServerCall();
   const { control, handleSubmit, resetField } = useSchemaForm({
     schema: sentTo ? codeAnswerSchema : codeRequestSchema,
     errors: "customers:errors",
-    defaultValues: { email: expiredEmail ?? "", code: "" },
+    defaultValues: { email: expiredEmail ?? codeSent?.email ?? "", code: "" },
   });
 
   const sendCode = (email) =>
     run(async () => {
-      await postCodeRequest({ email, language: i18n.language });
+      await requestCode(email, i18n.language);
       if (sentTo) showToast(t("sentAgain"));
       resetField("code");
-      setSentTo(email);
     });
   const submit = handleSubmit(({ email, code }) =>
     sentTo
@@ -99,11 +101,7 @@ export default function SignIn({ expiredEmail }) {
         />
       )}
       {sentTo && !expiredEmail && (
-        <Button
-          outlined
-          label={t("otherEmail")}
-          onPress={() => setSentTo(null)}
-        />
+        <Button outlined label={t("otherEmail")} onPress={forgetCode} />
       )}
       <SignOut testID="account-sign-out" />
     </Screen>

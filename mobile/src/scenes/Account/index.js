@@ -1,12 +1,13 @@
 import Screen from "~/containers/Screen";
 import { isSignedIn, useAccount } from "~/stores/account";
+import { useStorageLoaded } from "~/stores/persistence";
 
 import Profile from "./Profile";
 import SignIn from "./SignIn";
 
 export default function Account() {
   const account = useAccount();
-  if (!account.loaded) return <Screen />;
+  if (!useStorageLoaded()) return <Screen />;
   return isSignedIn(account) ? (
     <Profile {...account} />
   ) : (

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -12,20 +13,24 @@ import Card from "~/components/Card";
 import EmptyState from "~/components/EmptyState";
 import Notice from "~/components/Notice";
 import Text from "~/components/Text";
+import ClaimNotifications from "~/containers/ClaimNotifications";
 import ClaimPhotos from "~/containers/ClaimPhotos";
 import ClaimStatus from "~/containers/ClaimStatus";
 import Screen from "~/containers/Screen";
 import SignInNotice from "~/containers/SignInNotice";
 import useFormat from "~/hooks/useFormat";
 import useGoTo from "~/hooks/useGoTo";
-import { useClaimDrafts } from "~/stores/claimDrafts";
-import { refreshClaims, useClaims } from "~/stores/claims";
+import { getDraft, useClaimDrafts } from "~/stores/claimDrafts";
+import { useClaims } from "~/stores/claims";
+import { useStorageLoaded } from "~/stores/persistence";
+import { syncAccount } from "~/stores/signIn";
 
 function useFacts(claim) {
   const { t } = useTranslation("customers");
   const format = useFormat();
   const located = [claim.lat, claim.lon].every(Number.isFinite);
   return {
+    boat: `${claim.boatName} · ${claim.policyNumber}`,
     type: t(`type.${claim.type}`),
     when: formatDateTime(claim.occurredAt, format),
     position: located ? formatPosition(claim, format) : UNKNOWN,
@@ -62,10 +67,15 @@ function Details({ claim }) {
             reference: unbroken(claim.reference),
           })}
         </Text>
-        <ClaimStatus testID="claim-status" status={claim.status} />
+        <ClaimStatus
+          testID="claim-status"
+          status={claim.status}
+          claim={claim}
+        />
         <Text>{t(`statusNote.${claim.status}`)}</Text>
       </Card>
-      {edits && (
+      {claim.status !== "closed" && <ClaimNotifications />}
+      {unsent.length > 0 && (
         <Notice
           testID="claim-unsent-edits"
           tone="warning"
@@ -75,12 +85,7 @@ function Details({ claim }) {
         </Notice>
       )}
       <Card testID="claim-facts">
-        <Facts
-          facts={[
-            ["boat", `${claim.boatName} · ${claim.policyNumber}`],
-            ...Object.entries(facts),
-          ]}
-        />
+        <Facts facts={Object.entries(facts)} />
       </Card>
       <ClaimPhotos claimId={claim.id} storedIds={claim.photoIds} />
     </>
@@ -88,11 +93,17 @@ function Details({ claim }) {
 }
 
 /** A submitted claim: read-only, except for more photos. */
-export default function Claim({ route: { params } }) {
+export default function Claim({ navigation, route: { params } }) {
   const { t } = useTranslation("customers");
   const goTo = useGoTo();
-  const { claims, loaded, refreshing } = useClaims();
+  const loaded = useStorageLoaded();
+  const { claims, refreshing } = useClaims();
   const claim = claims.find(({ id }) => id === params.id);
+  // The server has lost the claim, and sending it again has failed.
+  const isDraftAgain = !claim && !refreshing && Boolean(getDraft(params.id));
+  useEffect(() => {
+    if (isDraftAgain) navigation.replace("ClaimForm", params);
+  }, [isDraftAgain, navigation, params]);
 
   return (
     <Screen
@@ -113,7 +124,7 @@ export default function Claim({ route: { params } }) {
             outlined
             label={t("common:retry")}
             busy={refreshing}
-            onPress={refreshClaims}
+            onPress={syncAccount}
           />
         </EmptyState>
       )}

@@ -2,29 +2,13 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { CLAIM_TYPES, DESCRIPTION_LENGTH } from "#core/claims/schemas.js";
-import { formatLat, formatLon } from "#core/format/index.js";
-import Button from "~/components/Button";
 import FormChoice from "~/components/FormChoice";
 import FormText from "~/components/FormText";
 import Notice from "~/components/Notice";
-import Section from "~/components/Section";
-import Text from "~/components/Text";
 import useDeadline from "~/hooks/useDeadline";
-import useFormat from "~/hooks/useFormat";
-import useWhileFocused from "~/hooks/useWhileFocused";
-import { usePosition } from "~/stores/position";
 
+import Position from "./Position";
 import When from "./When";
-
-const liveFix = ({ fix, stale }) => (stale ? null : fix);
-
-/** The boat's live position as the form holds it, or empty fields without one. */
-export function typedPosition(format) {
-  const fix = liveFix(usePosition.getState());
-  return fix
-    ? { lat: formatLat(fix.lat, format), lon: formatLon(fix.lon, format) }
-    : { lat: "", lon: "" };
-}
 
 function Deadline({ control }) {
   const { t } = useTranslation("customers", { keyPrefix: "deadline" });
@@ -59,48 +43,8 @@ function Description({ control }) {
   );
 }
 
-function Position({ control, setValue }) {
-  const { t } = useTranslation("customers", { keyPrefix: "form" });
-  const format = useFormat();
-  const located = useWhileFocused(usePosition, (state) =>
-    Boolean(liveFix(state)),
-  );
-  function fillIn() {
-    for (const [axis, text] of Object.entries(typedPosition(format))) {
-      setValue(axis, text, { shouldValidate: true });
-    }
-  }
-  return (
-    <Section title={t("position")}>
-      <Text variant="small" muted>
-        {t("positionHint")}
-      </Text>
-      {["lat", "lon"].map((axis) => (
-        <FormText
-          key={axis}
-          testID={`claim-${axis}`}
-          control={control}
-          name={axis}
-          label={t(axis)}
-          maxLength={30}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-      ))}
-      {located && (
-        <Button
-          testID="claim-here"
-          outlined
-          icon="crosshairs-gps"
-          label={t("here")}
-          onPress={fillIn}
-        />
-      )}
-    </Section>
-  );
-}
-
-export default function Fields({ control, setValue, boats }) {
+export default function Fields({ form, boats }) {
+  const { control, setValue } = form;
   const { t } = useTranslation("customers");
   const thirdParty = useWatch({ control, name: "thirdParty" });
   return (
@@ -111,9 +55,10 @@ export default function Fields({ control, setValue, boats }) {
           control={control}
           name="policyId"
           label={t("form.boat")}
-          options={boats.map(({ id, boatName }) => ({
+          options={boats.map(({ id, boatName, policyNumber }) => ({
             value: id,
-            label: boatName,
+            label:
+              boats.length > 1 ? `${boatName} · ${policyNumber}` : boatName,
           }))}
         />
       )}
@@ -127,7 +72,7 @@ export default function Fields({ control, setValue, boats }) {
           label: t(`type.${value}`),
         }))}
       />
-      <When control={control} />
+      <When control={control} setValue={setValue} />
       <Deadline control={control} />
       <Description control={control} />
       <FormChoice
@@ -148,7 +93,7 @@ export default function Fields({ control, setValue, boats }) {
           label={t("form.thirdPartyInfo")}
         />
       )}
-      <Position control={control} setValue={setValue} />
+      <Position {...form} />
     </>
   );
 }

@@ -1,79 +1,63 @@
-import { useMemo, useRef, useState } from "react";
+import { useRef, useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { statusOfDraft } from "#core/claims/draft.js";
 import Button from "~/components/Button";
-import Dialog from "~/components/Dialog";
+import Notice from "~/components/Notice";
 import Text from "~/components/Text";
 import ClaimPhotos from "~/containers/ClaimPhotos";
 import ConfirmAction from "~/containers/ConfirmAction";
 import Screen from "~/containers/Screen";
-import useGoTo from "~/hooks/useGoTo";
 import useServerCall from "~/hooks/useServerCall";
-import { isSignedIn, useAccount } from "~/stores/account";
-import { discardDraft, saveDraft, useClaimDrafts } from "~/stores/claimDrafts";
+import { useAccount } from "~/stores/account";
+import { getDraft, useClaimDrafts } from "~/stores/claimDrafts";
 import { uploadPhotos } from "~/stores/claimPhotos";
-import { submitDraft } from "~/stores/claims";
+import { discardDraft, submitDraft } from "~/stores/claims";
 import { refreshPolicies } from "~/stores/policies";
+import { syncAccount } from "~/stores/signIn";
 
 import Fields from "./Fields";
+import NotSubmitted, { obstacleOf } from "./NotSubmitted";
 import useDraftForm from "./useDraftForm";
 
 const TYPED_FIELDS = ["description", "thirdPartyInfo", "lat", "lon"];
 
-/** What the account lacks before a claim can be submitted, if anything. */
-function obstacleOf(account) {
-  if (!isSignedIn(account)) return "signIn";
-  if (account.policies.some(({ verified }) => verified)) return null;
-  return account.policies.some(({ status }) => status === "pending")
-    ? "pending"
-    : "link";
-}
-
 export default function Form({ id }) {
   const { t } = useTranslation("customers");
-  const goTo = useGoTo();
   const account = useAccount();
-  const saved = useClaimDrafts(({ drafts }) =>
-    drafts.some((draft) => draft.id === id),
+  const status = useClaimDrafts(
+    () => getDraft(id) && statusOfDraft(getDraft(id)),
   );
-  const boats = useMemo(
-    () => account.policies.filter(({ verified }) => verified),
-    [account.policies],
-  );
-  const { control, getValues, setValue, setFocus, handleSubmit } = useDraftForm(
-    id,
-    boats,
-  );
+  const form = useDraftForm(id, account.policies);
+  const policyId = useWatch({ control: form.control, name: "policyId" });
   const { run, busy, failure } = useServerCall();
   const [dialog, setDialog] = useState(null);
   const scroll = useRef(null);
   const close = () => setDialog(null);
-  const save = () => saveDraft({ ...getValues() });
-  const obstacle = obstacleOf(account);
+  const obstacle = obstacleOf(account, policyId);
+  const isBlocked = () =>
+    obstacleOf(useAccount.getState(), form.getValues("policyId"));
 
   function showFirstError(errors) {
     if (errors.policyId || errors.type || errors.occurredAt)
       scroll.current.scrollTo({ y: 0 });
-    else setFocus(TYPED_FIELDS.find((field) => errors[field]));
+    else form.setFocus(TYPED_FIELDS.find((field) => errors[field]));
   }
 
-  async function send(draft) {
-    if (await run(() => submitDraft(draft))) return uploadPhotos();
+  async function send() {
+    if (await run(() => submitDraft(id))) return uploadPhotos();
     setDialog("unsent");
-    // The policy may be what has changed.
-    return refreshPolicies();
+    // The policy may have changed, or only the answer may have been lost.
+    return syncAccount();
   }
 
-  function submit() {
-    save();
-    if (!obstacle) return handleSubmit(send, showFirstError)();
-    setDialog("unsent");
-    return refreshPolicies();
-  }
-
-  function openAccount() {
-    close();
-    goTo("Account");
+  async function submit() {
+    form.save();
+    // What the phone knows of the policies may be out of date.
+    if (isBlocked()) await run(refreshPolicies);
+    if (isBlocked()) setDialog("unsent");
+    else await form.handleSubmit(send, showFirstError)();
   }
 
   return (
@@ -90,12 +74,33 @@ export default function Form({ id }) {
         />
       }
     >
-      <Fields control={control} setValue={setValue} boats={boats} />
-      <ClaimPhotos claimId={id} onAdding={save} />
+      {status && status !== "draft" && !busy && (
+        <Notice
+          testID="claim-draft-state"
+          tone="warning"
+          title={t(`status.${status}`)}
+          message={t(`statusNote.${status}`)}
+        />
+      )}
+      {obstacle === "boatGone" && (
+        <Notice
+          testID="claim-boat-gone"
+          tone="warning"
+          title={t("form.boatGone", {
+            boatName: getDraft(id)?.boatName ?? t("form.thisBoat"),
+          })}
+          message={t("obstacle.boatGone.message")}
+        />
+      )}
+      <Fields
+        form={form}
+        boats={account.policies.filter(({ verified }) => verified)}
+      />
+      <ClaimPhotos claimId={id} onAdding={form.save} />
       <Text variant="small" muted>
         {t("form.autosave")}
       </Text>
-      {saved && (
+      {status && (
         <Button
           testID="claim-discard"
           outlined
@@ -106,34 +111,24 @@ export default function Form({ id }) {
         />
       )}
       {dialog === "unsent" && (obstacle || failure) && (
-        <Dialog
-          testID="claim-unsent"
-          title={t(obstacle ? `obstacle.${obstacle}.title` : "form.notSent")}
-          message={`${obstacle ? t(`obstacle.${obstacle}.message`) : failure} ${t("form.kept")}`}
-          onDismiss={close}
-        >
-          {obstacle && (
-            <Button
-              testID="claim-open-account"
-              label={t(`obstacle.${obstacle}.action`)}
-              onPress={openAccount}
-            />
-          )}
-          <Button
-            testID="claim-unsent-close"
-            outlined
-            label={t("common:close")}
-            onPress={close}
-          />
-        </Dialog>
+        <NotSubmitted
+          obstacle={obstacle}
+          failure={failure}
+          unconfirmed={status === "unconfirmed"}
+          onClose={close}
+        />
       )}
       {dialog === "discard" && (
         <ConfirmAction
           testID="claim-discard"
           title={t("form.discardTitle")}
-          message={t("form.discardMessage")}
+          message={t(
+            status === "unconfirmed"
+              ? "form.discardUnconfirmed"
+              : "form.discardMessage",
+          )}
           label={t("form.discard")}
-          action={() => discardDraft(id).then(() => goTo("Claims"))}
+          action={() => discardDraft(id).then(uploadPhotos)}
           onClose={close}
         />
       )}

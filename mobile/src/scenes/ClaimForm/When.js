@@ -3,6 +3,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { utcOffsetAt } from "#core/claims/draft.js";
 import { formatClock, formatDate } from "#core/format/index.js";
 import Button from "~/components/Button";
 import FieldFrame from "~/components/FieldFrame";
@@ -13,7 +14,7 @@ import FiguresDialog from "./FiguresDialog";
 import PickerDialog from "./PickerDialog";
 
 /** The event's date and time. A calendar and a dial cannot grow, so large text gets fields instead. */
-export default function When({ control }) {
+export default function When({ control, setValue }) {
   const { t } = useTranslation("customers", { keyPrefix: "form" });
   const format = useFormat();
   const {
@@ -22,6 +23,11 @@ export default function When({ control }) {
   } = useController({ control, name: "occurredAt" });
   const [open, setOpen] = useState(null);
   const Editor = useAppTheme().largeText ? FiguresDialog : PickerDialog;
+
+  function change(time) {
+    setValue("utcOffsetMinutes", utcOffsetAt(time));
+    onChange(time.toISOString());
+  }
 
   const button = (part, icon, shown) => (
     <Button
@@ -46,7 +52,7 @@ export default function When({ control }) {
           key={open}
           part={open}
           time={new Date(value)}
-          onChange={(time) => onChange(time.toISOString())}
+          onChange={change}
           onClose={() => setOpen(null)}
         />
       )}

@@ -2,26 +2,31 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 
 import Screen from "~/containers/Screen";
-import { useAccount } from "~/stores/account";
+import useGoTo from "~/hooks/useGoTo";
 import { useClaimDrafts } from "~/stores/claimDrafts";
 import { useClaims } from "~/stores/claims";
+import { useStorageLoaded } from "~/stores/persistence";
 
 import Form from "./Form";
 
 export default function ClaimForm({ navigation, route: { params } }) {
   const { id } = params;
+  const goTo = useGoTo();
   const focused = useIsFocused();
-  const draftsLoaded = useClaimDrafts((state) => state.loaded);
-  const accountLoaded = useAccount((state) => state.loaded);
-  const wipes = useClaimDrafts((state) => state.wipes);
+  const loaded = useStorageLoaded();
+  const deleted = useClaimDrafts(({ ended }) => ended[id] === "deleted");
   const submitted = useClaims(({ claims }) =>
     claims.some((claim) => claim.id === id),
   );
 
   useEffect(() => {
-    if (submitted && focused) navigation.replace("Claim", { id });
-  }, [submitted, focused, navigation, id]);
+    if (focused && submitted) navigation.replace("Claim", { id });
+    else if (focused && deleted) goTo("Claims");
+  }, [submitted, deleted, focused, navigation, goTo, id]);
 
-  if (!draftsLoaded || !accountLoaded || submitted) return <Screen />;
-  return <Form key={`${id} ${wipes}`} id={id} />;
+  return loaded && !submitted && !deleted ? (
+    <Form key={id} id={id} />
+  ) : (
+    <Screen />
+  );
 }

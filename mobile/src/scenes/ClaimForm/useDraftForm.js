@@ -1,69 +1,67 @@
 import { useEffect, useState } from "react";
-import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
-import { draftProblems } from "#core/claims/draft.js";
+import { blankDraft, draftProblems, typedPart } from "#core/claims/draft.js";
 import useFormat from "~/hooks/useFormat";
-import { saveDraft, useClaimDrafts } from "~/stores/claimDrafts";
+import useSchemaForm from "~/hooks/useSchemaForm";
+import { useAccount } from "~/stores/account";
+import { getDraft, saveDraft } from "~/stores/claimDrafts";
 
-import { typedPosition } from "./Fields";
+import { typedPosition } from "./Position";
 
-const blankDraft = (id, format) => ({
-  id,
-  policyId: null,
-  type: null,
-  occurredAt: new Date().toISOString(),
-  description: "",
-  thirdParty: false,
-  thirdPartyInfo: "",
-  ...typedPosition(format),
-});
+// The boat's name is kept so that the draft can still be told apart once its link has gone.
+function save(values) {
+  const { policies } = useAccount.getState();
+  const policy = policies.find(({ id }) => id === values.policyId);
+  const boat = policy && {
+    boatName: policy.boatName,
+    policyNumber: policy.policyNumber,
+  };
+  return saveDraft({ ...values, ...boat, resend: false });
+}
 
-/** The form over a draft, which it saves at each change. An untouched form leaves no draft behind. */
-export default function useDraftForm(id, boats) {
-  const { t } = useTranslation("customers");
+/**
+ * The form over a draft, which it saves at each change and on `save()`. An untouched form leaves no
+ * draft behind. A boat that was chosen is never changed but by the user.
+ */
+export default function useDraftForm(id, policies) {
   const format = useFormat();
-  const [defaultValues] = useState(
-    () =>
-      useClaimDrafts.getState().drafts.find((draft) => draft.id === id) ??
-      blankDraft(id, format),
+  const [defaultValues] = useState(() =>
+    typedPart(
+      getDraft(id) ?? {
+        ...blankDraft(id, new Date()),
+        ...typedPosition(format),
+      },
+    ),
   );
-
-  function resolver(draft) {
-    const errors = {};
-    for (const { field, keyword, limit } of draftProblems(draft, Date.now())) {
-      const keys = [
-        `errors.${field}.${keyword}`,
-        `errors.${field}.invalid`,
-        `common:errors.${keyword}`,
-      ];
-      errors[field] ??= { type: keyword, message: t(keys, { limit }) };
-    }
-    return { values: draft, errors };
-  }
-
-  const form = useForm({ defaultValues, resolver, shouldFocusError: false });
+  const form = useSchemaForm({
+    problemsOf: (draft) => draftProblems(draft, Date.now()),
+    errors: "customers:errors",
+    defaultValues,
+    shouldFocusError: false,
+  });
   const { subscribe, getValues, setValue } = form;
 
-  // A lone boat needs no choosing, and one that is no longer verified cannot stay chosen.
+  // A lone boat needs no choosing. A draft that was begun earlier may be for one that is not verified.
   useEffect(() => {
-    const chosen = getValues("policyId");
-    if (boats.some((boat) => boat.id === chosen)) return;
-    const policyId = boats.length === 1 ? boats[0].id : null;
-    if (policyId !== chosen) setValue("policyId", policyId);
-  }, [boats, getValues, setValue]);
+    const choices = getDraft(id)
+      ? policies
+      : policies.filter(({ verified }) => verified);
+    if (choices.length === 1 && choices[0].verified && !getValues("policyId"))
+      setValue("policyId", choices[0].id);
+  }, [id, policies, getValues, setValue]);
 
   useEffect(() => {
-    const typedPart = ({ policyId, ...rest }) => JSON.stringify(rest);
-    let started = useClaimDrafts.getState().drafts.includes(defaultValues);
+    const withoutBoat = (values) =>
+      JSON.stringify({ ...values, policyId: null });
     return subscribe({
       formState: { values: true },
       callback({ values, name }) {
-        started ||= typedPart(values) !== typedPart(defaultValues);
-        if (name && started) saveDraft({ ...values });
+        const begun =
+          getDraft(id) || withoutBoat(values) !== withoutBoat(defaultValues);
+        if (name && begun) save(values);
       },
     });
-  }, [subscribe, defaultValues]);
+  }, [id, subscribe, defaultValues]);
 
-  return form;
+  return { ...form, save: () => save(getValues()) };
 }

@@ -4,12 +4,14 @@ import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import uuid from "react-native-uuid";
 
+import { statusOfDraft } from "#core/claims/draft.js";
 import { formatDate } from "#core/format/index.js";
 import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
 import Notice from "~/components/Notice";
 import Row from "~/components/Row";
 import Text from "~/components/Text";
+import ClaimNotifications from "~/containers/ClaimNotifications";
 import ClaimStatus from "~/containers/ClaimStatus";
 import Screen, { CONTENT_STYLE } from "~/containers/Screen";
 import SignInNotice from "~/containers/SignInNotice";
@@ -19,7 +21,8 @@ import useGoTo from "~/hooks/useGoTo";
 import useWhileFocused from "~/hooks/useWhileFocused";
 import { isSignedIn, useAccount } from "~/stores/account";
 import { useClaimDrafts } from "~/stores/claimDrafts";
-import { refreshClaims, useClaims } from "~/stores/claims";
+import { useClaims } from "~/stores/claims";
+import { syncAccount } from "~/stores/signIn";
 import { SPACE } from "~/theme";
 
 const NOTICES = { gap: SPACE.m };
@@ -44,17 +47,23 @@ function DueDate({ draft }) {
 function ClaimRow({ claim }) {
   const { t } = useTranslation("customers");
   const goTo = useGoTo();
-  const { id, type, boatName, status = "draft" } = claim;
+  const { id, type, boatName, policyNumber } = claim;
+  const isDraft = !claim.status;
+  const status = claim.status ?? statusOfDraft(claim);
   const date = formatDate(claim.occurredAt, useFormat());
   return (
     <Row
       testID="claim-row"
       icon={ICONS[type] ?? "file-document-outline"}
       title={t(type ? `type.${type}` : "claims.untitled")}
-      description={boatName ? `${boatName} · ${date}` : date}
-      onPress={() => goTo(status === "draft" ? "ClaimForm" : "Claim", { id })}
+      description={[boatName, policyNumber, date].filter(Boolean).join(" · ")}
+      onPress={() => goTo(isDraft ? "ClaimForm" : "Claim", { id })}
     >
-      <ClaimStatus testID="claim-chip" status={status} />
+      <ClaimStatus
+        testID="claim-chip"
+        status={status}
+        claim={isDraft ? null : claim}
+      />
       {status === "draft" && <DueDate draft={claim} />}
     </Row>
   );
@@ -67,7 +76,7 @@ export default function Claims() {
   const drafts = useWhileFocused(useClaimDrafts, (state) => state.drafts);
   const { claims, refreshing, stale } = useClaims();
   useFocusEffect(
-    useCallback(() => void (signedIn && refreshClaims()), [signedIn]),
+    useCallback(() => void (signedIn && syncAccount()), [signedIn]),
   );
 
   const unknown = signedIn && stale;
@@ -89,25 +98,24 @@ export default function Claims() {
         renderItem={({ item }) => <ClaimRow claim={item} />}
         contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={
-          (!signedIn || unknown) && (
-            <View style={NOTICES}>
-              <SignInNotice />
-              {unknown && (
-                <Notice
-                  testID="claims-stale"
-                  tone="warning"
-                  message={t("claims.stale")}
-                >
-                  <Button
-                    outlined
-                    label={t("common:retry")}
-                    busy={refreshing}
-                    onPress={refreshClaims}
-                  />
-                </Notice>
-              )}
-            </View>
-          )
+          <View style={NOTICES}>
+            <SignInNotice />
+            {drafts.length + claims.length > 0 && <ClaimNotifications />}
+            {unknown && (
+              <Notice
+                testID="claims-stale"
+                tone="warning"
+                message={t("claims.stale")}
+              >
+                <Button
+                  outlined
+                  label={t("common:retry")}
+                  busy={refreshing}
+                  onPress={syncAccount}
+                />
+              </Notice>
+            )}
+          </View>
         }
         ListEmptyComponent={
           <View>

@@ -5,6 +5,7 @@ import SignOut from "~/containers/SignOut";
 
 import Display from "./Display";
 import EmergencyContacts from "./EmergencyContacts";
+import ErrorLog from "./ErrorLog";
 import Units from "./Units";
 
 export default function Settings() {
@@ -15,6 +16,7 @@ export default function Settings() {
       <Display />
       <DeskSettings />
       <ChartStorage />
+      <ErrorLog />
       <SignOut testID="settings-sign-out" />
     </Screen>
   );

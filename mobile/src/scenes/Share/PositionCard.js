@@ -3,14 +3,16 @@ import { useTranslation } from "react-i18next";
 import { Image, View } from "react-native";
 
 import { formatLat, formatLon, validCourse } from "#core/format/index.js";
+import { describePosition } from "#core/share/position.js";
 import Figure from "~/components/Figure";
+import Logo from "~/components/Logo";
 import Tag from "~/components/Tag";
 import Text from "~/components/Text";
 import useFormat from "~/hooks/useFormat";
+import usePlace from "~/hooks/usePlace";
 import Plot from "~/map/Plot";
-import { SPACE, themedStyles } from "~/theme";
-
-import { describe } from "./describe";
+import { selectTrust } from "~/stores/position";
+import { SPACE, themedStyles, useAppTheme } from "~/theme";
 
 // A panorama or a long screenshot is cropped, so that the position stays the subject.
 const photoRatio = ({ width, height }) =>
@@ -29,19 +31,34 @@ export default function PositionCard({
   const styles = useStyles();
   const format = useFormat();
   const { fix, stale, track } = position;
+  const trust = selectTrust(position);
+  const accuracyM = trust.obsolete ? 0 : trust.errorM;
   const overlays = useMemo(
     () => ({
-      boat: { ...fix, courseDeg: validCourse(fix), stale },
+      boat: { ...fix, accuracyM, courseDeg: validCourse(fix), stale },
       track,
       marks: [],
     }),
-    [fix, stale, track],
+    [fix, accuracyM, stale, track],
   );
-  const { cautions, ...facts } = describe(position, format);
+  const { caution, ...facts } = describePosition({ fix, trust }, format);
+  const place = usePlace(fix);
+  const { brand, colors } = useAppTheme();
   const lon = formatLon(fix.lon, format);
   const figure = { size: 26, width: width - 2 * SPACE.m, fit: lon };
   return (
     <View testID={testID} style={[styles.card, { width }]}>
+      <View style={styles.brand}>
+        <Logo size={28} />
+        <Text
+          testID={`${testID}-brand`}
+          variant="strong"
+          color={colors.onHeader}
+          style={styles.name}
+        >
+          {brand.appName}
+        </Text>
+      </View>
       {photo && (
         <Image
           testID={`${testID}-photo`}
@@ -61,14 +78,9 @@ export default function PositionCard({
         />
       </View>
       <View style={styles.facts}>
-        {cautions.map((caution, index) => (
-          <Tag
-            key={index}
-            testID={`${testID}-caution`}
-            tone="warning"
-            label={caution}
-          />
-        ))}
+        {caution && (
+          <Tag testID={`${testID}-caution`} tone="warning" label={caution} />
+        )}
         <View>
           <Figure testID={`${testID}-lat`} {...figure}>
             {formatLat(fix.lat, format)}
@@ -77,6 +89,11 @@ export default function PositionCard({
             {lon}
           </Figure>
         </View>
+        {place && (
+          <Text testID={`${testID}-place`} variant="strong">
+            {place}
+          </Text>
+        )}
         <Text testID={`${testID}-motion`} variant="strong">
           {t("card.motion", facts)}
         </Text>
@@ -92,6 +109,15 @@ export default function PositionCard({
 
 const useStyles = themedStyles(({ colors }) => ({
   card: { backgroundColor: colors.surface },
+  brand: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xs,
+    backgroundColor: colors.header,
+  },
+  name: { flex: 1 },
   facts: {
     gap: SPACE.xs,
     padding: SPACE.m,

@@ -3,24 +3,18 @@ import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import Section from "~/components/Section";
 import Text from "~/components/Text";
-import useEmergencyText from "~/hooks/useEmergencyText";
-import useFormat from "~/hooks/useFormat";
+import useEmergencyText, { positionText } from "~/hooks/useEmergencyText";
 import useGoTo from "~/hooks/useGoTo";
-import { usePosition } from "~/stores/position";
 import { showToast } from "~/stores/toast";
-
-import { positionText } from "./describe";
 
 export default function TextContacts() {
   const { t } = useTranslation("share", { keyPrefix: "text" });
-  const format = useFormat();
   const goTo = useGoTo();
   const { contacts, send } = useEmergencyText();
 
   async function textPosition() {
     // Only iOS ever says that a text went.
-    if ((await send(positionText(usePosition.getState(), format))) === "sent")
-      showToast(t("sent"));
+    if ((await send(positionText())) === "sent") showToast(t("sent"));
   }
 
   return (

@@ -67,7 +67,7 @@ export default function Share({ route }) {
         <PositionNotice offersVoyage />
         <Reminder
           tapped={route.params?.reminder}
-          onConfirm={() => share(null)}
+          onConfirm={() => share(photo)}
         />
         {located ? (
           <>

@@ -1,4 +1,5 @@
 import { act } from "@testing-library/react-native";
+import { __choose } from "expo-image-picker";
 import { requestPermissionsAsync, tray } from "expo-notifications";
 import { shareAsync } from "expo-sharing";
 import { sendSMSAsync } from "expo-sms";
@@ -61,7 +62,7 @@ test("contacts and units from Settings outlive a restart and shape the text", as
   const [numbers, text] = sendSMSAsync.mock.calls[0];
   expect(numbers).toEqual(["+33639980001"]);
   expect(text).toMatch(
-    /^My position: 48\.35833° N 004\.78750° W .*14:03 UTC.* 18\.0 km\/h.* 48\.35833, -4\.78750$/,
+    /^My position: 48\.35833° N 004\.78750° W \(±5 m\), 0\.2 NM .* of Kermorvan.*14:03 UTC.* 18\.0 km\/h.* 48\.35833, -4\.78750$/,
   );
 });
 
@@ -142,6 +143,19 @@ describe("live sharing", () => {
 
     await press("live-stop");
     expect(tray.pending()).toEqual([]);
+  });
+
+  test("a reminder's card has the chosen photo, the place and the app's name", async () => {
+    await start(15);
+    __choose([{ width: 800, height: 600 }]);
+    await press("share-photo-gallery");
+    jest.setSystemTime(NOW + 15 * MINUTE);
+    await wait(1000);
+    await press("live-confirm");
+    expect(await developCard()).toEqual({
+      hasPhoto: true,
+      text: expect.stringMatching(/Marine Assistance[^]*of Kermorvan/),
+    });
   });
 
   test("does not claim to run when notifications are refused", async () => {

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import reportError from "~/device/reportError";
 import { shareFile } from "~/device/shareSheet";
 import { answerReminders } from "~/stores/liveSharing";
 import { refreshAge, usePosition } from "~/stores/position";
@@ -37,7 +38,8 @@ export default function useCardSharing() {
         title: t("title"),
       });
       answerReminders();
-    } catch {
+    } catch (error) {
+      reportError("sharing a position card", error);
       setState({ failed: true });
     }
   }
