@@ -7,6 +7,17 @@ import { nextDeadline, queueKeyOf } from "./triage.js";
 
 /** Times are ISO text on the server's clock, unless they are said to be a phone's. */
 const blank = () => ({
+  // How it began. `writtenAt` is null when nobody knows, and `createdAt` is as its sender gave it.
+  id: null,
+  reference: null,
+  kind: null,
+  channel: null,
+  createdAt: null,
+  writtenAt: null,
+  receivedAt: null,
+  waitingSince: null,
+  delayS: 0,
+
   // What is known of the boat and its trouble.
   reason: null,
   personsOnBoard: null,
@@ -75,11 +86,10 @@ const blank = () => ({
   eraseContactWhenClosed: false,
 });
 
-/** A case that opens at `now` (ms). `writtenAt` is null when nobody knows when it was written. */
+/** A case that opens at `now` (ms). */
 export function newRecord({ id, now, writtenAt, ...known }) {
   const receivedAt = new Date(now).toISOString();
-  return {
-    ...blank(),
+  return Object.assign(blank(), {
     id,
     reference: shortReference(id),
     createdAt: receivedAt,
@@ -88,14 +98,11 @@ export function newRecord({ id, now, writtenAt, ...known }) {
     waitingSince: writtenAt ?? receivedAt,
     delayS: writtenAt ? Math.round((now - Date.parse(writtenAt)) / 1000) : 0,
     ...known,
-  };
+  });
 }
 
-export const fromRow = ({ state, userId }) => ({
-  ...blank(),
-  ...JSON.parse(state),
-  userId,
-});
+export const fromRow = ({ state, userId }) =>
+  Object.assign(blank(), JSON.parse(state), { userId });
 
 /** The user's id is kept only in its column, which the database clears when the account goes. */
 export const toRow = (record) => ({

@@ -27,7 +27,7 @@ function watchQueue(server, operator) {
     for (let cursor = ""; cursor !== null;) {
       const { body } = await server.call(
         "GET",
-        `/operator/assistance?limit=200&cursor=${cursor}`,
+        `/operator/assistance?view=all&limit=200&cursor=${cursor}`,
         { as: operator },
       );
       ids.push(...body.items.map(({ id }) => id));
@@ -128,6 +128,24 @@ describe("two servers, started together on one PostgreSQL", { skip }, () => {
     await eventually(() =>
       assert.equal(pushes.messages()[0].status, "acknowledged"),
     );
+  });
+
+  test("make one case of what one phone sends to both at once", async () => {
+    const as = newInstallation();
+    const answers = await Promise.all(
+      Array.from({ length: 10 }, (_, n) =>
+        (n % 2 ? first : second).call("POST", "/assistance", {
+          as,
+          body: aRequest(),
+        }),
+      ),
+    );
+    const caseIds = new Set(answers.map(({ body }) => body.caseId));
+    assert.equal(caseIds.size, 1);
+    await db
+      .deleteFrom("cases")
+      .where("id", "in", [...caseIds])
+      .execute();
   });
 
   test("share sign-in codes and their limits", async () => {

@@ -7,9 +7,9 @@ const MAX_EVENT_BYTES = 7999;
 /** The topic on which this server hears that it may have missed events. */
 export const BUS_LOST = "bus.lost";
 
-/** Whether an event is small enough to publish, under any topic. */
+/** Whether an event is small enough to publish, with room for its topic and address. */
 export const fitsOnBus = (payload) =>
-  Buffer.byteLength(JSON.stringify(payload)) < MAX_EVENT_BYTES - 100;
+  Buffer.byteLength(JSON.stringify(payload)) < MAX_EVENT_BYTES - 200;
 
 /** The half of the bus that a command has too. On SQLite, no other process hears it. */
 export const publisher = (db) => ({

@@ -36,8 +36,8 @@ function answerFrames(app, socket, installationId) {
 }
 
 /**
- * The phones' socket. An event only wakes a phone's reader, which sends whatever the database
- * holds past its cursor, so live delivery and catching up are the same thing.
+ * The phones' socket. A phone's reader sends whatever the database holds past its cursor, when it
+ * connects and whenever an event wakes it. An event that carries its message saves it that reading.
  */
 export function servePhones(app) {
   const readers = new Map();
@@ -53,8 +53,13 @@ export function servePhones(app) {
       readers.set(address, (readers.get(address) ?? new Set()).add(reader));
   }
 
+  function send(reader, items) {
+    reader.cursor = items.at(-1).id;
+    reader.socket.send(JSON.stringify({ type: "messages", items }));
+  }
+
   async function sendNew(reader) {
-    const { socket, installationId, cursor } = reader;
+    const { installationId, cursor } = reader;
     // Asked each time, so that nothing reaches a phone whose user has signed out.
     const account = await accountOf(app.db, installationId);
     follow(
@@ -67,9 +72,8 @@ export function servePhones(app) {
       cursor,
     });
     if (items.length === 0) return;
-    reader.cursor = items.at(-1).id;
     reader.behind ||= items.length === BATCH_SIZE;
-    socket.send(JSON.stringify({ type: "messages", items }));
+    send(reader, items);
   }
 
   async function wake(reader) {
@@ -87,9 +91,15 @@ export function servePhones(app) {
     reader.reading = false;
   }
 
-  app.bus.subscribe(PUSH_TOPIC, (address) =>
-    [...(readers.get(address) ?? [])].forEach(wake),
-  );
+  // Events come in the order of their commits, so a reader that is idle has missed nothing before `item`.
+  function hear(reader, item) {
+    if (!item || reader.reading) wake(reader);
+    else if (item.id > reader.cursor) send(reader, [item]);
+  }
+
+  app.bus.subscribe(PUSH_TOPIC, ({ address, item }) => {
+    for (const reader of [...(readers.get(address) ?? [])]) hear(reader, item);
+  });
 
   socketRoute(app, "/push/socket", {
     pingMs: PING_MS,

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { takeTurn } from "../db/portable.js";
+import { fitsOnBus } from "./bus.js";
 
 export const PUSH_TOPIC = "push";
 export const BATCH_SIZE = 100;
@@ -11,7 +12,8 @@ async function store(trx, { installationId = null, userId = null }, message) {
   // Ids must become visible in order, or a phone's cursor could pass one that is yet to commit.
   await takeTurn(trx);
   const now = new Date();
-  await trx
+  const sentAt = now.toISOString();
+  const { id } = await trx
     .insertInto("pushMessages")
     .values({
       // Following the clock keeps phones' cursors valid after a purge, a restore or a copy.
@@ -19,9 +21,11 @@ async function store(trx, { installationId = null, userId = null }, message) {
       installationId,
       userId,
       message: JSON.stringify(message),
-      sentAt: now.toISOString(),
+      sentAt,
     })
-    .execute();
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  return { ...message, id, sentAt };
 }
 
 /** `app.push`: stores a message for `{ installationId }` or `{ userId }` and wakes their phones. */
@@ -36,8 +40,14 @@ export const createPush = (db, bus) => ({
     // A request that came by SMS has no phone to tell.
     if (!recipient.installationId && !recipient.userId) return;
     const deliver = async (within) => {
-      await store(within, recipient, message);
-      await bus.publish(PUSH_TOPIC, addressOf(recipient), within);
+      const item = await store(within, recipient, message);
+      // A user's message is read again for each phone, which may have signed out.
+      const goesAlong = recipient.installationId && fitsOnBus(item);
+      await bus.publish(
+        PUSH_TOPIC,
+        { address: addressOf(recipient), item: goesAlong ? item : null },
+        within,
+      );
     };
     await (trx.isTransaction
       ? deliver(trx)

@@ -70,7 +70,9 @@ export default async function pushRoutes(app) {
         .values({ id: installationId, ...fields })
         .onConflict((conflict) => conflict.column("id").doUpdateSet(fields))
         .execute();
-      await app.bus.publish(PUSH_TOPIC, addressOf({ installationId }));
+      await app.bus.publish(PUSH_TOPIC, {
+        address: addressOf({ installationId }),
+      });
       return { signedIn: sessionId !== null };
     },
   );
