@@ -254,6 +254,19 @@ test("an action clears only what the operator could have seen", async (t) => {
   assert.deepEqual([body.status, body.alerts], ["acknowledged", ["worse"]]);
 });
 
+test("a thread has an end, and what is past it does not hold up a cancellation", async (t) => {
+  const { post } = await start(t);
+  for (let posts = 0; posts < 11; posts++)
+    await post({
+      messages: Array.from({ length: 50 }, (_, n) => ({
+        id: `${posts}.${n}`,
+        quick: "yes",
+      })),
+    });
+  const { messages, stage } = await post({ cancelled: true });
+  assert.deepEqual([messages.length, stage], [500, "cancelled"]);
+});
+
 test("a note that is sent again is stored once", async (t) => {
   const { asOperator, entry } = await start(t);
   for (const id of ["one", "one", "two"])

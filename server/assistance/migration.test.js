@@ -4,20 +4,47 @@ import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 
 import Database from "better-sqlite3";
+import { Kysely, Migrator } from "kysely";
 import { shortReference } from "#core/assistance/reference.js";
 
 import { readConfig } from "../config.js";
 import { sqliteFile } from "../db/connect.js";
+import { postgres } from "../db/postgres.js";
+import { sqlite } from "../db/sqlite.js";
+import { copyRows, listTables } from "../operations/copy.js";
 import { freshEnvironment } from "../testing/environment.js";
 import { SAMPLES } from "../testing/sample.js";
 import { newInstallation } from "../testing/testApp.js";
 import { fromRow, toRow } from "./record.js";
 import { aRequest, secondsAgo, startDesk } from "./testing.js";
 
+/** Makes PostgreSQL hold what a SQLite file does, at the same release, so that it runs the later migrations itself. */
+async function copyUnmigrated(file, url) {
+  const [source, db] = [sqlite(file), postgres(url)].map(
+    ({ dialect }) => new Kysely({ dialect }),
+  );
+  const migrations = {};
+  for (const { name } of await source
+    .selectFrom("kysely_migration")
+    .select("name")
+    .execute()) {
+    const { up } = await import(`../db/migrations/${name}.js`);
+    migrations[name] = { up: (trx) => up(trx, { binary: "bytea" }) };
+  }
+  await new Migrator({
+    db,
+    provider: { getMigrations: async () => migrations },
+  }).migrateToLatest();
+  const tables = await listTables(source);
+  await db
+    .transaction()
+    .execute((target) => copyRows({ source, target, tables, progress() {} }));
+  await Promise.all([source.destroy(), db.destroy()]);
+}
+
 /** The desk on release 1.1.0's database, with a copy of its written request for each of `variants`. */
 async function startOnOldEntries(t, variants) {
-  const { env, remove } = await freshEnvironment(null);
-  t.after(remove);
+  const { env, remove } = await freshEnvironment();
   const file = sqliteFile(readConfig(env));
   await writeFile(
     file,
@@ -33,7 +60,10 @@ async function startOnOldEntries(t, variants) {
       .prepare(`insert into assistance values (${slots})`)
       .run({ ...request, ...variant });
   old.close();
-  return startDesk(t, { env: { ...env, DATABASE_URL: "" } });
+  if (env.DATABASE_URL) await copyUnmigrated(file, env.DATABASE_URL);
+  const desk = await startDesk(t, { env });
+  t.after(remove);
+  return desk;
 }
 
 test("stored entries become cases that answer to their old ids, in the queue's order", async (t) => {

@@ -9,6 +9,9 @@ import { fromRow, isLive } from "./record.js";
 import { saveEdits } from "./saving.js";
 import { isTextOf } from "./wordings.js";
 
+// Past this a boat's messages are not taken, and its phone shows that they were not delivered.
+const LONGEST_THREAD = 500;
+
 const idsOf = (items) => items.map(({ id }) => id);
 
 /** Takes the pasted texts that say what `contacts` say, and that no request has yet been matched with. */
@@ -130,7 +133,10 @@ export async function placePost(app, trx, post, floods) {
   if (cameBySms) nameAfterPost(edit, post);
 
   const thread = row ? await messagesOf(trx, row.id) : [];
-  const messages = unknownAmong(post.messages, thread);
+  const messages = unknownAmong(post.messages, thread).slice(
+    0,
+    Math.max(0, LONGEST_THREAD - thread.length),
+  );
   await markDelivered(trx, edit, thread, body.received);
   const isNews =
     edit.listsChanged ||

@@ -45,13 +45,14 @@ export const toAuditEntry = (row) => ({
   detail: JSON.parse(row.detail),
 });
 
-/** Everything done to a subject, or to a list of them, oldest first. */
+/** The latest 2,000 things done to a subject, or to a list of them, oldest first. */
 export async function auditTrail(db, subject) {
   const rows = await db
     .selectFrom("auditTrail")
     .selectAll()
     .where("subject", "in", [subject].flat())
-    .orderBy("id")
+    .orderBy("id", "desc")
+    .limit(2000)
     .execute();
-  return rows.map(toAuditEntry);
+  return rows.reverse().map(toAuditEntry);
 }

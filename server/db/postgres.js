@@ -28,7 +28,7 @@ async function listenOnce(options, channel, { onMessage, onState }, signal) {
     query_timeout: CONNECT_TIMEOUT_MS,
   });
   const over = new AbortController();
-  const end = () => over.abort();
+  const end = (cause) => over.abort(cause);
   signal.addEventListener("abort", end);
   client
     .on("error", end)
@@ -42,8 +42,8 @@ async function listenOnce(options, channel, { onMessage, onState }, signal) {
       await sleep(PROBE_INTERVAL_MS, null, { signal: over.signal });
       await client.query("select 1");
     }
-  } catch {
-    onState(false);
+  } catch (error) {
+    onState(false, error.cause instanceof Error ? error.cause : error);
   } finally {
     signal.removeEventListener("abort", end);
     await client.end();
@@ -87,16 +87,20 @@ export function postgres(connectionString) {
         const stopper = new AbortController();
         const { signal } = stopper;
         let listening = false;
+        function stop() {
+          stopper.abort();
+          return running;
+        }
         const handlers = {
           onMessage,
-          onState(connected) {
+          onState(connected, cause) {
             if (signal.aborted) return;
             // After a silent failure the pool's queries would hang for many minutes.
             if (listening && !connected)
               for (const socket of sockets) socket.destroy();
             listening = connected;
-            onState(connected);
-            resolve(() => (stopper.abort(), running));
+            onState(connected, cause);
+            resolve(stop);
           },
         };
         const running = (async () => {

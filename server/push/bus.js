@@ -43,11 +43,11 @@ export async function startBus({ db, listen }, log) {
 
   bus.stop = await listen(CHANNEL, {
     onMessage: (text) => emit(...JSON.parse(text)),
-    onState(connected) {
+    onState(connected, err) {
       const lost = bus.connected && !connected;
       bus.connected = connected;
       if (!lost) return;
-      log.error("lost the database; reconnecting");
+      log.error({ err }, "lost the database; reconnecting");
       emit(BUS_LOST);
     },
   });
