@@ -4,8 +4,8 @@ import { BOAT_FIELDS } from "./schemas.js";
 // A head count from another outing would mislead rescuers.
 const COUNT_LIFE_MS = 12 * 3600_000;
 
-// With several linked boats and nothing to choose by, or a card for another boat, none is assumed.
-function policyFor({ name, policyNumber }, policies) {
+/** The one policy that agrees with a boat's name and policy number. With several, or with none, it is null. */
+export function policyFor({ name, policyNumber }, policies) {
   const agrees = (typed, linked) =>
     !typed || comparableWords(typed) === comparableWords(linked);
   const matches = policies.filter(

@@ -22,6 +22,7 @@ const filled = (record) =>
 export const readRequestForm = (typed) => ({
   ...filled({
     reason: clean(typed.reason),
+    situation: clean(typed.situation),
     personsOnBoard: number(clean(typed.personsOnBoard)),
     callbackNumber: clean(typed.callbackNumber),
   }),

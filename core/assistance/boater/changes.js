@@ -16,6 +16,7 @@ import { isFinished, lastRequest, openCase } from "./progress.js";
  * @property {number} [refusedSeq] The change that the server found invalid.
  * @property {Contact[]} contacts  Its calls and written requests, oldest first.
  * @property {object} facts     Reason, head count, note, situation, boat and numbers, by the desk's names.
+ * @property {number} [factsSeq]   The count at the latest correction of a fact.
  * @property {object} position  Where the boat was at the latest contact or text: see `positionFields`.
  * @property {number} clockLeadMs  How far the phone's clock is ahead of the GPS.
  * @property {string[]} texts   Every ASSIST text handed to the composer, whether it went or not.
@@ -42,6 +43,7 @@ import { isFinished, lastRequest, openCase } from "./progress.js";
  * @property {string} [text]    Either this or `quick`, one of QUICK_REPLIES.
  * @property {string} [answers] The id of the desk's message that a quick reply answers.
  * @property {string} at
+ * @property {boolean} [unread] The desk wrote it, and the case has not been on screen since.
  * @property {number} [order]   Its place in the thread. Only a message that the desk holds has one.
  */
 
@@ -155,6 +157,7 @@ export const changeFacts = (log, facts) =>
     return (
       Object.keys(changed).length > 0 && {
         facts: { ...open.facts, ...changed },
+        factsSeq: log.seq + 1,
       }
     );
   });
@@ -225,6 +228,16 @@ export const answerText = (log, sent, now) =>
       sent ? { text: "sent", textedAt: now } : { text: "unsent" },
     ),
   }));
+
+/** Records that the boater has had the desk's messages on screen. */
+export const markRead = (log) => ({
+  ...log,
+  cases: log.cases.map((one) =>
+    one.messages.some(({ unread }) => unread)
+      ? { ...one, messages: one.messages.map(({ unread, ...read }) => read) }
+      : one,
+  ),
+});
 
 /** Starts or stops sending the position. */
 export const setFollowing = (log, following) =>

@@ -64,7 +64,7 @@ export function postOf(one, now) {
       .slice(0, MAX_LISTED.messages)
       .map(({ id, text, quick, answers }) => ({ id, text, quick, answers })),
     received: one.messages
-      .filter(({ from, deliveredAt }) => from === "desk" && !deliveredAt)
+      .filter(isNews)
       .slice(-MAX_LISTED.received)
       .map(({ id }) => id),
     ...(one.withdrawnAt && { cancelled: true }),
@@ -78,6 +78,9 @@ export function recheck(log) {
   return open && !open.silent && !isOwed(open) ? withChange(log, {}) : log;
 }
 
+// A case that joined another also lists what the desk wrote, and the phone confirmed, before that.
+const isNews = ({ from, deliveredAt }) => from === "desk" && !deliveredAt;
+
 /** Adds the messages that the desk `listed`. If that is its `whole` thread, it lacks the boater's others. */
 function mergeThread(messages, listed, whole) {
   const byId = new Map(
@@ -88,17 +91,18 @@ function mergeThread(messages, listed, whole) {
     }),
   );
   for (const message of listed)
-    byId.set(message.id, { ...byId.get(message.id), ...message });
+    byId.set(message.id, {
+      ...(byId.get(message.id) ?? (isNews(message) && { unread: true })),
+      ...message,
+    });
   const place = ({ order }) => order ?? Number.MAX_SAFE_INTEGER;
   return [...byId.values()].sort((a, b) => place(a) - place(b));
 }
 
 const hasNewWords = (one, listed) =>
   listed.some(
-    ({ id, from, deliveredAt }) =>
-      from === "desk" &&
-      !deliveredAt &&
-      !one.messages.some((message) => message.id === id),
+    (message) =>
+      isNews(message) && !one.messages.some(({ id }) => id === message.id),
   );
 
 // If the desk carries on with a case after hearing that it was cancelled, the phone shows that.

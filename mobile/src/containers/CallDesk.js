@@ -2,13 +2,13 @@ import { useTranslation } from "react-i18next";
 
 import Action from "~/components/Action";
 import useCallDesk from "~/hooks/useCallDesk";
-import { useHelpLog } from "~/stores/helpLog";
+import { useCases } from "~/stores/cases";
 
 /** The button that calls the desk. After `when`, it says what the call tells the desk. */
 export default function CallDesk({ when, ...props }) {
   const { t } = useTranslation("help", { keyPrefix: "callDesk" });
   const callDesk = useCallDesk();
-  const callNotice = useHelpLog((state) => state.callNotice);
+  const callNotice = useCases((state) => state.callNotice);
   return (
     <Action
       icon="phone"

@@ -4,7 +4,7 @@ import Action from "~/components/Action";
 import Button from "~/components/Button";
 import useGoTo from "~/hooks/useGoTo";
 
-/** The way to Distress, as a large red action. `why` chooses its words: "danger" or "medical". */
+/** The way to Distress, as a large red action. `why` chooses its words: "danger", "medical" or "worse". */
 export function SeaRescueAction({ why = "danger", ...props }) {
   const { t } = useTranslation("help", { keyPrefix: `rescue.${why}` });
   const goTo = useGoTo();

@@ -3,6 +3,7 @@ import { openURL } from "expo-linking";
 import { dialledNumber } from "#core/phone/numbers.js";
 
 import createSignal from "./createSignal";
+import reportError from "./reportError";
 
 const dialling = createSignal();
 
@@ -13,7 +14,11 @@ export const onDial = dialling.listen;
 export const openLink = (url) =>
   openURL(url).then(
     () => true,
-    () => false,
+    (error) => {
+      // The system's message quotes the link, which can hold a position.
+      reportError(`opening a ${url.split(":")[0]} link`, new Error(error.name));
+      return false;
+    },
   );
 
 export async function dial(number) {

@@ -1,24 +1,15 @@
 import axiosRetry, { exponentialDelay } from "axios-retry";
 
-import { TEXT_AFTER_MS } from "#core/assistance/progress.js";
+import { TEXT_AFTER_MS } from "#core/assistance/boater/progress.js";
 
+import { callServer } from "./client";
 import { http } from "./http";
 
 // Only calls that ask for it are repeated.
 axiosRetry(http, { retries: 0 });
 
-const PATHS = { request: "/assistance", call: "/assistance/calls" };
 // Long enough for a link that never answers within the first burst.
-const PATIENT_MS = 30_000;
-
-// A proxy's or a harbour Wi-Fi's own error page says nothing about our request.
-const serverSaid = (status) => (error) =>
-  error.response?.status === status && Boolean(error.response.data?.message);
-
-/** Whether the server found the request invalid, so that repeating it is useless. */
-export const isRefusal = serverSaid(400);
-/** Whether the server holds no such entry from this phone. */
-export const isUnknown = serverSaid(404);
+const PATIENT = { timeout: 30_000 };
 
 // The time-out covers the attempts and the pauses between them together.
 const BURST = {
@@ -26,32 +17,28 @@ const BURST = {
   "axios-retry": {
     retries: 6,
     retryDelay: (count, error) => exponentialDelay(count, error, 150),
-    retryCondition: (error) =>
-      !isRefusal(error) && !error.config.signal.aborted,
+    retryCondition: ({ config, response }) =>
+      response?.status !== 400 && !config.signal.aborted,
   },
 };
 
-async function statusFrom(id, config) {
-  const { data } = await http.request({ method: "post", ...config });
-  // A Wi-Fi sign-in page answers 200 to anything.
-  if (data?.id !== id) throw new Error("The answer is not the desk's");
+async function postForHelp(config) {
+  const { data } = await callServer({
+    method: "post",
+    priority: "help",
+    accepts: ({ revision }) => Number.isInteger(revision),
+    ...config,
+  });
   return data;
 }
 
-/** Posts a request or a call notice, and answers its status. A `burst` repeats quickly for 15 s. */
-export const postEntry = (kind, body, { signal, burst }) =>
-  statusFrom(body.id, {
-    url: PATHS[kind],
-    data: body,
-    signal,
-    ...(burst ? BURST : { timeout: PATIENT_MS }),
+/** Posts a whole case, and resolves to the desk's view of it. A `burst` repeats quickly for 15 s. */
+export const postCase = (post, { signal, burst }) =>
+  postForHelp({ ...post, signal, ...(burst ? BURST : PATIENT) });
+
+/** Posts a position report, and resolves to `{ revision }`, or to `{}` if the desk knows no such case. */
+export const postReport = (id, data) =>
+  postForHelp({ url: `/assistance/${id}/positions`, data }).catch((error) => {
+    if (error.status === 404) return {};
+    throw error;
   });
-
-export const getStatus = (id, { signal }) =>
-  statusFrom(id, { method: "get", url: `/assistance/${id}`, signal });
-
-export const postPosition = (id, data, { signal }) =>
-  statusFrom(id, { url: `/assistance/${id}/positions`, data, signal });
-
-export const postCancel = (id, { signal }) =>
-  statusFrom(id, { url: `/assistance/${id}/cancel`, data: {}, signal });

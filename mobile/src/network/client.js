@@ -27,7 +27,7 @@ function explain(error) {
  *
  * It takes axios's settings, and two more:
  * - `priority`. "help" goes at once and cuts off downloads. "bulk" (tiles, photos) gives way to help,
- *   a few at a time. Without one, a GET gives way to help and anything else just goes.
+ *   a few at a time. "prompt" just goes. Without one, a GET gives way to help and anything else is prompt.
  * - `accepts(data)` says whether the body is the answer that was asked for, such as the receipt of an id.
  *
  * A rejection has a `code`. If our server refused, it has the `status` and the reply's fields too.
@@ -40,7 +40,7 @@ export async function callServer({ priority, accepts, ...config }) {
   let response;
   try {
     if (priority === "help") response = await goFirst(send);
-    else if (bulk || isRead)
+    else if (bulk || (isRead && !priority))
       response = await giveWay(send, { bulk, signal: config.signal });
     else response = await send();
   } catch (error) {

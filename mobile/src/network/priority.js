@@ -2,6 +2,9 @@
 
 // Few enough that a connection stays free for help, and that little is left on the wire when they are cut off.
 const BULK_AT_ONCE = 3;
+// A photo that cannot finish between two position reports would fill the link with false starts.
+const CUTS_BEFORE_REST = 3;
+const REST_MS = 120_000;
 
 const running = new Set();
 let waiting = [];
@@ -11,6 +14,7 @@ function startWaiting() {
   if (holds > 0) return;
   let bulk = [...running].filter((transfer) => transfer.bulk).length;
   waiting = waiting.filter((transfer) => {
+    if (transfer.resting) return true;
     if (transfer.bulk && bulk >= BULK_AT_ONCE) return true;
     if (transfer.bulk) bulk += 1;
     running.add(transfer);
@@ -19,11 +23,22 @@ function startWaiting() {
   });
 }
 
+function cutOff(transfer) {
+  transfer.controller.abort();
+  transfer.cuts += 1;
+  if (!transfer.bulk || transfer.cuts < CUTS_BEFORE_REST) return;
+  transfer.resting = true;
+  setTimeout(() => {
+    transfer.resting = false;
+    startWaiting();
+  }, REST_MS);
+}
+
 /** Keeps the link clear for help until the returned function is called. */
 export function clearTheLink() {
   let held = true;
   holds += 1;
-  for (const transfer of running) transfer.controller.abort();
+  running.forEach(cutOff);
   waiting = [...running, ...waiting];
   running.clear();
   return () => {
@@ -49,7 +64,7 @@ export async function goFirst(send) {
  */
 export const giveWay = (transfer, { bulk = true, signal } = {}) =>
   new Promise((resolve, reject) => {
-    const turn = { bulk, start };
+    const turn = { bulk, start, cuts: 0 };
 
     function end(settle, outcome) {
       running.delete(turn);

@@ -11,6 +11,8 @@ import { createPushSocket } from "./pushSocket";
 
 const handlers = new Set();
 const registrations = createSignal();
+const greetings = createSignal();
+let socket = null;
 
 /** How the server reaches this phone, with no vendor and no account. */
 export const pushChannel = {
@@ -25,6 +27,13 @@ export const pushChannel = {
     handlers.add(handler);
     return () => void handlers.delete(handler);
   },
+
+  /** Calls back each time that the socket has connected. */
+  onReady: greetings.listen,
+  isReady: () => Boolean(socket?.isReady()),
+
+  /** Sends a position report on the socket. Resolves to the server's answer, or to null if there is none. */
+  ask: async (frame) => socket?.ask(frame) ?? null,
 };
 
 /** One handler's failure keeps the message from no other, and holds up no later one. */
@@ -51,7 +60,6 @@ const postDevice = (signal) =>
 export function runPushChannel(cursor) {
   const inbox = createInbox(deliver, cursor);
   let registered = false;
-  let socket;
   // `start` lets an attempt end before the next, so a sign-out never overtakes its sign-in.
   const registration = createRetry("registering for push", async (signal) => {
     await postDevice(signal);
@@ -70,6 +78,7 @@ export function runPushChannel(cursor) {
         cursor: await cursor.read(),
       }),
       onItems: inbox.receive,
+      onReady: greetings.emit,
       // Some networks let requests through but no socket.
       onBlocked: catchUp.start,
     });
@@ -87,6 +96,7 @@ export function runPushChannel(cursor) {
     stop() {
       stopListening();
       socket?.close();
+      socket = null;
       registration.stop();
       catchUp.stop();
     },

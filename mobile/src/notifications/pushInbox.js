@@ -23,6 +23,7 @@ export function createInbox(deliver, cursor) {
     do {
       const { data } = await callServer({
         url: "/push/messages",
+        priority: "prompt",
         params: { cursor: next },
       });
       await receive(data.items);

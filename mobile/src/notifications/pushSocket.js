@@ -4,12 +4,14 @@ import { build } from "~/device/build";
 
 // The server pings every 25 s, so this much silence is a dead link that never closed.
 const SILENCE_MS = 60_000;
+const ANSWER_MS = 10_000;
 
 /**
  * The server's push socket, which reconnects by itself once `reconnect()` has opened it.
- * `hello()` resolves to its first message. `onBlocked` is called while it keeps failing.
+ * `hello()` resolves to its first message. `onReady` is called each time that the server has
+ * greeted it, and `onBlocked` while it keeps failing.
  */
-export function createPushSocket({ hello, onItems, onBlocked }) {
+export function createPushSocket({ hello, onItems, onReady, onBlocked }) {
   // partysocket copies each message into a MessageEvent, which React Native does not make global.
   globalThis.MessageEvent ??= class extends Event {
     constructor(type, { data }) {
@@ -28,6 +30,9 @@ export function createPushSocket({ hello, onItems, onBlocked }) {
     maxEnqueuedMessages: 0,
   });
   let silence;
+  let ready = false;
+  // What to call with the answer to each report under way, by its `seq`.
+  const answers = new Map();
 
   function expectMore() {
     clearTimeout(silence);
@@ -40,12 +45,37 @@ export function createPushSocket({ hello, onItems, onBlocked }) {
   };
   socket.onmessage = ({ data }) => {
     expectMore();
-    const { type, items } = JSON.parse(data);
-    if (type === "messages") onItems(items);
+    const frame = JSON.parse(data);
+    if (frame.type === "messages") onItems(frame.items);
+    if (frame.type === "reported") answers.get(frame.report)?.(frame);
+    if (frame.type !== "ready") return;
+    ready = true;
+    onReady();
   };
   socket.onclose = () => {
     clearTimeout(silence);
+    ready = false;
+    for (const answer of answers.values()) answer(null);
     if (socket.retryCount > 1) onBlocked();
   };
-  return socket;
+
+  const ask = (frame) =>
+    new Promise((resolve) => {
+      if (!ready) return resolve(null);
+      // A socket that does not answer is dead, and closing it settles the question.
+      const patience = setTimeout(() => socket.reconnect(), ANSWER_MS);
+      answers.set(frame.seq, (answer) => {
+        clearTimeout(patience);
+        answers.delete(frame.seq);
+        resolve(answer);
+      });
+      socket.send(JSON.stringify(frame));
+    });
+
+  return {
+    ask,
+    isReady: () => ready,
+    reconnect: () => socket.reconnect(),
+    close: () => socket.close(),
+  };
 }

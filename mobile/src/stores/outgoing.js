@@ -2,6 +2,7 @@ import { setStringAsync } from "expo-clipboard";
 import { create } from "zustand";
 
 import { dial, openMail } from "~/device/dialer";
+import reportError from "~/device/reportError";
 import { composeSms } from "~/device/sms";
 import i18n from "~/i18n";
 
@@ -39,6 +40,8 @@ export async function sendEmail(address, { subject, body } = {}) {
 
 /** Copies to the clipboard, and says whether it worked. */
 export async function copy(text) {
-  const copied = await setStringAsync(text).catch(() => false);
+  const copied = await setStringAsync(text).catch((error) =>
+    reportError("copying", error),
+  );
   showToast(i18n.t(copied ? "common:copied" : "common:notCopied"));
 }

@@ -1,35 +1,19 @@
-import { comparableWords } from "#core/text/comparable.js";
 import { toVCard } from "#core/directory/vcard.js";
 import { build } from "~/device/build";
+import reportError from "~/device/reportError";
 import { shareAsFile } from "~/device/shareSheet";
 import i18n from "~/i18n";
 
-import { useAccount } from "./account";
 import { getBoatFacts } from "./boatCard";
 import { sendEmail } from "./outgoing";
 import { showToast } from "./toast";
 
 const t = (key, values) => i18n.t(`directory:${key}`, values);
 
-/** The boat card's boat, or else the only linked one. With several and no card, the boater says which. */
-function knownBoat() {
-  const { boat, policyNumber } = getBoatFacts();
-  const { policies } = useAccount.getState();
-  const linked = boat?.name
-    ? policies.find(
-        ({ boatName }) =>
-          comparableWords(boatName) === comparableWords(boat.name),
-      )
-    : policies.length === 1 && policies[0];
-  return {
-    boatName: boat?.name ?? linked?.boatName,
-    policyNumber: policyNumber ?? linked?.policyNumber,
-  };
-}
-
 /** Opens an email to a contact, with the boat and the policy number when the app knows them. */
 export function emailContact({ email, title }) {
-  const { boatName, policyNumber } = knownBoat();
+  const { boat, policyNumber } = getBoatFacts();
+  const boatName = boat?.name;
   const facts = [
     boatName && t("mail.boat", { boatName }),
     policyNumber && t("mail.policy", { policyNumber }),
@@ -55,7 +39,8 @@ export async function shareContact(contact) {
       uti: "public.vcard",
       title: contact.title[language],
     });
-  } catch {
+  } catch (error) {
+    reportError("sharing a contact", error);
     showToast(t("shareFailed"));
   }
 }

@@ -1,69 +1,82 @@
-import {
-  CALL_AFTER_MS,
-  msUntilText,
-  progressOf,
-  shouldCall,
-} from "#core/assistance/progress.js";
-import { statusWords } from "~/hooks/useHelpStatus";
+import { openCase, stageOf } from "#core/assistance/boater/progress.js";
+import { followedCase } from "#core/assistance/boater/reports.js";
 import i18n from "~/i18n";
-import { notify, withdrawNotification } from "~/notifications/local";
+import { onBackgroundTurn } from "~/network/backgroundTurn";
+import { onChanceToSync } from "~/network/whenToSync";
 import { pushChannel } from "~/notifications/pushChannel";
-import { useBoatCard } from "~/stores/boatCard";
-import { receiveStatus, useHelpLog } from "~/stores/helpLog";
+import { getBoatFacts, onBoatFactsChange } from "~/stores/boatCard";
+import { changeFacts } from "~/stores/caseActions";
+import { dropFromRequestDraft } from "~/stores/caseDrafts";
+import { outbox } from "~/stores/caseOutbox";
+import { startReports } from "~/stores/caseReports";
+import { getOpenCase, useCases } from "~/stores/cases";
+import { whenStorageLoaded } from "~/stores/persistence";
+import { holdTracking } from "~/stores/tracking";
+import { dropAnchor, followCase } from "~/stores/watch";
+import whileState from "~/stores/whileState";
 
-import runOutbox from "./outbox";
-
-const NEWS = ["seen", "passed", "closed"];
-
-/** Tells a boater who has put the phone away what became of a request. */
-function announce(entry, before) {
-  const now = Date.now();
-  const { id } = entry;
-  const route = { name: "RequestStatus", params: { id } };
-  const reminder = `request-reminder/${id}`;
-  if (!before) {
-    const at = entry.madeAt + CALL_AFTER_MS;
-    // An entry just read from disk comes here too, and its reminder may be past or needless.
-    if (at > now && shouldCall(entry, at))
-      notify({
-        id: reminder,
-        title: i18n.t("help:request.reminder.title"),
-        body: i18n.t("help:request.reminder.message"),
-        at,
-        route,
-      });
-    return;
-  }
-  const { stage } = progressOf(entry, now);
-  if (stage === progressOf(before, now).stage) return;
-  if (NEWS.includes(stage) || entry.withdrawnAt) withdrawNotification(reminder);
-  const wentLate = stage === "received" && msUntilText(entry, now) === 0;
-  if (NEWS.includes(stage) || wentLate) {
-    const { title, detail } = statusWords(entry, now, i18n.t);
-    notify({ id: `request/${id}`, title, body: detail, route });
-  }
-}
-
-function announceChanges({ entries }, previous) {
-  for (const entry of entries) {
-    const before = previous.entries.find(({ id }) => id === entry.id);
-    if (entry.kind === "request" && entry !== before) announce(entry, before);
-  }
-}
+import announceCase from "./caseNews";
 
 async function receivePush(message) {
   if (message.type !== "assistance.status") return;
-  await useHelpLog.whenLoaded();
-  receiveStatus(message.requestId, message);
-  await useHelpLog.whenSaved();
+  await whenStorageLoaded();
+  await outbox.takePush(message);
+}
+
+const holdGps = () =>
+  holdTracking("case", {
+    title: i18n.t("help:following.notification.title"),
+    body: i18n.t("help:following.notification.body"),
+  });
+
+const isUnderTow = (one) => one && stageOf(one) === "under_tow";
+
+/** The watch runs for as long as a case does, and knows when the boat is anchored or under tow. */
+function tellTheWatch(open, before) {
+  const underTow = isUnderTow(open);
+  if (underTow !== isUnderTow(before)) followCase(open ? { underTow } : null);
+  const isAnchored = (one) => one?.facts.situation === "anchored";
+  if (isAnchored(open) && !isAnchored(before)) dropAnchor();
+}
+
+/** What runs from the moment that the stored cases are known. */
+function followCases(startedAt) {
+  const open = getOpenCase();
+  followCase(open ? { underTow: isUnderTow(open) } : null);
+  // A case opened before storage had loaded lacks the boat, and has not been announced.
+  if (open?.contacts[0].madeAt >= startedAt) {
+    const unknown = Object.entries(getBoatFacts()).filter(
+      ([field]) => open.facts[field] == null,
+    );
+    changeFacts(Object.fromEntries(unknown));
+    announceCase(open);
+  }
+  outbox.resume();
+  return [
+    useCases.subscribe((log, before) => {
+      tellTheWatch(openCase(log), openCase(before));
+      const [newest] = log.cases;
+      const was = before.cases.find(({ id }) => id === newest?.id);
+      if (newest !== was) announceCase(newest, was);
+    }),
+    onBoatFactsChange((facts) => {
+      dropFromRequestDraft(Object.keys(facts));
+      changeFacts(facts);
+    }),
+    whileState(useCases, (log) => openCase(log)?.following, holdGps),
+    whileState(useCases, followedCase, startReports),
+  ];
 }
 
 export default function wireHelp() {
-  // Read now, so that they are there for the first call.
-  useBoatCard.whenLoaded();
+  const startedAt = Date.now();
+  const following = whenStorageLoaded().then(() => followCases(startedAt));
   return [
-    ...runOutbox(),
-    useHelpLog.subscribe(announceChanges),
     pushChannel.onMessage(receivePush),
+    pushChannel.onReady(() => outbox.recheck()),
+    onChanceToSync(() => outbox.sync()),
+    onBackgroundTurn(() => outbox.sync()),
+    () => following.then((stops) => stops.forEach((stop) => stop())),
+    () => outbox.stop(),
   ];
 }

@@ -1,45 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { BOAT_TYPES, boatCardSchema } from "#core/assistance/schemas.js";
-import { readBoatCard } from "#core/assistance/typed.js";
+import { BOAT_TYPES } from "#core/assistance/schemas.js";
 import Button from "~/components/Button";
 import Choice from "~/components/Choice";
-import FormText from "~/components/FormText";
 import Section from "~/components/Section";
 import Text from "~/components/Text";
+import Field from "~/containers/BoatCardField";
 import Screen from "~/containers/Screen";
-import useSchemaForm from "~/hooks/useSchemaForm";
-import useTypedValues from "~/hooks/useTypedValues";
-import { saveBoatCard, useBoatCard } from "~/stores/boatCard";
+import useBoatCardForm from "~/hooks/useBoatCardForm";
+import { useBoatCard } from "~/stores/boatCard";
+import { useStorageLoaded } from "~/stores/persistence";
 import { showToast } from "~/stores/toast";
-
-const CODE = { autoCapitalize: "characters", autoCorrect: false };
-const INPUTS = {
-  name: { autoCapitalize: "words", autoCorrect: false },
-  lengthM: { inputMode: "decimal" },
-  mmsi: { inputMode: "numeric" },
-  callSign: CODE,
-  usualCrew: { inputMode: "numeric" },
-  callbackNumber: { inputMode: "tel", autoComplete: "tel" },
-  policyNumber: CODE,
-};
-
-function Field({ control, name }) {
-  const { t } = useTranslation("help", { keyPrefix: `boat.fields.${name}` });
-  return (
-    <FormText
-      testID={`boat-${name.replace(/[A-Z]/g, "-$&").toLowerCase()}`}
-      control={control}
-      name={name}
-      label={t("label")}
-      hint={t("hint", { defaultValue: "" })}
-      {...INPUTS[name]}
-    />
-  );
-}
 
 function BoatType({ control }) {
   const { t } = useTranslation("help", { keyPrefix: "boat" });
@@ -62,25 +36,16 @@ function BoatType({ control }) {
 function Form() {
   const { t } = useTranslation("help", { keyPrefix: "boat" });
   const navigation = useNavigation();
-  const [defaultValues] = useState(() => useBoatCard.getState().typed);
-  const form = useSchemaForm({
-    schema: boatCardSchema,
-    toRecord: readBoatCard,
-    errors: "help:errors",
-    mode: "onTouched",
-    defaultValues,
-  });
-  const { control, handleSubmit, trigger } = form;
-  useTypedValues(form, saveBoatCard);
+  const { control, handleSubmit, trigger } = useBoatCardForm();
 
   // A field that was left wrong is not in use, and says so again.
   useEffect(() => {
-    if (Object.keys(defaultValues).length) trigger();
-  }, [defaultValues, trigger]);
+    if (Object.keys(useBoatCard.getState().typed).length) trigger();
+  }, [trigger]);
 
   async function finish() {
     // A failed write raises the storage banner, which must stay in view.
-    if (!(await useBoatCard.whenSaved()) || !navigation.isFocused()) return;
+    if (!(await useBoatCard.setState({})) || !navigation.isFocused()) return;
     showToast(t("saved"));
     navigation.goBack();
   }
@@ -117,5 +82,5 @@ function Form() {
 }
 
 export default function BoatCard() {
-  return useBoatCard((state) => state.loaded) ? <Form /> : <Screen />;
+  return useStorageLoaded() ? <Form /> : <Screen />;
 }

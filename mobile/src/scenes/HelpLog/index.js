@@ -2,15 +2,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
-import { isOver } from "#core/assistance/progress.js";
+import { isFinished } from "#core/assistance/boater/progress.js";
 import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
 import ConfirmAction from "~/containers/ConfirmAction";
 import Screen, { CONTENT_STYLE } from "~/containers/Screen";
-import useNow from "~/hooks/useNow";
-import { forgetFinished, useHelpLog } from "~/stores/helpLog";
+import { clearFinishedCases, useCases } from "~/stores/cases";
+import { useStorageLoaded } from "~/stores/persistence";
 
-import EntryRow from "./EntryRow";
+import CaseRow from "./CaseRow";
 
 function Clear() {
   const { t } = useTranslation("help", { keyPrefix: "log.clear" });
@@ -30,7 +30,7 @@ function Clear() {
           title={t("title")}
           message={t("message")}
           label={t("confirm")}
-          action={async () => forgetFinished()}
+          action={clearFinishedCases}
           onClose={() => setAsking(false)}
         />
       )}
@@ -51,20 +51,19 @@ function Empty() {
 }
 
 export default function HelpLog() {
-  const { entries, loaded } = useHelpLog();
-  const now = useNow(60_000);
+  const log = useCases();
+  const loaded = useStorageLoaded();
   return (
     <Screen scroll={false}>
       <FlatList
         tabIndex={0}
-        data={entries}
-        extraData={now}
+        data={log.cases}
         initialNumToRender={6}
         contentContainerStyle={CONTENT_STYLE}
-        renderItem={({ item }) => <EntryRow entry={item} now={now} />}
+        renderItem={({ item }) => <CaseRow one={item} />}
         ListEmptyComponent={loaded ? Empty : null}
         ListFooterComponent={
-          entries.some((entry) => isOver(entry, now)) ? Clear : null
+          log.cases.some((one) => isFinished(log, one)) ? Clear : null
         }
       />
     </Screen>

@@ -7,14 +7,12 @@ import { SPACE, useAppTheme } from "~/theme";
 
 import Seascape from "./Seascape";
 
-/** One step: what the permission is for, under the ways to get help at once. */
-export default function Page({ step, points, shortcuts, children }) {
+/** One step: what the permission is for. */
+export default function Page({ step, points }) {
   const { t } = useTranslation("onboarding");
   const { largeText } = useAppTheme();
   return (
     <>
-      <View style={styles.shortcuts}>{shortcuts}</View>
-      {children}
       <Seascape />
       <Text variant="title" role="heading" aria-level={2}>
         {t(`${step}.title`)}
@@ -30,7 +28,6 @@ export default function Page({ step, points, shortcuts, children }) {
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s },
   point: { flexDirection: "row", gap: SPACE.m },
   words: { flex: 1 },
 });

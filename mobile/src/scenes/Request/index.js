@@ -1,20 +1,21 @@
-import { useNavigation } from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
-import { useController, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import uuid from "react-native-uuid";
 
-import { MAX_NOTE_LENGTH, REASONS } from "#core/assistance/schemas.js";
+import { MAX_NOTE_LENGTH, REASONS, SITUATIONS } from "#core/assistance/schemas.js";
 import Button from "~/components/Button";
 import FormChoice from "~/components/FormChoice";
 import FormText from "~/components/FormText";
-import PersonsField from "~/containers/PersonsField";
 import PositionNotice from "~/containers/PositionNotice";
 import Screen from "~/containers/Screen";
 import { SeaRescueAction } from "~/containers/SeaRescue";
-import { sendRequest } from "~/stores/requests";
+import { clearTheLink } from "~/network/priority";
+import { sendRequest } from "~/stores/caseActions";
 
 import Enclosed from "./Enclosed";
+import Persons from "./Persons";
 import useRequestForm from "./useRequestForm";
 
 const ICONS = {
@@ -24,25 +25,6 @@ const ICONS = {
   medical: "medical-bag",
   other: "dots-horizontal",
 };
-
-function Persons({ control }) {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({
-    control,
-    name: "personsOnBoard",
-  });
-  return (
-    <PersonsField
-      ref={ref}
-      testID="request-pob"
-      value={value}
-      error={fieldState.error?.message}
-      onChangeText={onChange}
-    />
-  );
-}
 
 function Note({ control }) {
   const { t } = useTranslation("help", { keyPrefix: "form" });
@@ -60,17 +42,19 @@ function Note({ control }) {
   );
 }
 
-export default function Request() {
+export default function Request({ route }) {
   const { t } = useTranslation("help");
   const navigation = useNavigation();
   const scrollRef = useRef(null);
   const [id] = useState(() => uuid.v4());
-  const { control, handleSubmit, setFocus } = useRequestForm();
+  const { control, handleSubmit, setFocus } = useRequestForm(route.params?.reason);
   const reason = useWatch({ control, name: "reason" });
+  // Downloads stop now, so that nothing of theirs is left on the link when Send is pressed.
+  useFocusEffect(clearTheLink);
 
   function send(record) {
-    sendRequest(id, record);
-    if (navigation.isFocused()) navigation.replace("RequestStatus", { id });
+    const caseId = sendRequest(id, record);
+    if (navigation.isFocused()) navigation.popTo("Case", { id: caseId });
   }
 
   // The reason takes no focus, and focus on a later field would scroll it out of sight.
@@ -105,6 +89,16 @@ export default function Request() {
         <SeaRescueAction testID="request-rescue-first" why="medical" />
       )}
       <Persons control={control} />
+      <FormChoice
+        testID="request-situation"
+        control={control}
+        name="situation"
+        label={t("situation.label")}
+        options={SITUATIONS.map((value) => ({
+          value,
+          label: t(`situation.${value}`),
+        }))}
+      />
       <Note control={control} />
       <FormText
         testID="request-callback"

@@ -3,29 +3,34 @@ import { shallow } from "zustand/shallow";
 
 import { requestFormSchema } from "#core/assistance/schemas.js";
 import { readRequestForm } from "#core/assistance/typed.js";
-import { findProblems } from "#core/validation.js";
 import useSchemaForm from "~/hooks/useSchemaForm";
 import useTypedValues from "~/hooks/useTypedValues";
-import { getBoatFacts, useBoatCard } from "~/stores/boatCard";
-import { getDraft, saveDraft, useRequestDraft } from "~/stores/requests";
+import { getBoatFacts } from "~/stores/boatCard";
+import { getRequestDraft, saveRequestDraft } from "~/stores/caseDrafts";
+import { getOpenCase } from "~/stores/cases";
+import { whenStorageLoaded } from "~/stores/persistence";
 
-// Once the screen has slid in, and before anyone can have filled it.
-const PREPARE_AFTER_MS = 600;
-
-function startingValues() {
-  const { personsOnBoard = "", callbackNumber = "" } = getBoatFacts();
-  const draft = getDraft();
+function startingValues(reason) {
+  const known = getBoatFacts();
+  const stated = getOpenCase()?.facts ?? {};
+  const draft = getRequestDraft() ?? {};
+  const value = (field) =>
+    draft[field] || String(known[field] ?? stated[field] ?? "");
   return {
-    reason: draft?.reason ?? "",
-    note: draft?.note ?? "",
-    personsOnBoard: draft?.personsOnBoard || String(personsOnBoard),
-    callbackNumber: draft?.callbackNumber || callbackNumber,
+    reason: reason ?? draft.reason ?? "",
+    note: draft.note ?? "",
+    situation: value("situation"),
+    personsOnBoard: value("personsOnBoard"),
+    callbackNumber: value("callbackNumber"),
   };
 }
 
-/** The request's form. It does not wait for storage: the draft and the boat card join what was typed once they load. */
-export default function useRequestForm() {
-  const [defaultValues] = useState(startingValues);
+/**
+ * The request's form, with the `reason` that was chosen on the way to it, if any. It does not wait
+ * for storage: the draft and the boat card join what was typed once they load.
+ */
+export default function useRequestForm(reason) {
+  const [defaultValues] = useState(() => startingValues(reason));
   const form = useSchemaForm({
     schema: requestFormSchema,
     toRecord: readRequestForm,
@@ -33,26 +38,15 @@ export default function useRequestForm() {
     defaultValues,
     shouldFocusError: false,
   });
-  useTypedValues(form, saveDraft);
+  useTypedValues(form, saveRequestDraft);
 
   const { getValues, reset } = form;
   useEffect(() => {
-    Promise.all([useRequestDraft.whenLoaded(), useBoatCard.whenLoaded()]).then(
-      () => {
-        const values = startingValues();
-        if (!shallow(values, getValues())) reset(values);
-      },
-    );
-  }, [getValues, reset]);
-
-  // The first check compiles the schema, which Send should not wait for.
-  useEffect(() => {
-    const timer = setTimeout(
-      () => findProblems(requestFormSchema, {}),
-      PREPARE_AFTER_MS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
+    whenStorageLoaded().then(() => {
+      const values = startingValues(reason);
+      if (!shallow(values, getValues())) reset(values);
+    });
+  }, [reason, getValues, reset]);
 
   return form;
 }

@@ -6,12 +6,12 @@ import Row from "~/components/Row";
 import Section from "~/components/Section";
 import Text from "~/components/Text";
 import Toggle from "~/components/Toggle";
+import DemoTag from "~/containers/DemoTag";
 import useGoTo from "~/hooks/useGoTo";
 import { useBoatFacts } from "~/stores/boatCard";
+import { setCallNotice } from "~/stores/caseActions";
+import { useCases } from "~/stores/cases";
 import { useDesk } from "~/stores/directory";
-import { setCallNotice, useHelpLog } from "~/stores/helpLog";
-
-import DemoTag from "~/containers/DemoTag";
 
 /** The desk's part of Settings: its numbers, the call notice's switch and the boat card. */
 export default function DeskSettings() {
@@ -19,7 +19,7 @@ export default function DeskSettings() {
   const goTo = useGoTo();
   const { phone, secondPhone } = useDesk();
   const { boat } = useBoatFacts();
-  const callNotice = useHelpLog((state) => state.callNotice);
+  const callNotice = useCases((state) => state.callNotice);
   return (
     <Section title={t("settings.title")}>
       <Card>

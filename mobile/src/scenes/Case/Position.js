@@ -1,0 +1,86 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { referenceOf } from "#core/assistance/boater/progress.js";
+import { formatLat, formatLon, spellDigits } from "#core/format/index.js";
+import Card, { CARD_INSET } from "~/components/Card";
+import Figure from "~/components/Figure";
+import Text from "~/components/Text";
+import useContentWidth from "~/hooks/useContentWidth";
+import usePlace from "~/hooks/usePlace";
+import useTrust from "~/hooks/useTrust";
+import { SPACE } from "~/theme";
+
+function Reference({ reference }) {
+  const { t, i18n } = useTranslation("help");
+  return (
+    <View style={styles.reference}>
+      <Text variant="strong" maxScale={1.3} muted>
+        {t("facts.reference")}
+      </Text>
+      <Text
+        testID="desk-reference"
+        variant="title"
+        size={24}
+        maxScale={1.3}
+        accessibilityLabel={spellDigits(
+          reference.replace(" ", ""),
+          i18n.language,
+        )}
+      >
+        {reference}
+      </Text>
+    </View>
+  );
+}
+
+/** What the desk asks for first: the reference, and where the boat is now. */
+export default function Position({ one }) {
+  const { t, i18n } = useTranslation("help");
+  const { fix, trust, words } = useTrust();
+  const place = usePlace(fix);
+  const width = useContentWidth() - CARD_INSET;
+  const reference = referenceOf(one);
+  // It is read out, so the coordinate setting does not apply.
+  const options = { language: i18n.language };
+  const lines = {
+    lat: formatLat(fix?.lat, options),
+    lon: formatLon(fix?.lon, options),
+  };
+  return (
+    <Card tone={trust.sure ? undefined : "warning"} style={styles.card}>
+      {reference && <Reference reference={reference} />}
+      {Object.entries(lines).map(([axis, line]) => (
+        <Figure
+          key={axis}
+          testID={`desk-${axis}`}
+          size={30}
+          width={width}
+          fit={lines.lon}
+          muted={trust.old}
+        >
+          {line}
+        </Figure>
+      ))}
+      {place && (
+        <Text testID="desk-place" variant="heading" maxScale={1.3}>
+          {place}
+        </Text>
+      )}
+      {!trust.sure && (
+        <Text testID="desk-age" variant="strong" maxScale={1.3} tone="warning">
+          {fix ? words.caution : t("position.none")}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACE.s },
+  reference: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.s,
+  },
+});

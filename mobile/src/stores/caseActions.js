@@ -1,0 +1,85 @@
+// What the boater can do about a case. Each action changes the log and hands it to the outbox.
+import uuid from "react-native-uuid";
+
+import * as changes from "#core/assistance/boater/changes.js";
+import { build } from "~/device/build";
+import i18n from "~/i18n";
+
+import { countPersons, getBoatFacts } from "./boatCard";
+import { clearRequestDraft } from "./caseDrafts";
+import { outbox } from "./caseOutbox";
+import { getOpenCase, useCases } from "./cases";
+import { getDesk } from "./directory";
+import { call, sendText } from "./outgoing";
+import { refreshAge, usePosition } from "./position";
+
+function positionNow() {
+  refreshAge();
+  return usePosition.getState();
+}
+
+/** Opens a case with a call or a request, or adds it to the open one. Returns the case's id. */
+function sendContact(contact, details) {
+  const { fix, ageMs } = positionNow();
+  const known = { ...getBoatFacts(), language: i18n.language };
+  const now = Date.now();
+  outbox.send((log) =>
+    changes.addContact(log, contact, { ...details, known, fix, ageMs, now }),
+  );
+  return useCases.getState().cases[0].id;
+}
+
+/** Opens the dialer before anything else, then tells the desk who is calling. Returns the case's id. */
+export function callDesk(number = getDesk().phone) {
+  call(number);
+  const silent = !useCases.getState().callNotice;
+  return sendContact({ id: uuid.v4(), kind: "call", number }, { silent });
+}
+
+/** Puts a request in the outbox, and returns the case's id. The form brings the `id`, so a double tap makes one request. */
+export function sendRequest(id, form) {
+  const facts = { callbackNumber: null, ...form };
+  const caseId = sendContact({ id, kind: "request" }, { facts });
+  countPersons(form.personsOnBoard);
+  clearRequestDraft();
+  return caseId;
+}
+
+/** Sends `{ text }` or `{ quick }` to the desk. */
+export const sendMessage = (words) =>
+  outbox.send((log) =>
+    changes.addMessage(log, { id: uuid.v4(), ...words }, Date.now()),
+  );
+
+export const markMessagesRead = () => useCases.setState(changes.markRead);
+
+export const changeFacts = (facts) =>
+  outbox.sendSoon((log) => changes.changeFacts(log, facts));
+
+export const answerText = (sent) =>
+  outbox.send((log) => changes.answerText(log, sent, Date.now()));
+
+/** Opens the composer with the ASSIST text. `onCall` is offered if it will not open. */
+export async function textRequest(onCall) {
+  // Stored first, since the system may end the app while the composer is in front. A slow post is left to finish.
+  const position = positionNow();
+  outbox.sendSoon((log) => changes.addText(log, position, Date.now()));
+  const { id, texts } = getOpenCase();
+  const result = await sendText([build.insurer.smsNumber], texts.at(-1), {
+    onCall,
+  });
+  if (result !== "unknown" && getOpenCase()?.id === id)
+    answerText(result === "sent");
+}
+
+export const setFollowing = (following) =>
+  outbox.send((log) => changes.setFollowing(log, following));
+
+export const cancelCase = () =>
+  outbox.send((log) => changes.cancelCase(log, Date.now()));
+
+/** Switching the notice off also stops whatever a call was still sending. */
+export function setCallNotice(callNotice) {
+  useCases.setState({ callNotice });
+  if (!callNotice) outbox.send(changes.silenceCalls);
+}
