@@ -54,7 +54,6 @@ export function postOf(one, now) {
     seq: one.seq,
     createdAt: one.contacts[0].createdAt,
     sentAt: trueTime(one, now),
-    channel: request?.textedAt ? "sms" : "server",
     following: one.following,
     contacts: firstAndLatest(one.contacts, MAX_LISTED.contacts).map(
       ({ id, kind, createdAt }) => ({ id, kind, createdAt }),
