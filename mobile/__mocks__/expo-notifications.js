@@ -1,3 +1,5 @@
+import { AppState, Platform } from "react-native";
+
 export const AndroidImportance = { DEFAULT: 5, HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: "date" };
 
@@ -5,10 +7,11 @@ const MOST_PENDING = 64;
 const requests = new Map();
 const listeners = new Set();
 let lastResponse = null;
+let handler = null;
 
 const isDue = ({ trigger }) => !trigger?.date || trigger.date <= Date.now();
 
-/** The system's side. Each notification is `{ identifier, content, trigger }`. */
+/** The system's side. Each notification is `{ identifier, content, trigger, banner }`. */
 export const tray = {
   shown: () => [...requests.values()].filter(isDue),
   pending: () => [...requests.values()].filter((request) => !isDue(request)),
@@ -19,7 +22,19 @@ export const tray = {
   },
 };
 
-export const setNotificationHandler = jest.fn();
+// Follows ExpoNotificationBuilder.kt: Android shows no banner for a notification that makes no sound.
+async function showsBanner(request) {
+  const behaviour =
+    AppState.currentState === "active"
+      ? await handler?.handleNotification({ request })
+      : { shouldShowBanner: true, shouldPlaySound: true };
+  if (!behaviour?.shouldShowBanner) return false;
+  if (Platform.OS === "ios")
+    return request.content.interruptionLevel !== "passive";
+  return behaviour.shouldPlaySound && request.content.sound !== false;
+}
+
+export const setNotificationHandler = (given) => void (handler = given);
 export const setNotificationChannelAsync = jest.fn(async () => null);
 export const requestPermissionsAsync = jest.fn(async () => ({
   granted: true,
@@ -33,8 +48,9 @@ export const getPermissionsAsync = jest.fn(async () => ({
 
 export const scheduleNotificationAsync = jest.fn(
   async ({ identifier = `n${requests.size}`, ...request }) => {
+    const banner = await showsBanner(request);
     if (isDue(request) || tray.pending().length < MOST_PENDING)
-      requests.set(identifier, { identifier, ...request });
+      requests.set(identifier, { identifier, ...request, banner });
     return identifier;
   },
 );

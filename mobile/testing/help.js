@@ -1,5 +1,17 @@
-// What the tests of calls and requests share.
-import { press, server, type } from "./phone";
+// What the tests of cases share.
+import { randomUUID } from "node:crypto";
+
+import {
+  gpsFix,
+  launch,
+  OFF_BREST,
+  press,
+  screen,
+  server,
+  setOnline,
+  type,
+  wait,
+} from "./phone";
 
 /** Fills in the request form that is on screen, and sends it. */
 export async function writeRequest({
@@ -13,28 +25,29 @@ export async function writeRequest({
   await press("request-send");
 }
 
-/** Makes the server answer as the desk does. Returns what it holds: each entry's status, by id. */
-export function openDesk() {
-  const statuses = new Map();
-  function store({ body: { id } }) {
-    if (!statuses.has(id)) statuses.set(id, { id, status: "sent" });
-    return { data: { ...statuses.get(id) } };
-  }
-  const own =
-    (change) =>
-    ({ path }) => {
-      const status = statuses.get(path.split("/")[2]);
-      return status
-        ? { data: { ...Object.assign(status, change?.()) } }
-        : { status: 404, data: { message: "No such request" } };
-    };
-  server.on("POST /assistance", store);
-  server.on("POST /assistance/calls", store);
-  server.on("GET /assistance/:id", own());
-  server.on("POST /assistance/:id/positions", own());
-  server.on(
-    "POST /assistance/:id/cancel",
-    own(() => ({ cancelledAt: new Date().toISOString() })),
-  );
-  return statuses;
+/** Starts the server and the app, and sends a request. */
+export async function askForHelp({ online = true, fix = OFF_BREST, ...form } = {}) {
+  server.start();
+  await launch({ path: "help/request" });
+  await setOnline(online);
+  if (fix) await gpsFix(fix);
+  await writeRequest(form);
 }
+
+export const expectStatus = (text) =>
+  expect(screen.getByTestId("request-status")).toHaveTextContent(text);
+
+/** The operators' end. Each step acts on the first case of the queue, and lets its push arrive. */
+export const desk = {
+  cases: () => server.operator("GET", "/operator/assistance?view=all").items,
+  detail: () =>
+    server.operator("GET", `/operator/assistance/${desk.cases()[0].id}`),
+  async act(method, path, body) {
+    const url = `/operator/assistance/${desk.cases()[0].id}${path}`;
+    server.operator(method, url, body);
+    await wait(10);
+  },
+  setStatus: (status) => desk.act("PATCH", "", { status }),
+  write: (text) => desk.act("POST", "/messages", { id: randomUUID(), text }),
+  paste: (text) => server.operator("POST", "/operator/assistance/sms", { text }),
+};

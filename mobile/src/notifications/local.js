@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 
+import { build } from "~/device/build";
 import reportError from "~/device/reportError";
-import i18n from "~/i18n";
 
 const CHANNEL = "default";
 
@@ -18,7 +18,7 @@ Notifications.setNotificationHandler({
 // Android shows no permission prompt, and no banner, without a channel.
 const openChannel = () =>
   Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: i18n.t("common:appName"),
+    name: build.brand.appName,
     importance: Notifications.AndroidImportance.HIGH,
   });
 

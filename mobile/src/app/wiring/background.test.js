@@ -2,7 +2,7 @@ import { BackgroundTaskResult } from "expo-background-task";
 import { __choose } from "expo-image-picker";
 
 import { draftClaim, serveCustomer } from "#testing/customers";
-import { openDesk, writeRequest } from "#testing/help";
+import { desk, writeRequest } from "#testing/help";
 import {
   launch,
   press,
@@ -13,7 +13,7 @@ import {
 } from "#testing/phone";
 import { runBackgroundTasks } from "#testing/push";
 import { useClaimDrafts } from "~/stores/claimDrafts";
-import { useHelpLog } from "~/stores/helpLog";
+import { getOpenCase } from "~/stores/cases";
 
 const UPLOAD = "POST /claims/:id/photos";
 
@@ -21,7 +21,7 @@ const after = (ms, answer) =>
   new Promise((resolve) => setTimeout(resolve, ms, answer));
 const storeSlowly = ({ params }) =>
   after(3000, { data: { id: params.photoId } });
-const requestStatus = () => useHelpLog.getState().entries[0].status;
+const requestStatus = () => getOpenCase().view?.status;
 const photoState = () => useClaimDrafts.getState().photos[0].uploadState;
 
 /** Puts the app away and gives it a turn. Answers what `read` gives as the turn ends, when the system may suspend it. */
@@ -38,6 +38,7 @@ async function turnInBackground(read, meanwhile) {
 }
 
 async function failToSendRequest() {
+  server.start();
   server.on("POST /assistance", () => ({ status: 503 }));
   await launch({ path: "help/request" });
   await writeRequest();
@@ -55,16 +56,14 @@ async function submitWithPhoto(upload) {
 
 test("a request that could not go is delivered while the app is put away", async () => {
   await failToSendRequest();
-  const desk = openDesk();
+  server.off("POST /assistance");
   expect(await turnInBackground(requestStatus)).toBe("sent");
-  expect([...desk.keys()]).toEqual([useHelpLog.getState().entries[0].id]);
+  expect(desk.cases()).toMatchObject([{ id: getOpenCase().id }]);
 });
 
 test("the turn also waits for an attempt that replaces its own", async () => {
   await failToSendRequest();
-  server.on("POST /assistance", ({ body: { id } }) =>
-    after(3000, { data: { id, status: "sent" } }),
-  );
+  server.on("POST /assistance", (_request, real) => after(3000, real()));
   const relink = () => setOnline(false).then(() => setOnline(true));
   expect(await turnInBackground(requestStatus, relink)).toBe("sent");
 });

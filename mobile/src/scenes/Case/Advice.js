@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { stageOf } from "#core/assistance/boater/progress.js";
 import { policyFor } from "#core/assistance/boatFacts.js";
 import { coverLineOf } from "#core/claims/cover.js";
-import { wallClock } from "#core/time/wallClock.js";
+import { toWall } from "#core/time/wallClock.js";
 import Card from "~/components/Card";
 import Icon from "~/components/Icon";
 import Section from "~/components/Section";
@@ -30,7 +30,8 @@ function useCoverLine({ boat, policyNumber }) {
   const policies = useAccount((state) => state.policies);
   const policy = policyFor({ name: boat?.name, policyNumber }, policies);
   if (!policy) return null;
-  return coverLineOf(policy, wallClock(Date.now(), build.insurer.timeZone).date);
+  const minutes = toWall(Date.now(), build.insurer.timeZone);
+  return coverLineOf(policy, new Date(minutes * 60_000).toJSON().slice(0, 10));
 }
 
 /** What to do until help comes. */

@@ -34,7 +34,7 @@ export default function Persons({ control }) {
               testID={`request-count-${count}`}
               outlined={value !== String(count)}
               label={String(count)}
-              accessibilityHint={t("persons.count", { count })}
+              aria-label={t("persons.count", { count })}
               style={styles.count}
               onPress={() => onChange(String(count))}
             />
@@ -48,5 +48,5 @@ export default function Persons({ control }) {
 const styles = StyleSheet.create({
   column: { gap: SPACE.s },
   counts: { flexDirection: "row", gap: SPACE.xs },
-  count: { flex: 1, minWidth: 0, paddingHorizontal: 0 },
+  count: { flex: 1 },
 });
