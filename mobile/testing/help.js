@@ -26,7 +26,11 @@ export async function writeRequest({
 }
 
 /** Starts the server and the app, and sends a request. */
-export async function askForHelp({ online = true, fix = OFF_BREST, ...form } = {}) {
+export async function askForHelp({
+  online = true,
+  fix = OFF_BREST,
+  ...form
+} = {}) {
   server.start();
   await launch({ path: "help/request" });
   await setOnline(online);
@@ -49,5 +53,6 @@ export const desk = {
   },
   setStatus: (status) => desk.act("PATCH", "", { status }),
   write: (text) => desk.act("POST", "/messages", { id: randomUUID(), text }),
-  paste: (text) => server.operator("POST", "/operator/assistance/sms", { text }),
+  paste: (text) =>
+    server.operator("POST", "/operator/assistance/sms", { text }),
 };

@@ -94,7 +94,11 @@ function meet({ call, newInstallation, pushesFor }, operator) {
   async function operate(method, path, body, pick = 0) {
     const ids = [...pasteIds, ...heard].reverse();
     if (ids.length === 0) return;
-    const { status } = await atDesk(method, ids[pick % ids.length] + path, body);
+    const { status } = await atDesk(
+      method,
+      ids[pick % ids.length] + path,
+      body,
+    );
     assert.ok(status < 300 || status === 409, `${method} ${path}: ${status}`);
   }
 
@@ -148,7 +152,9 @@ function meet({ call, newInstallation, pushesFor }, operator) {
 
     const [newest] = log.cases;
     if (!newest) return;
-    const ids = log.cases.flatMap(({ contacts }) => contacts.map(({ id }) => id));
+    const ids = log.cases.flatMap(({ contacts }) =>
+      contacts.map(({ id }) => id),
+    );
     const rows = new Map();
     for (const id of [...ids, ...pasteIds]) {
       const { status, body } = await atDesk("GET", id);

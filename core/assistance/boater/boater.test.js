@@ -101,7 +101,10 @@ test("a new request does not hide behind an old case's progress", () => {
   const again = add(old, "b", "request");
   assert.equal(stage(again), "unsent");
   assert.ok(progress.needsText(again.cases[0]));
-  assert.equal(stage(pushed(again, { stage: "closed", revision: 2, seq: 1 })), "unsent");
+  assert.equal(
+    stage(pushed(again, { stage: "closed", revision: 2, seq: 1 })),
+    "unsent",
+  );
 });
 
 test("after a restore the phone shows what the desk now sees, and resends what it lost", () => {
@@ -112,14 +115,20 @@ test("after a restore the phone shows what the desk now sees, and resends what i
 
   log = answered(exchange.takeReceipt(log, { revision: 1 }));
   assert.equal(stage(log), "received");
-  assert.deepEqual(posted(log).data.messages.map(({ id }) => id), ["m"]);
+  assert.deepEqual(
+    posted(log).data.messages.map(({ id }) => id),
+    ["m"],
+  );
   assert.equal(exchange.nextOwed(answered(log, { messages })), undefined);
 });
 
 test("an answer that a push overtook undoes nothing", () => {
   const log = requested();
   const seen = pushed(log, { stage: "seen", revision: 2 });
-  assert.equal(stage(exchange.takeAnswer(seen, log.cases[0], view(log))), "seen");
+  assert.equal(
+    stage(exchange.takeAnswer(seen, log.cases[0], view(log))),
+    "seen",
+  );
 });
 
 test("a phone whose storage was wiped counts on from the desk's number", () => {
@@ -141,7 +150,14 @@ test("stored calls and requests become cases, and only what was unfinished is se
     madeAt: NOW - minutesAgo * 60_000,
     clockLeadMs: 0,
     status: "sent",
-    message: { id, ...FORM, lat: 48, lon: -5, fixAt: iso(NOW), createdAt: iso(NOW) },
+    message: {
+      id,
+      ...FORM,
+      lat: 48,
+      lon: -5,
+      fixAt: iso(NOW),
+      createdAt: iso(NOW),
+    },
     ...fields,
   });
   const damaged = [];
@@ -159,7 +175,11 @@ test("stored calls and requests become cases, and only what was unfinished is se
   );
   assert.equal(damaged.length, 1);
   assert.deepEqual(
-    log.cases.map((one) => [one.id, progress.stageOf(one), progress.isOwed(one)]),
+    log.cases.map((one) => [
+      one.id,
+      progress.stageOf(one),
+      progress.isOwed(one),
+    ]),
     [
       ["seen", "seen", true],
       ["call", "lapsed", false],

@@ -36,7 +36,10 @@ function Banner({ one, crowded }) {
       return { tone: "warning", icon: "message-text", label: t("message") };
     // Blue would run into the header.
     const tone = status.tone === "primary" ? "neutral" : status.tone;
-    const label = status.stage === "dispatched" ? status.title : t("label", { status: status.title });
+    const label =
+      status.stage === "dispatched"
+        ? status.title
+        : t("label", { status: status.title });
     return { tone, icon: status.icon, label };
   }
   function open() {

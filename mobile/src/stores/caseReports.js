@@ -69,7 +69,8 @@ export function startReports() {
       outbox.takeReceipt(await deliver(id, report));
       useReports.setState({ deliveredAt: Date.now(), failing: false });
     } catch (error) {
-      if (error.code !== "unreachable") reportError("sending a position", error);
+      if (error.code !== "unreachable")
+        reportError("sending a position", error);
       useReports.setState({ failing: true });
     }
     underWay -= 1;

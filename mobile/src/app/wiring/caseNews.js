@@ -110,7 +110,12 @@ function announceMessages(one, before) {
     const known = before.messages.some((message) => message.id === id);
     if (known || !unread) continue;
     const title = t("news.message");
-    notify({ id: `case-message/${id}`, title, body: text, route: routeOf(one) });
+    notify({
+      id: `case-message/${id}`,
+      title,
+      body: text,
+      route: routeOf(one),
+    });
     speak(`${title}. ${text}`);
   }
 }

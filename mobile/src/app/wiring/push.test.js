@@ -66,7 +66,9 @@ test("registers with no account, and hears a message live", async () => {
   const [{ url, sent }] = server.sockets;
   expect(body).toEqual({ platform: Platform.OS });
   expect(url).toMatch(/^wss?:\/\/[^?]+\/push\/socket$/);
-  expect(sent).toEqual([{ installation: headers["X-Installation"], cursor: 0 }]);
+  expect(sent).toEqual([
+    { installation: headers["X-Installation"], cursor: 0 },
+  ]);
   await push("seen");
   expect(heard).toEqual(["seen"]);
 });

@@ -35,7 +35,11 @@ export default function Message({ message, latest }) {
       </Text>
       <View style={styles.foot}>
         {mine && (
-          <Icon name={waiting ? "clock-outline" : "check"} size={16} tone={tone} />
+          <Icon
+            name={waiting ? "clock-outline" : "check"}
+            size={16}
+            tone={tone}
+          />
         )}
         <Text
           testID="case-message-state"

@@ -1,9 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import {
-  lastRequest,
-  msUntilText,
-} from "#core/assistance/boater/progress.js";
+import { lastRequest, msUntilText } from "#core/assistance/boater/progress.js";
 import Action from "~/components/Action";
 import YesNo from "~/components/YesNo";
 import useCallDesk from "~/hooks/useCallDesk";

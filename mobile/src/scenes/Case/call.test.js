@@ -5,7 +5,18 @@ import { tray } from "expo-notifications";
 
 import { desk, expectStatus, writeRequest } from "#testing/help";
 import { isShown, shown, sleep } from "#testing/mob";
-import { gpsFix, kill, launch, OFF_BREST, press, screen, server, setOnline, type, wait } from "#testing/phone";
+import {
+  gpsFix,
+  kill,
+  launch,
+  OFF_BREST,
+  press,
+  screen,
+  server,
+  setOnline,
+  type,
+  wait,
+} from "#testing/phone";
 import { STORAGE_KEYS } from "~/storage/keys";
 import { useAccount } from "~/stores/account";
 import { setCallNotice } from "~/stores/caseActions";
@@ -91,7 +102,7 @@ test("what is entered after dialling reaches the desk, and says so until it has"
       personsOnBoard: 6,
       situation: "aground",
       boat: { name: "Morgane" },
-      callbackNumber: "+33 1 99 00 00 01",
+      callbackNumber: "+33199000001",
     },
   ]);
   expect(isShown("case-facts-waiting")).toBe(false);

@@ -8,7 +8,19 @@ import { voice } from "expo-speech";
 import { formatClock } from "#core/format/index.js";
 import { askForHelp, desk, expectStatus } from "#testing/help";
 import { isShown, shown, sleep } from "#testing/mob";
-import { gpsFix, kill, launch, OFF_BREST, press, screen, server, setAppState, setOnline, type, wait } from "#testing/phone";
+import {
+  gpsFix,
+  kill,
+  launch,
+  OFF_BREST,
+  press,
+  screen,
+  server,
+  setAppState,
+  setOnline,
+  type,
+  wait,
+} from "#testing/phone";
 import { useEmergencyContacts } from "~/stores/emergencyContacts";
 
 const titles = () => tray.shown().map(({ content }) => content.title);

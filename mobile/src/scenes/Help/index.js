@@ -10,7 +10,11 @@ import useGoTo from "~/hooks/useGoTo";
 import { useAppTheme } from "~/theme";
 
 const TABS = [
-  { route: "Contacts", testID: "help-contacts", icon: "card-account-phone-outline" },
+  {
+    route: "Contacts",
+    testID: "help-contacts",
+    icon: "card-account-phone-outline",
+  },
   { route: "BoatCard", testID: "help-boat-card", icon: "sail-boat" },
   { route: "HelpLog", testID: "help-log", icon: "phone-log-outline" },
 ];

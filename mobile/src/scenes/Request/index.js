@@ -4,7 +4,11 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import uuid from "react-native-uuid";
 
-import { MAX_NOTE_LENGTH, REASONS, SITUATIONS } from "#core/assistance/schemas.js";
+import {
+  MAX_NOTE_LENGTH,
+  REASONS,
+  SITUATIONS,
+} from "#core/assistance/schemas.js";
 import Button from "~/components/Button";
 import FormChoice from "~/components/FormChoice";
 import FormText from "~/components/FormText";
@@ -47,7 +51,9 @@ export default function Request({ route }) {
   const navigation = useNavigation();
   const scrollRef = useRef(null);
   const [id] = useState(() => uuid.v4());
-  const { control, handleSubmit, setFocus } = useRequestForm(route.params?.reason);
+  const { control, handleSubmit, setFocus } = useRequestForm(
+    route.params?.reason,
+  );
   const reason = useWatch({ control, name: "reason" });
   // Downloads stop now, so that nothing of theirs is left on the link when Send is pressed.
   useFocusEffect(clearTheLink);

@@ -7,7 +7,20 @@ import { sendSMSAsync } from "expo-sms";
 
 import { askForHelp, desk, expectStatus, writeRequest } from "#testing/help";
 import { isShown, shown, sleep } from "#testing/mob";
-import { gpsFix, kill, launch, NOW, OFF_BREST, press, screen, server, setAppState, setOnline, type, wait } from "#testing/phone";
+import {
+  gpsFix,
+  kill,
+  launch,
+  NOW,
+  OFF_BREST,
+  press,
+  screen,
+  server,
+  setAppState,
+  setOnline,
+  type,
+  wait,
+} from "#testing/phone";
 import { useHealth } from "~/stores/health";
 
 const posts = () => server.received("POST /assistance").map(({ body }) => body);
@@ -73,11 +86,13 @@ describe("the outbox", () => {
     const replies = [
       () => ({ status: 500 }),
       () => ({ status: 401, data: { message: "Expired" } }),
-      () => Promise.reject(new Error("reply lost")),
+      (_request, real) => Promise.reject(real()),
       () => ({ status: 400, data: "<html>a proxy's page</html>" }),
       (_request, real) => real(),
     ];
-    server.on("POST /assistance", (request, real) => replies.length ? replies.shift()(request, real) : real());
+    server.on("POST /assistance", (request, real) =>
+      replies.length ? replies.shift()(request, real) : real(),
+    );
     await askForHelp();
     await wait(15_000);
 
@@ -279,4 +294,3 @@ describe("the SMS", () => {
     expect(sendSMSAsync).not.toHaveBeenCalled();
   });
 });
-
