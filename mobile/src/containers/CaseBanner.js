@@ -66,6 +66,8 @@ const selectCurrent = (log) =>
 export default function CaseBanner() {
   const { name, params } = useRoute();
   const one = useCases(selectCurrent);
-  if (!one || (name === "Case" && params.id === one.id)) return null;
+  // Above the form, a call's "Received" would be taken for the request's.
+  if (!one || name === "Request") return null;
+  if (name === "Case" && params.id === one.id) return null;
   return <Banner one={one} crowded={CROWDED.includes(name)} />;
 }

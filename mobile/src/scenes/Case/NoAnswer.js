@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import { REASONS } from "#core/assistance/schemas.js";
+import Button from "~/components/Button";
 import Section from "~/components/Section";
+import useCallDesk from "~/hooks/useCallDesk";
 import useGoTo from "~/hooks/useGoTo";
 
 import ButtonGrid from "./ButtonGrid";
@@ -10,6 +12,7 @@ import ButtonGrid from "./ButtonGrid";
 export default function NoAnswer() {
   const { t } = useTranslation("help");
   const goTo = useGoTo();
+  const callDesk = useCallDesk();
   return (
     <Section testID="desk-no-answer" title={t("noAnswer")}>
       <ButtonGrid
@@ -18,6 +21,12 @@ export default function NoAnswer() {
           label: t(`reasons.${reason}`),
           onPress: () => goTo("Request", { reason }),
         }))}
+      />
+      <Button
+        testID="desk-call-again"
+        icon="phone"
+        label={t("other.again")}
+        onPress={() => callDesk()}
       />
     </Section>
   );

@@ -5,13 +5,31 @@ import { referenceOf } from "#core/assistance/boater/progress.js";
 import { formatLat, formatLon, spellDigits } from "#core/format/index.js";
 import Card, { CARD_INSET } from "~/components/Card";
 import Figure from "~/components/Figure";
+import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import useContentWidth from "~/hooks/useContentWidth";
 import usePlace from "~/hooks/usePlace";
 import useTrust from "~/hooks/useTrust";
+import { useReports } from "~/stores/caseReports";
 import { SPACE } from "~/theme";
 
-function Reference({ reference }) {
+/** Shows for as long as the desk is taking the position. */
+function Followed() {
+  const { t } = useTranslation("help");
+  const taken = useReports(
+    ({ deliveredAt, failing }) => deliveredAt && !failing,
+  );
+  return taken ? (
+    <View testID="case-followed" style={styles.followed}>
+      <Icon name="access-point" size={18} tone="success" />
+      <Text variant="label" maxScale={1.2} tone="success">
+        {t("following.on")}
+      </Text>
+    </View>
+  ) : null;
+}
+
+function Reference({ reference, children }) {
   const { t, i18n } = useTranslation("help");
   return (
     <View style={styles.reference}>
@@ -30,6 +48,7 @@ function Reference({ reference }) {
       >
         {reference}
       </Text>
+      {children}
     </View>
   );
 }
@@ -49,7 +68,11 @@ export default function Position({ one }) {
   };
   return (
     <Card tone={trust.sure ? undefined : "warning"} style={styles.card}>
-      {reference && <Reference reference={reference} />}
+      {reference && (
+        <Reference reference={reference}>
+          {one.following && one.view && !trust.old && <Followed />}
+        </Reference>
+      )}
       {Object.entries(lines).map(([axis, line]) => (
         <Figure
           key={axis}
@@ -80,7 +103,14 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACE.s },
   reference: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACE.s,
+    columnGap: SPACE.s,
+  },
+  followed: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.xs,
+    marginLeft: "auto",
   },
 });

@@ -3,6 +3,7 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import Section from "~/components/Section";
 import { SeaRescueAction } from "~/containers/SeaRescue";
 import { markMessagesRead, sendMessage } from "~/stores/caseActions";
 import { SPACE } from "~/theme";
@@ -31,7 +32,9 @@ export default function Thread({ one: { id, messages }, open, repliesRef }) {
     }));
   return (
     <>
-      {messages.length > 0 && (
+      {messages.length === 0 ? (
+        <Section title={t("tell")} />
+      ) : (
         <View role="list" aria-label={t("title")} style={COLUMN}>
           {messages.map((message) => (
             <Message
@@ -48,8 +51,8 @@ export default function Thread({ one: { id, messages }, open, repliesRef }) {
             <SeaRescueAction testID="case-worse-rescue" why="worse" />
           )}
           <View ref={repliesRef} collapsable={false} style={COLUMN}>
-            {latest && <ButtonGrid buttons={replies("yes", "no")} />}
-            <ButtonGrid buttons={replies("worse", "anchored")} />
+            {latest && <ButtonGrid halves buttons={replies("yes", "no")} />}
+            <ButtonGrid halves buttons={replies("worse", "anchored")} />
           </View>
           <Composer caseId={id} />
         </>

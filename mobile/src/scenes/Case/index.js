@@ -5,6 +5,7 @@ import {
   isUnseen,
   lastRequest,
   needsText,
+  stageOf,
 } from "#core/assistance/boater/progress.js";
 import EmptyState from "~/components/EmptyState";
 import CallDesk from "~/containers/CallDesk";
@@ -34,9 +35,11 @@ function OpenCase({ one, repliesRef }) {
   const holdText = useAutomaticText(one);
   const hasThread = Boolean(one.view) || one.messages.length > 0;
   const onlyCalled = !lastRequest(one) && isUnseen(one);
+  const needsRescue =
+    one.facts.reason === "medical" && stageOf(one) !== "passed";
   return (
     <>
-      {one.facts.reason === "medical" && (
+      {needsRescue && (
         <SeaRescueAction testID="request-status-rescue-first" why="medical" />
       )}
       <Status one={one} />
