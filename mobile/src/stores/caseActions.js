@@ -1,4 +1,5 @@
 // What the boater can do about a case. Each action changes the log and hands it to the outbox.
+import { Platform } from "react-native";
 import uuid from "react-native-uuid";
 
 import * as changes from "#core/assistance/boater/changes.js";
@@ -12,6 +13,9 @@ import { getOpenCase, useCases } from "./cases";
 import { getDesk } from "./directory";
 import { call, sendText } from "./outgoing";
 import { refreshAge, usePosition } from "./position";
+import { selectTrackingWords, trackingAnswers, useTracking } from "./tracking";
+
+const LONGEST_WAIT_FOR_GPS_MS = 300;
 
 function positionNow() {
   refreshAge();
@@ -29,10 +33,24 @@ function sendContact(contact, details) {
   return useCases.getState().cases[0].id;
 }
 
-/** Opens the dialer before anything else, then tells the desk who is calling. Returns the case's id. */
+// Android refuses to start tracking once the dialer covers the app, and the position would stop for the whole call.
+function callOnceTracking(number) {
+  const timer = setTimeout(dial, LONGEST_WAIT_FOR_GPS_MS);
+  const stopListening = trackingAnswers.listen(dial);
+  function dial() {
+    clearTimeout(timer);
+    stopListening();
+    call(number);
+  }
+}
+
+/** Opens the dialer, and tells the desk who is calling. Returns the case's id. */
 export function callDesk(number = getDesk().phone) {
-  call(number);
   const silent = !useCases.getState().callNotice;
+  const startsTracking =
+    !silent && !selectTrackingWords(useTracking.getState());
+  if (Platform.OS === "android" && startsTracking) callOnceTracking(number);
+  else call(number);
   return sendContact({ id: uuid.v4(), kind: "call", number }, { silent });
 }
 

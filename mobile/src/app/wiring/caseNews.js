@@ -3,7 +3,6 @@ import {
   CALL_AFTER_MS,
   isEnding,
   isUnseen,
-  lastCall,
   lastRequest,
   msUntilText,
   referenceOf,
@@ -12,10 +11,13 @@ import {
 import { formatPosition, formatUtc } from "#core/format/index.js";
 import { trustWords } from "#core/position/trustWords.js";
 import { holdAudio } from "~/device/alarm";
+import { isInFront, onReturn } from "~/device/appState";
 import { say } from "~/device/speech";
+import { every } from "~/device/timers";
 import { statusWords } from "~/hooks/useCaseStatus";
 import i18n from "~/i18n";
 import { notify, withdrawNotification } from "~/notifications/local";
+import { getOpenCase } from "~/stores/cases";
 import { placeInWords } from "~/stores/place";
 import { readBoat } from "~/stores/position";
 
@@ -23,19 +25,24 @@ const NEWS = ["seen", "dispatched", "under_tow", "passed", "closed"];
 // An operator sees a case while talking to its caller, so that alone is not spoken.
 const SPOKEN = ["dispatched", "under_tow", "passed", "closed"];
 const AFTER_CALL_MS = 5000;
-const TRIES_DURING_CALL = 60;
+const TRIES_DURING_CALL = 120;
+// An app cannot tell when a call ends, so one counts as going on until the app is opened, or for this long.
+const LONGEST_CALL_MS = 5 * 60_000;
+const REFRESH_MS = 20_000;
 
 const t = (key, values) => i18n.t(`help:${key}`, values);
 const routeOf = ({ id }) => ({ name: "Case", params: { id } });
 
 let unsaid = [];
 let speaking;
+let endCall = null;
 
 /** Says the waiting sentences, or waits for a phone call to end. */
 function speakUnsaid(tries) {
   const text = unsaid.join(" ");
-  holdAudio("case", true);
-  if (!say("case", text, i18n.language) && tries > 1) {
+  const isCalling = endCall && !isInFront();
+  const said = !isCalling && say("case", text, i18n.language);
+  if (!said && tries > 1) {
     speaking = setTimeout(speakUnsaid, AFTER_CALL_MS, tries - 1);
     return;
   }
@@ -48,6 +55,7 @@ function speakUnsaid(tries) {
 // Sentences that arrive together, as after a gap in the link, are said together.
 function speak(sentence) {
   unsaid.push(sentence);
+  holdAudio("case", true);
   clearTimeout(speaking);
   speaking = setTimeout(speakUnsaid, 300, TRIES_DURING_CALL);
 }
@@ -71,6 +79,19 @@ function showDuringCall(one, quiet) {
     route: routeOf(one),
     quiet,
   });
+}
+
+function followCall(one) {
+  endCall?.();
+  showDuringCall(one, false);
+  const refresh = () => getOpenCase() && showDuringCall(getOpenCase(), true);
+  const timer = setTimeout(() => endCall(), LONGEST_CALL_MS);
+  const stops = [every(REFRESH_MS, refresh), onReturn(() => endCall())];
+  endCall = () => {
+    clearTimeout(timer);
+    stops.forEach((stop) => stop());
+    endCall = null;
+  };
 }
 
 function remindToCall(one) {
@@ -124,11 +145,11 @@ function announceMessages(one, before) {
 export default function announceCase(one, before) {
   const contact = one.contacts.at(-1);
   const isNew = contact.id !== before?.contacts.at(-1).id;
-  if (isNew && contact.kind === "call") showDuringCall(one, false);
+  if (isNew && contact.kind === "call") followCall(one);
   if (isNew && contact.kind === "request") remindToCall(one);
   if (!before) return;
   // The desk may file a call under the reference of a case that it already had.
-  if (!isNew && lastCall(one) && referenceOf(one) !== referenceOf(before))
+  if (endCall && referenceOf(one) !== referenceOf(before))
     showDuringCall(one, true);
   announceStatus(one, before);
   announceMessages(one, before);

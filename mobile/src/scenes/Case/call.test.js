@@ -2,6 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent } from "@testing-library/react-native";
 import { canOpenURL, openURL } from "expo-linking";
 import { tray } from "expo-notifications";
+import { voice } from "expo-speech";
+import { AppState, Platform } from "react-native";
 
 import { desk, expectStatus, writeRequest } from "#testing/help";
 import { isShown, shown, sleep } from "#testing/mob";
@@ -13,6 +15,7 @@ import {
   press,
   screen,
   server,
+  setAppState,
   setOnline,
   type,
   wait,
@@ -40,9 +43,9 @@ test("two taps from the map dial at once, offline, and leave the case and a noti
   await press("map-help");
   expect(shown("help-call-desk")).toHaveTextContent(/Sends your position/);
   fireEvent.press(shown("help-call-desk"));
+  await wait();
   expect(dialled()).toEqual(["tel:+33199001234"]);
   expect(canOpenURL).not.toHaveBeenCalled();
-  await wait();
 
   expect(shown("desk-lat")).toHaveTextContent("47° 28.800' N");
   expect(shown("desk-place")).toHaveTextContent(/NM .* of /);
@@ -53,6 +56,30 @@ test("two taps from the map dial at once, offline, and leave the case and a noti
   expect(content.title).toContain(shown("desk-reference").props.children);
   expect(content.body).toMatch(/47° 28.800' N.*003° 10.200' W \(14:03 UTC\)/);
   expect(content.body).toContain(shown("desk-place").props.children);
+});
+
+test("behind the dialer the position reaches the desk and the notification, and the voice waits", async () => {
+  openURL.mockImplementation(async () => {
+    if (Platform.OS === "android") AppState.currentState = "background";
+  });
+  await call();
+  await setAppState("background");
+  await wait(19_000);
+  await gpsFix(OFF_QUIBERON);
+  await desk.write("Stay on the line");
+  await wait(2000);
+  expect(desk.cases()[0].position).toMatchObject(OFF_QUIBERON);
+  const card = tray
+    .shown()
+    .find(({ identifier }) => identifier === "desk-call");
+  expect([card.content.body, card.banner]).toEqual([
+    expect.stringContaining("47° 28.800' N"),
+    false,
+  ]);
+  expect(voice.spoken).toEqual([]);
+  await setAppState("active");
+  await wait(5000);
+  expect(voice.spoken[0].text).toMatch(/Stay on the line$/);
 });
 
 test("a dialer that fails leaves the number to copy", async () => {
