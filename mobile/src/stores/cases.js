@@ -8,7 +8,7 @@ import {
   withoutFinished,
 } from "#core/assistance/boater/changes.js";
 import { logOfEntries } from "#core/assistance/boater/migrate.js";
-import { openCase } from "#core/assistance/boater/progress.js";
+import { isFinished, openCase } from "#core/assistance/boater/progress.js";
 import reportError from "~/device/reportError";
 import { STORAGE_KEYS } from "~/storage/keys";
 
@@ -62,6 +62,9 @@ export const getOpenCase = () => openCase(useCases.getState());
 
 export const useCase = (id) =>
   useCases(({ cases }) => cases.find((one) => one.id === id));
+
+export const selectHasFinished = (log) =>
+  log.cases.some((one) => isFinished(log, one));
 
 /** Erases the cases that are over. An open one stays, and so does a cancellation that has yet to go. */
 export const clearFinishedCases = () => useCases.setState(withoutFinished);

@@ -1,7 +1,7 @@
 import { BackgroundTaskResult } from "expo-background-task";
 import { __choose } from "expo-image-picker";
 
-import { draftClaim, serveCustomer } from "#testing/customers";
+import { draftClaim } from "#testing/customers";
 import { desk, writeRequest } from "#testing/help";
 import {
   launch,
@@ -46,7 +46,6 @@ async function failToSendRequest() {
 }
 
 async function submitWithPhoto(upload) {
-  serveCustomer();
   server.on(UPLOAD, upload);
   await draftClaim();
   __choose([{ width: 4000, height: 3000 }]);

@@ -68,7 +68,7 @@ function showDuringCall(one, quiet) {
   const lines = fix
     ? [
         `${formatPosition(fix, options)} (${formatUtc(fix.timestamp)})`,
-        placeInWords(fix),
+        placeInWords({ ...fix, accuracyM: trust.errorM }),
         trustWords(trust, options).caution,
       ]
     : [t("position.none")];

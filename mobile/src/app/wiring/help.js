@@ -1,3 +1,5 @@
+import { shallow } from "zustand/shallow";
+
 import { openCase, stageOf } from "#core/assistance/boater/progress.js";
 import { followedCase } from "#core/assistance/boater/reports.js";
 import i18n from "~/i18n";
@@ -29,20 +31,27 @@ const holdGps = () =>
     body: i18n.t("help:following.notification.body"),
   });
 
-const isUnderTow = (one) => one && stageOf(one) === "under_tow";
+const forTheWatch = (open) =>
+  open
+    ? {
+        underTow: stageOf(open) === "under_tow",
+        situation: open.facts.situation,
+      }
+    : null;
 
 /** The watch runs for as long as a case does, and knows when the boat is anchored or under tow. */
 function tellTheWatch(open, before) {
-  const underTow = isUnderTow(open);
-  if (underTow !== isUnderTow(before)) followCase(open ? { underTow } : null);
-  const isAnchored = (one) => one?.facts.situation === "anchored";
-  if (isAnchored(open) && !isAnchored(before)) dropAnchor();
+  const [now, earlier] = [open, before].map(forTheWatch);
+  if (shallow(now, earlier)) return;
+  followCase(now);
+  if (now?.situation === "anchored" && earlier?.situation !== "anchored")
+    dropAnchor();
 }
 
 /** What runs from the moment that the stored cases are known. */
 function followCases(startedAt) {
   const open = getOpenCase();
-  followCase(open ? { underTow: isUnderTow(open) } : null);
+  followCase(forTheWatch(open));
   // A case opened before storage had loaded lacks the boat, and has not been announced.
   if (open?.contacts[0].madeAt >= startedAt) {
     const unknown = Object.entries(getBoatFacts()).filter(

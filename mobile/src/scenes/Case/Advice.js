@@ -10,6 +10,7 @@ import Icon from "~/components/Icon";
 import Section from "~/components/Section";
 import Text from "~/components/Text";
 import { build } from "~/device/build";
+import useNow from "~/hooks/useNow";
 import { useAccount } from "~/stores/account";
 import { SPACE, useAppTheme } from "~/theme";
 
@@ -29,8 +30,9 @@ function Item({ icon, children, testID }) {
 function useCoverLine({ boat, policyNumber }) {
   const policies = useAccount((state) => state.policies);
   const policy = policyFor({ name: boat?.name, policyNumber }, policies);
+  const now = useNow(3600_000);
   if (!policy) return null;
-  const minutes = toWall(Date.now(), build.insurer.timeZone);
+  const minutes = toWall(now, build.insurer.timeZone);
   return coverLineOf(policy, new Date(minutes * 60_000).toJSON().slice(0, 10));
 }
 

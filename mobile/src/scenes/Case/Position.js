@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { referenceOf } from "#core/assistance/boater/progress.js";
-import { formatLat, formatLon, spellDigits } from "#core/format/index.js";
+import { spellDigits } from "#core/format/index.js";
 import Card, { CARD_INSET } from "~/components/Card";
-import Figure from "~/components/Figure";
 import Icon from "~/components/Icon";
+import PositionReadout from "~/components/PositionReadout";
 import Text from "~/components/Text";
 import useContentWidth from "~/hooks/useContentWidth";
 import usePlace from "~/hooks/usePlace";
@@ -55,46 +55,28 @@ function Reference({ reference, children }) {
 
 /** What the desk asks for first: the reference, and where the boat is now. */
 export default function Position({ one }) {
-  const { t, i18n } = useTranslation("help");
+  const { t } = useTranslation("help");
   const { fix, trust, words } = useTrust();
-  const place = usePlace(fix);
+  const place = usePlace({ ...fix, accuracyM: trust.errorM });
   const width = useContentWidth() - CARD_INSET;
   const reference = referenceOf(one);
-  // It is read out, so the coordinate setting does not apply.
-  const options = { language: i18n.language };
-  const lines = {
-    lat: formatLat(fix?.lat, options),
-    lon: formatLon(fix?.lon, options),
-  };
+  const tone = trust.sure ? undefined : "warning";
   return (
-    <Card tone={trust.sure ? undefined : "warning"} style={styles.card}>
+    <Card tone={tone} style={styles.card}>
       {reference && (
         <Reference reference={reference}>
           {one.following && one.view && !trust.old && <Followed />}
         </Reference>
       )}
-      {Object.entries(lines).map(([axis, line]) => (
-        <Figure
-          key={axis}
-          testID={`desk-${axis}`}
-          size={30}
-          width={width}
-          fit={lines.lon}
-          muted={trust.old}
-        >
-          {line}
-        </Figure>
-      ))}
-      {place && (
-        <Text testID="desk-place" variant="heading" maxScale={1.3}>
-          {place}
-        </Text>
-      )}
-      {!trust.sure && (
-        <Text testID="desk-age" variant="strong" maxScale={1.3} tone="warning">
-          {fix ? words.caution : t("position.none")}
-        </Text>
-      )}
+      <PositionReadout
+        testID="desk"
+        point={fix}
+        place={place}
+        doubt={fix ? words.caution : t("position.none")}
+        width={width}
+        size={fix ? 30 : 18}
+        tone={tone}
+      />
     </Card>
   );
 }

@@ -2,12 +2,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
-import { isFinished } from "#core/assistance/boater/progress.js";
 import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
 import ConfirmAction from "~/containers/ConfirmAction";
 import Screen, { CONTENT_STYLE } from "~/containers/Screen";
-import { clearFinishedCases, useCases } from "~/stores/cases";
+import {
+  clearFinishedCases,
+  selectHasFinished,
+  useCases,
+} from "~/stores/cases";
 import { useStorageLoaded } from "~/stores/persistence";
 
 import CaseRow from "./CaseRow";
@@ -62,9 +65,7 @@ export default function HelpLog() {
         contentContainerStyle={CONTENT_STYLE}
         renderItem={({ item }) => <CaseRow one={item} />}
         ListEmptyComponent={loaded ? Empty : null}
-        ListFooterComponent={
-          log.cases.some((one) => isFinished(log, one)) ? Clear : null
-        }
+        ListFooterComponent={selectHasFinished(log) ? Clear : null}
       />
     </Screen>
   );
