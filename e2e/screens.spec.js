@@ -79,7 +79,7 @@ for (const [name, look] of Object.entries(LOOKS)) {
   }) => {
     const settings = { ...look.settings, onboarded: false };
     await phone.open("", { ...look, settings, fix });
-    for (const step of ["location", "notifications"]) {
+    for (const step of ["location", "notifications", "boat"]) {
       await expect(page.getByTestId("onboarding-continue")).toBeVisible();
       await test.step(step, () => check(page, look));
       await page.getByTestId("onboarding-continue").click();

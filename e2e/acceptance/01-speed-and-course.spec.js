@@ -12,6 +12,7 @@ test("Acceptance 1: a fresh install moving at 5 m/s on 090° shows 9.7 kn and 09
   });
   await page.getByTestId("onboarding-continue").click();
   await page.getByTestId("onboarding-continue").click();
+  await page.getByTestId("onboarding-continue").click();
   await expect(page.getByTestId("map-lon")).toHaveText("004° 47.250' W");
 
   await phone.holdGps({

@@ -1,5 +1,7 @@
 // What a phone and its server hold after some use.
-import { newEntry } from "#core/assistance/entry.js";
+import { addContact, EMPTY_LOG } from "#core/assistance/boater/changes.js";
+import { takeAnswer } from "#core/assistance/boater/exchange.js";
+import { shortReference } from "#core/assistance/reference.js";
 import demo from "#core/insurer/demo.json" with { type: "json" };
 import { endEvent, startEvent } from "#core/mob/event.js";
 import centres from "#core/rescue/centres.json" with { type: "json" };
@@ -28,25 +30,28 @@ export const pastEvents = (count) =>
     ]),
   );
 
-const finishedRequest = (index) => ({
-  ...newEntry({
-    id: `earlier-${index}`,
-    kind: "request",
-    facts: {
-      reason: "towing",
-      personsOnBoard: 3,
-      note: "".padEnd(500, "The engine will not start. "),
-    },
-    position: { fix: null },
-    now: Date.now() - (index + 1) * DAY_S * 1000,
-  }),
-  closedAt: new Date().toISOString(),
-});
+function withClosedRequest(before, daysAgo) {
+  const id = `earlier-${daysAgo}`;
+  const now = Date.now() - daysAgo * DAY_S * 1000;
+  const note = "".padEnd(500, "The engine will not start. ");
+  const facts = { reason: "towing", personsOnBoard: 3, note };
+  const log = addContact(before, { id, kind: "request" }, { facts, now });
+  return takeAnswer(log, log.cases[0], {
+    reference: shortReference(id),
+    stage: "closed",
+    closedAt: new Date(now).toISOString(),
+    revision: 2,
+    seq: log.seq,
+    messages: [],
+  });
+}
 
 /** The storage entry for a log of `count` closed requests. */
-export const pastRequests = (count) => ({
-  requests: { version: 1, state: { entries: many(count, finishedRequest) } },
-});
+export function pastRequests(count) {
+  const daysAgo = many(count, (index) => count - index);
+  const state = daysAgo.reduce(withClosedRequest, EMPTY_LOG);
+  return { requests: { version: 2, state } };
+}
 
 /** Adds offices and local businesses, named after stretches of coast, to the demo's contacts: `count` in all. */
 export function growDirectory({ db }, count) {

@@ -8,6 +8,7 @@ test("Acceptance 1: a fresh install moving at 5 m/s on 090° shows 9.7 kn and 09
   await launch({ firstRun: true });
   await press("onboarding-continue");
   await press("onboarding-continue");
+  await press("onboarding-continue");
 
   for (const metres of [0, 5, 10]) {
     await wait(1000);

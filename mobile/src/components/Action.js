@@ -6,12 +6,13 @@ import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-/** A very large colour-coded action, with a line that says when to choose it. */
+/** A very large colour-coded action, with a line that says when to choose it. A `tile` shares the screen's height, and has words to match. */
 export default function Action({
   title,
   description,
   icon,
   tone = "primary",
+  tile,
   style,
   ...props
 }) {
@@ -23,6 +24,7 @@ export default function Action({
       accessibilityHint={description}
       style={[
         styles.action,
+        tile && styles.tile,
         { backgroundColor: fill, borderColor: edge },
         style,
       ]}
@@ -30,11 +32,21 @@ export default function Action({
     >
       {!largeText && <Icon name={icon} size={36} color={onFill} />}
       <View style={styles.words}>
-        <Text variant="heading" size={20} maxScale={1.5} color={onFill}>
+        <Text
+          variant="heading"
+          size={tile ? 24 : 20}
+          maxScale={tile ? 1.25 : 1.5}
+          color={onFill}
+        >
           {title}
         </Text>
         {description ? (
-          <Text variant="small" maxScale={1.5} color={onFill}>
+          <Text
+            variant="small"
+            size={tile ? 18 : undefined}
+            maxScale={tile ? 1.2 : 1.5}
+            color={onFill}
+          >
             {description}
           </Text>
         ) : null}
@@ -53,5 +65,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     borderWidth: 2,
   },
+  tile: { flexGrow: 1 },
   words: { flex: 1, gap: 2 },
 });

@@ -2,8 +2,8 @@ import { useIsFocused } from "@react-navigation/native";
 import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
 
+import CaseBanner from "~/containers/CaseBanner";
 import MobBanner from "~/containers/MobBanner";
-import RequestBanner from "~/containers/RequestBanner";
 import SimulationBanner from "~/containers/SimulationBanner";
 import StorageBanner from "~/containers/StorageBanner";
 import WatchBanner from "~/containers/WatchBanner";
@@ -16,7 +16,7 @@ const BANNERS = [
   SimulationBanner,
   MobBanner,
   WatchBanner,
-  RequestBanner,
+  CaseBanner,
   StorageBanner,
 ];
 

@@ -48,18 +48,12 @@ export default [
     load: () => require("~/scenes/Request").default,
   },
   {
-    name: "RequestStatus",
-    path: "help/request/:id",
-    title: "help:request.title",
-    load: () => require("~/scenes/RequestStatus").default,
-  },
-  {
-    name: "DeskCall",
-    path: "help/call/:id",
-    title: "help:call.title",
-    // The card must be in place when the dialer covers the app.
+    name: "Case",
+    path: "help/case/:id",
+    title: "help:case",
+    // It must be in place when the dialer covers the app.
     options: { animation: "none" },
-    load: () => require("~/scenes/DeskCall").default,
+    load: () => require("~/scenes/Case").default,
   },
   {
     name: "HelpLog",

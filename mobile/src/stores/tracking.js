@@ -1,6 +1,7 @@
 import { create } from "zustand";
 
 import { steadyNow } from "~/device/clock";
+import createSignal from "~/device/createSignal";
 import { every } from "~/device/timers";
 
 import { refreshAge, usePosition } from "./position";
@@ -29,6 +30,9 @@ export function holdTracking(holder, words) {
   setHold(holder, words);
   return () => setHold(holder, undefined);
 }
+
+/** Emitted each time that the system has started tracking, or refused to. */
+export const trackingAnswers = createSignal();
 
 /**
  * Acts about once a second, with the position's age up to date, until the returned function is called.

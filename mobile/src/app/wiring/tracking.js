@@ -5,7 +5,11 @@ import {
   stopBackgroundTracking,
 } from "~/location/background";
 import { receiveReading, usePosition } from "~/stores/position";
-import { selectTrackingWords, useTracking } from "~/stores/tracking";
+import {
+  selectTrackingWords,
+  trackingAnswers,
+  useTracking,
+} from "~/stores/tracking";
 
 // Tracking outlives a killed app, and Android cannot start it again out of sight.
 // So what an earlier run left is stopped only once its holders have had time to load.
@@ -19,6 +23,7 @@ async function applyHolds() {
   const words = wantedWords();
   if (!words) return stopBackgroundTracking();
   const started = await startBackgroundTracking(words);
+  trackingAnswers.emit();
   // Android refuses while the app is hidden, though tracking that has started goes on.
   if (isInFront()) useTracking.setState({ foregroundOnly: !started });
 }

@@ -178,6 +178,7 @@ describe("access to location", () => {
     expect(isShown("position-unavailable")).toBe(true);
     await press("onboarding-continue");
     expect(Notifications.requestPermissionsAsync).toHaveBeenCalled();
+    await press("onboarding-continue");
     expectShown({ lat: "—" });
   });
 
