@@ -265,7 +265,7 @@ test("the slower of two operators is told who took it", async ({
   await expect(page.getByTestId("queue-entry")).toContainText("yann");
 });
 
-test("a pasted SMS becomes its twin on screen, with the note being typed", async ({
+test("a pasted SMS is joined by its request on screen, with the note being typed", async ({
   page,
   standIn,
 }) => {

@@ -120,7 +120,7 @@ test("a customer's case shows the cover, and its job sheet holds no private note
 
   await button(page, "Send help…").click();
   await expect(page.getByTestId("provider").first()).toContainText(
-    /NM · Brest.*(Open|Closed)/,
+    /9.18 NM · Camaret.*(Open|Closed)/,
   );
   await expectAccessible(page);
   await page.keyboard.press("Escape");
