@@ -21,6 +21,7 @@ export default {
   live: { "case.merged": [CASES], "cases.changed": [CASES, OPEN_CASES] },
   onEvent(event) {
     if (event.type === "case.changed") takeRow(event.case);
+    if (event.type === "cases.moved") event.cases.forEach(takeRow);
     if (event.type === "case.merged") dropRow(event.id);
   },
   Watcher: UnseenAlarm,

@@ -1,3 +1,4 @@
+import { useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useLocation } from "wouter";
 
@@ -11,18 +12,23 @@ import { drawCases } from "./drawCases.js";
 export function CasesMap() {
   const { t } = useTranslation("queue");
   const [, navigate] = useLocation();
-  const cases = useOpenCases((open) => open.cases);
+  // A new case reaches the list first, and the map a moment later.
+  const cases = useDeferredValue(useOpenCases((open) => open.cases));
+  const subject = useMemo(
+    () => ({
+      cases,
+      describe: (row) => dotted(nameOf(row, t), summaryOf(row, t)),
+      onOpen: (row) => navigate(casePath(row)),
+    }),
+    [cases, navigate, t],
+  );
   return (
     <ChartMap
       label={t("map.allCases")}
       testId="cases-map"
       scrollWheelZoom
       draw={drawCases}
-      subject={{
-        cases,
-        describe: (row) => dotted(nameOf(row, t), summaryOf(row, t)),
-        onOpen: (row) => navigate(casePath(row)),
-      }}
+      subject={subject}
     />
   );
 }
