@@ -7,7 +7,7 @@ import {
   formatSpeed,
 } from "#core/format/index.js";
 import { readRmc } from "#core/position/testing.js";
-import { simulatedReading } from "#core/position/voyage.js";
+import { SCENARIOS } from "#core/position/voyage.js";
 
 import { expect, OFF_BREST, test } from "./support/fixtures.js";
 
@@ -65,18 +65,13 @@ test("a recorded track shows right at each fix, and a request from it is stored"
 });
 
 test("so does a synthetic one", async ({ page, phone, standIn }) => {
-  const fixes = [0, 1, 2, 3].map(
-    (minute) => simulatedReading(minute * 60_000).coords,
-  );
-  await sailThenAskForHelp(
-    { page, phone, standIn },
-    fixes.map(({ latitude, longitude, speed, heading }) => ({
-      lat: latitude,
-      lon: longitude,
-      speed,
-      course: heading,
-    })),
-  );
+  const fixes = [0, 1, 2, 3].map((minute) => {
+    const { lat, lon, speedMs, courseDeg } = SCENARIOS.voyage()(
+      minute * 60_000,
+    );
+    return { lat, lon, speed: speedMs, course: courseDeg };
+  });
+  await sailThenAskForHelp({ page, phone, standIn }, fixes);
 });
 
 test("a silent GPS is reported as lost, until the next fix", async ({

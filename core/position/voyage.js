@@ -1,5 +1,6 @@
 // The demo's simulations.
 import { destination, wrap360 } from "../geo.js";
+import { createMobVoyage } from "../mob/simulation.js";
 
 // A wide circle in open water, off the Goulet de Brest.
 const CIRCLE = { lat: 48.3, lon: -4.69, radiusM: 1300, speedMs: 3.1 };
@@ -23,8 +24,12 @@ function driftAshore() {
   };
 }
 
-/** Each starts a simulation, and gives the function from a time to the boat's `{ lat, lon, speedMs, courseDeg }`. */
-export const SCENARIOS = { voyage: () => circle, drift: driftAshore };
+/** Each starts a simulation, and gives the function from a time and the active man-overboard event to the boat's `{ lat, lon, speedMs, courseDeg }`. */
+export const SCENARIOS = {
+  voyage: () => circle,
+  drift: driftAshore,
+  overboard: createMobVoyage,
+};
 
 /** The reading that a phone would give on a simulated boat. */
 export const toReading = ({ lat, lon, speedMs, courseDeg }, timestamp) => ({

@@ -1,4 +1,4 @@
-import { countriesAround } from "./country.js";
+import { countriesAround, isNearerAbroad } from "./country.js";
 import { centreInCharge } from "./sectors.js";
 
 const FRENCH = { number: "196", country: "FR" };
@@ -32,7 +32,12 @@ export function networkCountry(point, errorM = 0) {
     // Every neighbour of a sector has an outline, so here null is only ever the high seas.
     countries = countries.filter(Boolean);
   }
-  return new Set(countries).size === 1 ? countries[0] : null;
+  const [country] = countries;
+  const isSure =
+    country &&
+    new Set(countries).size === 1 &&
+    !isNearerAbroad(point, country, errorM);
+  return isSure ? country : null;
 }
 
 /**

@@ -1,6 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { formatCourse, formatSpeed, formatUtc } from "#core/format/index.js";
+import {
+  formatCourse,
+  formatSpeed,
+  formatUtc,
+  unbroken,
+} from "#core/format/index.js";
 import Card, { CARD_INSET } from "~/components/Card";
 import PositionReadout from "~/components/PositionReadout";
 import Text from "~/components/Text";
@@ -18,13 +23,21 @@ export default function BoatPosition({ testID, named }) {
   const width = useContentWidth() - CARD_INSET;
   const tone = fix && !trust.sure ? "warning" : undefined;
   const heading = [
-    named ? t("readout.boat", words) : words.title,
+    named
+      ? t(trust.sure ? "readout.boatSure" : "readout.boat", words)
+      : words.title,
     fix && !trust.obsolete && formatUtc(fix.timestamp),
-    trust.sure && words.error,
+    trust.sure && unbroken(words.error),
   ];
   return (
     <Card tone={tone} style={TIGHT}>
-      <Text testID={`${testID}-age`} variant="label" tone={tone} muted>
+      <Text
+        testID={`${testID}-age`}
+        variant="label"
+        maxScale={1.4}
+        tone={tone}
+        muted
+      >
         {heading.filter(Boolean).join(" · ")}
       </Text>
       <PositionReadout
@@ -37,7 +50,7 @@ export default function BoatPosition({ testID, named }) {
         tone={tone}
       />
       {fix && !trust.old && (
-        <Text testID={`${testID}-details`} variant="small" muted>
+        <Text testID={`${testID}-details`} variant="small" maxScale={1.4} muted>
           {t("readout.motion", {
             speed: formatSpeed(fix.speedMs, { language: i18n.language }),
             course: formatCourse(fix),

@@ -17,7 +17,8 @@ const isAnchor = ({ lat, lon, radiusM }) =>
  * - `alarm` is the one that is sounding (core/watch/alarms.js). These two outlive a restart.
  * - `report` is what the watch says (core/watch/report.js), or null while it is off.
  * - `swing` is the boat's track at anchor, and `shoreMissing` says that the phone has no shore here.
- * - `openCase` is what followCase was told, and `viewing` whether the watch's screen is in front.
+ * - `openCase` is what followCase was told, `viewing` whether the watch's screen is in front,
+ *   and `demo` whether a drift is being simulated.
  */
 export const useWatch = create(
   persist(
@@ -29,6 +30,7 @@ export const useWatch = create(
       shoreMissing: false,
       openCase: null,
       viewing: false,
+      demo: false,
     }),
     onPhone(
       STORAGE_KEYS.watch,

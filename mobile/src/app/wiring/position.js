@@ -4,6 +4,7 @@ import { atNextSecond, every } from "~/device/timers";
 import { watchPosition } from "~/location/watch";
 import { useLastFix } from "~/stores/lastFix";
 import { checkLocationAccess } from "~/stores/locationAccess";
+import { useMob } from "~/stores/mob";
 import { whenStorageLoaded } from "~/stores/persistence";
 import {
   receiveReading,
@@ -20,9 +21,11 @@ const RECHECK_ACCESS_MS = 2000;
 const SAVE_FIX_MS = 30_000;
 
 function simulate() {
-  const boatAt = (SCENARIOS[usePosition.getState().simulating] ?? SCENARIOS.voyage)();
-  const step = () =>
-    receiveSimulatedReading(toReading(boatAt(Date.now()), Date.now()));
+  const boatAt = SCENARIOS[usePosition.getState().simulating]();
+  function step() {
+    const boat = boatAt(Date.now(), useMob.getState().active);
+    receiveSimulatedReading(toReading(boat, Date.now()));
+  }
   step();
   return every(1000, step);
 }

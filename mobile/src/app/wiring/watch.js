@@ -11,7 +11,8 @@ export default function wireWatch() {
   const during = (holds, start) => whileState(useWatch, holds, start);
   return [
     during(
-      ({ anchor, openCase, viewing }) => anchor || openCase || viewing,
+      ({ anchor, openCase, viewing, demo }) =>
+        anchor || openCase || viewing || demo,
       () => runWatch(),
     ),
     during(
@@ -23,8 +24,9 @@ export default function wireWatch() {
       () => guardAnchor(),
     ),
     usePosition.subscribe(({ simulating }, before) => {
-      const hasStopped = before.simulating && !simulating;
-      if (hasStopped && useWatch.getState().anchor?.simulated) endAnchorWatch();
+      if (simulating === before.simulating) return;
+      if (useWatch.getState().anchor?.simulated) endAnchorWatch();
+      useWatch.setState({ demo: simulating === "drift" });
     }),
   ];
 }

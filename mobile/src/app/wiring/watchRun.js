@@ -52,13 +52,13 @@ export function runWatch() {
 
   function publish() {
     const state = useWatch.getState();
-    const { anchor, openCase } = state;
+    const { anchor, openCase, demo } = state;
     const now = steadyNow();
     const hasDragged = state.alarm === "dragging";
     const report = reportOf(watch, now, { anchor, hasDragged });
     let alarm = null;
     // Someone who is only looking at the screen, perhaps motoring in to anchor, needs no siren.
-    if (anchor || openCase || usePosition.getState().simulating)
+    if (anchor || openCase || demo)
       ({ alarm, sounded } = nextAlarm(
         { alarm: state.alarm, sounded },
         {

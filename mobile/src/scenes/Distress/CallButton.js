@@ -7,14 +7,14 @@ import { call } from "~/stores/outgoing";
 import { useRescueCentres } from "~/stores/rescueCentres";
 
 /** The leading number in the bottom bar, where it stays under the thumb however the page is scrolled. */
-export default function CallButton({ testID }) {
+export default function CallButton({ testID, size = "bar" }) {
   const { t } = useTranslation("distress");
   const centres = useRescueCentres();
   const [{ number }] = shortNumbers(centres, usePositionCountry());
   return (
     <Button
       testID={testID}
-      size="bar"
+      size={size}
       tone="danger"
       outlined
       icon="phone"

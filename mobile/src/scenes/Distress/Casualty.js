@@ -41,11 +41,21 @@ export default function Casualty({ casualty }) {
         size={last.trust.known ? 36 : 18}
         tone="danger"
       />
-      <Text testID="distress-mob-time" variant="small" weight="semibold">
+      <Text
+        testID="distress-mob-time"
+        variant="small"
+        maxScale={1.4}
+        weight="semibold"
+      >
         {facts.filter(Boolean).join(" · ")}
       </Text>
       {estimate && (
-        <Text testID="distress-mob-estimate" variant="small" weight="semibold">
+        <Text
+          testID="distress-mob-estimate"
+          variant="small"
+          maxScale={1.4}
+          weight="semibold"
+        >
           {t("estimate", {
             position: formatPosition(estimate, options),
             error: formatAccuracy(estimate.radiusM, options),

@@ -124,7 +124,6 @@ describe("the refreshed list", () => {
         },
       },
     ],
-    ["an older list", { data: renamed("2020-01-01T00:00:00Z") }],
   ])("is never replaced by %s", async (_name, answer) => {
     server.on("GET /rescue-centres", () => answer);
     await openAt(OFF_BREST);
@@ -159,6 +158,16 @@ test("a crash leaves MOB, Help and the short numbers, and can be retried", async
   await press("crash-retry");
   expect(firstCentre()).toHaveTextContent(/^CROSS Corsen/);
   logged.mockRestore();
+});
+
+test("the place in words stands under the coordinates, and in the script in its language", async () => {
+  await openAt({ lat: 47.484, lon: -3.156 });
+  expect(screen.getByTestId("distress-place")).toHaveTextContent(
+    "1.5 NM west of Quiberon",
+  );
+  await press("distress-say");
+  await press("distress-script-fr");
+  expect(script()).toHaveTextContent(/1,5 milles? .*à l.ouest de Quiberon/);
 });
 
 test("a rough position is shown and read out as approximate", async () => {

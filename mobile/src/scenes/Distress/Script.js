@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { spokenPosition, unbroken } from "#core/format/index.js";
 import { radioScript } from "#core/rescue/script.js";
-import Card from "~/components/Card";
+import Button from "~/components/Button";
 import Choice from "~/components/Choice";
 import Text from "~/components/Text";
 import Screen from "~/containers/Screen";
@@ -14,14 +15,12 @@ import useTrust from "~/hooks/useTrust";
 
 import CallButton from "./CallButton";
 
-const KINDS = [
-  { value: "mayday", label: "MAYDAY" },
-  { value: "panpan", label: "PAN-PAN" },
-];
+const NAMES = { mayday: "MAYDAY", panpan: "PAN-PAN" };
 const LANGUAGES = [
   { value: "fr", label: "Français" },
   { value: "en", label: "English" },
 ];
+const LINES = { gap: 4 };
 // Digits that change while they are being read out make a position that never was.
 const KEEP_POSITION_MS = 60_000;
 
@@ -67,16 +66,27 @@ export default function Script({ route }) {
     reason,
     situation,
   });
-  return (
-    <Screen actions={<CallButton testID="script-call" />}>
-      <Choice
-        testID="script-kind"
-        hint={t(kind === "mayday" ? "button" : "panpanWhen")}
-        options={KINDS}
-        value={kind}
-        onChange={setKind}
+  const other = kind === "mayday" ? "panpan" : "mayday";
+  const actions = (
+    <>
+      <Button
+        testID={`script-kind-${other}`}
+        size="tab"
+        outlined
+        icon="swap-horizontal"
+        label={NAMES[other]}
+        accessibilityHint={t(`when.${other}`)}
+        onPress={() => setKind(other)}
       />
-      <Card testID="distress-mayday">
+      <CallButton testID="script-call" size="tab" />
+    </>
+  );
+  return (
+    <Screen actions={actions}>
+      <Text variant="small" weight="semibold" maxScale={1.3} tone="danger">
+        {t(kind === "mayday" ? "button" : "when.panpan")}
+      </Text>
+      <View testID="distress-mayday" style={LINES}>
         {lines.map((line, index) => (
           <Text
             key={index}
@@ -87,7 +97,7 @@ export default function Script({ route }) {
             {keepWhole(line)}
           </Text>
         ))}
-      </Card>
+      </View>
       <Text variant="strong">{t("repeat")}</Text>
       {point && (
         <Text testID="script-digits" accessibilityLanguage={language}>

@@ -68,9 +68,7 @@ export default function Distress({ route }) {
         <CentreRow testID="distress-in-charge" centre={centre} brief />
       )}
       {casualty && boat}
-      {casualty && (
-        <TextMark testID="distress-text-contacts" mark={casualty.last} />
-      )}
+      {casualty && <TextMark testID="distress-text-contacts" />}
       {others.map(({ number }) => (
         <Row
           key={number}

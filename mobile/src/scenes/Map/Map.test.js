@@ -15,7 +15,8 @@ import {
   wait,
 } from "#testing/phone";
 import { build } from "~/device/build";
-import { setSimulating } from "~/stores/position";
+import Chart from "~/map/Chart";
+import { readBoat, setSimulating } from "~/stores/position";
 
 const SAILING = { ...OFF_BREST, speed: 5, course: 90 };
 const expectShown = (values) =>
@@ -218,4 +219,31 @@ describe("the simulated voyage", () => {
     expect(isShown("simulation-start")).toBe(false);
     expectShown({ lat: "—" });
   });
+});
+
+test("with the GPS lost, a long-pressed point is measured from the last known position", async () => {
+  await launch();
+  await gpsFix({ ...OFF_BREST, speed: 3.087, course: 90 });
+  await wait(9 * 60_000 + 100);
+  await act(() =>
+    screen.UNSAFE_getByType(Chart).props.onLongPress({ lat: 48.4, lon: -4.8 }),
+  );
+  expect(screen.getByTestId("map-point")).toHaveTextContent(
+    /Last known position, 9 min old, may be 1.7 km out. This point is 2.55 NM from there/,
+  );
+});
+
+test("a simulated fix says so, and the last real one comes back when the simulation stops", async () => {
+  await launch();
+  await gpsFix(OFF_BREST);
+  await act(() => setSimulating("voyage"));
+  expect(readBoat().trust).toMatchObject({ simulated: true, sure: false });
+  await wait(20_000);
+  await press("simulation-banner");
+  expectShown({ lat: "48° 21.500' N", "fix-age": "20 s" });
+});
+
+test("in French, the course over the ground is « Route »", async () => {
+  await launch({ settings: { language: "fr" } });
+  expect(screen.getByTestId("map-instruments")).toHaveTextContent(/Route/);
 });

@@ -15,6 +15,7 @@ import { answerAlarm, dropAnchor, useWatch } from "~/stores/watch";
 import { selectTrouble } from "~/stores/watchWords";
 
 import AnchorControls from "./AnchorControls";
+import DriftPlot from "./DriftPlot";
 import State from "./State";
 import SwingPlot from "./SwingPlot";
 
@@ -76,6 +77,7 @@ export default function Watch() {
         />
       )}
       {anchor?.lat != null && <SwingPlot anchor={anchor} />}
+      {!anchor && <DriftPlot />}
       {anchor && <AnchorControls anchor={anchor} />}
       {anchor && foregroundOnly && (
         <Notice

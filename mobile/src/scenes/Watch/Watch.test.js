@@ -1,0 +1,174 @@
+import { act } from "@testing-library/react-native";
+import { speaker } from "expo-audio";
+import { battery } from "expo-battery";
+import * as Location from "expo-location";
+import { tray } from "expo-notifications";
+import { voice } from "expo-speech";
+
+import { destination } from "#core/geo.js";
+import {
+  gpsFix,
+  kill,
+  launch,
+  press,
+  screen,
+  setAppState,
+  wait,
+} from "#testing/phone";
+import { followCase, useWatch } from "~/stores/watch";
+
+// About 900 m off the wild coast of Quiberon.
+const OFF_QUIBERON = { lat: 47.485, lon: -3.155 };
+const east = (metres) => destination(OFF_QUIBERON, metres, 90);
+const state = () => screen.getByTestId("watch-state");
+const lastSaid = () => JSON.stringify(voice.spoken.at(-1));
+
+/** One fix every two seconds, at each of these distances to the east. */
+async function lieAt(...distances) {
+  for (const metres of distances) {
+    await wait(2000);
+    await gpsFix(east(metres));
+  }
+}
+
+async function anchor() {
+  await launch({ path: "watch" });
+  await gpsFix(OFF_QUIBERON);
+  await press("watch-anchor");
+}
+
+async function drift(seconds) {
+  const distances = Array.from({ length: seconds / 2 }, (_, step) => step * 2);
+  await lieAt(...distances);
+}
+
+test("one tap sets the anchor, and one bad fix sounds nothing", async () => {
+  await anchor();
+  await lieAt(10, 2500, 12, 70, 11);
+  expect(state()).toHaveTextContent("Holding");
+  expect(screen.getByTestId("watch-detail")).toHaveTextContent(
+    "11 m from the anchor, limit 50 m",
+  );
+  expect(speaker.looping).toBeFalsy();
+  expect(screen.getByTestId("watch-limits")).toHaveTextContent(
+    /not been tried on a real phone/,
+  );
+});
+
+test("with the screen off a drag sounds, and goes on through a swing back and a restart until it is answered", async () => {
+  await anchor();
+  await setAppState("background");
+  await lieAt(40, 55, 60, 65, 40, 20);
+  expect([speaker.playing, speaker.looping]).toEqual([true, true]);
+  expect(lastSaid()).toMatch(/The anchor is dragging/);
+  expect(tray.shown()).toMatchObject([{ identifier: "watch-alarm" }]);
+
+  await kill();
+  await launch({ path: "menu" });
+  await lieAt(20);
+  expect([speaker.playing, speaker.looping]).toEqual([true, true]);
+  expect(screen.getByTestId("watch-warning")).toHaveTextContent(/dragging/);
+  await press("watch-banner-silence");
+  expect(speaker.playing).toBe(false);
+  await press("menu-watch");
+  expect(state()).toHaveTextContent("Holding");
+});
+
+test("a lost GPS and a low battery each sound at anchor", async () => {
+  await anchor();
+  await wait(32_000);
+  expect(state()).toHaveTextContent(/^GPS lost/);
+  expect(speaker.playing).toBe(true);
+  await press("watch-silence");
+
+  battery.level = 0.1;
+  battery.charging = false;
+  await lieAt(...Array(20).fill(5));
+  expect(screen.getByTestId("watch-advice")).toHaveTextContent(
+    /battery is low/,
+  );
+  expect(speaker.playing).toBe(true);
+});
+
+test("the radius and the anchor can be changed, and only a confirmed End stops the watch", async () => {
+  await anchor();
+  await press("watch-radius-more");
+  await press("watch-move");
+  await press("watch-move-bearing-270");
+  await press("watch-move-confirm");
+  expect(screen.getByTestId("watch-detail")).toHaveTextContent(
+    "30 m from the anchor, limit 60 m",
+  );
+
+  await press("watch-end");
+  await press("watch-end-cancel");
+  await act(() => followCase({}));
+  await act(() => followCase(null));
+  expect(Location.system.tasks.size).toBe(1);
+  await press("watch-end");
+  await press("watch-end-confirm");
+  expect(Location.system.tasks.size).toBe(0);
+  expect(tray.pending()).toEqual([]);
+});
+
+test("a phone that has killed the app says so within three minutes, and not before", async () => {
+  await anchor();
+  await lieAt(...Array(100).fill(5));
+  expect(tray.shown()).toEqual([]);
+  await kill();
+  await wait(180_000);
+  expect(tray.shown()).toMatchObject([{ identifier: "watch-stopped" }]);
+});
+
+test("an anchor set without a good fix waits for one", async () => {
+  await launch({ path: "watch" });
+  await gpsFix({ ...east(400), accuracy: 900 });
+  await press("watch-anchor");
+  expect(state()).not.toHaveTextContent("Holding");
+  await lieAt(0, 3);
+  expect(screen.getByTestId("watch-detail")).toHaveTextContent(/^3 m from/);
+});
+
+test("in a case, a drift towards the shore is shown on any screen and spoken, with sea rescue a tap away", async () => {
+  await launch({ path: "menu" });
+  await act(() => followCase({}));
+  await drift(50);
+  expect(screen.getByTestId("shore-warning")).toHaveTextContent(
+    /^Drifting towards the shore, about 10 minAnchor if you can/,
+  );
+  expect(lastSaid()).toMatch(/about 10 minutes. Anchor if you can/);
+  expect(useWatch.getState().report).toMatchObject({
+    state: "goingAshore",
+    setDeg: 90,
+    driftMs: 1,
+  });
+  await press("shore-rescue");
+  expect(screen.getByTestId("distress-place")).toHaveTextContent(
+    /west of Quiberon/,
+  );
+
+  await act(() => followCase({ underTow: true }));
+  await lieAt(52);
+  expect(screen.queryByTestId("shore-warning")).toBeNull();
+});
+
+test("with no case and no anchor, the screen shows a drift without a sound, and stops when it is left", async () => {
+  await launch({ path: "menu" });
+  await press("menu-watch");
+  await drift(50);
+  expect(state()).toHaveTextContent(/^Drifting towards the shore/);
+  expect(voice.spoken).toEqual([]);
+  await press("header-back");
+  await wait(1000);
+  expect(useWatch.getState().report).toBeNull();
+});
+
+test("the demo's drift gives its warning within a minute", async () => {
+  await launch({ path: "menu" });
+  await press("menu-simulation-drift");
+  await wait(45_000);
+  expect(screen.getByTestId("shore-warning")).toHaveTextContent(
+    /towards the shore/,
+  );
+  expect(lastSaid()).toMatch(/towards the shore/);
+});
