@@ -33,6 +33,7 @@ const GROUPS = {
 const SIMULATIONS = [
   { id: "simulation", scenario: "voyage", screen: "Map" },
   { id: "simulation-drift", scenario: "drift", screen: "Watch" },
+  { id: "simulation-overboard", scenario: "overboard", screen: "Map" },
 ];
 
 const kebab = (name) => name.replace(/\B[A-Z]/g, "-$&").toLowerCase();
