@@ -6,7 +6,7 @@ import { localTime } from "../web/period.js";
 import { fromRow } from "./record.js";
 
 // Few enough that a request for help waits only a few milliseconds for its turn.
-const ROWS_AT_ONCE = 50;
+const ROWS_AT_ONCE = 20;
 
 // Each is `[English, French]`.
 const WORDS = {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { eventually } from "../testing/eventually.js";
-import { connectPhone } from "../testing/sockets.js";
+import { connectConsole, connectPhone } from "../testing/sockets.js";
 import { raiseDueAlerts } from "./deadlines.js";
 import { secondsAgo, startDesk } from "./testing.js";
 
@@ -98,22 +98,33 @@ test("reports with no seq are ordered by their fix, and stop at a cancellation",
   );
 });
 
-test("a position changes its row on consoles, and nothing that they or the phone must fetch", async (t) => {
-  const { pass, fix, report, boat, asPhone, liveEvents } = await start(t);
+test("positions reach consoles together, and change nothing that they or the phone must fetch", async (t) => {
+  const { app, pass, fix, report, boat, asPhone, operator } = await start(t);
   const [before, { body: view }] = [
     await boat(),
     await asPhone("GET", "/boat"),
   ];
-  const events = liveEvents();
-  pass(15);
-  assert.deepEqual(await report(fix(48.1, { battery: 40 })), {
-    revision: view.revision,
-    seq: 1,
-  });
-
-  const { case: row } = await eventually(
-    () => events.find((event) => event.case.battery === 40) ?? false,
+  const { socket, ready, frames } = connectConsole(
+    await app.listen({ host: "127.0.0.1", port: 0 }),
+    operator,
   );
+  await ready;
+  const moves = () =>
+    frames
+      .filter(({ type }) => type === "cases.moved")
+      .flatMap(({ cases }) => cases);
+  for (let battery = 60; battery >= 40; battery--) {
+    pass(15);
+    assert.deepEqual(await report(fix(48.1, { battery })), {
+      revision: view.revision,
+      seq: 1,
+    });
+  }
+
+  await eventually(() => moves().at(-1)?.battery === 40);
+  socket.close();
+  assert.ok(moves().length < 21);
+  const row = moves().at(-1);
   assert.deepEqual(
     [row.position.lat, row.revision, row.order],
     [48.1, before.revision, before.order],

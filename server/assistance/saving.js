@@ -61,7 +61,11 @@ async function tellPhones(app, trx, { record, messages, caller }) {
 }
 
 async function tellConsoles(app, trx, { record, mergedIds }) {
-  const event = { type: "case.changed", case: queueRow(record) };
+  const hasOnlyMoved = record.revision !== record.version;
+  const event = {
+    type: hasOnlyMoved ? "case.moved" : "case.changed",
+    case: queueRow(record),
+  };
   await app.live.send(
     fitsOnBus(event) ? event : { type: "cases.changed" },
     trx,
