@@ -78,7 +78,7 @@ module.exports = () => {
       demo,
       insurer: JSON.stringify(insurer),
       advice: JSON.stringify(advice),
-      logo: pictures.smallLogo,
+      brand: { ...brand, logo: pictures.smallLogo },
       serverUrl,
       hasGoogleMapsKey: Boolean(googleMapsKey),
     },

@@ -14,8 +14,12 @@ const isProductCode = (file) =>
 
 module.exports = (api) => ({
   presets: ["babel-preset-expo"],
-  // Bundles only the parts of Paper that are imported.
-  plugins: api.env("production") ? ["react-native-paper/babel"] : [],
+  plugins: [
+    // Bundles only the parts of Paper that are imported.
+    api.env("production") && "react-native-paper/babel",
+    // Jest has no import(), with which the web app fetches its heaviest libraries.
+    api.env("test") && "@babel/plugin-transform-dynamic-import",
+  ].filter(Boolean),
   overrides: [
     {
       test: isProductCode,

@@ -30,7 +30,14 @@ async function installChromium() {
 const CHECKS = {
   lint: () =>
     Promise.all([
-      run("npx", ["prettier", "--check", "."]),
+      run("npx", [
+        "prettier",
+        "--check",
+        "--cache",
+        "--cache-strategy=content",
+        ".",
+      ]),
+      // Not cached: the rules on imports and cycles depend on other files than the one checked.
       run("npx", ["eslint", "--max-warnings=0", "."]),
     ]),
   node: () =>
@@ -56,13 +63,26 @@ const POSTGRES = {
     ]),
 };
 
-await install();
-for (const name of process.argv.length > 2
-  ? process.argv.slice(2)
-  : Object.keys(CHECKS)) {
-  const check = CHECKS[name] ?? POSTGRES[name];
-  if (!check) throw new Error(`No check is called ${name}.`);
+async function runCheck(name) {
   const start = Date.now();
-  await check();
+  await (CHECKS[name] ?? POSTGRES[name])();
   console.log(`${name} passed in ${Math.round((Date.now() - start) / 1000)} s`);
 }
+
+const named = process.argv.slice(2);
+const unknown = named.find((name) => !CHECKS[name] && !POSTGRES[name]);
+if (unknown) throw new Error(`No check is called ${unknown}.`);
+const names = named.length > 0 ? named : Object.keys(CHECKS);
+
+async function runTests() {
+  for (const name of names) if (name !== "lint") await runCheck(name);
+}
+
+await install();
+// Lint keeps one core busy, so it runs beside the tests.
+const outcomes = await Promise.allSettled([
+  names.includes("lint") && runCheck("lint"),
+  runTests(),
+]);
+const failure = outcomes.find(({ status }) => status === "rejected");
+if (failure) throw failure.reason;

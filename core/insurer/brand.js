@@ -41,7 +41,7 @@ export function brandOf({ appName = DEFAULT_NAME, colour = DEFAULT_COLOUR }) {
       header: shade(base, 0.031, 0.73),
       fill: shade(base, 0.12, 0.74),
       soft: shade(base, 0.03, 0.6),
-      text: shade(base, 0.57),
+      text: shade(base, 0.57, 0.75),
     },
   };
 }

@@ -15,6 +15,6 @@ export async function buildWebApp() {
   const page = join(OUTPUT, "index.html");
   const fonts = await writeFonts(OUTPUT);
   const html = await readFile(page, "utf8");
-  await writeFile(page, html.replace("<style>", `<style>${fonts}`));
+  await writeFile(page, html.replace("</head>", `${fonts}</head>`));
   await writeServiceWorker(OUTPUT);
 }

@@ -25,7 +25,7 @@ async function iconsInUse() {
   return list.match(/0x[\da-f]+/g).map(Number);
 }
 
-/** Writes the app's fonts, cut down to what it shows, and gives the CSS that declares them. */
+/** Writes the app's fonts, cut down to what it shows, and gives the tags that declare them. */
 export async function writeFonts(folder) {
   const faces = [
     ["regular", openSans("400Regular"), LETTERS, "swap"],
@@ -34,7 +34,7 @@ export async function writeFonts(folder) {
     ["icons", ICON_FONT, await iconsInUse(), "block"],
   ];
   await mkdir(join(folder, "assets"), { recursive: true });
-  const rules = [];
+  const tags = [];
   for (const [name, source, codePoints, display] of faces) {
     const font = await subsetFont(
       await readFile(join(ROOT, "node_modules", source)),
@@ -44,9 +44,11 @@ export async function writeFonts(folder) {
     const hash = createHash("sha256").update(font).digest("hex").slice(0, 16);
     const path = `assets/${name}.${hash}.woff2`;
     await writeFile(join(folder, path), font);
-    rules.push(
-      `@font-face{font-family:app-${name};src:url(/app/${path});font-display:${display}}`,
+    // Preloaded, so that the first screen is laid out once.
+    tags.push(
+      `<link rel="preload" as="font" href="/app/${path}" crossorigin>`,
+      `<style>@font-face{font-family:app-${name};src:url(/app/${path});font-display:${display}}</style>`,
     );
   }
-  return rules.join("");
+  return tags.join("");
 }

@@ -15,7 +15,7 @@ export async function writeServiceWorker(folder) {
   const { warnings } = await generateSW({
     swDest: join(folder, "service-worker.js"),
     globDirectory: folder,
-    globPatterns: ["_expo/static/**", "assets/**"],
+    globPatterns: ["_expo/static/**/*.js", "assets/**"],
     // The chart keeps its own tiles, which it fetches in pieces that give way to help.
     globIgnores: ["**/tiles.*.db"],
     maximumFileSizeToCacheInBytes: 8_000_000,

@@ -13,6 +13,7 @@ import {
 
 import Icon from "./Icon";
 import oncePerTap from "./oncePerTap";
+import Tab from "./Tab";
 
 const BORDER = 1.5;
 const SIZES = {
@@ -22,7 +23,6 @@ const SIZES = {
   bar: { iconSize: 26, fontSize: 17, maxScale: 1.2, inBar: true },
   // The same, as low as a thumb allows, for a screen that must not scroll.
   low: { iconSize: 22, fontSize: 17, maxScale: 1.1, inBar: true },
-  tab: { iconSize: 26, fontSize: 13, maxScale: 1, inBar: true },
 };
 
 const labelLook = sharedStyle((color, fontSize) => ({
@@ -37,11 +37,8 @@ const labelLook = sharedStyle((color, fontSize) => ({
   letterSpacing: 0,
 }));
 
-/**
- * Paper's button in our look. `size` is `regular`, `large`, `low`, or for the bottom bar `bar` and
- * `tab` (icon above the label). A patch lets its label wrap.
- */
-export default function Button({
+/** Paper's button in our look. A patch lets its label wrap. */
+function WideButton({
   label,
   "aria-label": spokenLabel = label,
   accessibilityHint,
@@ -57,7 +54,7 @@ export default function Button({
   style,
   testID,
 }) {
-  const { colors, tones, fontScale, largeText } = useAppTheme();
+  const { name, colors, tones, fontScale, largeText } = useAppTheme();
   const { iconSize, fontSize, maxScale, inBar } = SIZES[size];
   const { fill, onFill, edge, text } = tones[tone];
   const color = outlined ? text : onFill;
@@ -79,7 +76,8 @@ export default function Button({
       disabled={disabled || busy}
       onPress={oncePerTap(onPress, { repeats, urgent })}
       icon={busy || showsIcon ? drawIcon : undefined}
-      rippleColor={`${color}55`}
+      hitSlop={BORDER}
+      rippleColor={outlined || name === "night" ? `${color}33` : "#00000044"}
       maxFontSizeMultiplier={1}
       labelStyle={labelLook(
         color,
@@ -103,6 +101,15 @@ export default function Button({
   );
 }
 
+/** `size` is `regular`, `large`, or for the bottom bar `bar` and `tab`. */
+export default function Button({ size, ...props }) {
+  return size === "tab" ? (
+    <Tab {...props} />
+  ) : (
+    <WideButton size={size} {...props} />
+  );
+}
+
 const styles = StyleSheet.create({
   button: {
     justifyContent: "center",
@@ -113,16 +120,10 @@ const styles = StyleSheet.create({
   inBar: { flex: 1, height: BAR.buttonHeight },
   disabled: { opacity: 0.45 },
   content: { gap: SPACE.s, paddingHorizontal: SPACE.m },
-  regular: { minHeight: TOUCH, paddingVertical: SPACE.s },
+  regular: { minHeight: TOUCH - 2 * BORDER, paddingVertical: SPACE.s },
   large: { minHeight: 64 - 2 * BORDER, paddingVertical: SPACE.s },
   bar: { height: BAR.buttonHeight - 2 * BORDER, paddingHorizontal: SPACE.s },
   low: { height: TOUCH - 2 * BORDER, paddingHorizontal: SPACE.s },
-  tab: {
-    height: BAR.buttonHeight - 2 * BORDER,
-    flexDirection: "column",
-    gap: 2,
-    paddingHorizontal: 0,
-  },
   // Takes back the margin that Paper puts before an icon.
   icon: { marginLeft: -SPACE.s },
 });

@@ -1,7 +1,5 @@
 import Constants from "expo-constants";
 
-import { brandOf } from "#core/insurer/brand.js";
-
 const { extra, version } = Constants.expoConfig;
 // As text, because Expo's config turns every null into an object.
 const insurer = JSON.parse(extra.insurer);
@@ -11,7 +9,7 @@ export const build = {
   version,
   demo: extra.demo === true,
   insurer,
-  brand: { ...brandOf(insurer), logo: extra.logo },
+  brand: extra.brand,
   advice: JSON.parse(extra.advice),
   serverUrl: extra.serverUrl,
   hasGoogleMapsKey: extra.hasGoogleMapsKey === true,

@@ -1,5 +1,3 @@
-import { brandOf } from "#core/insurer/brand.js";
-
 import { version } from "../../package.json";
 
 // The server writes its insurer's data into the page.
@@ -10,7 +8,7 @@ export const build = {
   version,
   demo: insurer.demo === true,
   insurer,
-  brand: { ...brandOf(insurer), logo: fromPage("logo") },
+  brand: fromPage("brand"),
   advice: fromPage("advice"),
   serverUrl: window.location.origin,
   hasGoogleMapsKey: false,

@@ -14,7 +14,15 @@ export const deviceLanguage = () =>
 const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: { en, fr },
+  // Getters, so that only the language in use is loaded.
+  resources: {
+    get en() {
+      return en;
+    },
+    get fr() {
+      return fr;
+    },
+  },
   lng: deviceLanguage(),
   fallbackLng: "en",
   defaultNS: "common",

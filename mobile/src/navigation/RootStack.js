@@ -32,10 +32,10 @@ export default function RootStack() {
           key={name}
           name={name}
           component={SCENES[name]}
-          options={{
+          options={() => ({
             title: title ? t(title) : build.brand.appName,
             ...options,
-          }}
+          })}
         />
       ))}
     </Stack.Navigator>

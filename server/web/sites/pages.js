@@ -24,7 +24,8 @@ export function consolePage(template, { insurer }) {
 
 /** The web app's page. Its data comes last, so that a slow link shows the rescue numbers first. */
 export function appPage(template, { insurer, logo, advice }) {
-  const { appName, light, splash } = brandOf(insurer);
+  const brand = brandOf(insurer);
+  const { appName, light, splash } = brand;
   const { phone } = findDesk(insurer.contacts);
   const values = {
     appName,
@@ -38,7 +39,7 @@ export function appPage(template, { insurer, logo, advice }) {
   );
   const data = [
     profileScript(insurer),
-    dataScript("logo", logo ? "/app/icon.png" : null),
+    dataScript("brand", { ...brand, logo: logo && "/app/icon.png" }),
     dataScript("advice", advice),
   ];
   return insertBefore("</body>", data.join(""), filled);

@@ -1,3 +1,5 @@
+import reportError from "~/device/reportError";
+
 import wireChart from "./chart";
 import wireCustomers from "./customers";
 import wireDirectory from "./directory";
@@ -29,7 +31,7 @@ export default function startWiring() {
     try {
       return wire();
     } catch (error) {
-      console.error(error);
+      reportError("starting the app", error);
       return [];
     }
   });
