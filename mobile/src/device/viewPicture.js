@@ -1,5 +1,4 @@
 import { Platform } from "react-native";
-import { captureRef, releaseCapture } from "react-native-view-shot";
 
 import { compressPhoto } from "./photos";
 
@@ -8,6 +7,8 @@ import { compressPhoto } from "./photos";
  * photo's EXIF survives. The capture's own size depends on the screen, hence the second step.
  */
 export async function pictureOf(view) {
+  // On the web this is a large file of its own.
+  const { captureRef, releaseCapture } = await import("react-native-view-shot");
   const capture = await captureRef(view, {
     format: "png",
     result: Platform.OS === "web" ? "data-uri" : "tmpfile",

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { lazy, Suspense, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,7 +11,9 @@ import useFormat from "~/hooks/useFormat";
 import { SPACE, useAppTheme } from "~/theme";
 
 import FiguresDialog from "./FiguresDialog";
-import PickerDialog from "./PickerDialog";
+
+// On the web the calendar is a large file of its own.
+const PickerDialog = lazy(() => import("./PickerDialog"));
 
 /** The event's date and time. A calendar and a dial cannot grow, so large text gets fields instead. */
 export default function When({ control, setValue }) {
@@ -48,13 +50,15 @@ export default function When({ control, setValue }) {
         {button("time", "clock-outline", formatClock(value))}
       </View>
       {open && (
-        <Editor
-          key={open}
-          part={open}
-          time={new Date(value)}
-          onChange={change}
-          onClose={() => setOpen(null)}
-        />
+        <Suspense>
+          <Editor
+            key={open}
+            part={open}
+            time={new Date(value)}
+            onChange={change}
+            onClose={() => setOpen(null)}
+          />
+        </Suspense>
       )}
     </FieldFrame>
   );
