@@ -1,6 +1,7 @@
 import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
 
+import reportError from "~/device/reportError";
 import Plot from "~/map/Plot";
 import { RADIUS, themedStyles } from "~/theme";
 
@@ -9,7 +10,10 @@ export default function MobPlot({ overlays }) {
   const styles = useStyles();
   return (
     <View testID="mob-plot" style={styles.frame}>
-      <ErrorBoundary fallback={null}>
+      <ErrorBoundary
+        fallback={null}
+        onError={(error) => reportError("drawing the plot", error)}
+      >
         <Plot fit overlays={overlays} />
       </ErrorBoundary>
     </View>

@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 
+import reportError from "~/device/reportError";
 import useBoatOverlay from "~/hooks/useBoatOverlay";
 import useFormat from "~/hooks/useFormat";
 import useMobMarks from "~/hooks/useMobMarks";
@@ -30,7 +31,10 @@ export default function LiveChart() {
   );
   return (
     // The figures matter more than the picture, and outlive it.
-    <ErrorBoundary fallback={null}>
+    <ErrorBoundary
+      fallback={null}
+      onError={(error) => reportError("drawing the chart", error)}
+    >
       <Chart
         overlays={overlays}
         coordFormat={coordFormat}
