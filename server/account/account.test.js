@@ -29,7 +29,7 @@ test("deleting an account, or an administrator's command, erases one person's nu
     });
     const closing = await call("PATCH", `/operator/assistance/${body.id}`, {
       as: operator,
-      body: { closed: true, outcome: "towed" },
+      body: { status: "closed", outcome: "towed" },
     });
     assert.equal(closing.status, 200);
   }

@@ -23,8 +23,8 @@ export default function policyCommands(program, context) {
           await importRegister({ db, config }, chunks, {
             ...options,
             actor: "command line",
-            onProgress: (stored) =>
-              context.progress(`${stored} policies stored`),
+            onProgress: (percent) =>
+              context.progress(`${percent}% stored`),
           });
         if (options.preview) {
           for (const entry of firstEntries)

@@ -17,7 +17,7 @@ import {
 
 const WORKER_MEMORY = {
   maxOldGenerationSizeMb: 96,
-  maxYoungGenerationSizeMb: 16,
+  maxYoungGenerationSizeMb: 8,
 };
 // A register this small is still being tried out.
 const TRIAL_SIZE = 10;
@@ -38,16 +38,15 @@ async function copyTo(file, chunks, maxBytes) {
   }
 }
 
-async function store(db, worker, { actor, count, onProgress }) {
+async function store(db, worker, { actor, count, rowCount, onProgress }) {
   const editionId = await startEdition(db, actor);
   const next = () => worker.run(null, { name: "nextBatch" });
   try {
     let stored = 0;
     for (let batch = await next(); batch; batch = await next()) {
-      const rows = JSON.parse(batch.json);
-      await addRows(db, batch.table, editionId, rows);
-      if (batch.table === "registerEntries") stored += rows.length;
-      onProgress?.(stored);
+      await addRows(db, batch.table, editionId, batch.json);
+      stored += batch.size;
+      onProgress?.(Math.floor((100 * stored) / rowCount));
     }
     return await db.transaction().execute(async (trx) => {
       const replaced = (await describeRegister(trx))?.count ?? 0;
@@ -67,7 +66,7 @@ async function store(db, worker, { actor, count, onProgress }) {
 }
 
 async function importFile(db, worker, descriptor, options) {
-  const { problems, count, firstEntries, ignoredColumns } =
+  const { problems, count, rowCount, firstEntries, ignoredColumns } =
     await worker.run(descriptor);
   if (problems) throw new ImportError(problems);
   const replaced = (await describeRegister(db))?.count ?? 0;
@@ -86,7 +85,7 @@ async function importFile(db, worker, descriptor, options) {
       `The file holds ${count} policies and the register ${replaced}. Nothing was changed. If the others are meant to go, say so with the option “shrink”.`,
       { code: "register_shrinks" },
     );
-  const imported = await store(db, worker, { ...options, count });
+  const imported = await store(db, worker, { ...options, count, rowCount });
   await eraseOldEditions(db);
   return imported;
 }

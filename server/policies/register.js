@@ -1,8 +1,16 @@
 import { randomBytes } from "node:crypto";
 import { setImmediate as letOthersRun } from "node:timers/promises";
+import { sql } from "kysely";
 import { isPostgres } from "../db/portable.js";
 import { httpError } from "../web/errors.js";
 
+const COLUMNS = {
+  registerEntries: [
+    ...["numberKey", "boatKey", "policyNumber", "boatName"],
+    ...["holderEmail", "holderName", "validFrom", "validUntil", "towingCover"],
+  ],
+  registerKeys: ["key", "numberKey"],
+};
 const ERASED_AT_ONCE = 500;
 const ABANDONED_AFTER_MS = 24 * 3_600_000;
 
@@ -29,12 +37,19 @@ export async function startEdition(db, importedBy) {
   return id;
 }
 
-/** Adds rows to an edition's `registerEntries` or `registerKeys`. */
-export const addRows = (db, table, editionId, rows) =>
-  db
+/**
+ * Adds rows to an edition's `registerEntries` or `registerKeys`. They come as a JSON array that
+ * the database reads itself, so that the server's own memory holds no object for each.
+ */
+export function addRows(db, table, editionId, json) {
+  const elements = isPostgres(db) ? sql`json_array_elements(${json}::json)` : sql`json_each(${json})`;
+  const values = COLUMNS[table].map((column) => sql`value ->> ${sql.lit(column)}`);
+  return db
     .insertInto(table)
-    .values(rows.map((row) => ({ ...row, editionId })))
+    .columns(["editionId", ...COLUMNS[table]])
+    .expression(sql`select ${editionId}, ${sql.join(values)} from ${elements}`)
     .execute();
+}
 
 /** Puts an edition in force in place of the current one. Call it in a transaction. */
 export async function publishEdition(trx, id, count) {

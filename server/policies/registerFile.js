@@ -25,6 +25,7 @@ const unknownOrder = (date) => ({
 const scratch = new Database("");
 scratch.exec(`
   pragma journal_mode = OFF;
+  pragma cache_size = -4000;
   create table registerEntries (key text, json text);
   create table registerKeys (key text, json text);
   begin;
@@ -80,10 +81,12 @@ async function readEntries(descriptor) {
   if (doubt && !dayFirst) problems.push(doubt);
   if (summary.count === 0) problems.push({ message: NO_POLICY });
   if (problems.length > 0) throw new ImportError(problems);
-  return summary;
+  const rowCount = scratch.prepare("select total_changes()").pluck().get();
+  return { ...summary, rowCount };
 }
 
-/** Reads the open file whole. Returns its `problems`, or `{ count, firstEntries, ignoredColumns }`. */
+/** Reads the open file whole. Returns its `problems`, or `{ count, firstEntries, ignoredColumns }`
+ * and the `rowCount` of all batches. */
 export default (descriptor) =>
   readEntries(descriptor).catch((error) => {
     if (error instanceof ImportError) return { problems: error.problems };
@@ -95,7 +98,7 @@ function* inBatches() {
     // In the index's order, a batch writes a few of its pages and not hundreds.
     const sorted = scratch.prepare(`select json from ${table} order by key`);
     const rows = [];
-    const batch = () => ({ table, json: `[${rows.splice(0)}]` });
+    const batch = () => ({ table, size: rows.length, json: `[${rows.splice(0)}]` });
     for (const json of sorted.pluck().iterate())
       if (rows.push(json) === size) yield batch();
     if (rows.length > 0) yield batch();
@@ -104,5 +107,5 @@ function* inBatches() {
 
 const batches = inBatches();
 
-/** The next rows to store, as `{ table, json }`, or undefined after the last. */
+/** The next rows to store, as `{ table, size, json }`, or undefined after the last. */
 export const nextBatch = () => batches.next().value;
