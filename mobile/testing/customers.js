@@ -56,5 +56,3 @@ export async function draftClaim({ description = STORY, linked = true } = {}) {
   await press("claim-type-storm");
   await type("claim-description", description);
 }
-
-export const serveCustomer = () => server.start();

@@ -11,12 +11,14 @@ export default function ConfirmAction({
   action,
   onClose,
   testID,
+  children,
   ...words
 }) {
   const { t } = useTranslation();
   const { run, busy, failure } = useServerCall();
   return (
     <Dialog {...words} testID={`${testID}-dialog`} onDismiss={onClose}>
+      {children}
       {failure && <Notice tone="danger" message={failure} />}
       <Button
         testID={`${testID}-confirm`}

@@ -37,15 +37,6 @@ export function parseEntry(key, text) {
   }
 }
 
-export async function readEntry(key, decode) {
-  const entry = parseEntry(key, await readText(key));
-  try {
-    return entry && decode(entry);
-  } catch {
-    return null;
-  }
-}
-
 /** Writes an entry, and answers whether it is on disk. It never throws. */
 export async function writeEntry(key, value) {
   let written = false;

@@ -10,7 +10,7 @@ import Tag from "~/components/Tag";
 import Text from "~/components/Text";
 import ConfirmAction from "~/containers/ConfirmAction";
 import Screen from "~/containers/Screen";
-import SignOut from "~/containers/SignOut";
+import SignOut, { ConfirmLeaving } from "~/containers/SignOut";
 import useGoTo from "~/hooks/useGoTo";
 import { refreshPolicies, unlinkPolicy } from "~/stores/policies";
 import { deleteAccount } from "~/stores/signIn";
@@ -126,7 +126,7 @@ export default function Profile({ user, policies, policiesFailed }) {
         />
       </Section>
       {deleting && (
-        <ConfirmAction
+        <ConfirmLeaving
           testID="account-delete"
           title={t("account.deleteTitle")}
           message={t("account.deleteMessage")}

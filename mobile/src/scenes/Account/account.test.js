@@ -11,6 +11,7 @@ import {
   signIn,
   SKIPPER,
 } from "#testing/customers";
+import { writeRequest } from "#testing/help";
 import {
   kill,
   launch,
@@ -69,6 +70,24 @@ test("signing out offline asks about a draft, keeps a MOB, and revokes the token
   await setOnline(true);
   expect(server.rows("sessions")).toEqual([]);
   expect([...keychain.values()]).not.toContain(token);
+});
+
+test("signing out offers to clear a finished case and its note", async () => {
+  await signIn();
+  await restartAt("help/request");
+  await writeRequest({ reason: "medical", note: "chest pain" });
+  const [{ id }] = server.rows("cases");
+  server.operator("PATCH", `/operator/assistance/${id}`, {
+    status: "closed",
+    outcome: "towed",
+  });
+  await restartAt("account");
+  expect(onDisk()).toContain("chest pain");
+
+  await press("account-sign-out");
+  await press("clear-cases");
+  await press("account-sign-out-confirm");
+  expect(onDisk()).not.toContain("chest pain");
 });
 
 test("a boat that is already gone unlinks, and deleting the account needs the server's word", async () => {
