@@ -1,12 +1,7 @@
 import { expect, expectAccessible, test } from "./support/fixtures.js";
 import { device, east, setSail, skip, watchDevice } from "./support/mob.js";
 
-const ALWAYS_IN_VIEW = [
-  "mob-bearing",
-  "mob-metres",
-  "mob-seen",
-  "mob-call-rescue",
-];
+const ALWAYS_IN_VIEW = ["mob-bearing", "mob-metres", "mob-call-rescue"];
 
 test.use({ viewport: { width: 360, height: 640 } });
 
@@ -47,6 +42,7 @@ test("from the press through the call and a search to a sighting, across a resta
 
   await skip(page, 240_000);
   await phone.holdGps(east(5, { speed: 2.5 }));
+  await expect(shown("mob-lost")).toBeInViewport({ ratio: 0.99 });
   await expectStep("look", "Elle dérive depuis 4 min");
   await phone.holdGps(east(60, { speed: 2.5 }));
   await expect(shown("mob-metres")).toHaveText("60 m");

@@ -45,10 +45,13 @@ export function guide(point, fix, steady) {
   const sure = !old && !vague;
   const alongside = sure && metres < ALONGSIDE_M;
   const steerable = sure && !alongside && course !== null;
+  const turnDeg = steerable ? wrap180(bearing - course) : null;
   return {
     distanceM: metres,
     bearingDeg: bearing,
-    turnDeg: steerable ? wrap180(bearing - course) : null,
+    turnDeg,
+    leaving:
+      steerable && Math.abs(turnDeg) > 90 && fix.speedMs > RECOVERY_SPEED_MS,
     alongside,
     old,
     vague,
@@ -67,7 +70,11 @@ function turnToLeg(leg, fix, { estimate }) {
 
 /** What to do once the first steps are over and nobody is searching. */
 function approachStep(event, fix, { last, doubt }, way) {
-  if (!way || way.old || way.vague) return "return";
+  if (!way) return "return";
+  if (way.old || way.vague)
+    return way.distanceM > Math.max(ARRIVED_M, way.accuracyM)
+      ? "return"
+      : "look";
   const unseenMs = event.elapsedMs - last.elapsedMs;
   const isSeen = event.sightings.includes(last);
   const isSlow = (fix.speedMs ?? 0) < RECOVERY_SPEED_MS;

@@ -54,7 +54,11 @@ function marksWithTarget(event, { places, kind }, estimateLabel) {
 export function guidanceMarks(event, estimateLabel) {
   const elapsedMs =
     Math.ceil(event.elapsedMs / ESTIMATE_STEP_MS) * ESTIMATE_STEP_MS;
-  return marksWithTarget(event, placesOf({ ...event, elapsedMs }), estimateLabel);
+  return marksWithTarget(
+    event,
+    placesOf({ ...event, elapsedMs }),
+    estimateLabel,
+  );
 }
 
 /** The water that has been searched, moved on to where the drift has taken it, and the legs to come. */
@@ -102,7 +106,10 @@ export function helmOverlays(event, where, boat, estimateLabel) {
     .map((mark) => (mark.kind === "estimate" ? { ...mark, radiusM: 0 } : mark));
   const { lat, lon, radiusM } = doubt ?? {};
   return {
-    marks,
+    // Labels would hide the square.
+    marks: event.search?.square
+      ? marks.map((mark) => ({ ...mark, label: null }))
+      : marks,
     lines: [
       ...(event.search
         ? searchLines(event, estimate?.velocity ?? ZERO, boat)

@@ -1,6 +1,6 @@
 // The steps that lead someone who is alone on board. Their hands are busy, so each step
 // gives way to the next by itself. After "return", guidance.js says what to do from the boat's place.
-export const STEPS = ["throw", "stop", "call", "return"];
+export const FIRST_STEPS = ["throw", "stop", "call"];
 
 const LONGEST_MS = { throw: 15_000, stop: 45_000, call: 120_000 };
 // Time to hear the step out, though the boat was hardly moving to begin with.
@@ -22,7 +22,7 @@ const stopLying = (lying) => lying && { ...lying, done: true };
 
 /** The step's own button. */
 export const nextStep = (event) =>
-  goToStep(event, STEPS[STEPS.indexOf(event.step.name) + 1] ?? "return");
+  goToStep(event, { throw: "stop", stop: "call" }[event.step.name] ?? "return");
 
 /** The answer to "Has rescue been told?". */
 export const setRescueTold = (event, rescueTold) =>

@@ -2,6 +2,7 @@
 import { wrap180 } from "../geo.js";
 import { helmOrder } from "./guidance.js";
 import { isFarOut } from "./marks.js";
+import { FIRST_STEPS } from "./steps.js";
 
 /** The alarm is short, so that the crew can hear each other; the voice follows it. */
 export const ALARM_MS = 4500;
@@ -18,7 +19,6 @@ const SHORTEST_MS = 6000;
 const REMINDER_MS = 60_000;
 const TURN_WARNING_S = 7;
 const CORRECTION_DEG = 15;
-const FIRST_STEPS = ["throw", "stop", "call"];
 
 /** What the figures are worth: "unknown", "old", "vague" or "good". */
 export function situation(way) {
@@ -63,6 +63,8 @@ function stepPhrases(event, guidance, isNew) {
   if (step === "look" || step === "recover") return [[step]];
   if (step === "stop")
     return [[`stop.${wayToStop(event.boatType)}`], ...figures(guidance)];
+  if (step === "call" && guidance.way?.leaving)
+    return [["leaving"], [step], ...figures(guidance)];
   if (FIRST_STEPS.includes(step)) return [[step], ...figures(guidance)];
   return [isNew && [step], ...figures(guidance), turn(guidance)];
 }

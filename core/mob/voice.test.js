@@ -38,6 +38,7 @@ test("someone who touches nothing is led through every step", () => {
     ),
     [1, 15, 60, 180],
   );
+  assert.equal(secondsOf(heard, "leaving")[0], 60);
 });
 
 test("rescue is asked about every minute until it has been told, also in a search", () => {

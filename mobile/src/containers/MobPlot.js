@@ -6,10 +6,10 @@ import Plot from "~/map/Plot";
 import { RADIUS, themedStyles } from "~/theme";
 
 /** The self-scaling picture of an event. If it cannot be drawn, the figures round it go on. */
-export default function MobPlot({ overlays }) {
+export default function MobPlot({ overlays, height = 228 }) {
   const styles = useStyles();
   return (
-    <View testID="mob-plot" style={styles.frame}>
+    <View testID="mob-plot" style={[styles.frame, { height }]}>
       <ErrorBoundary
         fallback={null}
         onError={(error) => reportError("drawing the plot", error)}
@@ -22,7 +22,6 @@ export default function MobPlot({ overlays }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   frame: {
-    height: 228,
     overflow: "hidden",
     borderRadius: RADIUS,
     borderWidth: 1,

@@ -1,46 +1,29 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { formatMetres } from "#core/format/index.js";
-import { SEEING_M } from "#core/mob/search.js";
 import Button from "~/components/Button";
-import Choice from "~/components/Choice";
 import Row from "~/components/Row";
 import Toggle from "~/components/Toggle";
 import useGoTo from "~/hooks/useGoTo";
-import { setRescueTold, setSeeing, stopSearch } from "~/stores/mob";
+import { setRescueTold, stopSearch } from "~/stores/mob";
 
+import { OtherAnswers } from "./Answers";
 import Drift from "./Drift";
 import LivePlot from "./LivePlot";
 import MarkCard from "./MarkCard";
+import Seeing from "./Seeing";
 import Targets from "./Targets";
 
-const SEEING = Object.values(SEEING_M).map((value) => ({
-  value,
-  label: formatMetres(value),
-}));
-
 /** Everything under the instruction. */
-function Details({ guidance }) {
+function Details({ guidance, onCall, plotHeight, hasSeeing }) {
   const { t } = useTranslation("mob");
   const goTo = useGoTo();
-  const { event, leg } = guidance;
-  const seeing = event.search && (
-    <Choice
-      testID="mob-seeing"
-      label={t("search.seeing")}
-      options={SEEING}
-      value={event.search.seeM}
-      onChange={setSeeing}
-    />
-  );
-  // The choice is made as the search begins. After the first leg it gives its place to the plot.
-  const isBeginning = !leg || leg.number === 1;
+  const { event } = guidance;
   return (
     <>
-      {isBeginning && seeing}
-      <LivePlot guidance={guidance} />
-      {!isBeginning && seeing}
+      <OtherAnswers guidance={guidance} onCall={onCall} />
+      <LivePlot guidance={guidance} height={plotHeight} />
+      {hasSeeing && <Seeing search={event.search} />}
       {event.search && (
         <Button
           testID="mob-search-stop"

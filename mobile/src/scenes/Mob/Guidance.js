@@ -1,5 +1,6 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import {
+  useCallback,
   useDeferredValue,
   useEffect,
   useLayoutEffect,
@@ -9,6 +10,7 @@ import {
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
+import { FIRST_STEPS } from "#core/mob/steps.js";
 import Button from "~/components/Button";
 import PositionNotice from "~/containers/PositionNotice";
 import Screen, { CONTENT_STYLE } from "~/containers/Screen";
@@ -16,16 +18,20 @@ import { forgetDialling } from "~/device/speechCalls";
 import useGoTo from "~/hooks/useGoTo";
 import { SPACE } from "~/theme";
 
+import { PinnedAnswers } from "./Answers";
 import Details from "./Details";
 import EndButton from "./EndButton";
 import Figures from "./Figures";
-import Questions from "./Questions";
 import Rehearsal from "./Rehearsal";
+import Seeing from "./Seeing";
 import Step from "./Step";
-import Tools from "./Tools";
 
+const FIRST_VIEW = { gap: SPACE.s };
 const SCROLLED = [CONTENT_STYLE, { gap: SPACE.s, paddingTop: SPACE.s }];
-const PINNED = [CONTENT_STYLE, { flexGrow: 0, gap: 6, paddingVertical: 6 }];
+// With less room than this, a plot under the instruction would be cut in two, so the instruction takes it all.
+const ROOM_FOR_A_PLOT = 440;
+const LEG_HEIGHT = 116;
+const SMALLEST_PLOT = 150;
 
 /** The figures stay on top and the answers under the thumb. Between them is one instruction, with the rest a scroll away. */
 export default function Guidance({ guidance }) {
@@ -33,11 +39,16 @@ export default function Guidance({ guidance }) {
   const navigation = useNavigation();
   const goTo = useGoTo();
   const scroll = useRef(null);
+  const [room, setRoom] = useState(0);
   const [rehearsing, setRehearsing] = useState(false);
   // What lies under the instruction is drawn after it, and never holds it up.
   const deferred = useDeferredValue(guidance, null);
   const { event, step } = guidance;
   const { drill } = event;
+  // The spacing is chosen as a search begins, and then gives its place to the plot.
+  const isSweeping = guidance.leg?.number > 1;
+  const fillsRoom =
+    FIRST_STEPS.includes(step) || (!isSweeping && room < ROOM_FOR_A_PLOT);
 
   useLayoutEffect(() => {
     if (!drill) return undefined;
@@ -52,8 +63,11 @@ export default function Guidance({ guidance }) {
   // A dialer that never hid the app reports no return; coming back here is one.
   useFocusEffect(forgetDialling);
 
-  const open = (screen) => (drill ? setRehearsing(true) : goTo(screen));
-  const openScript = () => open("Script");
+  const open = useCallback(
+    (screen) => (drill ? setRehearsing(true) : goTo(screen)),
+    [drill, goTo],
+  );
+  const openScript = useCallback(() => open("Script"), [open]);
   const actions = (
     <>
       <Button
@@ -74,15 +88,41 @@ export default function Guidance({ guidance }) {
       actions={actions}
     >
       <Figures guidance={guidance} />
-      <ScrollView ref={scroll} tabIndex={0} contentContainerStyle={SCROLLED}>
-        <Step guidance={guidance} onCall={openScript} />
-        <PositionNotice accessOnly />
-        {deferred && <Details guidance={deferred} />}
+      <ScrollView
+        ref={scroll}
+        tabIndex={0}
+        contentContainerStyle={SCROLLED}
+        onLayout={({ nativeEvent }) =>
+          setRoom(nativeEvent.layout.height - 2 * SPACE.s)
+        }
+      >
+        <View
+          style={[
+            FIRST_VIEW,
+            fillsRoom && {
+              flexGrow: 1,
+              minHeight: Math.min(room, ROOM_FOR_A_PLOT),
+            },
+          ]}
+        >
+          <Step guidance={guidance} onCall={openScript} />
+          {event.search && !isSweeping && <Seeing search={event.search} />}
+          <PositionNotice accessOnly />
+        </View>
+        {deferred && (
+          <Details
+            guidance={deferred}
+            onCall={openScript}
+            plotHeight={
+              isSweeping
+                ? Math.max(SMALLEST_PLOT, room - LEG_HEIGHT)
+                : undefined
+            }
+            hasSeeing={isSweeping && deferred.leg !== null}
+          />
+        )}
       </ScrollView>
-      <View style={PINNED}>
-        <Questions guidance={guidance} onCall={openScript} />
-        <Tools step={step} />
-      </View>
+      <PinnedAnswers guidance={guidance} onCall={openScript} />
       {rehearsing && (
         <Rehearsal event={event} onClose={() => setRehearsing(false)} />
       )}

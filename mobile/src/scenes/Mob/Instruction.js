@@ -6,12 +6,12 @@ import { RADIUS, SPACE, useAppTheme } from "~/theme";
 
 import Arrow from "./Arrow";
 
-const ARROW = 116;
+const ARROW = 132;
 const ICON = 52;
 
 /**
  * The one thing to do now. It has an arrow when there is a `turnDeg` to give, and its `icon`
- * otherwise. `children` are its buttons.
+ * otherwise. `children` is its button.
  */
 export default function Instruction({
   step,
@@ -41,9 +41,9 @@ export default function Instruction({
           testID={titleTestID}
           role="heading"
           aria-level={2}
-          size={28}
+          size={30}
           weight="bold"
-          maxScale={1.15}
+          maxScale={1.1}
           tone={tone}
           style={styles.title}
         >
@@ -55,14 +55,20 @@ export default function Instruction({
           {detail}
         </Text>
       ) : null}
-      {children ? <View style={styles.buttons}>{children}</View> : null}
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, padding: 10, borderRadius: RADIUS, borderWidth: 2 },
+  card: {
+    flexGrow: 1,
+    justifyContent: "space-evenly",
+    gap: 6,
+    padding: 10,
+    borderRadius: RADIUS,
+    borderWidth: 2,
+  },
   line: { flexDirection: "row", alignItems: "center", gap: SPACE.m },
   title: { flex: 1 },
-  buttons: { flexDirection: "row", gap: SPACE.s, marginTop: 2 },
 });

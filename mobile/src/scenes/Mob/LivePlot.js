@@ -6,7 +6,7 @@ import useBoatOverlay from "~/hooks/useBoatOverlay";
 import useWhileFocused from "~/hooks/useWhileFocused";
 import { useMobTrail } from "~/stores/mobTrail";
 
-export default function LivePlot({ guidance }) {
+export default function LivePlot({ guidance, height }) {
   const { t } = useTranslation("mob");
   const { event } = guidance;
   const boat = useBoatOverlay();
@@ -15,5 +15,5 @@ export default function LivePlot({ guidance }) {
   if (!boat && drawn.marks.length === 0) return null;
   // The track lies on the ground and the search moves with the water, so the two would not line up.
   const track = event.search?.square ? [] : trail;
-  return <MobPlot overlays={{ ...drawn, boat, track }} />;
+  return <MobPlot height={height} overlays={{ ...drawn, boat, track }} />;
 }

@@ -10,7 +10,7 @@ const NERVOUS_PRESS_MS = 120_000;
 const NERVOUS_OFFER_MS = 20_000;
 
 /** Offers a further mark. After a nervous press it recommends keeping the first, and soon lets the matter drop. */
-function Offer({ event }) {
+export function Offer({ event }) {
   const { t } = useTranslation("mob", { keyPrefix: "offer" });
   const mark = findMark(event, event.offeredId);
   if (!mark) return null;
@@ -45,33 +45,28 @@ function Offer({ event }) {
   );
 }
 
-/** What the helm has yet to answer. */
-export default function Questions({ guidance: { event, step }, onCall }) {
+export function RescueQuestion({ event, onCall }) {
   const { t } = useTranslation("mob", { keyPrefix: "rescue" });
+  if (event.rescueTold) return null;
   return (
-    <>
-      <Offer event={event} />
-      {!event.rescueTold && (
-        <Question
-          testID="mob-rescue-question"
-          text={t("question")}
-          pressing={step !== "throw" && step !== "stop"}
-          answers={[
-            {
-              testID: "mob-rescue-not-told",
-              outlined: true,
-              label: t("no"),
-              onPress: onCall,
-            },
-            {
-              testID: "mob-rescue-told",
-              outlined: true,
-              label: t("yes"),
-              onPress: () => setRescueTold(true),
-            },
-          ]}
-        />
-      )}
-    </>
+    <Question
+      testID="mob-rescue-question"
+      text={t("question")}
+      pressing
+      answers={[
+        {
+          testID: "mob-rescue-not-told",
+          outlined: true,
+          label: t("no"),
+          onPress: onCall,
+        },
+        {
+          testID: "mob-rescue-told",
+          outlined: true,
+          label: t("yes"),
+          onPress: () => setRescueTold(true),
+        },
+      ]}
+    />
   );
 }

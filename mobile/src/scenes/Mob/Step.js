@@ -1,12 +1,17 @@
 import { useTranslation } from "react-i18next";
 
-import { formatAge, formatBearing, formatLength } from "#core/format/index.js";
+import {
+  formatAge,
+  formatBearing,
+  formatLength,
+  unbroken,
+} from "#core/format/index.js";
 import { helmOrder } from "#core/mob/guidance.js";
 import { situation, wayToStop } from "#core/mob/voice.js";
 import Button from "~/components/Button";
 import Text from "~/components/Text";
 import useGoTo from "~/hooks/useGoTo";
-import { confirmStopped, nextStep, skipSteps } from "~/stores/mob";
+import { confirmStopped, nextStep } from "~/stores/mob";
 
 import Instruction from "./Instruction";
 
@@ -17,7 +22,7 @@ const READY_S = 7;
 
 const useWords = () => useTranslation("mob", { keyPrefix: "step" });
 
-function FirstStep({ step, icon, detail, onDone }) {
+function FirstStep({ step, icon, detail = "detail", ...button }) {
   const { t } = useWords();
   return (
     <Instruction
@@ -28,24 +33,17 @@ function FirstStep({ step, icon, detail, onDone }) {
       detail={t(`${step}.${detail}`)}
     >
       <Button
-        size="bar"
-        testID="mob-skip"
-        outlined
-        label={t("skip")}
-        onPress={skipSteps}
-      />
-      <Button
-        size="bar"
         testID="mob-step-done"
+        size="large"
         label={t(`${step}.done`)}
-        onPress={onDone}
+        {...button}
       />
     </Instruction>
   );
 }
 
 const Throw = () => (
-  <FirstStep step="throw" icon="lifebuoy" detail="detail" onDone={nextStep} />
+  <FirstStep step="throw" icon="lifebuoy" onPress={nextStep} />
 );
 
 const Stop = ({ event }) => (
@@ -53,37 +51,19 @@ const Stop = ({ event }) => (
     step="stop"
     icon="stop-circle-outline"
     detail={wayToStop(event.boatType)}
-    onDone={confirmStopped}
+    onPress={confirmStopped}
   />
 );
 
-function Call({ onCall }) {
-  const { t } = useWords();
-  return (
-    <Instruction
-      step="call"
-      tone="danger"
-      icon="radio-handheld"
-      title={t("call.title")}
-      detail={t("call.detail")}
-    >
-      <Button
-        size="bar"
-        testID="mob-skip"
-        outlined
-        label={t("call.later")}
-        onPress={skipSteps}
-      />
-      <Button
-        size="bar"
-        testID="mob-step-call-now"
-        tone="danger"
-        label={t("call.done")}
-        onPress={onCall}
-      />
-    </Instruction>
-  );
-}
+const Call = ({ onCall }) => (
+  <FirstStep
+    step="call"
+    icon="radio-handheld"
+    testID="mob-step-call-now"
+    tone="danger"
+    onPress={onCall}
+  />
+);
 
 /** "They have drifted for 5 min…", or null in the first minutes. */
 function useDrifting({ event, last, doubt }) {
@@ -92,8 +72,10 @@ function useDrifting({ event, last, doubt }) {
   const unseenMs = event.elapsedMs - last.elapsedMs;
   if (!doubt || unseenMs < DRIFTING_AFTER_MS) return null;
   return t("drifting", {
-    age: formatAge(unseenMs, options),
-    length: formatLength(Number(doubt.radiusM.toPrecision(2)), options),
+    age: unbroken(formatAge(unseenMs, options)),
+    length: unbroken(
+      formatLength(Number(doubt.radiusM.toPrecision(2)), options),
+    ),
   });
 }
 
@@ -144,7 +126,6 @@ function Recover({ way }) {
       detail={t("recover.detail")}
     >
       <Button
-        size="bar"
         testID="mob-lift"
         outlined
         label={t("recover.advice")}

@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+
+import { formatMetres } from "#core/format/index.js";
+import { SEEING_M } from "#core/mob/search.js";
+import Choice from "~/components/Choice";
+import { setSeeing } from "~/stores/mob";
+
+const OPTIONS = Object.values(SEEING_M).map((value) => ({
+  value,
+  label: formatMetres(value),
+}));
+
+/** The choice that spaces the tracks of a search. */
+export default function Seeing({ search }) {
+  const { t } = useTranslation("mob");
+  return (
+    <Choice
+      testID="mob-seeing"
+      label={t("search.seeing")}
+      options={OPTIONS}
+      value={search.seeM}
+      onChange={setSeeing}
+    />
+  );
+}
