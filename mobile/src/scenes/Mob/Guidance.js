@@ -16,7 +16,7 @@ import PositionNotice from "~/containers/PositionNotice";
 import Screen, { CONTENT_STYLE } from "~/containers/Screen";
 import { forgetDialling } from "~/device/speechCalls";
 import useGoTo from "~/hooks/useGoTo";
-import { SPACE } from "~/theme";
+import { SPACE, TOUCH } from "~/theme";
 
 import { PinnedAnswers } from "./Answers";
 import Details from "./Details";
@@ -26,10 +26,13 @@ import Rehearsal from "./Rehearsal";
 import Seeing from "./Seeing";
 import Step from "./Step";
 
+const ANSWERS_PLACE = { height: TOUCH + 12 };
 const FIRST_VIEW = { gap: SPACE.s };
 const SCROLLED = [CONTENT_STYLE, { gap: SPACE.s, paddingTop: SPACE.s }];
 // With less room than this, a plot under the instruction would be cut in two, so the instruction takes it all.
 const ROOM_FOR_A_PLOT = 440;
+// A glimpse of what follows shows that there is more to scroll to.
+const GLIMPSE = 8;
 const LEG_HEIGHT = 116;
 const SMALLEST_PLOT = 150;
 
@@ -41,7 +44,7 @@ export default function Guidance({ guidance }) {
   const scroll = useRef(null);
   const [room, setRoom] = useState(0);
   const [rehearsing, setRehearsing] = useState(false);
-  // What lies under the instruction is drawn after it, and never holds it up.
+  // What lies under the instruction is drawn a moment after it, so that the press is answered at once.
   const deferred = useDeferredValue(guidance, null);
   const { event, step } = guidance;
   const { drill } = event;
@@ -56,9 +59,11 @@ export default function Guidance({ guidance }) {
     return () => navigation.setOptions({ title: t("title"), tone: "danger" });
   }, [drill, navigation, t]);
 
-  useEffect(() => {
-    scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [step]);
+  // The next step starts at the top.
+  useEffect(
+    () => () => scroll.current?.scrollTo({ y: 0, animated: false }),
+    [step],
+  );
 
   // A dialer that never hid the app reports no return; coming back here is one.
   useFocusEffect(forgetDialling);
@@ -85,7 +90,7 @@ export default function Guidance({ guidance }) {
     <Screen
       testID={drill ? "mob-drill" : "mob-screen"}
       scroll={false}
-      actions={actions}
+      actions={deferred && actions}
     >
       <Figures guidance={guidance} />
       <ScrollView
@@ -101,13 +106,13 @@ export default function Guidance({ guidance }) {
             FIRST_VIEW,
             fillsRoom && {
               flexGrow: 1,
-              minHeight: Math.min(room, ROOM_FOR_A_PLOT),
+              minHeight: Math.min(room - GLIMPSE, ROOM_FOR_A_PLOT),
             },
           ]}
         >
           <Step guidance={guidance} onCall={openScript} />
           {event.search && !isSweeping && <Seeing search={event.search} />}
-          <PositionNotice accessOnly />
+          {deferred && <PositionNotice accessOnly />}
         </View>
         {deferred && (
           <Details
@@ -122,7 +127,11 @@ export default function Guidance({ guidance }) {
           />
         )}
       </ScrollView>
-      <PinnedAnswers guidance={guidance} onCall={openScript} />
+      {deferred ? (
+        <PinnedAnswers guidance={guidance} onCall={openScript} />
+      ) : (
+        <View style={ANSWERS_PLACE} />
+      )}
       {rehearsing && (
         <Rehearsal event={event} onClose={() => setRehearsing(false)} />
       )}
