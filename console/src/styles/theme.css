@@ -24,6 +24,7 @@
   --on-emergency: #ffffff;
   --emergency-soft: light-dark(#fdecec, #301a21);
   --danger: light-dark(#b3101c, #ff9a9f);
+  --danger-mark: light-dark(#c1121f, #ff4550);
   --attention: #ffc83d;
   --on-attention: #2b1d00;
   --selected: color-mix(in srgb, var(--primary) 16%, var(--surface));

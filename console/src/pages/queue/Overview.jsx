@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { CasesMap } from "./map/CasesMap.jsx";
+import { useOpenCases } from "./openCases.js";
 import { KEYS } from "./shortcuts.js";
 
 const TONES = ["danger", "unseen", "in-hand"];
@@ -8,6 +9,9 @@ const TONES = ["danger", "unseen", "in-hand"];
 /** What stands beside the queue while no case is open: every boat on one map, and the keys. */
 export function Overview() {
   const { t } = useTranslation("queue");
+  const unplaced = useOpenCases(
+    ({ cases }) => cases.filter((row) => !row.position).length,
+  );
   return (
     <div className="overview">
       <CasesMap />
@@ -17,6 +21,7 @@ export function Overview() {
             {t(`map.legend.${tone}`)}
           </li>
         ))}
+        {unplaced > 0 && <li>{t("map.unplaced", { count: unplaced })}</li>}
       </ul>
       <p className="overview-keys muted">
         <span>{t("keys.list")}</span>

@@ -1,6 +1,6 @@
 .queue {
   display: grid;
-  grid-template-columns: clamp(27rem, 35%, 34rem) minmax(0, 1fr);
+  grid-template-columns: clamp(27rem, 39%, 36rem) minmax(0, 1fr);
   height: 100%;
 }
 .queue-side {
@@ -68,7 +68,7 @@
   --case: var(--primary);
 }
 [data-case="danger"] {
-  --case: var(--danger);
+  --case: var(--danger-mark);
 }
 [data-case="unseen"] {
   --case: var(--attention);

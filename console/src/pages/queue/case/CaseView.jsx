@@ -11,7 +11,7 @@ import { BoatPanel } from "./BoatPanel.jsx";
 import { CallerStrip } from "./CallerStrip.jsx";
 import { CaseActions } from "./CaseActions.jsx";
 import { CaseNotices } from "./CaseNotices.jsx";
-import { CoverPanel } from "./CoverPanel.jsx";
+import { CoverChip, CoverPanel } from "./CoverPanel.jsx";
 import { HelpPanel } from "./HelpPanel.jsx";
 import { HistoryPanel } from "./HistoryPanel.jsx";
 import { MessagesPanel } from "./MessagesPanel.jsx";
@@ -78,6 +78,7 @@ function Case({ detail, justMerged, onReviewSource }) {
               {t("waiting")} <Wait since={detail.waitingSince} />
             </span>
           )}
+          <CoverChip cover={detail.cover} />
         </p>
         <CaseActions detail={detail} onDone={focusHeading} />
       </header>

@@ -14,6 +14,20 @@ const CERTAINTY_TONES = {
   possible: "warning",
 };
 
+/** The best match in two words, for the top of a case. */
+export function CoverChip({ cover: [best] }) {
+  const { t } = useTranslation("queue");
+  if (!best) return null;
+  const isLapsed = ["expired", "future"].includes(
+    validityOn(best, insurerToday()),
+  );
+  return (
+    <Chip tone={isLapsed ? "warning" : CERTAINTY_TONES[best.certainty]}>
+      {t(`cover.brief.${isLapsed ? "lapsed" : best.certainty}`)}
+    </Chip>
+  );
+}
+
 function Match({ match }) {
   const { t, i18n } = useTranslation("queue");
   const { language } = i18n;

@@ -7,8 +7,7 @@
   }
 }
 .case-back {
-  position: sticky;
-  top: 0.4rem;
+  position: relative;
   z-index: 2;
   float: left;
   display: flex;
@@ -22,6 +21,17 @@
     background: var(--hover);
   }
 }
+/* Where there is room, the boat and its actions stay in sight. */
+@media (width >= 64rem) and (height >= 36rem) {
+  .case-back {
+    position: sticky;
+    top: 0.4rem;
+  }
+  .case-heading {
+    position: sticky;
+    top: 0;
+  }
+}
 .case-heading {
   z-index: 1;
   display: flex;
@@ -30,10 +40,6 @@
   padding: 0.6rem 0.75rem;
   background: var(--surface);
   border-bottom: 1px solid var(--line);
-  @media (width >= 64rem) and (height >= 36rem) {
-    position: sticky;
-    top: 0;
-  }
   h2:not(dialog *) {
     min-width: 0;
     padding-left: 2rem;

@@ -70,15 +70,18 @@ function Summary({ row }) {
           <Wait since={row.waitingSince} />
         )}
       </span>
-      <span
-        className="case-state"
-        data-unseen={!row.closedAt && row.alerts.length > 0}
-        data-late={!row.closedAt && (row.overdue || row.silent)}
-      >
-        {stateOf(row, t)}
-      </span>
-      <span className="case-owner" data-mine={row.owner === me}>
-        {owner ?? "—"}
+      <span className="case-standing">
+        <Whereabouts row={row} />
+        <span
+          className="case-state"
+          data-unseen={!row.closedAt && row.alerts.length > 0}
+          data-late={!row.closedAt && (row.overdue || row.silent)}
+        >
+          {stateOf(row, t)}
+        </span>
+        <span className="case-owner" data-mine={row.owner === me}>
+          {owner ?? "—"}
+        </span>
       </span>
     </>
   );
@@ -102,7 +105,6 @@ export const CaseRow = memo(function CaseRow({
         data-testid="queue-entry"
       >
         <Summary row={row} />
-        <Whereabouts row={row} />
       </Link>
     </li>
   );

@@ -19,7 +19,10 @@
   display: grid;
   grid-template:
     "name reference need wait" 1.0625rem
-    "place place state owner" 1rem / minmax(0, 1fr) auto 7.75rem 3.25rem;
+    "standing standing standing standing" 1rem / minmax(
+      0,
+      1fr
+    ) auto 7.75rem 3.25rem;
   align-items: center;
   column-gap: 0.5rem;
   padding: 1px 0.5rem 1px 0.75rem;
@@ -29,7 +32,8 @@
   text-decoration: none;
   border-bottom: 1px solid var(--line);
   contain: content;
-  > * {
+  > *,
+  .case-standing > * {
     overflow: hidden;
     text-overflow: ellipsis;
     white-space: nowrap;
@@ -77,8 +81,14 @@
 .case-need {
   grid-area: need;
 }
+.case-standing {
+  grid-area: standing;
+  display: flex;
+  align-items: center;
+  column-gap: 0.5rem;
+}
 .case-place {
-  grid-area: place;
+  flex: 1;
 }
 .case-wait,
 .case-owner {
@@ -90,7 +100,7 @@
   color: var(--text);
 }
 .case-owner {
-  grid-area: owner;
+  flex: 0 0 3.25rem;
   &[data-mine="true"] {
     font-weight: 700;
     color: var(--primary);
@@ -101,9 +111,6 @@
   color: var(--warning);
 }
 .case-state {
-  grid-area: state;
-  justify-self: start;
-  max-width: 100%;
   &[data-late="true"] {
     font-weight: 650;
   }
@@ -120,8 +127,15 @@
 @media (width < 26rem) {
   .case-row {
     grid-template:
-      "name reference" "need wait" "place place" "state owner"
+      "name reference" "need wait" "standing standing"
       / minmax(0, 1fr) auto;
     padding-block: 0.35rem;
+  }
+  .case-standing {
+    flex-wrap: wrap;
+    justify-content: space-between;
+  }
+  .case-place {
+    flex-basis: 100%;
   }
 }

@@ -111,7 +111,7 @@
   background: var(--surface);
   border: 1px solid var(--line);
   border-radius: var(--radius);
-  li::before {
+  [data-case]::before {
     content: "";
     display: inline-block;
     width: 0.65rem;
