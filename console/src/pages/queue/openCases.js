@@ -9,9 +9,8 @@ import { CASES } from "./paths.js";
 const PAGE_SIZE = 200;
 // A net under the socket, for an event that died with the server that should have sent it.
 const RELOAD_MS = 30_000;
-// Hundreds of boats report all the time, so their positions are drawn together.
-const POSITIONS_EVERY_MS = 1000;
-const CHANGES_EVERY_MS = 100;
+// In a rush, changes are drawn together.
+const SHOWN_EVERY_MS = 100;
 
 /** Under this key, which `refresh` takes like a path, the list is loaded again. */
 export const OPEN_CASES = "/open-cases";
@@ -23,14 +22,14 @@ let rows = new Map();
 // For each load under way, the ids that events have changed since it began.
 const loads = new Set();
 let shownAt = 0;
-let next = null;
+let timer = null;
 
 const inQueueOrder = (a, b) =>
   (a.order === b.order ? a.id < b.id : a.order < b.order) ? -1 : 1;
 
 function show() {
-  clearTimeout(next?.timer);
-  next = null;
+  clearTimeout(timer);
+  timer = null;
   shownAt = performance.now();
   useOpenCases.setState({
     cases: [...rows.values()].filter((row) => !row.closedAt).sort(inQueueOrder),
@@ -38,22 +37,16 @@ function show() {
   });
 }
 
-/** Shows the rows now, or as soon as `gapMs` have passed since they were last shown. */
-function showAfter(gapMs) {
-  const at = shownAt + gapMs;
-  if (next?.at <= at) return;
-  clearTimeout(next?.timer);
-  next = { at, timer: setTimeout(show, at - performance.now()) };
+function showSoon() {
+  timer ??= setTimeout(show, shownAt + SHOWN_EVERY_MS - performance.now());
 }
 
 /** Takes a case as the server now has it, unless a later version is already here. */
 export function takeRow(row) {
-  const known = rows.get(row.id);
-  if (known?.version >= row.version) return;
+  if (rows.get(row.id)?.version >= row.version) return;
   rows.set(row.id, row);
   for (const changed of loads) changed.add(row.id);
-  const hasOnlyMoved = known?.revision === row.revision;
-  showAfter(hasOnlyMoved ? POSITIONS_EVERY_MS : CHANGES_EVERY_MS);
+  showSoon();
 }
 
 /** Forgets a case that has become part of another. */

@@ -6,11 +6,11 @@ import { useWhereabouts } from "../place.js";
 import { dotted, nameOf, shortName, summaryOf } from "../words.js";
 
 /** A case with a checkbox or a radio button, and enough about it to tell it from others. */
-export const CaseChoice = memo(function CaseChoice({ row, hasLeft, ...input }) {
+export const CaseChoice = memo(function CaseChoice({ row, ...input }) {
   const { t } = useTranslation("queue");
   const where = useWhereabouts(row);
   return (
-    <li inert={hasLeft}>
+    <li>
       <label className="choice" data-case={toneOf(row)}>
         <input value={row.id} {...input} />
         <span>

@@ -9,8 +9,17 @@ import { OutcomeField } from "./OutcomeField.jsx";
 import { Submit } from "./Submit.jsx";
 
 // A flood repeats itself, perhaps with a counter.
-const patternOf = ({ boat, reason, note, personsOnBoard }) =>
-  [boat?.name, reason, note].join().replace(/\d+/g, "") + personsOnBoard;
+function patternOf({
+  boat,
+  reason,
+  note,
+  personsOnBoard,
+  position,
+  callbackNumber,
+}) {
+  const words = [boat?.name, reason, note].join().replace(/\d+/g, "");
+  return [words, personsOnBoard, !position, !callbackNumber].join();
+}
 
 /** A source's open cases, the least like the others first: that is where a real boat would be. */
 function casesFrom(source) {

@@ -19,10 +19,8 @@
   display: grid;
   grid-template:
     "name reference need wait" 1.0625rem
-    "standing standing standing standing" 1rem / minmax(
-      0,
-      1fr
-    ) auto 7.75rem 3.25rem;
+    "standing standing standing standing" 1rem / minmax(0, 1fr)
+    auto 7.75rem 3.25rem;
   align-items: center;
   column-gap: 0.5rem;
   padding: 1px 0.5rem 1px 0.75rem;
