@@ -28,7 +28,7 @@ const PAGES = {
   centre: { path: "/rescue-centres", nameOf: String },
 };
 
-function Subject({ subject, detail }) {
+function Subject({ subject, detail, reference }) {
   const { t } = useTranslation("audit");
   const [kind, id = ""] = subject.split(/:(.*)/s);
   const name = t(`subjects.${kind}`, { defaultValue: kind });
@@ -36,7 +36,7 @@ function Subject({ subject, detail }) {
   if (!page) return `${name} ${detail?.policyNumber ?? id}`;
   return (
     <Link href={`${page.path}/${id}`}>
-      {name} {page.nameOf(id)}
+      {name} {reference ?? page.nameOf(id)}
     </Link>
   );
 }

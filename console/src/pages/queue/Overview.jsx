@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { CasesMap } from "./map/CasesMap.jsx";
-import { useOpenCases } from "./openCases.js";
+import { useOpenCases, useOpenCasesQuery } from "./openCases.js";
 import { KEYS } from "./shortcuts.js";
 
 const TONES = ["danger", "unseen", "in-hand"];
@@ -12,6 +12,9 @@ export function Overview() {
   const unplaced = useOpenCases(
     ({ cases }) => cases.filter((row) => !row.position).length,
   );
+  const { isPending } = useOpenCasesQuery();
+  // The chart's tiles must not get ahead of the queue.
+  if (isPending) return null;
   return (
     <div className="overview">
       <CasesMap />

@@ -77,7 +77,7 @@ export function CoverPanel({ detail }) {
     <Panel
       title={t("cover.title")}
       actions={
-        <Link href={`/register?${new URLSearchParams({ q })}`}>
+        <Link href={`/policies?${new URLSearchParams({ q })}`}>
           {t("cover.search")}
         </Link>
       }
