@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import {
   isEnding,
@@ -67,7 +67,9 @@ export default function Status({ one, past }) {
   const showsSteps = !past && (lastRequest(one) || STEPS_DONE[stage] > 1);
 
   useEffect(() => {
-    announce([title, helper].filter(Boolean).join(". "));
+    // iOS has no live regions.
+    if (Platform.OS === "ios")
+      announce([title, helper].filter(Boolean).join(". "));
   }, [title, helper]);
 
   return (
@@ -76,7 +78,13 @@ export default function Status({ one, past }) {
         tone={tone}
         style={[styles.card, { backgroundColor: tones[tone].soft }]}
       >
-        <Text testID="request-status" variant="title" size={24} tone={tone}>
+        <Text
+          testID="request-status"
+          aria-live="polite"
+          variant="title"
+          size={24}
+          tone={tone}
+        >
           {title}
           {helper && <Text variant="heading">{`\n${helper}`}</Text>}
         </Text>
