@@ -143,7 +143,7 @@ test("Back, signing out and Weather leave the event running, and the arrow takes
   await page.getByTestId("mob-button").click();
   await expect(page.getByTestId("mob-screen")).toBeVisible();
   const back = () =>
-    page.locator('[role="main"]').getByTestId("header-back").click();
+    page.getByRole("main").getByTestId("header-back").click();
   await back();
   await page.getByTestId("map-menu").click();
   await page.getByTestId("menu-settings").click();
