@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import { ErrorNotice, Notice } from "./Notice.jsx";
 
-/** Why an import failed: the file's faulty rows, or the failed call. `columnNames` rewords columns. */
-export function ImportProblems({ error, columnNames = {} }) {
+/** Why an import failed: the file's faulty rows, or the failed call. */
+export function ImportProblems({ error }) {
   const { t, i18n } = useTranslation();
   const { problems, more } = error?.body ?? {};
   if (!problems) return <ErrorNotice error={error} />;
@@ -13,11 +13,7 @@ export function ImportProblems({ error, columnNames = {} }) {
       <ul>
         {problems.map(({ row, column, message }, index) => (
           <li key={index}>
-            {[
-              row && t("file.row", { row }),
-              columnNames[column] ?? column,
-              message[i18n.language],
-            ]
+            {[row && t("file.row", { row }), column, message[i18n.language]]
               .filter(Boolean)
               .join(" · ")}
           </li>
