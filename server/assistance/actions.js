@@ -1,6 +1,7 @@
 // What operators do to cases besides moving them on: writing, correcting, joining and closing many.
 
 import { auditTrail } from "../audit/trail.js";
+import { prepared } from "../db/prepared.js";
 import { httpError } from "../web/errors.js";
 import { iso } from "./clock.js";
 import { Edit } from "./edit.js";
@@ -18,14 +19,17 @@ import { findRow, rowsAnsweringTo } from "./queries.js";
 import { auditSubjectsOf, fromRow, newRecord } from "./record.js";
 import { inTurn, saveEdits } from "./saving.js";
 
-/** Words for the boater. The same id again stores nothing. */
-export async function sendMessage(edit, operator, { id, text, revision }, trx) {
-  const isRepeat = await trx
+const selectMessage = prepared((db, { caseId, id }) =>
+  db
     .selectFrom("caseMessages")
     .select("id")
-    .where("caseId", "=", edit.record.id)
-    .where("id", "=", id)
-    .executeTakeFirst();
+    .where("caseId", "=", caseId)
+    .where("id", "=", id),
+);
+
+/** Words for the boater. The same id again stores nothing. */
+export async function sendMessage(edit, operator, { id, text, revision }, trx) {
+  const [isRepeat] = await selectMessage(trx, { caseId: edit.record.id, id });
   if (isRepeat) return false;
   requireOpen(edit.record);
   workOn(edit, operator, revision);

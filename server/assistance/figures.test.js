@@ -147,4 +147,8 @@ test("the audit trail is filtered by case, operator and day", async (t) => {
     "passed_to_rescue",
   ]);
   assert.deepEqual(await actions("case=nothing"), []);
+  assert.equal(
+    (await get("audit?case=tow")).items[0].reference,
+    shortReference("tow"),
+  );
 });

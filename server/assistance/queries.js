@@ -1,3 +1,4 @@
+import { prepared } from "../db/prepared.js";
 import { httpError } from "../web/errors.js";
 import { paginate } from "../web/paging.js";
 import { auditSubjectsOf, fromRow } from "./record.js";
@@ -23,9 +24,14 @@ const byContact = (db, id) =>
     .innerJoin("caseContacts as contact", "contact.caseId", "cases.id")
     .where("contact.id", "=", id);
 
+const selectByContact = prepared((db, { id }) => byContact(db, id));
+
 /** A case answers to the id of everything that opened or joined it. */
-export const findRow = (db, id) =>
-  byContact(db, id).executeTakeFirstOrThrow(notFound);
+export async function findRow(db, id) {
+  const [row] = await selectByContact(db, { id });
+  if (!row) throw notFound();
+  return row;
+}
 
 /** The case, if this installation sent `id`. To any other it does not exist. */
 export const findOwnRow = (db, id, installationId) =>
@@ -148,4 +154,22 @@ export async function subjectsOfCases(db, typed) {
     rows.push(...items.filter((row) => hasIt(fromRow(row))));
   }
   return rows.map(fromRow).flatMap(auditSubjectsOf);
+}
+
+/** Gives each audit entry that is about a case the `reference` which that case now has. */
+export async function withReferences(db, entries) {
+  const idOf = ({ subject }) => /^assistance:(.+)/.exec(subject)?.[1];
+  const ids = entries.map(idOf).filter(Boolean);
+  const references = new Map();
+  for (const row of ids.length > 0
+    ? await rowsAnsweringTo(db, ids).execute()
+    : []) {
+    const record = fromRow(row);
+    for (const subject of auditSubjectsOf(record))
+      references.set(subject, record.reference);
+  }
+  return entries.map((entry) => ({
+    ...entry,
+    reference: references.get(entry.subject),
+  }));
 }

@@ -2,13 +2,12 @@
 
 import { recordAudit } from "../audit/trail.js";
 import { takeTurn } from "../db/portable.js";
+import { prepared } from "../db/prepared.js";
 import { fitsOnBus } from "../push/bus.js";
 import { Edit } from "./edit.js";
 import { findRow } from "./queries.js";
 import { auditSubjectsOf, toRow } from "./record.js";
 import { messageForPhone, phoneStatus, queueRow } from "./views.js";
-
-const ROWS_AT_ONCE = 500;
 
 /** Runs `change(trx)` in a transaction, while no other server changes a case. */
 export const inTurn = (db, change) =>
@@ -17,24 +16,30 @@ export const inTurn = (db, change) =>
     return change(trx);
   });
 
-async function insertAll(trx, table, rows) {
-  for (let first = 0; first < rows.length; first += ROWS_AT_ONCE)
-    await trx
-      .insertInto(table)
-      .values(rows.slice(first, first + ROWS_AT_ONCE))
-      .execute();
+function inserterInto(table) {
+  const insertOne = prepared((db, row) => db.insertInto(table).values(row));
+  return async (trx, rows) => {
+    for (const row of rows) await insertOne(trx, row);
+  };
 }
+
+const insertCases = inserterInto("cases");
+const insertContacts = inserterInto("caseContacts");
+const insertMessages = inserterInto("caseMessages");
+
+const updateCase = prepared((db, { storedId, ...changes }) =>
+  db.updateTable("cases").set(changes).where("id", "=", storedId),
+);
 
 /** Writes only the columns that differ, so that a position leaves most indexes alone. */
 export function updateRow(trx, storedRow, record) {
   const changes = Object.entries(toRow(record)).filter(
     ([column, value]) => column === "state" || value !== storedRow[column],
   );
-  return trx
-    .updateTable("cases")
-    .set(Object.fromEntries(changes))
-    .where("id", "=", storedRow.id)
-    .execute();
+  return updateCase(trx, {
+    storedId: storedRow.id,
+    ...Object.fromEntries(changes),
+  });
 }
 
 const storeTrackPoint = (trx, { record, trackPoint }) =>
@@ -83,15 +88,14 @@ export async function saveEdits(app, trx, edits) {
     );
 
   const opened = edits.filter(({ storedRow }) => !storedRow);
-  await insertAll(
+  await insertCases(
     trx,
-    "cases",
     opened.map(({ record }) => toRow(record)),
   );
   for (const { storedRow, record } of edits)
     if (storedRow) await updateRow(trx, storedRow, record);
-  await insertAll(trx, "caseContacts", rowsOf("contacts"));
-  await insertAll(trx, "caseMessages", rowsOf("messages"));
+  await insertContacts(trx, rowsOf("contacts"));
+  await insertMessages(trx, rowsOf("messages"));
 
   for (const edit of forPhones) await tellPhones(app, trx, edit);
   for (const edit of edits) {

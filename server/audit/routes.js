@@ -1,4 +1,4 @@
-import { subjectsOfCases } from "../assistance/queries.js";
+import { subjectsOfCases, withReferences } from "../assistance/queries.js";
 import { pageQuery, paginate } from "../web/paging.js";
 import { periodQuery, readPeriod } from "../web/period.js";
 import { pageOf } from "../web/replies.js";
@@ -59,7 +59,10 @@ export default async function auditRoutes(app) {
         query,
         app.insurer.timeZone,
       );
-      return { items: items.map(toAuditEntry), next };
+      return {
+        items: await withReferences(app.db, items.map(toAuditEntry)),
+        next,
+      };
     },
   );
 }

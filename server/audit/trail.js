@@ -1,15 +1,19 @@
 import { randomBytes } from "node:crypto";
+import { prepared } from "../db/prepared.js";
 import { orNull, record, text, time } from "../web/replies.js";
 
 /** The schema of one entry. What `detail` holds depends on the action. */
-export const auditEntry = record({
-  id: text,
-  at: time,
-  actor: text,
-  action: text,
-  subject: text,
-  detail: orNull({ type: "object" }),
-});
+export const auditEntry = record(
+  {
+    id: text,
+    at: time,
+    actor: text,
+    action: text,
+    subject: text,
+    detail: orNull({ type: "object" }),
+  },
+  { reference: text },
+);
 
 let lastTick = 0;
 
@@ -24,20 +28,21 @@ function nextId(now) {
 export const firstIdAt = (time) =>
   String(Date.parse(time) * 1000).padStart(16, "0");
 
+const insertEntry = prepared((db, row) =>
+  db.insertInto("auditTrail").values(row),
+);
+
 /** Notes who did what to `subject` ("claim:<id>"). Pass the transaction that makes the change. */
 export async function recordAudit(db, { actor, action, subject, detail }) {
   const now = new Date();
-  await db
-    .insertInto("auditTrail")
-    .values({
-      id: nextId(now.getTime()),
-      at: now.toISOString(),
-      actor,
-      action,
-      subject,
-      detail: detail == null ? null : JSON.stringify(detail),
-    })
-    .execute();
+  await insertEntry(db, {
+    id: nextId(now.getTime()),
+    at: now.toISOString(),
+    actor,
+    action,
+    subject,
+    detail: detail == null ? null : JSON.stringify(detail),
+  });
 }
 
 export const toAuditEntry = (row) => ({

@@ -15,17 +15,17 @@ export async function takeTurn(trx) {
     await sql`select pg_advisory_xact_lock(${TURN_LOCK})`.execute(trx);
 }
 
-/**
- * A query compiler whose parameters both engines accept:
- * SQLite refuses booleans, and PostgreSQL refuses the NUL character.
- */
+/** A value that both engines accept: SQLite refuses booleans, and PostgreSQL the NUL character. */
+export function portableValue(value) {
+  if (typeof value === "boolean") return Number(value);
+  return typeof value === "string" ? value.replaceAll("\0", "") : value;
+}
+
+/** A query compiler all of whose parameters are such values. */
 export const withPortableParameters = (Compiler) =>
   class extends Compiler {
     addParameter(value) {
-      if (typeof value === "boolean") super.addParameter(Number(value));
-      else if (typeof value === "string")
-        super.addParameter(value.replaceAll("\0", ""));
-      else super.addParameter(value);
+      super.addParameter(portableValue(value));
     }
   };
 

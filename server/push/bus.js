@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { prepared } from "../db/prepared.js";
 
 const CHANNEL = "marine_assistance";
 // PostgreSQL's limit, held on SQLite too so that nothing works on one engine alone.
@@ -11,6 +12,10 @@ export const BUS_LOST = "bus.lost";
 export const fitsOnBus = (payload) =>
   Buffer.byteLength(JSON.stringify(payload)) < MAX_EVENT_BYTES - 200;
 
+const notify = prepared(
+  (_db, { text }) => sql`select pg_notify(${CHANNEL}, ${text})`,
+);
+
 /** The half of the bus that a command has too. On SQLite, no other process hears it. */
 export const publisher = (db) => ({
   /** With a transaction, the event is heard only if it commits. */
@@ -18,7 +23,7 @@ export const publisher = (db) => ({
     const text = JSON.stringify([topic, payload]);
     if (Buffer.byteLength(text) > MAX_EVENT_BYTES)
       throw new Error(`The ${topic} event is too large: send an id`);
-    await sql`select pg_notify(${CHANNEL}, ${text})`.execute(trx);
+    await notify(trx, { text });
   },
 });
 

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { takeTurn } from "../db/portable.js";
+import { prepared } from "../db/prepared.js";
 import { fitsOnBus } from "./bus.js";
 
 export const PUSH_TOPIC = "push";
@@ -8,23 +9,29 @@ export const BATCH_SIZE = 100;
 export const addressOf = ({ installationId, userId }) =>
   installationId ? `installation:${installationId}` : `user:${userId}`;
 
+// Following the clock keeps phones' cursors valid after a purge, a restore or a copy.
+const insertMessage = prepared((db, { now, ...row }) =>
+  db
+    .insertInto("pushMessages")
+    .values({
+      ...row,
+      id: sql`coalesce((select max(id) + 1 from "pushMessages" where id >= ${now}), ${now})`,
+    })
+    .returning("id"),
+);
+
 async function store(trx, { installationId = null, userId = null }, message) {
   // Ids must become visible in order, or a phone's cursor could pass one that is yet to commit.
   await takeTurn(trx);
-  const now = new Date();
-  const sentAt = now.toISOString();
-  const { id } = await trx
-    .insertInto("pushMessages")
-    .values({
-      // Following the clock keeps phones' cursors valid after a purge, a restore or a copy.
-      id: sql`coalesce((select max(id) + 1 from "pushMessages" where id >= ${now.getTime()}), ${now.getTime()})`,
-      installationId,
-      userId,
-      message: JSON.stringify(message),
-      sentAt,
-    })
-    .returning("id")
-    .executeTakeFirstOrThrow();
+  const now = Date.now();
+  const sentAt = new Date(now).toISOString();
+  const [{ id }] = await insertMessage(trx, {
+    now,
+    installationId,
+    userId,
+    message: JSON.stringify(message),
+    sentAt,
+  });
   return { ...message, id, sentAt };
 }
 

@@ -2,6 +2,7 @@
 
 import { sql } from "kysely";
 import { shortReference } from "#core/assistance/reference.js";
+import { isPostgres } from "../portable.js";
 
 const CHUNK = 500;
 const required = (column) => column.notNull();
@@ -20,6 +21,12 @@ function withColumns(table, type, names, build) {
 }
 
 async function createTables(db) {
+  // SQLite then keeps a small table in its key's index, and each commit has one page less to write.
+  const smallTable = (name) =>
+    db.schema
+      .createTable(name)
+      .modifyEnd(isPostgres(db) ? sql`` : sql`without rowid`);
+
   // `state` is last, so that SQLite reads the other columns without passing over it.
   let cases = db.schema
     .createTable("cases")
@@ -50,8 +57,7 @@ async function createTables(db) {
   cases = withColumns(cases, "integer", ["secondsToSeen", "secondsToHelp"]);
   await cases.addColumn("state", "text", required).execute();
 
-  const contacts = db.schema
-    .createTable("caseContacts")
+  const contacts = smallTable("caseContacts")
     .addColumn("id", "text", (column) => column.primaryKey())
     .addColumn("caseId", "text", ofCase)
     .addColumn("kind", "text", required)
@@ -66,8 +72,7 @@ async function createTables(db) {
     "heading",
   ]).execute();
 
-  const messages = db.schema
-    .createTable("caseMessages")
+  const messages = smallTable("caseMessages")
     .addColumn("caseId", "text", ofCase)
     .addColumn("id", "text", required)
     .addColumn("order", "bigint", required)
@@ -82,8 +87,7 @@ async function createTables(db) {
     "deliveredAt",
   ]).execute();
 
-  await db.schema
-    .createTable("casePositions")
+  await smallTable("casePositions")
     .addColumn("caseId", "text", ofCase)
     .addColumn("slot", "integer", required)
     .addColumn("at", "text", required)
@@ -98,6 +102,7 @@ async function createIndexes(db) {
     db.schema.createIndex(`${table}_${columns[0]}`).on(table).columns(columns);
   const sparse = (table, ...columns) =>
     index(table, ...columns).where(columns[0], "is not", null);
+  await db.schema.dropIndex("pushMessages_userId").execute();
   for (const each of [
     // The further columns let a search, and the figures, read an index and no rows.
     index("cases", "queueKey", "id", "search"),
@@ -115,6 +120,7 @@ async function createIndexes(db) {
     index("caseContacts", "caseId"),
     sparse("caseContacts", "installationId", "at"),
     sparse("caseContacts", "heading"),
+    sparse("pushMessages", "userId", "id"),
     index("auditTrail", "actor", "id"),
   ])
     await each.execute();
