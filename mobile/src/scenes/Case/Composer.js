@@ -28,7 +28,7 @@ export default function Composer({ caseId }) {
       <TextField
         testID="case-words"
         aria-label={t("write")}
-        placeholder={t("write")}
+        placeholder={t("placeholder")}
         enterKeyHint="send"
         value={typed}
         error={tooLong && t("tooLong", { limit: MAX_MESSAGE_LENGTH })}

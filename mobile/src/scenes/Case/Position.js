@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { referenceOf } from "#core/assistance/boater/progress.js";
+import { needsText, referenceOf } from "#core/assistance/boater/progress.js";
 import { spellDigits } from "#core/format/index.js";
 import Card, { CARD_INSET } from "~/components/Card";
 import Icon from "~/components/Icon";
@@ -11,6 +11,7 @@ import useContentWidth from "~/hooks/useContentWidth";
 import usePlace from "~/hooks/usePlace";
 import useTrust from "~/hooks/useTrust";
 import { useReports } from "~/stores/caseReports";
+import { useHealth } from "~/stores/health";
 import { SPACE } from "~/theme";
 
 /** Shows for as long as the desk is taking the position. */
@@ -19,7 +20,8 @@ function Followed() {
   const taken = useReports(
     ({ deliveredAt, failing }) => deliveredAt && !failing,
   );
-  return taken ? (
+  const online = useHealth((state) => state.online);
+  return taken && online ? (
     <View testID="case-followed" style={styles.followed}>
       <Icon name="access-point" size={18} tone="success" />
       <Text variant="label" maxScale={1.2} tone="success">
@@ -65,7 +67,9 @@ export default function Position({ one }) {
     <Card tone={tone} style={styles.card}>
       {reference && (
         <Reference reference={reference}>
-          {one.following && one.view && !trust.old && <Followed />}
+          {one.following && one.view && !needsText(one) && !trust.old && (
+            <Followed />
+          )}
         </Reference>
       )}
       <PositionReadout

@@ -35,6 +35,9 @@ function OpenCase({ one, repliesRef }) {
   const holdText = useAutomaticText(one);
   const hasThread = Boolean(one.view) || one.messages.length > 0;
   const onlyCalled = !lastRequest(one) && isUnseen(one);
+  // What asks for an answer takes the first view. A danger that the watch finds has a banner of its own.
+  const hasQuestion =
+    onlyCalled || one.messages.some(({ from }) => from === "desk");
   const needsRescue =
     one.facts.reason === "medical" && stageOf(one) !== "passed";
   return (
@@ -45,10 +48,11 @@ function OpenCase({ one, repliesRef }) {
       <Status one={one} />
       {needsText(one) && <TextFallback one={one} />}
       <Position one={one} />
-      <WatchLine />
+      {!hasQuestion && <WatchLine />}
       <PositionNotice accessOnly />
       {onlyCalled && <NoAnswer />}
       {hasThread && <Thread one={one} repliesRef={repliesRef} open />}
+      {hasQuestion && <WatchLine />}
       <Aboard one={one} />
       <Following one={one} />
       <OtherWays one={one} />
