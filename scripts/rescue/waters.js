@@ -78,11 +78,11 @@ function borderTowns() {
     gapsM.set(town, Math.min(gapM, gapsM.get(town) ?? Infinity));
   for (const town of TOWNS.filter(({ country }) => withNumber.has(country))) {
     const around = coastalTownsAround(town);
-    if (!around.includes(town)) continue;
+    const isCoastal = around.includes(town);
     for (const other of around) {
       const gapM = roughDistanceM(town, other);
       if (other.country === town.country || gapM > BORDERLAND_M) continue;
-      note(town, gapM);
+      if (isCoastal) note(town, gapM);
       note(other, gapM);
     }
   }

@@ -44,7 +44,7 @@ export default function BoatPosition({ testID, named }) {
         testID={testID}
         point={fix}
         place={place}
-        doubt={words.doubt}
+        doubt={(trust.old || trust.rough) && words.doubt}
         width={width}
         size={fix ? undefined : 18}
         tone={tone}

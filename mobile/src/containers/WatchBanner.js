@@ -2,7 +2,6 @@ import { useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { urgency } from "#core/watch/report.js";
 import Button from "~/components/Button";
 import Strip from "~/components/Strip";
 import Text from "~/components/Text";
@@ -16,10 +15,8 @@ function Warning({ trouble, atRescue }) {
   const { t } = useTranslation("watch");
   const goTo = useGoTo();
   const state = useWatch();
-  const { title, advice } = warningWords(state);
-  const isRed = trouble === "dragging" || urgency(state.report) > 1;
-  const { fill, onFill, edge } =
-    useAppTheme().tones[isRed ? "danger" : "warning"];
+  const { title, advice, tone } = warningWords(state);
+  const { fill, onFill } = useAppTheme().tones[tone];
   const offersRescue = trouble === "shore" && !atRescue;
   const answerAndOpen = (name) => () => {
     answerAlarm();
@@ -29,7 +26,7 @@ function Warning({ trouble, atRescue }) {
     <View
       testID={trouble === "shore" ? "shore-warning" : "watch-warning"}
       role="alert"
-      style={[styles.banner, { backgroundColor: fill, borderColor: edge }]}
+      style={[styles.banner, { backgroundColor: fill, borderColor: onFill }]}
     >
       <Touchable
         accessibilityHint={t("open")}
@@ -95,6 +92,7 @@ const styles = StyleSheet.create({
     gap: SPACE.s,
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.xs,
+    borderTopWidth: 1,
     borderBottomWidth: 1,
   },
   words: { flex: 1, justifyContent: "center", minHeight: TOUCH },

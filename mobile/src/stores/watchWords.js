@@ -1,4 +1,4 @@
-import { watchWords } from "#core/watch/report.js";
+import { urgency, watchWords } from "#core/watch/report.js";
 import i18n from "~/i18n";
 
 /** The trouble to show: that of the alarm, or else one that has been answered but goes on. It is null with none. */
@@ -10,7 +10,7 @@ export function selectTrouble({ alarm, report, anchor }) {
   return report && alarm;
 }
 
-/** The `title` of the watch's trouble, its `advice`, and both as they are `spoken`. */
+/** The `title` of the watch's trouble, its `advice`, both as they are `spoken`, and its `tone`. */
 export function warningWords(state) {
   const trouble = selectTrouble(state);
   const { language } = i18n;
@@ -21,5 +21,6 @@ export function warningWords(state) {
   const advice = i18n.t(`watch:trouble.${trouble}.advice`);
   const minutes = state.report.minutes === 1 ? "minute" : "minutes";
   const spoken = `${title.replace(/\bmin$/, minutes)}. ${advice}`;
-  return { title, advice, spoken };
+  const isPressing = trouble === "dragging" || urgency(state.report) > 1;
+  return { title, advice, spoken, tone: isPressing ? "danger" : "warning" };
 }

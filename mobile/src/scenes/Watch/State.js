@@ -19,10 +19,9 @@ export default function State() {
   const { title, detail } = watchWords(report, useFormat());
   const trouble = selectTrouble(state);
   const warning = trouble && warningWords(state);
-  const isDanger = isInDanger(report);
-  const tone = isDanger ? "danger" : trouble ? "warning" : undefined;
+  const tone = warning?.tone;
   // The title already names a trouble that the report shows.
-  const isNamed = isDanger || trouble === report.state;
+  const isNamed = isInDanger(report) || trouble === report.state;
   return (
     <Card
       testID={focused && trouble === "shore" ? "shore-warning" : undefined}

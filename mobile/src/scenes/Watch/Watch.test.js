@@ -6,6 +6,7 @@ import { tray } from "expo-notifications";
 import { voice } from "expo-speech";
 
 import { destination } from "#core/geo.js";
+import { askForHelp, desk } from "#testing/help";
 import {
   gpsFix,
   kill,
@@ -150,6 +151,22 @@ test("in a case, a drift towards the shore is shown on any screen and spoken, wi
   await act(() => followCase({ underTow: true }));
   await lieAt(52);
   expect(screen.queryByTestId("shore-warning")).toBeNull();
+});
+
+test("a request starts the watch by itself, and the desk is alerted with the same state", async () => {
+  await askForHelp({ fix: OFF_QUIBERON });
+  await desk.setStatus("acknowledged");
+  await drift(50);
+  await wait(2000);
+  expect(screen.getByTestId("watch-line")).toHaveTextContent(
+    /Drifting 1.9 kn towards 090°/,
+  );
+  expect(desk.cases()).toMatchObject([
+    {
+      alerts: expect.arrayContaining(["ashore"]),
+      watch: { state: "goingAshore", hazard: "shore", minutes: 10 },
+    },
+  ]);
 });
 
 test("with no case and no anchor, the screen shows a drift without a sound, and stops when it is left", async () => {
