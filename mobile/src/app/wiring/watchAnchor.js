@@ -5,6 +5,7 @@ import { every } from "~/device/timers";
 import i18n from "~/i18n";
 import { notify, withdrawNotification } from "~/notifications/local";
 import { holdTracking, useTracking } from "~/stores/tracking";
+import { useWatch } from "~/stores/watch";
 
 const NOTIFICATION = "watch-stopped";
 const POSTPONE_EVERY_MS = 60_000;
@@ -47,6 +48,8 @@ export function guardAnchor() {
   return () => {
     stops.forEach((stop) => stop());
     holdScreenOn("watch", false);
-    run(() => withdrawNotification(NOTIFICATION));
+    // Only the end of the watch calls the notice off.
+    if (!useWatch.getState().anchor)
+      run(() => withdrawNotification(NOTIFICATION));
   };
 }
