@@ -101,3 +101,24 @@ for (const [name, look] of Object.entries(LOOKS)) {
     await checkScreens(page, look, Object.keys(SCREENS));
   });
 }
+
+test("a double tap acts once, but a stepper repeats", async ({
+  page,
+  phone,
+}) => {
+  await phone.open("", { firstRun: true });
+  for (let step = 0; step < 3; step++)
+    await phone.doubleTap("onboarding-continue");
+  await expect(page.getByTestId("map-lat")).toBeVisible();
+  await expect(page.getByTestId("header-back")).toHaveCount(0);
+
+  await page.getByTestId("map-help").click();
+  await phone.doubleTap("help-request");
+  await page.getByTestId("request-pob").fill("2");
+  await phone.doubleTap("request-pob-more");
+  await expect(page.getByTestId("request-pob")).toHaveValue("4");
+  await page.getByTestId("request-reason-towing").click();
+  await phone.doubleTap("request-send");
+  await expect(page.getByTestId("request-status")).toBeVisible();
+  await expect(page.getByTestId("distress-lat")).toHaveCount(0);
+});

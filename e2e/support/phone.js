@@ -34,17 +34,23 @@ const BETWEEN_TAPS_MS = 510;
 const lastTapAt = new WeakMap();
 let clickAtOnce;
 
-/** The app takes a quicker second tap for a bounce, so `locator.click()` on a phone keeps a person's pace. */
+/** Makes a `tap()` at a person's pace, because the app takes a quicker second tap for a bounce. */
+export async function paced(page, tap) {
+  if (!lastTapAt.has(page)) return tap();
+  await sleep(Math.max(0, lastTapAt.get(page) + BETWEEN_TAPS_MS - Date.now()));
+  const result = await tap();
+  lastTapAt.set(page, Date.now());
+  return result;
+}
+
+/** Has every `locator.click()` on this page keep that pace. */
 function paceClicks(page) {
   lastTapAt.set(page, 0);
   if (clickAtOnce) return;
   const locators = Object.getPrototypeOf(page.locator("body"));
   clickAtOnce = locators.click;
-  locators.click = async function (options) {
-    const last = lastTapAt.get(this.page());
-    if (last) await sleep(Math.max(0, last + BETWEEN_TAPS_MS - Date.now()));
-    await clickAtOnce.call(this, options);
-    if (last !== undefined) lastTapAt.set(this.page(), Date.now());
+  locators.click = function (options) {
+    return paced(this.page(), () => clickAtOnce.call(this, options));
   };
 }
 
@@ -108,11 +114,8 @@ export async function attachPhone(page, url) {
     await page.goto(`${url}/app/${path}`);
   }
 
-  async function doubleTap(testId) {
-    await sleep(BETWEEN_TAPS_MS);
-    await page.getByTestId(testId).last().dblclick({ delay: 30 });
-    lastTapAt.set(page, Date.now());
-  }
+  const doubleTap = (testId) =>
+    paced(page, () => page.getByTestId(testId).last().dblclick({ delay: 30 }));
 
   return {
     doubleTap,

@@ -7,6 +7,7 @@ import MobBanner from "~/containers/MobBanner";
 import SimulationBanner from "~/containers/SimulationBanner";
 import StorageBanner from "~/containers/StorageBanner";
 import WatchBanner from "~/containers/WatchBanner";
+import reportError from "~/device/reportError";
 import Crash from "~/scenes/Crash";
 
 import Header from "./Header";
@@ -20,9 +21,12 @@ const BANNERS = [
   StorageBanner,
 ];
 
+const reportBanner = (error) => reportError("drawing a banner", error);
+
 /** What surrounds every screen: header, banners, and a boundary that keeps its crash to itself. */
 export default function ScreenFrame({ route, options, children }) {
   const focused = useIsFocused();
+  const reportScene = (error) => reportError(`drawing ${route.name}`, error);
   return (
     <View role={focused ? "main" : undefined} style={FILL}>
       <Header
@@ -32,11 +36,13 @@ export default function ScreenFrame({ route, options, children }) {
       />
       {focused &&
         BANNERS.map((Banner, index) => (
-          <ErrorBoundary key={index} fallback={null}>
+          <ErrorBoundary key={index} fallback={null} onError={reportBanner}>
             <Banner />
           </ErrorBoundary>
         ))}
-      <ErrorBoundary FallbackComponent={Crash}>{children}</ErrorBoundary>
+      <ErrorBoundary FallbackComponent={Crash} onError={reportScene}>
+        {children}
+      </ErrorBoundary>
     </View>
   );
 }

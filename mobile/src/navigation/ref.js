@@ -11,11 +11,6 @@ export function navigate(name, params) {
   else waiting = [name, params];
 }
 
-/** Mounts a screen out of sight, so that opening it later is quick. */
-export function preload(name) {
-  if (navigationRef.isReady()) navigationRef.preload(name);
-}
-
 export function onNavigationReady() {
   const route = waiting;
   waiting = null;

@@ -9,9 +9,12 @@ import { giveWay } from "~/network/priority";
 import { onChanceToSync } from "~/network/whenToSync";
 import { onNotificationOpened } from "~/notifications/local";
 import { onWrite } from "~/storage/entries";
+import { getOpenCase } from "~/stores/cases";
 import { useHealth } from "~/stores/health";
 import { useMob } from "~/stores/mob";
+import { isStorageLoaded } from "~/stores/persistence";
 import { useSettings } from "~/stores/settings";
+import { useWatch } from "~/stores/watch";
 
 function applyLanguage({ language }) {
   const code = language === "auto" ? deviceLanguage() : language;
@@ -19,7 +22,11 @@ function applyLanguage({ language }) {
   globalThis.document?.documentElement.setAttribute("lang", code);
 }
 
-const isQuiet = () => !useMob.getState().active;
+const isQuiet = () =>
+  isStorageLoaded() &&
+  !useMob.getState().active &&
+  !getOpenCase() &&
+  !useWatch.getState().anchor;
 
 const renewOfflineCopy = () =>
   giveWay(() => keepOfflineCopy(isQuiet), { bulk: false }).catch((error) =>

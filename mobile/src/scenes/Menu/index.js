@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import Logo from "~/components/Logo";
 import Row from "~/components/Row";
@@ -9,6 +10,7 @@ import Screen from "~/containers/Screen";
 import { build } from "~/device/build";
 import useGoTo from "~/hooks/useGoTo";
 import { setSimulating, usePosition } from "~/stores/position";
+import { SPACE } from "~/theme";
 
 import PrivacyRow from "./PrivacyRow";
 
@@ -76,10 +78,17 @@ export default function Menu() {
           />
         ))}
       <DemoTag />
-      <Logo size={56} />
-      <Text variant="small" muted>
-        {t("about", { insurer: build.insurer.name, version: build.version })}
-      </Text>
+      <View style={styles.about}>
+        <Logo size={48} />
+        <Text variant="small" muted style={styles.words}>
+          {t("about", { insurer: build.insurer.name, version: build.version })}
+        </Text>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  about: { flexDirection: "row", alignItems: "center", gap: SPACE.m },
+  words: { flex: 1 },
+});
