@@ -44,14 +44,21 @@ export function onBackgroundReading(listener) {
 }
 
 // A stop must never overtake its start.
-const run = inOrder();
+const inTurn = inOrder();
+const run = (doing, job) =>
+  inTurn(() =>
+    job().catch((error) => {
+      reportError(doing, error);
+      throw error;
+    }),
+  );
 
 /**
  * Tracks behind other apps and with the screen off, on the foreground permission alone.
  * Resolves to false when the system refuses, as Android does unless the app is in front.
  */
 export const startBackgroundTracking = ({ title, body }) =>
-  run(() =>
+  run("starting background tracking", () =>
     Location.startLocationUpdatesAsync(TASK, {
       ...WATCH_OPTIONS,
       activityType: Location.ActivityType.OtherNavigation,
@@ -66,7 +73,7 @@ export const startBackgroundTracking = ({ title, body }) =>
   );
 
 export const stopBackgroundTracking = () =>
-  run(async () => {
+  run("stopping background tracking", async () => {
     if (await Location.hasStartedLocationUpdatesAsync(TASK))
       await Location.stopLocationUpdatesAsync(TASK);
     endStretch();

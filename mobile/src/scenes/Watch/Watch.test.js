@@ -116,8 +116,9 @@ test("a phone that has killed the app says so within three minutes, and not befo
   await anchor();
   await lieAt(...Array(100).fill(5));
   expect(tray.shown()).toEqual([]);
+  const killedAt = Date.now();
   await kill();
-  await wait(180_000);
+  jest.setSystemTime(killedAt + 180_000);
   expect(tray.shown()).toMatchObject([{ identifier: "watch-stopped" }]);
 });
 
