@@ -12,6 +12,7 @@ import silence from "~/assets/sounds/silence.wav";
 const PLAYER_OPTIONS = { keepAudioSessionActive: true };
 
 let siren = null;
+let sirenVolume = 1;
 // Plays silence while the audio is open. The system pauses it for a phone call, and that is how a call is noticed.
 let sentinel = null;
 let sentinelStarted = false;
@@ -67,12 +68,13 @@ export function isAudioTaken() {
 export async function playSiren({ loop }) {
   siren ??= createAudioPlayer(alarm, PLAYER_OPTIONS);
   siren.loop = loop;
-  siren.volume = 1;
+  siren.volume = sirenVolume;
   if (siren.currentTime > 0) await siren.seekTo(0);
   siren.play();
 }
 
 export function setSirenVolume(volume) {
+  sirenVolume = volume;
   if (siren) siren.volume = volume;
 }
 

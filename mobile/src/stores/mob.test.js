@@ -20,6 +20,7 @@ import { usePosition } from "./position";
 
 const mockClock = { steady: 0, wall: 0 };
 jest.mock("~/device/appState", () => ({ isInFront: () => false }));
+jest.mock("~/device/reportError");
 jest.mock("~/device/clock", () => ({ steadyNow: () => mockClock.steady }));
 
 // Storage as on a phone: operations land in order, some time later, and a kill drops those still waiting.

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
@@ -15,7 +14,7 @@ import Seeing from "./Seeing";
 import Targets from "./Targets";
 
 /** Everything under the instruction. */
-function Details({ guidance, onCall, plotHeight, hasSeeing }) {
+export default function Details({ guidance, onCall, plotHeight, hasSeeing }) {
   const { t } = useTranslation("mob");
   const goTo = useGoTo();
   const { event } = guidance;
@@ -53,5 +52,3 @@ function Details({ guidance, onCall, plotHeight, hasSeeing }) {
     </>
   );
 }
-
-export default memo(Details);

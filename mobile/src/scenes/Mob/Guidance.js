@@ -1,12 +1,5 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from "react";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
@@ -25,6 +18,7 @@ import Figures from "./Figures";
 import Rehearsal from "./Rehearsal";
 import Seeing from "./Seeing";
 import Step from "./Step";
+import useStages from "./useStages";
 
 const ANSWERS_PLACE = { height: TOUCH + 12 };
 const FIRST_VIEW = { gap: SPACE.s };
@@ -44,8 +38,7 @@ export default function Guidance({ guidance }) {
   const scroll = useRef(null);
   const [room, setRoom] = useState(0);
   const [rehearsing, setRehearsing] = useState(false);
-  // What lies under the instruction is drawn a moment after it, so that the press is answered at once.
-  const deferred = useDeferredValue(guidance, null);
+  const { hasButtons, hasDetails } = useStages();
   const { event, step } = guidance;
   const { drill } = event;
   // The spacing is chosen as a search begins, and then gives its place to the plot.
@@ -68,11 +61,8 @@ export default function Guidance({ guidance }) {
   // A dialer that never hid the app reports no return; coming back here is one.
   useFocusEffect(forgetDialling);
 
-  const open = useCallback(
-    (screen) => (drill ? setRehearsing(true) : goTo(screen)),
-    [drill, goTo],
-  );
-  const openScript = useCallback(() => open("Script"), [open]);
+  const open = (screen) => (drill ? setRehearsing(true) : goTo(screen));
+  const openScript = () => open("Script");
   const actions = (
     <>
       <Button
@@ -90,7 +80,7 @@ export default function Guidance({ guidance }) {
     <Screen
       testID={drill ? "mob-drill" : "mob-screen"}
       scroll={false}
-      actions={deferred && actions}
+      actions={hasButtons && actions}
     >
       <Figures guidance={guidance} />
       <ScrollView
@@ -110,24 +100,28 @@ export default function Guidance({ guidance }) {
             },
           ]}
         >
-          <Step guidance={guidance} onCall={openScript} />
+          <Step
+            guidance={guidance}
+            onCall={openScript}
+            hasButtons={hasButtons}
+          />
           {event.search && !isSweeping && <Seeing search={event.search} />}
-          {deferred && <PositionNotice accessOnly />}
+          {hasButtons && <PositionNotice accessOnly />}
         </View>
-        {deferred && (
+        {hasDetails && (
           <Details
-            guidance={deferred}
+            guidance={guidance}
             onCall={openScript}
             plotHeight={
               isSweeping
                 ? Math.max(SMALLEST_PLOT, room - LEG_HEIGHT)
                 : undefined
             }
-            hasSeeing={isSweeping && deferred.leg !== null}
+            hasSeeing={isSweeping}
           />
         )}
       </ScrollView>
-      {deferred ? (
+      {hasButtons ? (
         <PinnedAnswers guidance={guidance} onCall={openScript} />
       ) : (
         <View style={ANSWERS_PLACE} />

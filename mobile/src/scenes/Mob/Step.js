@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import {
   formatAge,
@@ -20,9 +21,17 @@ const DRIFTING_AFTER_MS = 120_000;
 const TURNING_S = 4;
 const READY_S = 7;
 
+const BUTTON_PLACE = { height: 64 };
+
 const useWords = () => useTranslation("mob", { keyPrefix: "step" });
 
-function FirstStep({ step, icon, detail = "detail", ...button }) {
+function FirstStep({
+  step,
+  icon,
+  detail = "detail",
+  hasButton = true,
+  ...button
+}) {
   const { t } = useWords();
   return (
     <Instruction
@@ -32,18 +41,27 @@ function FirstStep({ step, icon, detail = "detail", ...button }) {
       title={t(`${step}.title`)}
       detail={t(`${step}.${detail}`)}
     >
-      <Button
-        testID="mob-step-done"
-        size="large"
-        label={t(`${step}.done`)}
-        {...button}
-      />
+      {hasButton ? (
+        <Button
+          testID="mob-step-done"
+          size="large"
+          label={t(`${step}.done`)}
+          {...button}
+        />
+      ) : (
+        <View style={BUTTON_PLACE} />
+      )}
     </Instruction>
   );
 }
 
-const Throw = () => (
-  <FirstStep step="throw" icon="lifebuoy" onPress={nextStep} />
+const Throw = ({ hasButtons }) => (
+  <FirstStep
+    step="throw"
+    icon="lifebuoy"
+    hasButton={hasButtons}
+    onPress={nextStep}
+  />
 );
 
 const Stop = ({ event }) => (
@@ -205,7 +223,7 @@ const STEPS = {
   leg: Leg,
 };
 
-export default function Step({ guidance, onCall }) {
+export default function Step({ guidance, ...props }) {
   const Shown = STEPS[guidance.step];
-  return <Shown {...guidance} onCall={onCall} />;
+  return <Shown {...guidance} {...props} />;
 }
