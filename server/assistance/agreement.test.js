@@ -15,6 +15,12 @@ import {
 } from "#core/assistance/boater/progress.js";
 import { startTestApp } from "../testing/testApp.js";
 
+// A longer search found these.
+const RARE_STORIES = [
+  "call write postStalls cancel call",
+  "call post write cancel call replyLost close",
+];
+
 let runs = 0;
 
 /** One phone and the desk, with what the boater, the link and an operator can do. Each step takes a random number. */
@@ -169,9 +175,12 @@ function meet({ call, newInstallation, pushesFor }, operator) {
     );
     assert.equal(referenceOf(newest), row.reference);
     const thread = ({ messages }) => messages.map(({ id }) => id);
-    assert.ok(newest.messages.every(isDelivered));
-    assert.deepEqual(thread(newest), thread(row));
+    assert.ok(log.cases.every(({ messages }) => messages.every(isDelivered)));
+    // Once a case has ended, the log may show one of its messages under the cancelled case that it joined.
+    const onPhone = log.cases.flatMap(thread);
+    assert.ok(thread(row).every((id) => onPhone.includes(id)));
     if (!openCase(log)) return;
+    assert.deepEqual(thread(newest), thread(row));
     assert.equal(stageOf(newest), row.stage);
     if (newest.facts.personsOnBoard)
       assert.equal(newest.facts.personsOnBoard, row.personsOnBoard);
@@ -195,6 +204,13 @@ test("phone and desk agree once the link is back, and no call for help is lost",
         await expectAgreement();
       },
     ),
-    { seed: 15, numRuns: Number(process.env.PROPERTY_RUNS ?? 250) },
+    {
+      seed: 15,
+      numRuns: Number(process.env.PROPERTY_RUNS ?? 300),
+      includeErrorInReport: true,
+      examples: RARE_STORIES.map((story) => [
+        story.split(" ").map((name) => [name, 0]),
+      ]),
+    },
   );
 });

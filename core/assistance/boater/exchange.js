@@ -126,8 +126,8 @@ export function takeAnswer(log, sent, answer) {
     answeredSeq: Math.max(one.answeredSeq, sent.seq),
     view: overtaken ? one.view : viewFrom(answer),
   });
-  // Only the newest case may take a new count: an older one would overrule it.
-  if (one !== log.cases[0]) return next;
+  // An older case takes no new count, which would overrule the newest. The desk may have joined the two.
+  if (one !== log.cases[0]) return recheck(next);
 
   // The desk is ahead of a phone whose storage was wiped, and has ignored its changes.
   if (answer.seq > log.seq) return withChange({ ...next, seq: answer.seq }, {});
