@@ -161,7 +161,7 @@ test("a linked boat needs no card, shows its cover, and is never given another b
   expect(isShown("case-tow-advice")).toBe(true);
   const policy = { boatName: "Morgane", policyNumber: "DEMO-0001" };
   const policies = [{ ...policy, verified: true, towingCover: "Up to 20 NM" }];
-  act(() => useAccount.setState({ policies }));
+  await act(async () => useAccount.setState({ policies }));
   await wait(2000);
   expect(desk.cases()).toMatchObject([{ boat: { name: "Morgane" } }]);
   expect(shown("case-cover")).toHaveTextContent(/Up to 20 NM/);

@@ -176,10 +176,11 @@ test("with no socket the position is posted, and a restored desk is believed and
 test("relatives are told the boat, the trouble, the help and the place", async () => {
   await received();
   const contacts = [{ id: "1", name: "Home", phone: "+33639980001" }];
-  act(() => useEmergencyContacts.setState({ contacts }));
+  await act(async () => useEmergencyContacts.setState({ contacts }));
   await press("desk-boat");
   await type("boat-name", "Morgane");
   await press("boat-done");
+  await wait(1000);
   await press("case-situation-drifting");
   await press("case-relatives");
   const [numbers, text] = sendSMSAsync.mock.lastCall;

@@ -183,8 +183,9 @@ describe("the outbox", () => {
     expect(isShown("request-call")).toBe(true);
     await wait(5000);
     const tried = posts().length;
-    await wait(10_000);
+    await wait(9000);
     expect(posts()).toHaveLength(tried);
+    await wait(1000);
     expect(sendSMSAsync).toHaveBeenCalledTimes(1);
   });
 });
