@@ -55,13 +55,11 @@ test("an import shows its counts first, and the register can be searched", async
   await openConsole(page, standIn, { path: "/policies?q=boat+39" });
   await expect(page.getByRole("row", { name: /PL-39/ })).toBeVisible();
   const choose = (text) =>
-    page
-      .getByLabel("CSV file")
-      .setInputFiles({
-        name: "register.csv",
-        mimeType: "text/csv",
-        buffer: Buffer.from(HEADER + text),
-      });
+    page.getByLabel("CSV file").setInputFiles({
+      name: "register.csv",
+      mimeType: "text/csv",
+      buffer: Buffer.from(HEADER + text),
+    });
 
   await button(page, "Import a register").click();
   const dialog = page.getByRole("dialog");

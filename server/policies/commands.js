@@ -23,8 +23,7 @@ export default function policyCommands(program, context) {
           await importRegister({ db, config }, chunks, {
             ...options,
             actor: "command line",
-            onProgress: (percent) =>
-              context.progress(`${percent}% stored`),
+            onProgress: (percent) => context.progress(`${percent}% stored`),
           });
         if (options.preview) {
           for (const entry of firstEntries)

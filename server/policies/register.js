@@ -42,8 +42,12 @@ export async function startEdition(db, importedBy) {
  * the database reads itself, so that the server's own memory holds no object for each.
  */
 export function addRows(db, table, editionId, json) {
-  const elements = isPostgres(db) ? sql`json_array_elements(${json}::json)` : sql`json_each(${json})`;
-  const values = COLUMNS[table].map((column) => sql`value ->> ${sql.lit(column)}`);
+  const elements = isPostgres(db)
+    ? sql`json_array_elements(${json}::json)`
+    : sql`json_each(${json})`;
+  const values = COLUMNS[table].map(
+    (column) => sql`value ->> ${sql.lit(column)}`,
+  );
   return db
     .insertInto(table)
     .columns(["editionId", ...COLUMNS[table]])

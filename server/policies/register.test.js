@@ -26,7 +26,7 @@ test("the more specific header wins, and a true clash names both columns", async
     ],
     // Padding, no-break spaces and invisible marks are not part of a cell.
     [
-      "Policy,Boat,Holder\nPL\u00a042\0,\ufeffÉtoile,\u202aAnne@example.com\u200b",
+      "Policy,Boat,Holder\nPL\u00a042\0,\ufeff\x1b[32mÉtoile\x1b[0m,\u202aAnne@example.com\u200b",
       null,
     ],
   ]) {

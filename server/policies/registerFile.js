@@ -98,7 +98,11 @@ function* inBatches() {
     // In the index's order, a batch writes a few of its pages and not hundreds.
     const sorted = scratch.prepare(`select json from ${table} order by key`);
     const rows = [];
-    const batch = () => ({ table, size: rows.length, json: `[${rows.splice(0)}]` });
+    const batch = () => ({
+      table,
+      size: rows.length,
+      json: `[${rows.splice(0)}]`,
+    });
     for (const json of sorted.pluck().iterate())
       if (rows.push(json) === size) yield batch();
     if (rows.length > 0) yield batch();

@@ -32,7 +32,12 @@ async function seedDemoRegister(trx) {
   const editionId = await startEdition(trx, "demo");
   const { numberKey } = DEMO_ENTRY;
   const keys = keysOf(DEMO_ENTRY).map((key) => ({ key, numberKey }));
-  await addRows(trx, "registerEntries", editionId, JSON.stringify([DEMO_ENTRY]));
+  await addRows(
+    trx,
+    "registerEntries",
+    editionId,
+    JSON.stringify([DEMO_ENTRY]),
+  );
   await addRows(trx, "registerKeys", editionId, JSON.stringify(keys));
   await publishEdition(trx, editionId, 1);
 }

@@ -14,7 +14,6 @@ import {
   Loaded,
   Page,
   Panel,
-  Time,
 } from "../../parts/index.js";
 import { Validity } from "./Entry.jsx";
 import { OccurredAt } from "./OccurredAt.jsx";

@@ -74,7 +74,7 @@ export default function Form({ id }) {
         />
       }
     >
-      {status && status !== "draft" && !busy && (
+      {status && status !== "draft" && !busy && dialog !== "unsent" && (
         <Notice
           testID="claim-draft-state"
           tone="warning"

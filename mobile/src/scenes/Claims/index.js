@@ -5,7 +5,7 @@ import { FlatList, View } from "react-native";
 import uuid from "react-native-uuid";
 
 import { statusOfDraft } from "#core/claims/draft.js";
-import { formatDate } from "#core/format/index.js";
+import { formatDate, unbroken } from "#core/format/index.js";
 import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
 import Notice from "~/components/Notice";
@@ -50,7 +50,7 @@ function ClaimRow({ claim }) {
   const { id, type, boatName, policyNumber } = claim;
   const isDraft = !claim.status;
   const status = claim.status ?? statusOfDraft(claim);
-  const date = formatDate(claim.occurredAt, useFormat());
+  const date = unbroken(formatDate(claim.occurredAt, useFormat()));
   return (
     <Row
       testID="claim-row"

@@ -2,7 +2,12 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, View } from "react-native";
 
-import { formatLat, formatLon, validCourse } from "#core/format/index.js";
+import {
+  formatLat,
+  formatLon,
+  unbroken,
+  validCourse,
+} from "#core/format/index.js";
 import { describePosition } from "#core/share/position.js";
 import Figure from "~/components/Figure";
 import Logo from "~/components/Logo";
@@ -31,8 +36,8 @@ export default function PositionCard({
   const styles = useStyles();
   const format = useFormat();
   const { fix, stale, track } = position;
-  const trust = selectTrust(position);
-  const accuracyM = trust.obsolete ? 0 : trust.errorM;
+  const { obsolete, errorM } = selectTrust(position);
+  const accuracyM = obsolete ? 0 : errorM;
   const overlays = useMemo(
     () => ({
       boat: { ...fix, accuracyM, courseDeg: validCourse(fix), stale },
@@ -41,7 +46,10 @@ export default function PositionCard({
     }),
     [fix, accuracyM, stale, track],
   );
-  const { caution, ...facts } = describePosition({ fix, trust }, format);
+  const { caution, ...facts } = describePosition(
+    { fix, trust: selectTrust(position) },
+    format,
+  );
   const place = usePlace(fix);
   const { brand, colors } = useAppTheme();
   const lon = formatLon(fix.lon, format);
@@ -101,7 +109,7 @@ export default function PositionCard({
           testID={`${testID}-time`}
           variant="small"
           muted
-        >{`${facts.time} · ${facts.accuracy}`}</Text>
+        >{`${facts.time} · ${unbroken(facts.accuracy)}`}</Text>
       </View>
     </View>
   );
