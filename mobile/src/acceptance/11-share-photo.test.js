@@ -15,8 +15,8 @@ test("Acceptance 11: with a 12 MP photo, the share sheet gets one compressed ima
 
   const { text, hasPhoto } = await developCard();
   expect(hasPhoto).toBe(true);
-  expect(text).toContain(
-    "48° 21.500' N\n004° 47.250' W\nSpeed 9.7 kn · Course 090°",
+  expect(text.replaceAll("\u00a0", " ")).toContain(
+    "48° 21.500' N\n004° 47.250' W\n0.2 NM south-east of Kermorvan light\nSpeed 9.7 kn · Course 090°",
   );
   expect(shareAsync).toHaveBeenCalledTimes(1);
   const [uri, options] = shareAsync.mock.calls[0];

@@ -71,18 +71,19 @@ test.each([
   "a draft that is %s while its photos are being added does not come back",
   async (_how, presses, stored) => {
     await draftClaim();
-    const manipulate = ImageManipulator.manipulate.getMockImplementation();
-    ImageManipulator.manipulate.mockImplementation((uri) => {
-      const context = manipulate(uri);
-      const render = context.renderAsync.bind(context);
-      return Object.assign(context, {
-        renderAsync: () => after(500).then(render),
+    const { manipulate } = ImageManipulator;
+    const slow = jest
+      .spyOn(ImageManipulator, "manipulate")
+      .mockImplementation((uri) => {
+        const context = manipulate(uri);
+        const renderLater = () => after(500).then(context.renderAsync);
+        return Object.create(context, { renderAsync: { value: renderLater } });
       });
-    });
     await pickPhotos([PHOTO, PHOTO]);
     for (const testID of presses) await press(testID);
     await wait(3000);
-    ImageManipulator.manipulate.mockImplementation(manipulate);
+    expect(slow).toHaveBeenCalledTimes(2);
+    slow.mockRestore();
     expect(useClaimDrafts.getState().drafts).toEqual([]);
     expect([keptPhotos().length, server.rows("claimPhotos").length]).toEqual([
       stored,

@@ -13,6 +13,7 @@ import Figure from "~/components/Figure";
 import Logo from "~/components/Logo";
 import Tag from "~/components/Tag";
 import Text from "~/components/Text";
+import { selectCircleM } from "~/hooks/useBoatOverlay";
 import useFormat from "~/hooks/useFormat";
 import usePlace from "~/hooks/usePlace";
 import Plot from "~/map/Plot";
@@ -36,8 +37,7 @@ export default function PositionCard({
   const styles = useStyles();
   const format = useFormat();
   const { fix, stale, track } = position;
-  const { obsolete, errorM } = selectTrust(position);
-  const accuracyM = obsolete ? 0 : errorM;
+  const accuracyM = selectCircleM(position);
   const overlays = useMemo(
     () => ({
       boat: { ...fix, accuracyM, courseDeg: validCourse(fix), stale },
