@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
 import Screen from "~/containers/Screen";
 import MapScene from "~/scenes/Map";
@@ -15,7 +15,13 @@ export default function Home() {
   const [seen, setSeen] = useState(focused);
   if (focused && !seen) setSeen(true);
 
+  // The same element, so that React leaves the map alone when only the focus changes.
+  const scene = useMemo(
+    () => (onboarded ? <MapScene /> : <Onboarding />),
+    [onboarded],
+  );
+
   if (!seen) return null;
   if (!loaded) return <Screen />;
-  return onboarded ? <MapScene /> : <Onboarding />;
+  return scene;
 }

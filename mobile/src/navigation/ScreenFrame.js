@@ -27,8 +27,9 @@ const reportBanner = (error) => reportError("drawing a banner", error);
 export default function ScreenFrame({ route, options, children }) {
   const focused = useIsFocused();
   const reportScene = (error) => reportError(`drawing ${route.name}`, error);
+  // The role must not follow the focus: on the web it picks the element, and a new element mounts the whole screen again.
   return (
-    <View role={focused ? "main" : undefined} style={FILL}>
+    <View role="main" style={FILL}>
       <Header
         title={options.title}
         tone={options.tone}
