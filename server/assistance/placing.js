@@ -82,6 +82,12 @@ const unknownAmong = (items, stored) => {
   return items.filter(({ id }) => !known.has(id));
 };
 
+// A post that comes late repeats its messages, and must not join an ended case to the phone's next one.
+const hasNewMessages = async (trx, { messages }, [contact]) =>
+  messages.length > 0 &&
+  (!contact ||
+    unknownAmong(messages, await messagesOf(trx, contact.caseId)).length > 0);
+
 /** The stored cases that a post shows to be one, the one to keep first. */
 async function casesOf(trx, post, { own, pasted, isAsking }) {
   const rows = new Map();
@@ -117,7 +123,8 @@ export async function placePost(app, trx, post, floods) {
   const contacts = unknownAmong(post.contacts, stored);
   const pasted = await claimPastedTexts(trx, contacts);
   const hasMore =
-    post.messages.length > 0 || contacts.some(({ kind }) => kind !== "text");
+    contacts.some(({ kind }) => kind !== "text") ||
+    (await hasNewMessages(trx, post, own));
   const [row, ...others] = await casesOf(trx, post, {
     own,
     pasted,
