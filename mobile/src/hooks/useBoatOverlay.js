@@ -5,7 +5,7 @@ import { selectTrust, usePosition } from "~/stores/position";
 
 import useWhileFocused from "./useWhileFocused";
 
-function selectCircleM(state) {
+export function selectCircleM(state) {
   const { obsolete, errorM } = selectTrust(state);
   return obsolete ? 0 : errorM;
 }
