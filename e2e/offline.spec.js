@@ -12,6 +12,14 @@ test("once loaded, the app starts offline, with its position, MOB, rescue number
 }) => {
   await phone.open();
   await keptOffline(page);
+  await expect
+    .poll(() =>
+      page.evaluate(async () => {
+        const kept = await (await caches.open("data-files")).keys();
+        return kept.some(({ url }) => url.includes("landmarks"));
+      }),
+    )
+    .toBe(true);
   const { installabilityErrors } = await phone.cdp.send(
     "Page.getInstallabilityErrors",
   );
@@ -26,6 +34,9 @@ test("once loaded, the app starts offline, with its position, MOB, rescue number
   await expect(page.getByTestId("article")).toContainText("Count the crew");
   await page.goto(`${standIn.url}/app/distress`);
   await expect(page.getByTestId("distress-lat")).toHaveText(/48°/);
+  await expect(page.getByTestId("distress-place")).toHaveText(
+    /Conquet|Kermorvan/,
+  );
   await expect(page.getByTestId("distress-call-short").first()).toBeVisible();
   await page.getByTestId("mob-button").click();
   await expect(page.getByTestId("mob-elapsed")).toBeVisible();

@@ -69,8 +69,12 @@ function addSite(app, name, root) {
 /** What makes the app installable and keeps it offline. All of it depends on the profile. */
 function addInstallation(app, root) {
   const { config } = app;
+  // A browser asks for a page's icon again at each change of screen, unless it may keep it.
   app.get("/app/icon.png", ROUTE, async (_request, reply) =>
-    reply.type("image/png").send(await iconPng(config, 512)),
+    reply
+      .header("cache-control", "public, max-age=3600")
+      .type("image/png")
+      .send(await iconPng(config, 512)),
   );
   app.get("/app/manifest.json", ROUTE, async () => webManifest(config));
   // A browser renews its offline copy when this file changes, so it must change with the page.

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
@@ -61,7 +61,8 @@ export default function PositionNotice({
   lostTestID,
 }) {
   const { t } = useTranslation("map");
-  const problem = usePosition(problemOf);
+  // Deferred, so that a fix that is already on its way is drawn without this notice first.
+  const problem = useDeferredValue(usePosition(problemOf), null);
   const [noSettings, setNoSettings] = useState(false);
   const focused = useIsFocused();
   if (!problem || !focused) return null;

@@ -29,7 +29,7 @@ const isQuiet = () =>
   !useWatch.getState().anchor;
 
 const renewOfflineCopy = () =>
-  giveWay(() => keepOfflineCopy(isQuiet), { bulk: false }).catch((error) =>
+  giveWay((signal) => keepOfflineCopy(isQuiet, signal)).catch((error) =>
     reportError("keeping the app for use offline", error),
   );
 

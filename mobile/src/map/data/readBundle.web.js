@@ -2,6 +2,7 @@ import { Asset } from "expo-asset";
 
 import { clamp } from "#core/chart/projection.js";
 
+import { keepFile, keptFile } from "~/device/keptFiles.web";
 import { callServer } from "~/network/client";
 
 // Help cuts a download off, and only the piece under way is lost. So a piece is sized to take about a second.
@@ -19,6 +20,8 @@ export function bundleReader(asset) {
   let pieceBytes = PIECE_BYTES.first;
 
   return async function read(signal) {
+    const kept = await keptFile(url);
+    if (kept) return kept;
     while (!bytes || received < bytes.length) {
       const startedAt = Date.now();
       const { status, data, headers } = await callServer({
@@ -29,8 +32,9 @@ export function bundleReader(asset) {
         timeout: TIMEOUT_MS,
         headers: { Range: `bytes=${received}-${received + pieceBytes - 1}` },
       });
-      // The offline cache answers with the whole file.
-      if (status !== PARTIAL_CONTENT) return new Uint8Array(data);
+      // A proxy may answer with the whole file.
+      if (status !== PARTIAL_CONTENT)
+        return keepFile(url, new Uint8Array(data));
       bytes ??= new Uint8Array(Number(headers["content-range"].split("/")[1]));
       bytes.set(new Uint8Array(data), received);
       received += data.byteLength;
@@ -41,6 +45,6 @@ export function bundleReader(asset) {
         PIECE_BYTES.most,
       );
     }
-    return bytes;
+    return keepFile(url, bytes);
   };
 }
