@@ -142,8 +142,7 @@ test("Back, signing out and Weather leave the event running, and the arrow takes
   await setSail(phone);
   await page.getByTestId("mob-button").click();
   await expect(page.getByTestId("mob-screen")).toBeVisible();
-  const back = () =>
-    page.getByRole("main").getByTestId("header-back").click();
+  const back = () => page.getByRole("main").getByTestId("header-back").click();
   await back();
   await page.getByTestId("map-menu").click();
   await page.getByTestId("menu-settings").click();

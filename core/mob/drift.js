@@ -81,7 +81,8 @@ function measureSightings(mark, points) {
   if (!last) return null;
   const before = (gapMs) =>
     points.filter((point) => last.elapsedMs - point.elapsedMs >= gapMs);
-  const from = before(AMPLE_PAIR_MS).at(-1) ?? before(SHORTEST_PAIR_MS)[0] ?? mark;
+  const from =
+    before(AMPLE_PAIR_MS).at(-1) ?? before(SHORTEST_PAIR_MS)[0] ?? mark;
   if (!isPlaced(from) || last.elapsedMs - from.elapsedMs < SHORTEST_PAIR_MS)
     return null;
   const errorM = Math.hypot(pointErrorM(from), pointErrorM(last));

@@ -141,7 +141,8 @@ export function restore(book, stored, now) {
   for (const { marks } of stored)
     marks.slice(1).forEach(({ id }) => known.add(id));
   const found = stored.filter(({ id }) => !known.has(id));
-  const isRunning = (event) => isReal(event) && !event.simulated && event.status === "active";
+  const isRunning = (event) =>
+    isReal(event) && !event.simulated && event.status === "active";
 
   const running = found
     .filter(isRunning)

@@ -132,7 +132,10 @@ function runCase(seed, options) {
   });
 
   let person = scaled(minus(driftAt(0), sea.pressVelocity), sea.lateS);
-  let event = startEvent({ ...tapAt(0, ZERO, sea.pressVelocity), drill: false });
+  let event = startEvent({
+    ...tapAt(0, ZERO, sea.pressVelocity),
+    drill: false,
+  });
   event = { ...event, wind: options.noForecast ? null : sea.forecast };
   for (let second = 1; second <= BACK_S; second += 1) {
     person = plus(person, driftAt(second));
@@ -151,7 +154,10 @@ function runCase(seed, options) {
     // The circle is judged over the whole search, as if the person had been passed unseen.
     if (result.found && !options.judgeCircle) break;
     const helmed = steer(second, fixOf(second, boat, velocity, draws));
- const estimate = helmed.event && second % CIRCLE_CHECK_S === 0 && estimateDrift(helmed.event);
+    const estimate =
+      helmed.event &&
+      second % CIRCLE_CHECK_S === 0 &&
+      estimateDrift(helmed.event);
     if (estimate) {
       const offM = lengthOf(minus(person, between(MARK, estimate)));
       result.circles += 1;
