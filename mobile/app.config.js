@@ -66,7 +66,7 @@ module.exports = () => {
         monochromeImage: pictures.silhouette,
         backgroundColor: brand.colour,
       },
-      permissions: ["VIBRATE", "RECEIVE_BOOT_COMPLETED"],
+      permissions: ["VIBRATE", "RECEIVE_BOOT_COMPLETED", "WAKE_LOCK"],
       blockedPermissions: [
         "RECORD_AUDIO",
         "SYSTEM_ALERT_WINDOW",

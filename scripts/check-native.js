@@ -1,6 +1,12 @@
 // Exports the Hermes bundles, generates the native projects as text, and checks what they ask of the phone.
 import assert from "node:assert/strict";
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import {
+  existsSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
@@ -27,6 +33,7 @@ const ANDROID_PERMISSIONS = [
   "MODIFY_AUDIO_SETTINGS",
   "RECEIVE_BOOT_COMPLETED",
   "VIBRATE",
+  "WAKE_LOCK",
 ];
 
 const read = (folder, ending) =>
@@ -78,6 +85,16 @@ function checkAndroid() {
   assert.match(gradle, /release \{[^}]*signingConfig signingConfigs\.upload/);
 }
 
+/** Gradle ignores a patch to a module that comes prebuilt, unless it is told to build that module. */
+function checkPatches() {
+  const { buildFromSource } = JSON.parse(read("mobile/package.json", ".json"))
+    .expo.autolinking.android;
+  const patches = filesIn("patches").map((file) => read(file, ".patch"));
+  for (const name of found(patches, /node_modules\/([^/]+)\/android\//g))
+    if (existsSync(join(ROOT, "node_modules", name, "local-maven-repo")))
+      assert.ok(buildFromSource.includes(name), `Build ${name} from source.`);
+}
+
 async function checkBundles() {
   const platforms = ["ios", "android"];
   await expo([
@@ -125,6 +142,7 @@ async function checkProjects() {
   }
 }
 
+checkPatches();
 await checkProjects();
 await checkBundles();
 console.log(
