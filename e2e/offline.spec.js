@@ -42,6 +42,21 @@ test("once loaded, the app starts offline, with its position, MOB, rescue number
   await expect(page.getByTestId("mob-elapsed")).toBeVisible();
 });
 
+test("the offline copy gives way to a call for help, and is finished afterwards", async ({
+  page,
+  phone,
+  standIn,
+}) => {
+  const path = /\.wav$/;
+  standIn.fault({ path, times: 1, delayMs: 600_000 });
+  await phone.open("help");
+  await expect
+    .poll(() => standIn.requests.some((request) => path.test(request.path)))
+    .toBe(true);
+  await page.getByTestId("help-call-desk").click();
+  await keptOffline(page);
+});
+
 test("a new version waits while someone is in the water, and takes over at a quiet start", async ({
   page,
   phone,

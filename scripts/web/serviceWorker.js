@@ -12,8 +12,7 @@ const FROM_THE_SERVER = ["index.html", "manifest.json", "icon.png"].map(
 // and the next one goes on from the files that this one kept.
 const GIVE_WAY = `{
   const plainFetch = fetch;
-  let installation = null;
-  addEventListener("install", () => (installation = new AbortController()));
+  let installation = new AbortController();
   addEventListener("activate", () => (installation = null));
   addEventListener("message", ({ data }) => data?.type === "GIVE_WAY" && installation?.abort());
   self.fetch = (request, options) =>

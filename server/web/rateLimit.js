@@ -15,7 +15,6 @@ const BUDGETS = {
   general: { eachAddress: 1 },
 };
 const CLIENTS_REMEMBERED = 50_000;
-const SITE = /^\/(app|console)?(\/|$)/;
 
 /** The client's address, seen through trusted proxies. An IPv6 /64 counts as one. */
 export const clientAddress = (request) => normalizeIP(request.ip ?? "");
@@ -57,8 +56,6 @@ export async function limitRates(app) {
     // A whole desk sits behind one address.
     if (route.url.startsWith("/operator/"))
       route.config = { budget: "bulk", ...route.config };
-    if (SITE.test(route.url))
-      route.config = { ...route.config, budget: "pages" };
   });
   let warned = false;
   app.addHook("onRequest", async (request) => {

@@ -4,7 +4,7 @@ import { extname, join } from "node:path";
 import { fileURLToPath } from "node:url";
 import fastifyStatic from "@fastify/static";
 import { addCacheable } from "./cacheable.js";
-import { answerError, httpError } from "./errors.js";
+import { httpError } from "./errors.js";
 import { securePages } from "./headers.js";
 import { iconPng } from "./sites/icon.js";
 import { appPage, consolePage, webManifest } from "./sites/pages.js";
@@ -18,7 +18,7 @@ const SITES = {
 const PAGES = { app: appPage, console: consolePage };
 
 const ROUTE = {
-  config: { access: "public", budget: "bulk" },
+  config: { access: "public", budget: "pages" },
   schema: { hide: true },
 };
 // Metro and Vite put a hash of the content in the name of each file in these folders.
@@ -42,22 +42,10 @@ function addSite(app, name, root) {
       .send(PAGES[name](template, app.config));
   }
 
-  // The app's page holds the rescue numbers, so a client past its rate limit still gets there.
-  const evenPastLimit = (answer, isPage = () => true) => ({
-    ...ROUTE,
-    errorHandler: (error, request, reply) =>
-      error.statusCode === 429 && isPage(request)
-        ? answer(request, reply)
-        : answerError(error, request, reply),
-  });
-  const redirect = (_request, reply) => reply.redirect(`/${name}/`);
   for (const url of name === "app" ? ["/", "/app"] : [`/${name}`])
-    app.get(url, evenPastLimit(redirect), redirect);
+    app.get(url, ROUTE, (_request, reply) => reply.redirect(`/${name}/`));
 
-  const options = evenPastLimit(sendPage, ({ params }) =>
-    isScreen(params["*"]),
-  );
-  app.get(`/${name}/*`, options, (request, reply) => {
+  app.get(`/${name}/*`, ROUTE, (request, reply) => {
     const path = request.params["*"];
     if (isScreen(path)) return sendPage(request, reply);
     if (FINGERPRINTED.test(path))

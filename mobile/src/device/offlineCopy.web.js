@@ -18,6 +18,8 @@ const whenDownloaded = (worker, signal) =>
     worker.addEventListener("statechange", resolve);
   });
 
+let download = null;
+
 /**
  * Has the browser keep the app for use offline. A newer version that an earlier visit downloaded
  * takes over now, by a reload, but only if `isQuiet()` and nobody has touched this page yet.
@@ -25,14 +27,21 @@ const whenDownloaded = (worker, signal) =>
  */
 export async function keepOfflineCopy(isQuiet, signal) {
   if (!document.querySelector("link[rel=manifest]")) offerInstallation();
+  // A worker that has given way must be gone before the next can start.
+  await download;
   // Browsers have service workers only on HTTPS and on localhost.
   const registration = await serviceWorker?.register("/app/service-worker.js");
-  if (registration?.installing)
-    return whenDownloaded(registration.installing, signal);
+  if (!registration) return;
+
   const canReload = () => isQuiet() && userActivation?.hasBeenActive === false;
-  if (!registration?.waiting || !canReload()) return;
-  serviceWorker.addEventListener("controllerchange", () => {
-    if (canReload()) location.reload();
-  });
-  registration.waiting.postMessage({ type: "SKIP_WAITING" });
+  if (registration.waiting && canReload()) {
+    serviceWorker.oncontrollerchange = () => canReload() && location.reload();
+    registration.waiting.postMessage({ type: "SKIP_WAITING" });
+    return;
+  }
+  // Left to the browser, a new version would download at a time when it cannot give way.
+  if (!registration.installing && navigator.onLine) await registration.update();
+  if (!registration.installing) return;
+  download = whenDownloaded(registration.installing, signal);
+  await download;
 }
