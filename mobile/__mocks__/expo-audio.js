@@ -21,7 +21,6 @@ export const speaker = {
 
 /** The phone's line, as a test uses it. */
 export const line = {
-  busy: false,
   ring() {
     line.busy = true;
     for (const player of players) {
@@ -39,13 +38,14 @@ export const line = {
 
 export function reset() {
   Object.assign(speaker, { mode: {}, active: null, plays: 0 });
-  for (const player of players) player.playing = false;
-  line.busy = false;
+  players.clear();
+  Object.assign(line, { busy: false, onSpeaker: false });
 }
 reset();
 
 export async function setAudioModeAsync(mode) {
   speaker.mode = mode;
+  if (line.busy && Platform.OS === "android") line.onSpeaker = true;
 }
 
 export async function setIsAudioActiveAsync(active) {
@@ -57,31 +57,26 @@ export async function setIsAudioActiveAsync(active) {
 
 export function createAudioPlayer(_source, { keepAudioSessionActive } = {}) {
   const player = {
-    currentTime: 0,
     loop: false,
     playing: false,
     isBuffering: false,
-    async seekTo(seconds) {
-      player.currentTime = seconds;
-    },
     play() {
       if (Platform.OS === "ios" && line.busy)
         throw new Error("Session activation failed");
       // Android stays silent once audio is switched off; iOS opens the session again.
       if (Platform.OS === "android" && speaker.active === false) return;
-      // A player that has reached its end plays nothing until it is rewound.
-      if (player.currentTime > 0) return;
-      if (!player.loop) player.currentTime = Infinity;
       player.playing = true;
       speaker.active = true;
       if (isSiren(player)) speaker.plays += 1;
     },
     pause() {
-      player.playing = player.interrupted = false;
+      // Android still resumes it after a call that interrupted it.
+      player.playing = false;
       if (Platform.OS === "ios" && !keepAudioSessionActive)
         speaker.active = false;
     },
     remove: () => players.delete(player),
+    release: () => Object.freeze(player),
   };
   players.add(player);
   return player;

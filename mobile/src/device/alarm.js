@@ -16,7 +16,7 @@ import { followDialling } from "./speechCalls";
 const VIBRATION_MS = [0, 1200, 300, 1200, 300, 1200, 300];
 const VOLUME_UNDER_VOICE = 0.2;
 
-const run = inOrder();
+const run = inOrder("using the loudspeaker");
 const holders = new Set();
 const lastingAlarms = new Set();
 let lastShortAlarm = null;
@@ -46,6 +46,8 @@ export function soundAlarm(owner, { lasting = false } = {}) {
   if (lasting) lastingAlarms.add(owner);
   else lastShortAlarm = owner;
   const loop = lastingAlarms.size > 0;
+  // iOS ignores a pattern while another is running.
+  Vibration.cancel();
   Vibration.vibrate(VIBRATION_MS, loop);
   run(() => playSiren({ loop }));
 }

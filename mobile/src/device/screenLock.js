@@ -2,7 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
 import { inOrder } from "./inOrder";
 
-const run = inOrder();
+const run = inOrder("keeping the screen on");
 const holders = new Set();
 
 /**

@@ -11,16 +11,25 @@ import silence from "~/assets/sounds/silence.wav";
 // Otherwise iOS closes the audio session when a sound ends, under the voice.
 const PLAYER_OPTIONS = { keepAudioSessionActive: true };
 
+let isModeSet = false;
 let siren = null;
 let sirenVolume = 1;
 // Plays silence while the audio is open. The system pauses it for a phone call, and that is how a call is noticed.
 let sentinel = null;
 let sentinelStarted = false;
 
-/** Starts the sentinel, and answers whether the system allowed it. iOS refuses during a call. */
+// Pausing is not enough: when a call ends, Android restarts every player that the call interrupted.
+function discard(player) {
+  player?.pause();
+  player?.remove();
+  player?.release();
+}
+
+/** Starts the sentinel and a lasting siren, and answers whether the system allowed it. iOS refuses during a call. */
 export function takeAudioBack() {
   try {
-    sentinel?.play();
+    for (const player of [sentinel, siren])
+      if (player?.loop && !player.playing) player.play();
     return true;
   } catch {
     return false;
@@ -29,13 +38,17 @@ export function takeAudioBack() {
 
 /** Lets the app be heard in silent mode and with the screen off. The voice relies on it too. */
 export async function openAudio() {
-  await setAudioModeAsync({
-    playsInSilentMode: true,
-    shouldPlayInBackground: true,
-    interruptionMode: "duckOthers",
-  });
-  await setIsAudioActiveAsync(true);
+  // Only once, because on Android it also switches the speakerphone on, perhaps during a call.
+  if (!isModeSet)
+    await setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: "duckOthers",
+    });
+  isModeSet = true;
   if (sentinel) return;
+  // iOS would refuse this during a call, and opens the session by itself when a sound plays.
+  if (Platform.OS === "android") await setIsAudioActiveAsync(true);
   sentinel = createAudioPlayer(silence, PLAYER_OPTIONS);
   sentinel.loop = true;
   takeAudioBack();
@@ -43,8 +56,7 @@ export async function openAudio() {
 
 /** Gives other apps their volume back. */
 export function closeAudio() {
-  sentinel?.pause();
-  sentinel?.remove();
+  discard(sentinel);
   sentinel = null;
   sentinelStarted = false;
   return setIsAudioActiveAsync(false);
@@ -65,11 +77,16 @@ export function isAudioTaken() {
     : sentinelStarted && !sentinel.isBuffering;
 }
 
-export async function playSiren({ loop }) {
-  siren ??= createAudioPlayer(alarm, PLAYER_OPTIONS);
+export function stopSiren() {
+  discard(siren);
+  siren = null;
+}
+
+export function playSiren({ loop }) {
+  stopSiren();
+  siren = createAudioPlayer(alarm, PLAYER_OPTIONS);
   siren.loop = loop;
   siren.volume = sirenVolume;
-  if (siren.currentTime > 0) await siren.seekTo(0);
   siren.play();
 }
 
@@ -77,5 +94,3 @@ export function setSirenVolume(volume) {
   sirenVolume = volume;
   if (siren) siren.volume = volume;
 }
-
-export const stopSiren = () => siren?.pause();

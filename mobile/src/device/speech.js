@@ -36,7 +36,11 @@ function speakNext() {
     onStart: () => current === turn && lowerAlarm(true),
     onDone: finish,
     onStopped: finish,
-    onError: finish,
+    onError(error) {
+      // A browser reports a sentence that was cut short as an error.
+      if (current === turn) reportError("speaking", error);
+      finish();
+    },
   });
 }
 

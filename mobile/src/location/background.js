@@ -44,21 +44,14 @@ export function onBackgroundReading(listener) {
 }
 
 // A stop must never overtake its start.
-const inTurn = inOrder();
-const run = (doing, job) =>
-  inTurn(() =>
-    job().catch((error) => {
-      reportError(doing, error);
-      throw error;
-    }),
-  );
+const run = inOrder("switching background tracking");
 
 /**
  * Tracks behind other apps and with the screen off, on the foreground permission alone.
  * Resolves to false when the system refuses, as Android does unless the app is in front.
  */
 export const startBackgroundTracking = ({ title, body }) =>
-  run("starting background tracking", () =>
+  run(() =>
     Location.startLocationUpdatesAsync(TASK, {
       ...WATCH_OPTIONS,
       activityType: Location.ActivityType.OtherNavigation,
@@ -73,7 +66,7 @@ export const startBackgroundTracking = ({ title, body }) =>
   );
 
 export const stopBackgroundTracking = () =>
-  run("stopping background tracking", async () => {
+  run(async () => {
     if (await Location.hasStartedLocationUpdatesAsync(TASK))
       await Location.stopLocationUpdatesAsync(TASK);
     endStretch();

@@ -12,7 +12,11 @@ const jobs = new Set();
 
 async function runJobs() {
   const results = await Promise.allSettled([...jobs].map((job) => job()));
-  return results.some(({ status }) => status === "rejected")
+  const failures = results.filter(({ status }) => status === "rejected");
+  for (const { reason } of failures)
+    if (reason?.code !== "unreachable")
+      reportError("taking a background turn", reason);
+  return failures.length > 0
     ? BackgroundTaskResult.Failed
     : BackgroundTaskResult.Success;
 }

@@ -76,10 +76,10 @@ export async function notify({ id, title, body, route, at, quiet }) {
 
 /** Removes a notification, shown or still to come. */
 export const withdrawNotification = (id) =>
-  Promise.allSettled([
+  Promise.all([
     Notifications.cancelScheduledNotificationAsync(id),
     Notifications.dismissNotificationAsync(id),
-  ]);
+  ]).catch((error) => reportError("withdrawing a notification", error));
 
 /** Calls back with the route of a tapped notification, also of the one that started the app. */
 export function onNotificationOpened(listener) {

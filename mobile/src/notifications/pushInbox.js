@@ -6,7 +6,7 @@ import { callServer } from "~/network/client";
  * `cursor` has the async `read()` and `write(id)` of the last message handled.
  */
 export function createInbox(deliver, cursor) {
-  const run = inOrder();
+  const run = inOrder("receiving push messages");
 
   const receive = (items) =>
     run(async () => {

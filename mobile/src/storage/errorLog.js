@@ -1,14 +1,11 @@
 // The latest errors, kept on the phone until its user chooses to share them.
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { inOrder } from "~/device/inOrder";
-
 import { STORAGE_KEYS } from "./keys";
 
 const MOST_ENTRIES = 50;
 const REPEAT_SAVED_EVERY_MS = 10_000;
 
-const inTurn = inOrder();
 // Newest first. Each is `{ doing, what, where, at, count }`.
 let entries = [];
 let savedAt = 0;
@@ -28,22 +25,23 @@ function joined(newer, older) {
 }
 
 // The log's own failures are not reported, since that would only fail again.
-const loading = inTurn(async () => {
+const ignore = () => {};
+
+async function load() {
   const stored = JSON.parse(await AsyncStorage.getItem(STORAGE_KEYS.errorLog));
   entries = joined(entries, stored?.entries.filter(isEntry) ?? []);
-});
+}
 
-function save() {
+const loading = load().catch(ignore);
+
+async function save() {
   if (saveQueued) return;
   saveQueued = true;
   savedAt = Date.now();
-  inTurn(() => {
-    saveQueued = false;
-    return AsyncStorage.setItem(
-      STORAGE_KEYS.errorLog,
-      JSON.stringify({ version: 1, entries }),
-    );
-  });
+  await loading;
+  saveQueued = false;
+  const text = JSON.stringify({ version: 1, entries });
+  await AsyncStorage.setItem(STORAGE_KEYS.errorLog, text).catch(ignore);
 }
 
 export function addToErrorLog(entry) {
