@@ -4,8 +4,10 @@ import { create } from "zustand";
 import { shallow } from "zustand/shallow";
 
 import reportError from "~/device/reportError";
-import { parseEntry, readText, writeEntry } from "~/storage/entries";
+import { onWrite, parseEntry, readText, writeEntry } from "~/storage/entries";
 import { STORAGE_KEYS } from "~/storage/keys";
+
+import { useHealth } from "./health";
 
 const useStartUp = create(() => ({ loaded: false }));
 
@@ -20,6 +22,13 @@ const hydrations = [];
 const loading = reading
   .then(() => Promise.all(hydrations))
   .then(() => useStartUp.setState({ loaded: true }));
+
+// By key, what repeats a write that failed. Any write that succeeds shows that there is room again.
+const unsaved = new Map();
+onWrite((written) => {
+  useHealth.setState({ storageFailing: !written || unsaved.size > 0 });
+  if (written) [...unsaved.values()].forEach((saveAgain) => saveAgain());
+});
 
 /** Resolves once every store holds what was stored. It never rejects. */
 export const whenStorageLoaded = () => loading;
@@ -86,8 +95,12 @@ export function onPhone(name, checks, options) {
   function save(state) {
     if (shallow(state, onDisk)) return saving;
     onDisk = state;
+    unsaved.delete(name);
     saving = writeEntry(name, { version, state }).then((written) => {
-      if (!written) onDisk = null;
+      if (!written && onDisk === state) {
+        onDisk = null;
+        unsaved.set(name, () => save(state));
+      }
       return written;
     });
     return saving;

@@ -2,8 +2,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
 
+import { writeEntry } from "~/storage/entries";
 import { STORAGE_KEYS } from "~/storage/keys";
 
+import { useHealth } from "./health";
 import { onPhone, whenStorageLoaded } from "./persistence";
 
 const KEY = STORAGE_KEYS.boatCard;
@@ -78,6 +80,14 @@ test("a failed write is told, kept in memory and made good by the next", async (
   expect((await stored()).state).toEqual({ crew: 3, notes: [] });
 });
 
+test("a failed write is also made good when any other entry can be written", async () => {
+  const store = await openLoaded();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error("Disk full"));
+  await store.setState({ crew: 3 });
+  await writeEntry(STORAGE_KEYS.lastFix, {});
+  expect((await stored()).state.crew).toBe(3);
+});
+
 test("an entry that the phone fails to read is not written over", async () => {
   await put(1, { crew: 4, notes: [KEPT] });
   const read = AsyncStorage.getItem.getMockImplementation();
@@ -85,5 +95,7 @@ test("an entry that the phone fails to read is not written over", async () => {
   const store = await openLoaded();
   AsyncStorage.getItem.mockImplementation(read);
   expect(await store.setState({ crew: 2 })).toBe(false);
+  await writeEntry("another key", {});
+  expect(useHealth.getState().storageFailing).toBe(true);
   expect((await openLoaded()).getState().notes).toEqual([KEPT]);
 });

@@ -8,7 +8,6 @@ import { onLinkChange } from "~/network/connectivity";
 import { giveWay } from "~/network/priority";
 import { onChanceToSync } from "~/network/whenToSync";
 import { onNotificationOpened } from "~/notifications/local";
-import { onWrite } from "~/storage/entries";
 import { getOpenCase } from "~/stores/cases";
 import { useHealth } from "~/stores/health";
 import { useMob } from "~/stores/mob";
@@ -24,6 +23,7 @@ function applyLanguage({ language }) {
 
 const isQuiet = () =>
   isStorageLoaded() &&
+  useMob.getState().loaded &&
   !useMob.getState().active &&
   !getOpenCase() &&
   !useWatch.getState().anchor;
@@ -39,7 +39,6 @@ export default function wireShell() {
   );
   return [
     useSettings.subscribe(applyLanguage),
-    onWrite((written) => useHealth.setState({ storageFailing: !written })),
     onLinkChange((online) => useHealth.setState({ online })),
     onChanceToSync(renewOfflineCopy),
     onNotificationOpened(({ name, params }) => navigate(name, params)),
