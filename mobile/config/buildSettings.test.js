@@ -7,6 +7,7 @@ const { test } = require("node:test");
 const demoProfile = require("../../core/insurer/demo.json");
 const { realProfile } = require("../../core/insurer/testing.js");
 const readBuildSettings = require("./buildSettings");
+const writePictures = require("./pictures");
 
 function release(t, profile, env) {
   const folder = mkdtempSync(join(tmpdir(), "profile-"));
@@ -54,6 +55,11 @@ test("a demo refuses a real profile", (t) => {
 test("a release insists on the privacy link", (t) => {
   const { privacyUrl: _, ...older } = realProfile();
   assert.throws(release(t, older), /privacyUrl/);
+});
+
+test("a logo that gives a blank icon stops the build", () => {
+  const logo = `data:image/svg+xml;base64,${btoa("<svg ><rect")}`;
+  assert.throws(() => writePictures({ insurer: {}, logo }), /icon is blank/);
 });
 
 test("a later build has a higher number, unless one is given", (t) => {

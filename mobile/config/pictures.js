@@ -16,6 +16,7 @@ function pngFile(svg, size = 1024) {
   // Expo's config cannot await, and sharp only works asynchronously.
   execFileSync(process.execPath, [join(__dirname, "svgToPng.js"), file, size], {
     input: svg,
+    stdio: "pipe",
   });
   return file;
 }
