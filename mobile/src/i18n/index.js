@@ -1,8 +1,7 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import en from "./locales/en";
-import fr from "./locales/fr";
+import wordsOf from "./locales";
 import preferredLanguages from "./preferredLanguages";
 
 export const LANGUAGES = ["en", "fr"];
@@ -17,10 +16,10 @@ i18n.use(initReactI18next).init({
   // Getters, so that only the language in use is loaded.
   resources: {
     get en() {
-      return en;
+      return wordsOf("en");
     },
     get fr() {
-      return fr;
+      return wordsOf("fr");
     },
   },
   lng: deviceLanguage(),

@@ -1,5 +1,4 @@
-import en from "./locales/en";
-import fr from "./locales/fr";
+import wordsOf from "./locales";
 
 const outline = (value) =>
   typeof value === "string"
@@ -11,5 +10,5 @@ const outline = (value) =>
       );
 
 test("French and English have the same texts, with the same blanks to fill", () => {
-  expect(outline(fr)).toEqual(outline(en));
+  expect(outline(wordsOf("fr"))).toEqual(outline(wordsOf("en")));
 });

@@ -6,6 +6,7 @@ import Button from "~/components/Button";
 import Dialog from "~/components/Dialog";
 import Row from "~/components/Row";
 import { build } from "~/device/build";
+import reportError from "~/device/reportError";
 
 /** Opens the insurer's privacy policy. A browser opens it in another tab, so that a watch goes on. */
 export default function PrivacyRow() {
@@ -17,9 +18,10 @@ export default function PrivacyRow() {
   function open() {
     if (!url) setMessage(t("menu.noPrivacy", { insurer }));
     else
-      Linking.openURL(url).catch(() =>
-        setMessage(t("menu.privacyByHand", { url })),
-      );
+      Linking.openURL(url).catch((error) => {
+        reportError("opening the privacy policy", error);
+        setMessage(t("menu.privacyByHand", { url }));
+      });
   }
 
   return (

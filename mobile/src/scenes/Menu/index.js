@@ -14,21 +14,25 @@ import { SPACE } from "~/theme";
 
 import PrivacyRow from "./PrivacyRow";
 
+// The screens of each group, with the key of their title and their icon.
 const GROUPS = {
   insurer: {
-    Contacts: "card-account-phone-outline",
-    Claims: "file-document-outline",
-    ClaimsService: "phone-outline",
-    Advice: "lightbulb-on-outline",
+    Contacts: ["directory:title", "card-account-phone-outline"],
+    Claims: ["menu.Claims", "file-document-outline"],
+    ClaimsService: ["directory:claimsService", "phone-outline"],
+    Advice: ["menu.Advice", "lightbulb-on-outline"],
   },
   aboard: {
-    Watch: "anchor",
-    BoatCard: "sail-boat",
-    HelpLog: "phone-log-outline",
-    MobDrill: "timer-outline",
-    MobHistory: "history",
+    Watch: ["menu.Watch", "anchor"],
+    BoatCard: ["help:boat.title", "sail-boat"],
+    HelpLog: ["menu.HelpLog", "phone-log-outline"],
+    MobDrill: ["menu.MobDrill", "timer-outline"],
+    MobHistory: ["menu.MobHistory", "history"],
   },
-  app: { Account: "account-outline", Settings: "cog-outline" },
+  app: {
+    Account: ["menu.Account", "account-outline"],
+    Settings: ["settings:title", "cog-outline"],
+  },
 };
 
 // The demo's simulations, and the screen on which each is best seen.
@@ -41,7 +45,7 @@ const SIMULATIONS = [
 const kebab = (name) => name.replace(/\B[A-Z]/g, "-$&").toLowerCase();
 
 export default function Menu() {
-  const { t } = useTranslation("common", { keyPrefix: "menu" });
+  const { t } = useTranslation();
   const goTo = useGoTo();
   const simulating = usePosition((state) => state.simulating);
 
@@ -53,13 +57,13 @@ export default function Menu() {
   return (
     <Screen>
       {Object.entries(GROUPS).map(([group, screens]) => (
-        <Section key={group} title={t(group)}>
-          {Object.entries(screens).map(([name, icon]) => (
+        <Section key={group} title={t(`menu.${group}`)}>
+          {Object.entries(screens).map(([name, [title, icon]]) => (
             <Row
               key={name}
               testID={`menu-${kebab(name)}`}
               icon={icon}
-              title={t(name)}
+              title={t(title)}
               onPress={() => goTo(name)}
             />
           ))}
@@ -73,7 +77,7 @@ export default function Menu() {
             key={simulation.id}
             testID={`menu-${simulation.id}`}
             icon="flask-outline"
-            title={t(simulation.id)}
+            title={t(`menu.${simulation.id}`)}
             onPress={() => simulate(simulation)}
           />
         ))}
@@ -81,7 +85,10 @@ export default function Menu() {
       <View style={styles.about}>
         <Logo size={48} />
         <Text variant="small" muted style={styles.words}>
-          {t("about", { insurer: build.insurer.name, version: build.version })}
+          {t("menu.about", {
+            insurer: build.insurer.name,
+            version: build.version,
+          })}
         </Text>
       </View>
     </Screen>

@@ -6,12 +6,11 @@ import { formatDecimal } from "#core/format/number.js";
 import Button from "~/components/Button";
 import Row from "~/components/Row";
 import Section from "~/components/Section";
+import ConfirmAction from "~/containers/ConfirmAction";
 import reportError from "~/device/reportError";
 import { chartData } from "~/map/data";
 import { CACHE_LIMIT_BYTES } from "~/map/data/cache";
 import { showToast } from "~/stores/toast";
-
-import ConfirmAction from "~/containers/ConfirmAction";
 
 const MEGABYTE = 1e6;
 

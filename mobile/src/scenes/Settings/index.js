@@ -1,8 +1,8 @@
-import ChartStorage from "./ChartStorage";
-import DeskSettings from "./DeskSettings";
 import Screen from "~/containers/Screen";
 import SignOut from "~/containers/SignOut";
 
+import ChartStorage from "./ChartStorage";
+import DeskSettings from "./DeskSettings";
 import Display from "./Display";
 import EmergencyContacts from "./EmergencyContacts";
 import ErrorLog from "./ErrorLog";
