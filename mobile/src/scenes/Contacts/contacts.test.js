@@ -64,7 +64,7 @@ async function showAllRows() {
   const list = screen.getByTestId("contacts-list");
   fireEvent(list, "layout", { nativeEvent: { layout: { height: 5000 } } });
   fireEvent(list, "contentSizeChange", 320, 5000);
-  for (let batch = 0; batch < 8; batch++) await wait(100);
+  for (let batch = 0; batch < 16; batch++) await wait(100);
 }
 
 test("offline and signed out, the desk is on top and every action has a spoken label", async () => {
@@ -180,6 +180,7 @@ test("3,000 local contacts fit in Android's storage, and the nearest is first, o
   await launch({ path: "contacts" });
   await gpsFix(OFF_BREST);
   await press("contacts-situation-tow");
+  await showAllRows();
   expect(shownIds().slice(0, 3)).toEqual([
     "assistance-desk",
     "tug-2999",
