@@ -19,6 +19,7 @@ import { startTestApp } from "../testing/testApp.js";
 const RARE_STORIES = [
   "call write postStalls cancel call",
   "call post write cancel call replyLost close",
+  "call post aDayPasses call cancel",
 ];
 
 let runs = 0;
@@ -78,7 +79,7 @@ function meet({ call, newInstallation, pushesFor }, operator) {
       await operate("PATCH", "", { status: "acknowledged" });
       await takePushes();
     }
-    log = exchange.takeAnswer(log, sent, answer);
+    log = exchange.takeAnswer(log, sent, answer, now);
   }
 
   async function takePushes() {
@@ -129,6 +130,9 @@ function meet({ call, newInstallation, pushesFor }, operator) {
     replyLost: () => post("replyLost"),
     replyOvertaken: () => post("overtaken"),
     stalledArrives: (n) => stalled.length && reachDesk(takeOne(stalled, n)),
+    stalledRepeats: (n) =>
+      stalled.length && reachDesk(stalled[n % stalled.length]),
+    aDayPasses: () => (now += 24 * 3600_000),
     pushesArrive: takePushes,
     paste: (n) => unpasted.length && paste(takeOne(unpasted, n)),
     deskWrites: (n) =>
@@ -137,6 +141,7 @@ function meet({ call, newInstallation, pushesFor }, operator) {
       const etaAt = new Date(Date.now() + 1800_000).toISOString();
       return operate("POST", "/dispatch", { provider: "Tug", etaAt }, n);
     },
+    acknowledge: (n) => operate("PATCH", "", { status: "acknowledged" }, n),
     close: (n) => operate("PATCH", "", { status: "closed" }, n),
   };
 
@@ -190,7 +195,8 @@ function meet({ call, newInstallation, pushesFor }, operator) {
 }
 
 test("phone and desk agree once the link is back, and no call for help is lost", async (t) => {
-  const server = await startTestApp(t, { inMemory: true });
+  const { PROPERTY_RUNS, PROPERTY_SEED, TEST_DATABASE_URL } = process.env;
+  const server = await startTestApp(t, { inMemory: !TEST_DATABASE_URL });
   const operator = await server.signInOperator();
   const names = Object.keys(meet(server, operator).steps);
   const likely = ["request", "text", "text", "paste", "post"];
@@ -205,8 +211,8 @@ test("phone and desk agree once the link is back, and no call for help is lost",
       },
     ),
     {
-      seed: 15,
-      numRuns: Number(process.env.PROPERTY_RUNS ?? 300),
+      seed: Number(PROPERTY_SEED ?? 15),
+      numRuns: Number(PROPERTY_RUNS ?? (TEST_DATABASE_URL ? 50 : 300)),
       includeErrorInReport: true,
       examples: RARE_STORIES.map((story) => [
         story.split(" ").map((name) => [name, 0]),

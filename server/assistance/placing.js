@@ -88,15 +88,20 @@ const hasNewMessages = async (trx, { messages }, [contact]) =>
   (!contact ||
     unknownAmong(messages, await messagesOf(trx, contact.caseId)).length > 0);
 
+// A cancellation ends the phone's earlier case too, but never a later one.
+const mayJoin = ({ body, installationId }, record) =>
+  isLive(record) &&
+  (!body.cancelled || isLatestWord(body, record.phones[installationId], false));
+
 /** The stored cases that a post shows to be one, the one to keep first. */
-async function casesOf(trx, post, { own, pasted, isAsking }) {
+async function casesOf(trx, post, { own, pasted, hasMore }) {
   const rows = new Map();
   for (const { id, caseId } of [...own, ...pasted])
     if (!rows.has(caseId)) rows.set(caseId, await findRow(trx, id));
   // One phone is one case.
-  if (isAsking)
+  if (hasMore)
     for (const row of await openRowsOfPhone(trx, post.installationId))
-      if (isLive(fromRow(row))) rows.set(row.id, row);
+      if (mayJoin(post, fromRow(row))) rows.set(row.id, row);
   return [...rows.values()].sort((a, b) =>
     byRightToLead(fromRow(a), fromRow(b)),
   );
@@ -125,11 +130,7 @@ export async function placePost(app, trx, post, floods) {
   const hasMore =
     contacts.some(({ kind }) => kind !== "text") ||
     (await hasNewMessages(trx, post, own));
-  const [row, ...others] = await casesOf(trx, post, {
-    own,
-    pasted,
-    isAsking: hasMore && !body.cancelled,
-  });
+  const [row, ...others] = await casesOf(trx, post, { own, pasted, hasMore });
 
   const edit = row ? Edit.of(row, post.now) : openFromPost(post);
   for (const other of others) await joinCases(trx, edit, other, "server");

@@ -107,6 +107,30 @@ test("a new request does not hide behind an old case's progress", () => {
   );
 });
 
+const DAY_MS = 24 * 3600_000;
+
+test("tomorrow's call starts with tomorrow's facts, and no promise of help", () => {
+  const tomorrow = { ...live(NOW + DAY_MS), now: NOW + DAY_MS, known: {} };
+  const old = answered(requested(), { stage: "dispatched" });
+  const log = add(changes.setFollowing(old, false), "b", "call", tomorrow);
+  assert.deepEqual(log.cases.map(progress.stageOf), ["unsent", "lapsed"]);
+  assert.deepEqual([log.cases[0].facts, log.cases[0].following], [{}, true]);
+
+  const underTowAt = iso(NOW + DAY_MS - 3600_000);
+  const longTow = answered(requested(), { stage: "under_tow", underTowAt });
+  for (const unfinished of [longTow, requested()])
+    assert.equal(add(unfinished, "b", "call", tomorrow).cases.length, 1);
+});
+
+test("a private call sends no position, and a desk that had the call is told when it stops", () => {
+  const called = answered(add(changes.EMPTY_LOG, "a", "call"));
+  const elsewhere = { ...live(NOW, { lat: 47 }), silent: true };
+  const { data } = posted(
+    add(changes.silenceCalls(called), "b", "call", elsewhere),
+  );
+  assert.deepEqual([data.following, data.lat], [false, 48.358333]);
+});
+
 test("after a restore the phone shows what the desk now sees, and resends what it lost", () => {
   let log = changes.addMessage(requested(), { id: "m", text: "Hello" }, NOW);
   const messages = [{ id: "m", from: "boat", text: "Hello", order: 1 }];
@@ -163,7 +187,7 @@ test("stored calls and requests become cases, and only what was unfinished is se
   const damaged = [];
   const log = logOfEntries(
     [
-      entry("call", "call", 20, { deliveredAt: 1, tries: 2 }),
+      entry("call", "call", 20, { deliveredAt: 1 }),
       entry("seen", "request", 30, { deliveredAt: 1, status: "acknowledged" }),
       { id: "no message" },
       entry("withdrawn", "request", 40, { deliveredAt: 1, withdrawnAt: 1 }),

@@ -2,7 +2,7 @@
 import { bestFix, errorM } from "../../position/error.js";
 import { GOOD_ACCURACY_M } from "../../position/pipeline.js";
 import { assistText } from "../assistText.js";
-import { isFinished, lastRequest, openCase } from "./progress.js";
+import { currentCase, isFinished, lastRequest, openCase } from "./progress.js";
 
 /**
  * @typedef {object} Log
@@ -24,7 +24,7 @@ import { isFinished, lastRequest, openCase } from "./progress.js";
  * @property {boolean} following   The position is sent while the case is open.
  * @property {boolean} [silent] Nothing is sent, because Settings keeps a call's details private.
  * @property {number} [withdrawnAt] When the boater cancelled it.
- * @property {boolean} [lapsed] An earlier release stopped following it before it ended.
+ * @property {boolean} [lapsed] The phone stopped following it before it ended.
  * @property {object} [view]    The desk's latest word on it, without the messages.
  *
  * @typedef {object} Contact
@@ -33,7 +33,6 @@ import { isFinished, lastRequest, openCase } from "./progress.js";
  * @property {number} seq
  * @property {number} madeAt    Milliseconds on the phone's clock, as are `textedAt` and `withdrawnAt`.
  * @property {string} createdAt The same moment by the GPS, where there was a fix.
- * @property {string} [number]  The number that a call dialled.
  * @property {"opened"|"sent"|"unsent"} [text]  What is known of a request's SMS.
  * @property {number} [textedAt]
  *
@@ -87,7 +86,8 @@ function changeOpen(log, change) {
 }
 
 function withNewCase(log, id) {
-  const kept = log.cases.filter(
+  const { cases } = withFields(log, openCase(log)?.id, { lapsed: true });
+  const kept = cases.filter(
     (one, index) => index < MOST_CASES - 1 || !isFinished(log, one),
   );
   const opened = {
@@ -109,9 +109,9 @@ function withNewCase(log, id) {
 const speakUp = ({ silent }) => silent && { silent: false, following: true };
 
 /**
- * Adds a call or a request, `{ id, kind, number? }`, to the open case, or opens one with it.
+ * Adds a call or a request, `{ id, kind }`, to the current case, or opens one with it.
  * `known` are the facts that a new case starts with, and `facts` those that this contact states.
- * A `silent` call tells the desk nothing new. The same id again changes nothing.
+ * A `silent` call gives the desk no new case and no position. The same id again changes nothing.
  */
 export function addContact(log, contact, details) {
   const { known, facts, fix, ageMs, now, silent } = details;
@@ -119,7 +119,7 @@ export function addContact(log, contact, details) {
     contacts.some(({ id }) => id === contact.id);
   if (log.cases.some(isRepeat)) return log;
 
-  const isNew = !openCase(log);
+  const isNew = !currentCase(log, now);
   return changeOpen(isNew ? withNewCase(log, contact.id) : log, (open) => {
     const clockLeadMs = fix
       ? Math.round(now - ageMs - Date.parse(fix.timestamp))
@@ -132,7 +132,7 @@ export function addContact(log, contact, details) {
         { ...contact, seq: log.seq + 1, madeAt: now, createdAt },
       ],
       facts: { ...(isNew ? known : open.facts), ...facts },
-      position: fix ? positionFields(fix) : open.position,
+      position: fix && (isNew || !silent) ? positionFields(fix) : open.position,
       ...(!silent && speakUp(open)),
     };
   });
@@ -243,11 +243,11 @@ export const markRead = (log) => ({
 export const setFollowing = (log, following) =>
   changeOpen(log, (open) => ({ ...(following && speakUp(open)), following }));
 
-/** Stops whatever a case of calls alone was sending. */
+/** Stops whatever a case of calls alone was sending. A desk that has it is told, or it would take the boat for lost. */
 export const silenceCalls = (log) =>
   changeOpen(
     log,
-    (open) => !lastRequest(open) && { silent: true, following: false },
+    (open) => !lastRequest(open) && { silent: !open.view, following: false },
   );
 
 /** Cancels the open case. The desk is told even if it never answered, since a text or a post may have reached it. */

@@ -3,6 +3,7 @@
 import { MAX_LISTED } from "../schemas.js";
 import { trueTime, withChange, withFields } from "./changes.js";
 import {
+  currentCase,
   isDelivered,
   isEnding,
   isOwed,
@@ -44,8 +45,8 @@ const findCase = (log, id) => log.cases.find((one) => one.id === id);
 /** The case that the outbox should send next. The newest goes first, since it may be a call for help. */
 export const nextOwed = (log) => log.cases.find(isOwed);
 
-/** `{ url, data }`: the post that tells the desk the whole case at `now`. */
-export function postOf(one, now) {
+/** `{ url, data }`: the post that tells the desk the whole case at `now`, and the `language` to answer in. */
+export function postOf(one, now, language) {
   const request = lastRequest(one);
   const data = {
     ...one.facts,
@@ -54,6 +55,7 @@ export function postOf(one, now) {
     seq: one.seq,
     createdAt: one.contacts[0].createdAt,
     sentAt: trueTime(one, now),
+    language,
     following: one.following,
     contacts: firstAndLatest(one.contacts, MAX_LISTED.contacts).map(
       ({ id, kind, createdAt }) => ({ id, kind, createdAt }),
@@ -112,10 +114,29 @@ function followRevival(log) {
   return revived ? withFields(log, id, { withdrawnAt: undefined }) : log;
 }
 
+/**
+ * Only the secret that opened a case can add to it. A phone that has lost that secret gives the
+ * case up and, if the boater is still waiting, sends it again under new ids.
+ */
+function startOver(log, one, now) {
+  const givenUp = withFields(log, one.id, {
+    lapsed: true,
+    answeredSeq: one.seq,
+  });
+  if (one !== currentCase(log, now)) return givenUp;
+  const contacts = one.contacts.map((contact) => ({
+    ...contact,
+    id: `${contact.id.split(".")[0]}.${log.seq}`,
+  }));
+  const copy = { ...one, id: contacts[0].id, contacts, view: undefined };
+  return withChange({ ...givenUp, cases: [copy, ...givenUp.cases] }, {});
+}
+
 /** Takes the desk's answer to the post of `sent`, which is the case as it was when posted. */
-export function takeAnswer(log, sent, answer) {
+export function takeAnswer(log, sent, answer, now) {
   const one = findCase(log, sent.id);
   if (!one) return log;
+  if (answer.revision === undefined) return startOver(log, one, now);
   // A lower revision is stale if a push overtook the answer. Otherwise the server was restored from a backup.
   const overtaken =
     one.view?.revision !== sent.view?.revision &&

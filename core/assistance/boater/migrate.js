@@ -26,17 +26,16 @@ function caseOf(entry, seq, now) {
   const { id, kind, madeAt, message, deliveredAt, withdrawnAt, text } = entry;
   const { id: sameId, createdAt, lat, lon, fixAt, ...rest } = message;
   const { accuracyM, speedMs, courseDeg, ...facts } = rest;
-  const { number, tries, gotThrough, textedAt, silent } = entry;
+  const { textedAt, silent } = entry;
   const lapsed = hasLapsed(entry, now);
   const settled =
     lapsed || entry.closedAt || entry.cancelledAt || entry.unknownToDesk;
-  const contact = { id, kind, seq, madeAt, createdAt };
   return {
     id,
     seq,
     answeredSeq: settled ? seq : 0,
     refusedSeq: entry.status === "failed" && !withdrawnAt ? seq : undefined,
-    contacts: [{ ...contact, number, tries, gotThrough, text, textedAt }],
+    contacts: [{ id, kind, seq, madeAt, createdAt, text, textedAt }],
     facts,
     position: { lat, lon, fixAt, accuracyM, speedMs, courseDeg },
     clockLeadMs: entry.clockLeadMs,

@@ -7,6 +7,9 @@ export const TEXT_AFTER_MS = 15_000;
 /** Unseen by then, a call is suggested. */
 export const CALL_AFTER_MS = 120_000;
 
+// After this long with no word from either end, a call or a request is about a new trouble.
+const STALE_AFTER_MS = 12 * 3600_000;
+
 const ENDINGS = ["closed", "cancelled", "cancelling", "lapsed"];
 
 export const isEnding = (stage) => ENDINGS.includes(stage);
@@ -48,6 +51,28 @@ export function stageOf(one) {
 /** The case that the boater is waiting on, if any. */
 export const openCase = ({ cases: [newest] }) =>
   newest && !isEnding(stageOf(newest)) ? newest : undefined;
+
+/** When the desk last took a step, by the same clock as its messages. It is "" before the first. */
+export const latestStepAt = ({ view }) =>
+  [view?.dispatch?.at, view?.underTowAt, view?.passedToRescueAt]
+    .filter(Boolean)
+    .sort()
+    .at(-1) ?? "";
+
+/** The open case, unless it is yesterday's and nobody closed it. One that has yet to reach the desk never grows stale. */
+export function currentCase(log, now) {
+  const open = openCase(log);
+  const contact = open?.contacts.at(-1);
+  if (!open || !(open.silent || hasArrived(contact, open))) return open;
+  const isRecent = (at) =>
+    now - open.clockLeadMs - Date.parse(at) < STALE_AFTER_MS;
+  const news = [
+    contact.createdAt,
+    open.messages.at(-1)?.at,
+    latestStepAt(open),
+  ];
+  return news.some(isRecent) ? open : undefined;
+}
 
 /** Whether a case may be forgotten. */
 export const isFinished = (log, one) => one !== openCase(log) && !isOwed(one);

@@ -5,6 +5,7 @@ import {
   lastRequest,
   msUntilText,
   needsText,
+  openCase,
   shouldCall,
   stageOf,
 } from "#core/assistance/boater/progress.js";
@@ -14,7 +15,7 @@ import useCaseStatus from "~/hooks/useCaseStatus";
 import useGoTo from "~/hooks/useGoTo";
 import useNow from "~/hooks/useNow";
 import { textRequest } from "~/stores/caseActions";
-import { selectOpenCase, useCases } from "~/stores/cases";
+import { useCases } from "~/stores/cases";
 
 // These screens need all their height, so only a request that got nowhere interrupts them.
 const CROWDED = ["Mob", "Distress", "Script"];
@@ -60,7 +61,7 @@ function Banner({ one, crowded }) {
 const selectCurrent = (log) =>
   log.cases[0] && stageOf(log.cases[0]) === "cancelling"
     ? log.cases[0]
-    : selectOpenCase(log);
+    : openCase(log);
 
 /** The open case's status on every other screen. After 15 s without delivery it offers the SMS. */
 export default function CaseBanner() {

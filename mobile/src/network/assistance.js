@@ -26,7 +26,6 @@ async function postForHelp(config) {
   const { data } = await callServer({
     method: "post",
     priority: "help",
-    accepts: ({ revision }) => Number.isInteger(revision),
     ...config,
   });
   return data;
@@ -34,11 +33,20 @@ async function postForHelp(config) {
 
 /** Posts a whole case, and resolves to the desk's view of it. A `burst` repeats quickly for 15 s. */
 export const postCase = (post, { signal, burst }) =>
-  postForHelp({ ...post, signal, ...(burst ? BURST : PATIENT) });
+  postForHelp({
+    ...post,
+    ...(burst ? BURST : PATIENT),
+    signal,
+    accepts: ({ id }) => id === post.data.id,
+  });
 
 /** Posts a position report, and resolves to `{ revision }`, or to `{}` if the desk knows no such case. */
 export const postReport = (id, data) =>
-  postForHelp({ url: `/assistance/${id}/positions`, data }).catch((error) => {
+  postForHelp({
+    url: `/assistance/${id}/positions`,
+    data,
+    accepts: ({ revision }) => Number.isInteger(revision),
+  }).catch((error) => {
     if (error.status === 404) return {};
     throw error;
   });

@@ -2,7 +2,7 @@ import { create } from "zustand";
 import { persist } from "zustand/middleware";
 
 import { changedFacts } from "#core/assistance/boater/changes.js";
-import { boatFacts } from "#core/assistance/boatFacts.js";
+import { boatFacts, policyFor } from "#core/assistance/boatFacts.js";
 import { boatCardSchema } from "#core/assistance/schemas.js";
 import { readBoatCard } from "#core/assistance/typed.js";
 import { findProblems } from "#core/validation.js";
@@ -65,9 +65,11 @@ export function onBoatFactsChange(listener) {
     useBoatCard.subscribe((_card, before) =>
       compare(factsFrom(before, useAccount.getState())),
     ),
-    useAccount.subscribe((_account, before) =>
-      compare(factsFrom(useBoatCard.getState(), before)),
-    ),
+    // Signing out, or linking a second boat, does not change which boat is in trouble.
+    useAccount.subscribe(({ policies }, before) => {
+      const state = useBoatCard.getState();
+      if (policyFor(state.card, policies)) compare(factsFrom(state, before));
+    }),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -4,7 +4,6 @@ import uuid from "react-native-uuid";
 
 import * as changes from "#core/assistance/boater/changes.js";
 import { build } from "~/device/build";
-import i18n from "~/i18n";
 
 import { countPersons, getBoatFacts } from "./boatCard";
 import { clearRequestDraft } from "./caseDrafts";
@@ -25,7 +24,7 @@ function positionNow() {
 /** Opens a case with a call or a request, or adds it to the open one. Returns the case's id. */
 function sendContact(contact, details) {
   const { fix, ageMs } = positionNow();
-  const known = { ...getBoatFacts(), language: i18n.language };
+  const known = getBoatFacts();
   const now = Date.now();
   outbox.send((log) =>
     changes.addContact(log, contact, { ...details, known, fix, ageMs, now }),
@@ -51,7 +50,7 @@ export function callDesk(number = getDesk().phone) {
     !silent && !selectTrackingWords(useTracking.getState());
   if (Platform.OS === "android" && startsTracking) callOnceTracking(number);
   else call(number);
-  return sendContact({ id: uuid.v4(), kind: "call", number }, { silent });
+  return sendContact({ id: uuid.v4(), kind: "call" }, { silent });
 }
 
 /** Puts a request in the outbox, and returns the case's id. The form brings the `id`, so a double tap makes one request. */

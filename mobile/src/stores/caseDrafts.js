@@ -35,15 +35,16 @@ export const clearRequestDraft = () => useCaseDrafts.setState({ draft: null });
 
 export function getRequestDraft() {
   const { draft } = useCaseDrafts.getState();
-  return draft && Date.now() - draft.at < DRAFT_LIFE_MS ? draft.typed : null;
+  const isRecent = draft && Math.abs(Date.now() - draft.at) < DRAFT_LIFE_MS;
+  return isRecent ? draft.typed : null;
 }
 
-/** Drops from the request's draft the `fields` that have since been given elsewhere. */
-export function dropFromRequestDraft(fields) {
+/** Drops from the request's draft the `facts` that have since been given elsewhere. */
+export function dropFromRequestDraft(facts) {
   const { draft } = useCaseDrafts.getState();
   if (!draft) return;
   const kept = Object.entries(draft.typed).filter(
-    ([field]) => !fields.includes(field),
+    ([field]) => !(field in facts),
   );
   useCaseDrafts.setState({
     draft: { ...draft, typed: Object.fromEntries(kept) },

@@ -14,6 +14,7 @@ import {
   needsText,
 } from "#core/assistance/boater/progress.js";
 import reportError from "~/device/reportError";
+import i18n from "~/i18n";
 import { postCase } from "~/network/assistance";
 import { createRetry } from "~/network/retry";
 
@@ -31,8 +32,9 @@ async function post(sent, signal) {
   const now = Date.now();
   const burst = needsText(sent) && msUntilText(sent, now) > 0;
   try {
-    const answer = await postCase(postOf(sent, now), { signal, burst });
-    useCases.setState((log) => takeAnswer(log, sent, answer));
+    const whole = postOf(sent, now, i18n.language);
+    const answer = await postCase(whole, { signal, burst });
+    useCases.setState((log) => takeAnswer(log, sent, answer, now));
   } catch (error) {
     if (error.status !== 400) throw error;
     reportError("sending a case", error);

@@ -66,8 +66,13 @@ export function startReports() {
     const { fix, trust } = boat;
     try {
       const report = reportOf({ seq, fix, ageMs: trust.ageMs, battery, watch });
-      outbox.takeReceipt(await deliver(id, report));
-      useReports.setState({ deliveredAt: Date.now(), failing: false });
+      const receipt = await deliver(id, report);
+      outbox.takeReceipt(receipt);
+      const failing = receipt.revision === undefined;
+      useReports.setState({
+        failing,
+        ...(!failing && { deliveredAt: Date.now() }),
+      });
     } catch (error) {
       if (error.code !== "unreachable")
         reportError("sending a position", error);

@@ -56,7 +56,6 @@ export const useCases = create(
   ),
 );
 
-export const selectOpenCase = openCase;
 export const useOpenCase = () => useCases(openCase);
 export const getOpenCase = () => openCase(useCases.getState());
 

@@ -1,5 +1,6 @@
 import { shallow } from "zustand/shallow";
 
+import { changedFacts } from "#core/assistance/boater/changes.js";
 import { openCase, stageOf } from "#core/assistance/boater/progress.js";
 import { followedCase } from "#core/assistance/boater/reports.js";
 import i18n from "~/i18n";
@@ -67,9 +68,11 @@ function followCases(startedAt) {
       const [newest] = log.cases;
       const was = before.cases.find(({ id }) => id === newest?.id);
       if (newest !== was) announceCase(newest, was);
+      if (was && newest.facts !== was.facts)
+        dropFromRequestDraft(changedFacts(was.facts, newest.facts));
     }),
     onBoatFactsChange((facts) => {
-      dropFromRequestDraft(Object.keys(facts));
+      dropFromRequestDraft(facts);
       changeFacts(facts);
     }),
     whileState(useCases, (log) => openCase(log)?.following, holdGps),

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { isOwed } from "#core/assistance/boater/progress.js";
 import { MAX_PERSONS, SITUATIONS } from "#core/assistance/schemas.js";
 import Choice from "~/components/Choice";
 import Row from "~/components/Row";
@@ -69,7 +68,7 @@ function Boat({ facts: { boat, policyNumber, callbackNumber } }) {
 export default function Aboard({ one }) {
   const { t } = useTranslation("help");
   const { facts, view, factsSeq } = one;
-  const waiting = view?.seq < factsSeq && isOwed(one);
+  const waiting = view?.seq < factsSeq;
   return (
     <Section title={t("aboard.title")}>
       <Choice

@@ -25,6 +25,7 @@ import { useAccount } from "~/stores/account";
 import { setCallNotice } from "~/stores/caseActions";
 import { getOpenCase } from "~/stores/cases";
 import { emailContact } from "~/stores/reachContact";
+import { useSettings } from "~/stores/settings";
 
 const dialled = () => openURL.mock.calls.flat();
 const OFF_QUIBERON = { lat: 47.48, lon: -3.17 };
@@ -172,6 +173,25 @@ test("a linked boat needs no card, shows its cover, and is never given another b
   await emailContact({ email: "a@example.com", title: { en: "Claims" } });
   expect(dialled().at(-1)).toContain("OTHER-7");
   expect(dialled().at(-1)).not.toContain("Morgane");
+});
+
+test("the desk keeps the boat over a sign-out, and learns of a change of language", async () => {
+  await call();
+  const policy = { boatName: "Morgane", policyNumber: "DEMO-0001" };
+  await act(async () => useAccount.setState({ policies: [policy] }));
+  await wait(2000);
+  await act(async () => useAccount.setState({ policies: [] }));
+  await act(async () => useSettings.setState({ language: "fr" }));
+  await press("case-reply-worse");
+  expect(desk.cases()).toMatchObject([
+    { boat: { name: "Morgane" }, policyNumber: "DEMO-0001", language: "fr" },
+  ]);
+});
+
+test("Help leads to the directory", async () => {
+  await launch({ path: "help" });
+  await press("help-contacts");
+  expect(isShown("contacts-search")).toBe(true);
 });
 
 test("with the notice switched off nothing is sent, even by a tap before storage has loaded", async () => {

@@ -2,6 +2,7 @@ import { act } from "@testing-library/react-native";
 import { battery } from "expo-battery";
 import * as Location from "expo-location";
 import { tray } from "expo-notifications";
+import { keychain } from "expo-secure-store";
 import { sendSMSAsync } from "expo-sms";
 import { voice } from "expo-speech";
 
@@ -171,6 +172,24 @@ test("with no socket the position is posted, and a restored desk is believed and
   await drift(50);
   expectStatus("Received by the desk");
   expect(desk.cases()).toMatchObject([{ stage: "received" }]);
+});
+
+test("a phone that has lost its secret still reaches the desk, and then stops posting", async () => {
+  await received();
+  await kill();
+  keychain.clear();
+  await launch();
+  await wait(1010);
+  await press("request-banner");
+  await press("case-reply-worse");
+  expect(thread()[0]).toHaveTextContent(/Delivered/);
+  expect(desk.cases()[0]).toMatchObject({
+    dangers: ["worse"],
+    personsOnBoard: 3,
+  });
+  const posts = server.received("POST /assistance");
+  await wait(30_000);
+  expect(server.received("POST /assistance")).toEqual(posts);
 });
 
 test("relatives are told the boat, the trouble, the help and the place", async () => {

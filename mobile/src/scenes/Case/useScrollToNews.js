@@ -1,15 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { stageOf } from "#core/assistance/boater/progress.js";
+import { latestStepAt, stageOf } from "#core/assistance/boater/progress.js";
 import { BAR, SPACE } from "~/theme";
-
-// The time of the desk's latest step, by the same clock as its messages.
-const latestStepAt = ({ view }) =>
-  [view?.dispatch?.at, view?.underTowAt, view?.passedToRescueAt]
-    .filter(Boolean)
-    .sort()
-    .at(-1) ?? "";
 
 /**
  * Keeps the latest news in sight: the status at the top, or a message that still awaits

@@ -67,39 +67,55 @@ describe("the form", () => {
     expect(isShown("distress-call-short")).toBe(true);
   });
 
-  test("a head count given since replaces the one in an old draft", async () => {
+  test("what has been said since replaces what an old draft says", async () => {
     await launch({ path: "help/request" });
     await type("request-pob", "4");
+    await press("request-situation-drifting");
     await type("request-note", "engine dead");
     await kill();
     await launch({ path: "help" });
     await press("help-call-desk");
     await type("desk-pob", "6");
+    await press("case-situation-aground");
     await press("desk-write");
+    expect(shown("request-situation-aground")).toBeChecked();
     expect(shown("request-pob").props.value).toBe("6");
     expect(shown("request-note").props.value).toBe("engine dead");
   });
 });
 
 describe("the outbox", () => {
-  test("repeats the same post within the 15 s, whatever goes wrong", async () => {
-    const replies = [
-      () => ({ status: 500 }),
-      () => ({ status: 401, data: { message: "Expired" } }),
-      (_request, real) => Promise.reject(real()),
-      () => ({ status: 400, data: "<html>a proxy's page</html>" }),
-      (_request, real) => real(),
-    ];
-    server.on("POST /assistance", (request, real) =>
-      replies.length ? replies.shift()(request, real) : real(),
-    );
-    await askForHelp();
-    await wait(15_000);
+  test.each([
+    [
+      "is slow",
+      1,
+      (real) => new Promise((resolve) => setTimeout(resolve, 5000)).then(real),
+    ],
+    ["answers 401", 2, () => ({ status: 401, data: { message: "Expired" } })],
+    ["answers 500", 2, () => ({ status: 500 })],
+    ["drops its reply", 2, (real) => Promise.reject(real())],
+    ["is behind a proxy that refuses", 2, () => ({ status: 400, data: "<p>" })],
+  ])(
+    "a server that %s stores the request exactly once",
+    async (_what, attempts, fault) => {
+      server.start();
+      await launch({ path: "help/request" });
+      await wait(1100);
+      server.on("POST /assistance", (_request, real) => {
+        server.off("POST /assistance");
+        return fault(real);
+      });
+      await writeRequest();
+      await wait(15_000);
 
-    expectStatus("Received by the desk");
-    expect([replies.length, desk.cases().length]).toEqual([0, 1]);
-    expect(sendSMSAsync).not.toHaveBeenCalled();
-  });
+      expectStatus("Received by the desk");
+      expect(posts()).toHaveLength(attempts);
+      expect([desk.cases().length, desk.detail().contacts.length]).toEqual([
+        1, 1,
+      ]);
+      expect(sendSMSAsync).not.toHaveBeenCalled();
+    },
+  );
 
   test("a server that always takes over 15 s gets it too, after the SMS was offered", async () => {
     sendSMSAsync.mockResolvedValue({ result: "unknown" });

@@ -1,21 +1,22 @@
 import { useEffect, useState } from "react";
 import { shallow } from "zustand/shallow";
 
+import { currentCase } from "#core/assistance/boater/progress.js";
 import { requestFormSchema } from "#core/assistance/schemas.js";
 import { readRequestForm } from "#core/assistance/typed.js";
 import useSchemaForm from "~/hooks/useSchemaForm";
 import useTypedValues from "~/hooks/useTypedValues";
 import { getBoatFacts } from "~/stores/boatCard";
 import { getRequestDraft, saveRequestDraft } from "~/stores/caseDrafts";
-import { getOpenCase } from "~/stores/cases";
+import { useCases } from "~/stores/cases";
 import { whenStorageLoaded } from "~/stores/persistence";
 
 function startingValues(reason) {
   const known = getBoatFacts();
-  const stated = getOpenCase()?.facts ?? {};
+  const stated = currentCase(useCases.getState(), Date.now())?.facts ?? {};
   const draft = getRequestDraft() ?? {};
   const value = (field) =>
-    draft[field] || String(known[field] ?? stated[field] ?? "");
+    draft[field] || String(stated[field] ?? known[field] ?? "");
   return {
     reason: reason ?? draft.reason ?? "",
     note: draft.note ?? "",
