@@ -29,3 +29,18 @@ test("a red brand stays on the icon, and off the screens", () => {
       assert.equal(Math.round(hslOf(shown).hue / 30), 7, `${red}: ${shown}`);
   }
 });
+
+test("a yellow or orange brand colours the header, but nothing that could be taken for a warning", () => {
+  for (const amber of ["#FFDD00", "#FF7900"]) {
+    const { light, dark } = brandOf({ colour: amber });
+    assert.ok(Math.abs(hslOf(light.header).hue - hslOf(amber).hue) < 2);
+    for (const shown of [light.fill, light.soft, dark.text])
+      assert.equal(Math.round(hslOf(shown).hue / 30), 7, `${amber}: ${shown}`);
+  }
+});
+
+test("a nearly white brand does not turn vivid", () => {
+  assert.ok(
+    hslOf(brandOf({ colour: "#F8F9FF" }).light.header).saturation < 0.4,
+  );
+});

@@ -28,8 +28,9 @@ export async function codeMail(config, { email, code, language }) {
     subject,
     text: `${lead} ${code}.\n\n${advice}\n\n${config.insurer.name}\n`,
     html: `<div lang="${language}" style="max-width:480px;font:16px/1.5 sans-serif">
-<p style="padding:12px;background:${light.header};color:white;font-size:20px;font-weight:bold">
-<img src="cid:icon" alt="" width="${ICON_PX}" height="${ICON_PX}" style="vertical-align:middle;margin-right:8px"> ${escapeHtml(appName)}</p>
+<table role="presentation" width="100%" cellpadding="8" style="background:${light.header}"><tr>
+<td width="${ICON_PX}"><img src="cid:icon" alt="" width="${ICON_PX}" height="${ICON_PX}" style="display:block"></td>
+<td style="color:white;font:bold 20px sans-serif">${escapeHtml(appName)}</td></tr></table>
 <p>${escapeHtml(lead)}</p>
 <p style="font-size:32px;font-weight:bold;letter-spacing:4px">${code}</p>
 <p>${advice}</p>
