@@ -5,7 +5,6 @@ import Logo from "~/components/Logo";
 import Row from "~/components/Row";
 import Section from "~/components/Section";
 import Text from "~/components/Text";
-import DemoTag from "~/containers/DemoTag";
 import Screen from "~/containers/Screen";
 import { build } from "~/device/build";
 import useGoTo from "~/hooks/useGoTo";
@@ -70,18 +69,19 @@ export default function Menu() {
           {group === "app" && <PrivacyRow />}
         </Section>
       ))}
-      {build.demo &&
-        !simulating &&
-        SIMULATIONS.map((simulation) => (
-          <Row
-            key={simulation.id}
-            testID={`menu-${simulation.id}`}
-            icon="flask-outline"
-            title={t(`menu.${simulation.id}`)}
-            onPress={() => simulate(simulation)}
-          />
-        ))}
-      <DemoTag />
+      {build.demo && !simulating && (
+        <Section title={t("demo")}>
+          {SIMULATIONS.map((simulation) => (
+            <Row
+              key={simulation.id}
+              testID={`menu-${simulation.id}`}
+              icon="flask-outline"
+              title={t(`menu.${simulation.id}`)}
+              onPress={() => simulate(simulation)}
+            />
+          ))}
+        </Section>
+      )}
       <View style={styles.about}>
         <Logo size={48} />
         <Text variant="small" muted style={styles.words}>
