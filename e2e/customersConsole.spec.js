@@ -92,7 +92,7 @@ test("a claim shows the customer's time, photos to come, and a policy that has l
   await openConsole(page, standIn, { path: `/claims/${body.id}` });
   for (const text of [
     "11:34 UTC−4",
-    "2 photos are still on the customer’s phone.",
+    "2 photos have not arrived from the customer’s phone.",
     "Not in today’s register",
   ])
     await expect(page.getByText(text)).toBeVisible();

@@ -5,6 +5,7 @@ import { httpError } from "../web/errors.js";
 const THUMBNAIL_PX = 400;
 const TALLEST_PX = 16_000;
 const MAX_PIXELS = 64_000_000;
+const MAX_HELD_BYTES = 200_000_000;
 const MOST_WAITING = 20;
 const FORMATS = ["jpeg", "png", "webp"];
 // How the decoders and the system say that they lack the means, whatever the file.
@@ -28,16 +29,33 @@ const toJpeg = (bytes, width, height) =>
     .jpeg({ quality: 82 })
     .toBuffer();
 
+// Most pictures are decoded a few lines at a time. A progressive one, or a WebP, may be held whole.
+function bytesHeldPerPixel({
+  format,
+  isProgressive,
+  channels,
+  depth,
+  chromaSubsampling,
+}) {
+  if (format === "webp") return 4;
+  if (!isProgressive) return 0;
+  const samples = chromaSubsampling === "4:2:0" ? 1.5 : channels;
+  return samples * (format === "jpeg" || depth === "ushort" ? 2 : 1);
+}
+
 async function convert(bytes) {
-  const { format, width, height, orientation } = await sharp(bytes, {
-    limitInputPixels: false,
-  }).metadata();
+  const facts = await sharp(bytes, { limitInputPixels: false }).metadata();
+  const { format, width, height, orientation } = facts;
   if (!FORMATS.includes(format)) throw notAnImage();
-  if (width * height > MAX_PIXELS)
+  const mostPixels = Math.min(
+    MAX_PIXELS,
+    MAX_HELD_BYTES / bytesHeldPerPixel(facts),
+  );
+  if (width * height > mostPixels)
     throw refusal(
       413,
       "photo_too_large",
-      "photo must be at most 64 megapixels",
+      `photo must be at most ${Math.floor(mostPixels / 1e6)} megapixels in this format`,
     );
   const ready =
     format === "jpeg" &&

@@ -165,10 +165,17 @@ test("photos are decoded one at a time, and a good one is never called no image"
     throw new Error("VipsJpeg: Insufficient memory (case 4)");
   });
   assert.equal((await claim.upload(jpeg)).status, 503);
+});
 
-  // The frame's header says 9000 by 9000 pixels.
-  const huge = Buffer.from(jpeg);
-  const frame = huge.indexOf("ffc0", 0, "hex");
-  for (const offset of [5, 7]) huge.writeUInt16BE(9000, frame + offset);
-  assert.equal((await claim.upload(huge)).body.code, "photo_too_large");
+test("a photo that would take too much memory is refused from its header", async () => {
+  const claim = await newClaim();
+  for (const [side, frameMark, options] of [
+    [9000, "ffc0", {}],
+    [8000, "ffc2", { progressive: true, chromaSubsampling: "4:4:4" }],
+  ]) {
+    const huge = await aPicture(16, 16).jpeg(options).toBuffer();
+    const frame = huge.indexOf(frameMark, 0, "hex");
+    for (const offset of [5, 7]) huge.writeUInt16BE(side, frame + offset);
+    assert.equal((await claim.upload(huge)).body.code, "photo_too_large");
+  }
 });

@@ -142,10 +142,20 @@ export const reviseClaim = (trx, id, changes) =>
     }))
     .where("id", "=", id);
 
+/** A query on the claims that were made through a policy link. */
+export const claimsOfLink = (db, { id, userId }) =>
+  db
+    .selectFrom("claims")
+    .where("userId", "=", userId)
+    .where("policyId", "=", id);
+
 /** Puts a link's claims under the register's own number and boat name. */
-export async function renameClaims(trx, policyId, { policyNumber, boatName }) {
-  const claims = await selectClaims(trx)
-    .where("policyId", "=", policyId)
+export async function renameClaims(trx, link, { policyNumber, boatName }) {
+  const claims = await claimsOfLink(trx, link)
+    .selectAll()
+    .where((is) =>
+      is("policyNumber", "!=", policyNumber).or("boatName", "!=", boatName),
+    )
     .execute();
   for (const claim of claims) {
     const searchKey = searchKeyOf({ ...claim, policyNumber, boatName });

@@ -83,9 +83,8 @@ async function tieToEntry(trx, link, named) {
       "already_linked",
       "This customer has another link to that policy",
     );
-  // A link that was approved with a typo may have claims under it.
-  if (link.status === "verified" && !isSameBoat(link, entry))
-    await renameClaims(trx, link.id, entry);
+  // An earlier approval, of a typo or of the wrong entry, may have left claims under it.
+  await renameClaims(trx, link, entry);
   return {
     ...entry,
     typedNumber: link.typedNumber ?? link.policyNumber,
@@ -119,9 +118,10 @@ function noteRefusal(trx, email, { numberKey, boatKey, status }) {
 
 /**
  * An operator's verdict on a link. "verified" ties it to the register's `entry`, and "pending"
- * undoes an approval or lifts a refusal. Giving the same verdict again changes nothing.
+ * undoes an approval or lifts a refusal. Giving the same verdict again changes nothing. With `from`,
+ * it applies only to the status that the operator saw.
  */
-export const decideLink = (app, id, { status, entry }, actor) =>
+export const decideLink = (app, id, { status, from, entry }, actor) =>
   app.db.transaction().execute(async (trx) => {
     const thisLink = trx
       .updateTable("policies")
@@ -131,6 +131,11 @@ export const decideLink = (app, id, { status, entry }, actor) =>
     const before = await thisLink
       .set({ id })
       .executeTakeFirstOrThrow(() => httpError(404, "No such policy link"));
+    if (from && ![from, status].includes(before.status))
+      throw conflict(
+        "link_changed",
+        `status is now ${before.status}, and was not changed to ${status}`,
+      );
     const { email } = await trx
       .selectFrom("users")
       .select("email")

@@ -64,6 +64,24 @@ test("approving a typo ties the link to the register's entry, and can be undone"
     await decide({ status: "verified", entry }),
     "PL-0043 Annexe verified",
   );
+  assert.equal((await desk("GET", "claims")).body.items[0].boatName, "Annexe");
+  assert.equal((await desk("GET", "policies")).body.items[0].claimCount, 1);
+});
+
+test("a refusal is not lost to a colleague's older page, nor to another spelling of the number", async (t) => {
+  const { desk, signIn, link, importFile } = await start(t);
+  await importFile(IROISE);
+  const as = await signIn("stranger@example.com");
+  const { id } = (await link(as, "PL-0043", "Iroise")).body;
+  const decide = (status) =>
+    desk("PATCH", `policies/${id}`, { status, from: "pending" });
+  await decide("refused");
+  assert.equal((await decide("refused")).status, 200);
+  assert.equal((await decide("verified")).body.code, "link_changed");
+
+  await link(as, "PL-43", "Iroise");
+  const [again] = (await desk("GET", "policies?status=pending")).body.items;
+  assert.equal(again.refusedBefore, true);
 });
 
 test("a typo that was approved as it stood can be tied later, with its claims", async (t) => {

@@ -2,6 +2,7 @@ import { Readable } from "node:stream";
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { POLICY_STATUSES } from "#core/claims/rules.js";
 import { policyLinkSchema } from "#core/claims/schemas.js";
+import { claimsOfLink } from "../claims/queries.js";
 import { acceptCsvStream } from "../csv/upload.js";
 import { httpError } from "../web/errors.js";
 import { pageQuery, paginate } from "../web/paging.js";
@@ -10,7 +11,7 @@ import { matchingRows, searchRegister, toEntry } from "./cover.js";
 import { announceNewMatches, decideLink } from "./decisions.js";
 import { importRegister, tooLarge } from "./importing.js";
 import { matchKey } from "./matching.js";
-import { refusalsOfLink, toPolicies } from "./queries.js";
+import { toPolicies } from "./queries.js";
 import { describeRegister } from "./register.js";
 import {
   entrySchema,
@@ -47,6 +48,7 @@ async function withEvidence(db, links) {
       email: link.email,
       createdAt: link.createdAt,
       refusedBefore: link.status === "pending" && Boolean(link.refusedBefore),
+      claimCount: (await claimsOfLink(db, link).select("id").execute()).length,
       register: await candidatesFor(db, link),
     });
     await letOthersRun();
@@ -55,12 +57,17 @@ async function withEvidence(db, links) {
 }
 
 function findLinks(db, { status, q }) {
+  // Under any number, since the same policy can be typed in another way.
+  const refusals = db
+    .selectFrom("policyRefusals")
+    .select("numberKey")
+    .whereRef("policyRefusals.email", "=", "users.email");
   let select = db
     .selectFrom("policies")
     .innerJoin("users", "users.id", "policies.userId")
     .selectAll("policies")
     .select("users.email")
-    .select(({ exists }) => exists(refusalsOfLink(db)).as("refusedBefore"));
+    .select(({ exists }) => exists(refusals).as("refusedBefore"));
   if (status) select = select.where("status", "=", status);
   if (q?.trim()) {
     const part = `%${matchKey(q)}%`;
@@ -109,6 +116,7 @@ export default async function operatorRoutes(app) {
         required: ["status"],
         properties: {
           status: { enum: POLICY_STATUSES },
+          from: { enum: POLICY_STATUSES },
           entry: {
             ...orNull(policyLinkSchema),
             description:

@@ -53,7 +53,7 @@ const ownerEmail = (query) =>
     .whereRef("users.id", "=", "policies.userId");
 
 /** For a query on links: the refusals that stand against the link's owner under its number. */
-export const refusalsOfLink = (db) =>
+const refusalsOfLink = (db) =>
   db
     .selectFrom("policyRefusals as refusal")
     .select("refusal.boatKey")

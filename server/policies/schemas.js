@@ -50,6 +50,7 @@ export const reviewedLinkSchema = record(
     email: text,
     createdAt: time,
     refusedBefore: flag,
+    claimCount: integer,
     register: arrayOf(
       record({ ...entry, sameNumber: flag, sameBoat: flag, sameEmail: flag }),
     ),

@@ -38,9 +38,10 @@ function warningFor(entry) {
 /** Asks before approving a link, naming its address, and ties it to the entry that is chosen. */
 export function Approval({ link, decide, onClose }) {
   const { t } = useTranslation("customers");
-  const { email, register } = link;
-  // An entry that shares only the boat's name or the address is never chosen for the operator.
-  const isObvious = register[0]?.sameNumber || register.length === 0;
+  const { email, register, claimCount } = link;
+  // The operator must choose an entry that shares only the boat's name or the address, or that would take claims.
+  const isObvious =
+    (register[0]?.sameNumber && !claimCount) || register.length === 0;
   const [chosen, setChosen] = useState(
     isObvious && register.length <= 1 ? 0 : null,
   );
@@ -88,6 +89,11 @@ export function Approval({ link, decide, onClose }) {
             email,
             holderEmail: entry?.holderEmail,
           })}
+        </Notice>
+      )}
+      {claimCount > 0 && (
+        <Notice tone="warning">
+          {t("policies.warning.claims", { count: claimCount })}
         </Notice>
       )}
       {link.refusedBefore && (

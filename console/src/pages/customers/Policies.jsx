@@ -80,7 +80,11 @@ function Decided({ decide: { data: policy, variables, mutate } }) {
       tone="success"
       action={
         canUndo && (
-          <Button onClick={() => mutate({ link, status: "pending" })}>
+          <Button
+            onClick={() =>
+              mutate({ link, from: policy.status, status: "pending" })
+            }
+          >
             {t("policies.undo")}
           </Button>
         )
@@ -127,7 +131,9 @@ export function Policies() {
   const list = useList("/operator/policies", { status, q });
   const decide = useAction(
     ({ link, ...body }) =>
-      api("PATCH", `/operator/policies/${link.id}`, { body }),
+      api("PATCH", `/operator/policies/${link.id}`, {
+        body: { from: link.status, ...body },
+      }),
     { refreshes: ["/operator/policies"] },
   );
   const [approving, setApproving] = useState(null);
