@@ -30,11 +30,12 @@ export function needsLookUp({ alerts, alertsStatus, fetchedAt }, now) {
 
 /**
  * Why the list of alerts may lack one that is in force at `point`, or null if it is up to date:
- * "not_covered" or "unavailable" (its `alertsStatus`), "elsewhere", or "old".
+ * "not_covered" or "unavailable" (its `alertsStatus`), "noPosition", "elsewhere", or "old".
  */
 export function doubtAboutAlerts(snapshot, point, now) {
   if (snapshot.alertsStatus !== "known") return snapshot.alertsStatus;
-  if (point && distanceM(snapshot, point) > SAME_WATERS_M) return "elsewhere";
+  if (!point) return "noPosition";
+  if (distanceM(snapshot, point) > SAME_WATERS_M) return "elsewhere";
   const ageMs = now - Date.parse(snapshot.fetchedAt);
   const recent = Math.abs(ageMs) < RECENT_MS && !needsLookUp(snapshot, now);
   return recent ? null : "old";

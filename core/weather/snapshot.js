@@ -24,7 +24,11 @@ export const isInTable = (time, now) =>
 export const currentPart = (snapshot, now) => ({
   ...snapshot,
   steps: snapshot.steps.filter((step) => Date.parse(step.time) + STEP_MS > now),
-  alerts: snapshot.alerts.filter((alert) => mayApply(alert, now)),
+  // The server lists no ended alert. If one had seemed so on arrival, the phone's clock is ahead.
+  alerts: snapshot.alerts.filter(
+    (alert) =>
+      mayApply(alert, now) || !mayApply(alert, Date.parse(snapshot.fetchedAt)),
+  ),
 });
 
 /** Whether a snapshot is three hours old. One from the future, after a change of clock, has no known age and counts as old. */

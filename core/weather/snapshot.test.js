@@ -59,6 +59,12 @@ test("past steps and expired alerts drop out; the step under way stays", () => {
   assert.deepEqual([left, active], [steps.slice(1), alerts.slice(1)]);
 });
 
+test("a phone whose clock is ahead hides no alert that the server lists", () => {
+  const alerts = [{ expires: iso(4) }];
+  const ahead = snapshot({ fetchedAt: iso(6), alerts });
+  assert.deepEqual(currentPart(ahead, NOON + 6 * HOUR).alerts, alerts);
+});
+
 test("a chosen point's forecast is never taken for the boat's, and leaves the boat's in place", () => {
   const chosen = snapshot({ ...away(11), forBoat: false });
   assert.ok(!isFresh(chosen, HERE, NOON));
@@ -87,8 +93,9 @@ test("an empty list of alerts is up to date only for a quarter of an hour and 2 
       doubt(HERE, 15),
       doubt(away(2.1), 0),
       doubt(HERE, -60),
+      doubt(null, 0),
     ],
-    [null, "old", "elsewhere", "old"],
+    [null, "old", "elsewhere", "old", "noPosition"],
   );
 });
 

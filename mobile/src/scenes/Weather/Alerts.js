@@ -59,11 +59,12 @@ function Alert({ alert, now }) {
   );
 }
 
-/** The official alerts, and any `doubt` about the list. Silence would read as an all-clear. */
-export default function Alerts({ snapshot, point, doubt, now }) {
+/** The official alerts, and any `doubt` about the list or `caution` about the position. Silence would read as an all-clear. */
+export default function Alerts({ snapshot, point, doubt, caution, now }) {
   const { t, i18n } = useTranslation("weather");
   const { alerts, fetchedAt } = snapshot;
-  const status = doubt ?? (alerts.length === 0 && "none");
+  const whenEmpty = caution ? "noPosition" : "none";
+  const status = doubt ?? (alerts.length === 0 && whenEmpty);
   const facts = {
     time: dayAndClock(fetchedAt, now, i18n.language),
     age: formatAge(Math.max(0, now - Date.parse(fetchedAt)), i18n),

@@ -65,6 +65,7 @@ function Forecast({ point, caution }) {
             snapshot={snapshot}
             point={point}
             doubt={alertsDoubt}
+            caution={caution}
             now={now}
           />
           <Heading point={point} caution={caution} {...forecast} />

@@ -95,6 +95,19 @@ test("shows 48 hours in the chosen unit, says that warnings are missing, and fol
   );
 });
 
+test("a forecast that arrives for where the boat no longer is, is fetched again", async () => {
+  serve();
+  server.on(
+    "GET /weather",
+    (_request, real) =>
+      new Promise((resolve) => setTimeout(resolve, 5000, real())),
+  );
+  await open(OFF_BREST);
+  await sailTo(away(OFF_BREST, 60));
+  for (let answers = 0; answers < 2; answers++) await wait(5000);
+  expect([calls().length, shown("weather-greyed").length]).toEqual([2, 0]);
+});
+
 test("force 5 with 28 kn gusts is amber, and force 7 at a chosen point leads to the gale advice with no fix", async () => {
   serve({ weather: { windKn: 19, gustKn: 28 } });
   await launch({ path: "weather?lat=47.5&lon=-3.25" });
@@ -183,7 +196,7 @@ test("a warning with no end outlives its bulletin, which is fetched again; offli
   expect(shown("weather-step").length).toBeLessThan(17);
 });
 
-test("an hour-old look-up makes no call and is no all-clear, and a failed Refresh does keep trying", async () => {
+test("an hour-old look-up makes no call and is no all-clear, nor is one at an old position, and a failed Refresh keeps trying", async () => {
   serve();
   await open(OFF_HATTERAS);
   await reopenAfter(1, OFF_HATTERAS);
@@ -198,8 +211,12 @@ test("an hour-old look-up makes no call and is no all-clear, and a failed Refres
   await press("weather-refresh");
   text("weather-problem").toHaveTextContent(/keeps trying/);
   server.off("GET /weather");
-  await wait(10_000);
+  await wait(12_000);
   expect([calls().length, shown("weather-problem")]).toEqual([3, []]);
+  text("weather-alerts-status").toHaveTextContent(
+    /^Alerts not checked for where you are/,
+  );
+  await sailTo(OFF_HATTERAS);
   text("weather-alerts-status").toHaveTextContent(/^No US alert listed/);
 });
 

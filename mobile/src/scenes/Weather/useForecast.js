@@ -54,6 +54,10 @@ export default function useForecast(point) {
     loaded && focused && point && (!upToDate || unansweredRefreshes > 0),
   );
 
+  // A fetch can end after the boat has turned out to be elsewhere, as when the first fix replaces yesterday's.
+  const cacheOfElsewhere =
+    cached && point && !servesPoint(cached, point) && snapshots;
+
   const attempt = useEffectEvent(async (signal) => {
     setAttempt((last) => ({ ...last, loading: true }));
     try {
@@ -74,7 +78,7 @@ export default function useForecast(point) {
     );
     attempts.start();
     return attempts.stop;
-  }, [wanted, unansweredRefreshes, online]);
+  }, [wanted, unansweredRefreshes, online, cacheOfElsewhere]);
 
   const snapshot = useMemo(
     () => cached && currentPart(cached, now),
