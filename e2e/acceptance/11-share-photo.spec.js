@@ -39,7 +39,7 @@ test("Acceptance 11: with a 12 MP photo, the share sheet gets one compressed ima
   await page.addInitScript(addShareSheet);
   await phone.open("share", { settings: { night: true } });
   await expect(page.getByTestId("share-card-lat")).toBeVisible();
-  await page.evaluate(() => document.fonts.ready);
+  await page.waitForLoadState("networkidle");
   await context.setOffline(true);
 
   const chooser = page.waitForEvent("filechooser");

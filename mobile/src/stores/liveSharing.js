@@ -22,13 +22,26 @@ const isSession = ({ minutes, startedAt, answeredAt }) =>
   LIVE_SHARE_MINUTES.includes(minutes) &&
   [startedAt, answeredAt].every(Number.isFinite);
 
-/** `session` is null or `{ minutes, startedAt, answeredAt }`. */
+/**
+ * `session` is null or `{ minutes, startedAt, answeredAt, withPhoto }`. The cards' `photo` is a
+ * temporary file, so a session can outlive it.
+ */
 export const useLiveSharing = create(
   persist(
-    () => ({ session: null }),
+    () => ({ session: null, photo: null }),
     onPhone(STORAGE_KEYS.liveShare, { session: isSession }),
   ),
 );
+
+/** Chooses the photo of the cards to come, or with null, none. */
+export const choosePhoto = (photo) =>
+  useLiveSharing.setState(({ session }) => ({
+    photo,
+    session: session && { ...session, withPhoto: photo !== null },
+  }));
+
+export const selectPhotoIsLost = ({ session, photo }) =>
+  Boolean(session?.withPhoto) && !photo;
 
 const queue = inOrder();
 const inTurn = (job) =>
@@ -75,7 +88,8 @@ export async function startLiveSharing(minutes) {
   await inTurn(async (previous) => {
     await end(previous);
     const now = Date.now();
-    const session = { minutes, startedAt: now, answeredAt: now };
+    const withPhoto = useLiveSharing.getState().photo !== null;
+    const session = { minutes, startedAt: now, answeredAt: now, withPhoto };
     await useLiveSharing.setState({ session });
     if (!(await schedule(session))) await end(session);
   });

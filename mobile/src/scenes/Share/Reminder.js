@@ -5,12 +5,17 @@ import { isDue } from "#core/share/liveSharing.js";
 import Button from "~/components/Button";
 import Notice from "~/components/Notice";
 import useNow from "~/hooks/useNow";
-import { answerReminders, useLiveSharing } from "~/stores/liveSharing";
+import {
+  answerReminders,
+  selectPhotoIsLost,
+  useLiveSharing,
+} from "~/stores/liveSharing";
 import { usePosition } from "~/stores/position";
 
 /**
  * Asks for the next card of live sharing when it is due. Tapping the notification, whose time is
- * `tapped`, is the confirmation: the card is then made as soon as the GPS gives a live position.
+ * `tapped`, is the confirmation: the card is then made as soon as the GPS gives a live position,
+ * unless it would lack the photo that was chosen.
  */
 export default function Reminder({ tapped, onConfirm }) {
   const { t } = useTranslation("share", { keyPrefix: "live" });
@@ -20,6 +25,7 @@ export default function Reminder({ tapped, onConfirm }) {
   const confirmed = useLiveSharing(
     ({ session }) => due && tapped > session?.answeredAt,
   );
+  const photoIsLost = useLiveSharing(selectPhotoIsLost);
   const located = usePosition(({ fix }) => fix !== null);
   const live = usePosition(({ fix, stale }) => fix !== null && !stale);
 
@@ -27,7 +33,7 @@ export default function Reminder({ tapped, onConfirm }) {
   const follow = useEffectEvent(() => {
     if (tapped === followed.current) return;
     followed.current = tapped;
-    onConfirm();
+    if (!photoIsLost) onConfirm();
   });
   useEffect(() => {
     if (confirmed && live) follow();
@@ -39,6 +45,7 @@ export default function Reminder({ tapped, onConfirm }) {
       testID="live-due"
       icon="bell-ring-outline"
       title={t("reminder.title")}
+      message={photoIsLost && t("photoLost")}
     >
       <Button
         testID="live-confirm"

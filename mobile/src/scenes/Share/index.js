@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -12,6 +11,7 @@ import PositionNotice from "~/containers/PositionNotice";
 import Screen from "~/containers/Screen";
 import useContentWidth from "~/hooks/useContentWidth";
 import useWhileFocused from "~/hooks/useWhileFocused";
+import { choosePhoto, useLiveSharing } from "~/stores/liveSharing";
 import { usePosition } from "~/stores/position";
 
 import LiveSharing from "./LiveSharing";
@@ -40,7 +40,7 @@ function Preview({ photo }) {
 export default function Share({ route }) {
   const { t } = useTranslation("share");
   const located = usePosition((state) => state.fix !== null);
-  const [photo, setPhoto] = useState(null);
+  const photo = useLiveSharing((state) => state.photo);
   const { share, busy, failed, studio } = useCardSharing();
   const send = (
     <Button
@@ -79,13 +79,13 @@ export default function Share({ route }) {
                   outlined
                   icon="close"
                   label={t("photo.remove")}
-                  onPress={() => setPhoto(null)}
+                  onPress={() => choosePhoto(null)}
                 />
               ) : (
                 <PhotoPicker
                   testID="share-photo"
                   limit={1}
-                  onPhoto={setPhoto}
+                  onPhoto={choosePhoto}
                 />
               )}
             </Section>

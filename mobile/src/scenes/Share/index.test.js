@@ -145,17 +145,29 @@ describe("live sharing", () => {
     expect(tray.pending()).toEqual([]);
   });
 
-  test("a reminder's card has the chosen photo, the place and the app's name", async () => {
+  test("a reminder's card has the chosen photo, also after leaving the screen, or says that it has not", async () => {
     await start(15);
     __choose([{ width: 800, height: 600 }]);
     await press("share-photo-gallery");
-    jest.setSystemTime(NOW + 15 * MINUTE);
-    await wait(1000);
-    await press("live-confirm");
+    await press("header-back");
+    jest.setSystemTime(NOW + 16 * MINUTE);
+    await act(async () => tray.tap(tray.shown()[0].identifier));
+    await gpsFix(OFF_BREST);
     expect(await developCard()).toEqual({
       hasPhoto: true,
       text: expect.stringMatching(/Marine Assistance[^]*of Kermorvan/),
     });
+
+    await kill();
+    jest.setSystemTime(NOW + 31 * MINUTE);
+    await act(async () => tray.tap(tray.shown()[0].identifier));
+    await launch();
+    await gpsFix(OFF_BREST);
+    await wait(4000);
+    expect(screen.getByTestId("live-due")).toHaveTextContent(
+      /photo was not kept/,
+    );
+    expect(shareAsync).toHaveBeenCalledTimes(1);
   });
 
   test("does not claim to run when notifications are refused", async () => {

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import reportError from "~/device/reportError";
 import { shareFile } from "~/device/shareSheet";
+import { loadViewShot } from "~/device/viewPicture";
 import { answerReminders } from "~/stores/liveSharing";
 import { refreshAge, usePosition } from "~/stores/position";
 
@@ -14,6 +15,8 @@ export default function useCardSharing() {
   const { t } = useTranslation("share");
   const navigation = useNavigation();
   const [{ subject, failed = false }, setState] = useState({});
+  // A failure shows when a card is made, which tries again.
+  useEffect(() => void loadViewShot().catch(() => {}), []);
 
   function share(photo) {
     refreshAge();
