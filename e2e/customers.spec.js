@@ -121,11 +121,27 @@ test.describe("on a small phone", () => {
     await page.clock.setFixedTime(new Date("2027-01-06T15:03:00+01:00"));
     await phone.open("claims");
     await page.getByTestId("claims-declare").click();
+    await page.waitForFunction(() =>
+      performance.getEntries().some(({ name }) => /PickerDialog/.test(name)),
+    );
     await page.getByTestId("claim-date").click();
     await page.getByRole("button", { name: "January 2027" }).click();
     await page.getByRole("button", { name: "2022", exact: true }).click();
     await page.getByTestId("react-native-paper-dates-day-2022-0-20").click();
     await expect(page.getByTestId("claim-date")).toContainText("20 Jan 2022");
+  });
+
+  test("with no link to fetch the calendar, the date can still be changed", async ({
+    page,
+    phone,
+    context,
+  }) => {
+    await phone.open("claims");
+    await page.getByTestId("claims-declare").waitFor();
+    await context.setOffline(true);
+    await page.getByTestId("claims-declare").click();
+    await page.getByTestId("claim-date").click();
+    await expect(page.getByTestId("claim-when-day")).toBeEditable();
   });
 
   test("the camera's shutter and Cancel are whole between the safe areas", async ({

@@ -39,6 +39,15 @@ export function typedPart(draft) {
   );
 }
 
+/** The id of the link to a draft's boat, which is a new one if its policy was linked again. */
+export const currentPolicyId = (draft, policies) =>
+  policies.find(
+    ({ verified, policyNumber, boatName }) =>
+      verified &&
+      policyNumber === draft.policyNumber &&
+      boatName === draft.boatName,
+  )?.id ?? draft.policyId;
+
 export function statusOfDraft({ lost, unconfirmed }) {
   if (unconfirmed) return "unconfirmed";
   return lost ? "lost" : "draft";

@@ -105,8 +105,8 @@ function readOne(spelled, axis) {
     .filter(Boolean)
     .map((figure) => figure.replace(",", "."));
   const parts = splitFigures(figures, axis, hasLetter).map(Number);
-  // In 48° 30", the figure is not the minutes that its place would make it.
-  const misplacedMark = mark?.trim() === '"' && parts.length < 3;
+  // In 21.5' and in 48° 30", the last figure is not what its place would make it.
+  const misplacedMark = ["°", "'", '"'].indexOf(mark?.trim()) >= parts.length;
   if (misplacedMark || !parts.slice(0, -1).every(Number.isInteger))
     return refuse("unreadable");
   if (parts.slice(1).some((part) => part >= 60)) return refuse("overSixty");

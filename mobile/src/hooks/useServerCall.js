@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { reportFailure } from "~/network/customers";
@@ -7,8 +7,12 @@ import { reportFailure } from "~/network/customers";
 export default function useServerCall() {
   const { t } = useTranslation("customers", { keyPrefix: "failure" });
   const [{ busy, error }, setState] = useState({ busy: false });
+  const running = useRef(false);
 
   async function run(call) {
+    // A busy button is disabled, but the keyboard's Enter is not.
+    if (running.current) return false;
+    running.current = true;
     setState({ busy: true });
     try {
       await call();
@@ -18,6 +22,8 @@ export default function useServerCall() {
       reportFailure("acting on an account or a claim", failed);
       setState({ busy: false, error: failed });
       return false;
+    } finally {
+      running.current = false;
     }
   }
 

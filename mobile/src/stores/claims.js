@@ -1,10 +1,15 @@
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
 
-import { claimFromDraft, unsentFields } from "#core/claims/draft.js";
+import {
+  claimFromDraft,
+  currentPolicyId,
+  unsentFields,
+} from "#core/claims/draft.js";
 import { getClaims, postClaim, reportFailure } from "~/network/customers";
 import { STORAGE_KEYS } from "~/storage/keys";
 
+import { useAccount } from "./account";
 import {
   endDraft,
   getDraft,
@@ -13,11 +18,7 @@ import {
   useClaimDrafts,
 } from "./claimDrafts";
 import { useHealth } from "./health";
-import {
-  requeueLostPhotos,
-  reviveAsDraft,
-  withTodaysPolicy,
-} from "./lostClaims";
+import { requeueLostPhotos, reviveAsDraft } from "./lostClaims";
 import { isText, onPhone } from "./persistence";
 import { inSession } from "./session";
 
@@ -64,10 +65,16 @@ export function noteClaims(incoming, outdated = []) {
   incoming.forEach(retireDraft);
 }
 
+const submitting = new Set();
+
 // The server's list is the truth about all that the phone knew before asking, even after a restore.
 async function fetchClaims() {
   const { claims: known } = useClaims.getState();
   const { drafts, photos } = useClaimDrafts.getState();
+  // A claim that is still on its way may be stored just after the list is read.
+  const unconfirmed = drafts.filter(
+    (draft) => draft.unconfirmed && !submitting.has(draft.id),
+  );
   const { items, next } = await inSession(getClaims);
 
   const isListed = ({ id }) => items.some((claim) => claim.id === id);
@@ -79,16 +86,10 @@ async function fetchClaims() {
   lost.filter((claim) => getClaim(claim.id) === claim).forEach(reviveAsDraft);
   requeueLostPhotos({ known, photos, listed: items, lost });
   noteClaims(items, known);
-  for (const draft of drafts)
-    if (
-      draft.unconfirmed &&
-      getDraft(draft.id) === draft &&
-      !submitting.has(draft.id)
-    )
+  for (const draft of unconfirmed)
+    if (getDraft(draft.id) === draft)
       saveDraft({ id: draft.id, unconfirmed: false });
 }
-
-const submitting = new Set();
 
 /** Submits a draft, which stays a draft unless the server says that it is stored. */
 export async function submitDraft(id) {
@@ -127,11 +128,10 @@ export async function discardDraft(id) {
 }
 
 async function resendLostClaims() {
-  for (const { id } of useClaimDrafts
-    .getState()
-    .drafts.filter((draft) => draft.resend)) {
+  for (const { id } of useClaimDrafts.getState().drafts) {
     if (!getDraft(id)?.resend) continue;
-    saveDraft(withTodaysPolicy(getDraft(id)));
+    const { policies } = useAccount.getState();
+    saveDraft({ id, policyId: currentPolicyId(getDraft(id), policies) });
     try {
       await submitDraft(id);
     } catch (error) {

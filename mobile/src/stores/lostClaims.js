@@ -1,7 +1,6 @@
 // A server that is restored from a backup lacks what was sent since. The phone still has most of it.
 import { draftFromClaim } from "#core/claims/draft.js";
 
-import { useAccount } from "./account";
 import { isUnsent, useClaimDrafts } from "./claimDrafts";
 
 /** Makes a draft of a claim that the server no longer has, to be sent again. */
@@ -13,19 +12,6 @@ export const reviveAsDraft = (claim) =>
     ],
     ended: { ...ended, [claim.id]: undefined },
   }));
-
-/** The link may have been lost too, and made again under another id. */
-export function withTodaysPolicy(draft) {
-  const policy = useAccount
-    .getState()
-    .policies.find(
-      ({ verified, policyNumber, boatName }) =>
-        verified &&
-        policyNumber === draft.policyNumber &&
-        boatName === draft.boatName,
-    );
-  return { ...draft, policyId: policy?.id ?? draft.policyId };
-}
 
 /**
  * Queues again the `photos` that had been sent and are not in the `listed` claims, or belong to

@@ -11,22 +11,24 @@ import { inSession } from "./session";
 const without = (id) =>
   useAccount.getState().policies.filter((policy) => policy.id !== id);
 
+let changes = 0;
+
+function change(policies) {
+  changes += 1;
+  useAccount.setState({ policies });
+}
+
 /** Takes in a link as the server has just told it. */
-export const notePolicy = (policy) =>
-  useAccount.setState({ policies: [...without(policy.id), policy] });
+export const notePolicy = (policy) => change([...without(policy.id), policy]);
 
 /** Fetches the linked policies; offline, the known ones stay. */
 export async function refreshPolicies() {
-  const known = useAccount.getState().policies;
+  const changesBefore = changes;
   try {
     const { items } = await inSession(getPolicies);
-    // A link made or approved meanwhile is newer than this answer.
-    const current = useAccount.getState().policies;
-    const isNewest = current === known || current.length === 0;
-    useAccount.setState({
-      policies: isNewest ? items : current,
-      policiesFailed: false,
-    });
+    // A link was made, approved or removed meanwhile, which this answer may not show.
+    if (changes !== changesBefore) return refreshPolicies();
+    useAccount.setState({ policies: items, policiesFailed: false });
   } catch (error) {
     reportFailure("fetching the policies", error);
     useAccount.setState({ policiesFailed: error.code !== "signed_out" });
@@ -41,5 +43,5 @@ export async function linkPolicy(typed) {
 
 export async function unlinkPolicy(id) {
   await inSession(() => deleteLink(id));
-  useAccount.setState({ policies: without(id) });
+  change(without(id));
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent } from "@testing-library/react-native";
 import { getItemAsync, keychain } from "expo-secure-store";
 
 import {
@@ -20,9 +21,36 @@ import {
   server,
   setOnline,
   type,
+  wait,
 } from "#testing/phone";
 
 const onDisk = () => JSON.stringify(AsyncStorage.__INTERNAL_MOCK_STORAGE__);
+
+const answerLate = (_request, real) =>
+  new Promise((resolve) => setTimeout(resolve, 5000, real()));
+
+test("Enter pressed twice mails one code", async () => {
+  server.start();
+  server.on("POST /auth/code", answerLate);
+  await launch({ path: "account" });
+  await type("sign-in-email", SKIPPER);
+  for (let presses = 0; presses < 2; presses += 1) {
+    fireEvent(screen.getByTestId("sign-in-email"), "submitEditing");
+    await wait(600);
+  }
+  expect(server.received("POST /auth/code")).toHaveLength(1);
+});
+
+test("a slow list does not bring back a boat that was unlinked meanwhile", async () => {
+  await signIn();
+  await linkBoat();
+  server.on("GET /policies", answerLate);
+  await restartAt("account");
+  await press("policy-unlink");
+  await press("policy-unlink-confirm");
+  await wait(12_000);
+  expect(screen.queryByTestId("policy-row")).toBeNull();
+});
 
 test("the code can be entered after leaving its step, and a spent one is not called wrong", async () => {
   server.start();

@@ -96,7 +96,7 @@ export default function Form({ id }) {
         form={form}
         boats={account.policies.filter(({ verified }) => verified)}
       />
-      <ClaimPhotos claimId={id} onAdding={form.save} />
+      <ClaimPhotos claimId={id} onAdding={() => getDraft(id) ?? form.save()} />
       <Text variant="small" muted>
         {t("form.autosave")}
       </Text>

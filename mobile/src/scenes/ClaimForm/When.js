@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState } from "react";
+import { useEffect, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,10 +12,17 @@ import { SPACE, useAppTheme } from "~/theme";
 
 import FiguresDialog from "./FiguresDialog";
 
-// On the web the calendar is a large file of its own.
-const PickerDialog = lazy(() => import("./PickerDialog"));
+/**
+ * Plain fields stand in for the calendar and the dial with large text, since those cannot grow,
+ * and on the web until their large file has come.
+ */
+function useEditor() {
+  const [picker, setPicker] = useState(null);
+  useEffect(() => void import("./PickerDialog").then(setPicker, () => {}), []);
+  return useAppTheme().largeText || !picker ? FiguresDialog : picker.default;
+}
 
-/** The event's date and time. A calendar and a dial cannot grow, so large text gets fields instead. */
+/** The event's date and time. */
 export default function When({ control, setValue }) {
   const { t } = useTranslation("customers", { keyPrefix: "form" });
   const format = useFormat();
@@ -24,7 +31,7 @@ export default function When({ control, setValue }) {
     fieldState,
   } = useController({ control, name: "occurredAt" });
   const [open, setOpen] = useState(null);
-  const Editor = useAppTheme().largeText ? FiguresDialog : PickerDialog;
+  const Editor = useEditor();
 
   function change(time) {
     setValue("utcOffsetMinutes", utcOffsetAt(time));
@@ -39,7 +46,7 @@ export default function When({ control, setValue }) {
       label={shown}
       aria-label={`${t(part)}, ${shown}`}
       style={styles.button}
-      onPress={() => setOpen(part)}
+      onPress={() => setOpen({ part, Editor })}
     />
   );
 
@@ -50,15 +57,13 @@ export default function When({ control, setValue }) {
         {button("time", "clock-outline", formatClock(value))}
       </View>
       {open && (
-        <Suspense>
-          <Editor
-            key={open}
-            part={open}
-            time={new Date(value)}
-            onChange={change}
-            onClose={() => setOpen(null)}
-          />
-        </Suspense>
+        <open.Editor
+          key={open.part}
+          part={open.part}
+          time={new Date(value)}
+          onChange={change}
+          onClose={() => setOpen(null)}
+        />
       )}
     </FieldFrame>
   );

@@ -86,6 +86,26 @@ test("a draft whose boat stops being verified stays a draft, and says why", asyn
   expect(server.received("POST /claims")).toEqual([]);
 });
 
+test("a draft finds its boat again once the same policy is linked anew", async () => {
+  await draftClaim();
+  server.clearTable("policies");
+  await restartAt("account");
+  await linkBoat();
+  await press("account-claims");
+  await press("claim-row");
+  expect(screen.queryByTestId("claim-boat-gone")).toBeNull();
+  await press("claim-submit");
+  expect(server.rows("claims")).toMatchObject([{ boatName: "Morgane" }]);
+});
+
+test("a list that could not be fetched is not called empty", async () => {
+  await signIn();
+  server.on("GET /claims", () => Promise.reject());
+  await press("account-claims");
+  expect(shown("claims-stale")).toBeOnTheScreen();
+  expect(screen.queryByText("No claims yet")).toBeNull();
+});
+
 test("a claim whose answer was lost is not called unsent, and text added since is kept", async () => {
   await draftClaim();
   await setOnline(false);

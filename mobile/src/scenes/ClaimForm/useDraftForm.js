@@ -1,6 +1,11 @@
 import { useEffect, useState } from "react";
 
-import { blankDraft, draftProblems, typedPart } from "#core/claims/draft.js";
+import {
+  blankDraft,
+  currentPolicyId,
+  draftProblems,
+  typedPart,
+} from "#core/claims/draft.js";
 import useFormat from "~/hooks/useFormat";
 import useSchemaForm from "~/hooks/useSchemaForm";
 import { useAccount } from "~/stores/account";
@@ -17,6 +22,15 @@ function save(values) {
     policyNumber: policy.policyNumber,
   };
   return saveDraft({ ...values, ...boat, resend: false });
+}
+
+// A lone boat needs no choosing. A draft that was begun earlier may be for one that is not verified.
+function policyIdFor(draft, policies) {
+  if (draft?.policyId) return currentPolicyId(draft, policies);
+  const choices = draft
+    ? policies
+    : policies.filter(({ verified }) => verified);
+  return choices.length === 1 && choices[0].verified ? choices[0].id : null;
 }
 
 /**
@@ -41,13 +55,11 @@ export default function useDraftForm(id, policies) {
   });
   const { subscribe, getValues, setValue } = form;
 
-  // A lone boat needs no choosing. A draft that was begun earlier may be for one that is not verified.
   useEffect(() => {
-    const choices = getDraft(id)
-      ? policies
-      : policies.filter(({ verified }) => verified);
-    if (choices.length === 1 && choices[0].verified && !getValues("policyId"))
-      setValue("policyId", choices[0].id);
+    const draft = getDraft(id);
+    const chosen = getValues("policyId");
+    const policyId = chosen && !draft ? chosen : policyIdFor(draft, policies);
+    if (policyId !== chosen) setValue("policyId", policyId);
   }, [id, policies, getValues, setValue]);
 
   useEffect(() => {

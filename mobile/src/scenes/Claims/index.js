@@ -118,20 +118,22 @@ export default function Claims() {
           </View>
         }
         ListEmptyComponent={
-          <View>
-            <EmptyState
-              testID="claims-empty"
-              icon="shield-check-outline"
-              title={t(refreshing ? "claims.loading" : "claims.none")}
-              message={t("claims.noneHint")}
-            >
-              <Button
-                outlined
-                label={t("claims.advice")}
-                onPress={() => goTo("Advice", { group: "damage" })}
-              />
-            </EmptyState>
-          </View>
+          !unknown && (
+            <View>
+              <EmptyState
+                testID="claims-empty"
+                icon="shield-check-outline"
+                title={t(refreshing ? "claims.loading" : "claims.none")}
+                message={t("claims.noneHint")}
+              >
+                <Button
+                  outlined
+                  label={t("claims.advice")}
+                  onPress={() => goTo("Advice", { group: "damage" })}
+                />
+              </EmptyState>
+            </View>
+          )
         }
       />
     </Screen>
