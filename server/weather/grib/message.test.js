@@ -73,7 +73,7 @@ test("any field comes back from simple and complex packing", () => {
   );
 });
 
-test("a constant field needs no data", () => {
+test("a constant field needs no data, and is not scaled", () => {
   const values = Array(12).fill(2.5);
   for (const options of [{}, { packing: "jpeg2000", image: Buffer.alloc(0) }]) {
     assert.deepEqual(

@@ -19,8 +19,6 @@ function complex(template, data, count) {
     throw new Error("This variant of GRIB packing 5.3 is not supported");
   }
   const values = new Float64Array(count);
-  if (groups === 0) return values;
-
   const smallestDifference = readSigned(data, order * size, size);
   const reader = new BitReader(data.subarray((order + 1) * size));
   const references = reader.list(groups, template[19]);
@@ -57,7 +55,8 @@ function complex(template, data, count) {
 /** Template 5.40: a greyscale JPEG 2000 image. */
 function jpeg2000(template, data, count) {
   const depth = template[19];
-  if (depth === 0) return new Uint32Array(count);
+  if (depth > 16)
+    throw new Error("JPEG 2000 deeper than 16 bits is not supported");
   // The decoder pads a truncated image without a word.
   if (
     data.length < 2 ||
@@ -82,8 +81,13 @@ export function unpack(template, dataSection) {
   if (!unpacker) throw new Error(`GRIB packing 5.${number} is not supported`);
 
   const count = template.readUInt32BE(5);
-  const packed = unpacker(template, dataSection.subarray(5), count);
   const reference = template.readFloatBE(11);
+  // A constant field has no groups or no bits. Unlike the WMO's formula, ecCodes gives it no scale.
+  const isConstant =
+    (number === 3 ? template.readUInt32BE(31) : template[19]) === 0;
+  if (isConstant) return new Float64Array(count).fill(reference);
+
+  const packed = unpacker(template, dataSection.subarray(5), count);
   const binaryScale = 2 ** readSigned(template, 15, 2);
   const decimalScale = 10 ** readSigned(template, 17, 2);
   const values = new Float64Array(count);

@@ -137,7 +137,9 @@ export function encodeMessage({
   const scaled = present.map((value) => Math.round(value * 10 ** decimals));
   const lowest = least(scaled);
   const reference = Buffer.alloc(4);
-  reference.writeFloatBE(lowest);
+  const isConstant =
+    packing !== "complex" && scaled.every((value) => value === lowest);
+  reference.writeFloatBE(isConstant ? lowest / 10 ** decimals : lowest);
   const packed = PACKERS[packing](
     scaled.map((value) => value - lowest),
     options,
