@@ -120,10 +120,9 @@ test.describe("on a small phone", () => {
   }) => {
     await page.clock.setFixedTime(new Date("2027-01-06T15:03:00+01:00"));
     await phone.open("claims");
+    const calendarFile = page.waitForResponse(/PickerDialog/);
     await page.getByTestId("claims-declare").click();
-    await page.waitForFunction(() =>
-      performance.getEntries().some(({ name }) => /PickerDialog/.test(name)),
-    );
+    await (await calendarFile).finished();
     await page.getByTestId("claim-date").click();
     await page.getByRole("button", { name: "January 2027" }).click();
     await page.getByRole("button", { name: "2022", exact: true }).click();

@@ -43,7 +43,7 @@ export const choosePhoto = (photo) =>
 export const selectPhotoIsLost = ({ session, photo }) =>
   Boolean(session?.withPhoto) && !photo;
 
-const queue = inOrder();
+const queue = inOrder("scheduling live sharing");
 const inTurn = (job) =>
   queue(() =>
     whenStorageLoaded().then(() => job(useLiveSharing.getState().session)),

@@ -66,7 +66,7 @@ export async function inSession(call) {
   return answer;
 }
 
-const inTurn = inOrder();
+const inTurn = inOrder("keeping ended sessions");
 const readEnded = async () =>
   (await readSecret(SECRET_KEYS.endedSessions))?.split(" ") ?? [];
 
