@@ -43,7 +43,8 @@ function bestKnown(landmarks, { lat, lon }) {
 }
 
 /**
- * Where a `{ lat, lon, accuracyM? }` lies from the best-known landmark near it (see `placeSchema`).
+ * Where a `{ lat, lon, accuracyM? }` lies from the best-known landmark near it: that landmark's
+ * `{ name, kind, lat, lon }`, with the `distanceM` and `bearingDeg` from it to the boat.
  * It is null when there is no position, when it is too rough, or when no landmark is near enough to help.
  */
 export function findPlace(landmarks, position) {

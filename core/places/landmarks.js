@@ -16,7 +16,7 @@ import { METRES_PER_NM, wrap180 } from "../geo.js";
  */
 
 export const LANDMARK_ZOOM = 8;
-export const LANDMARK_KINDS = ["town", "island", "light", "beacon"];
+const LANDMARK_KINDS = ["town", "island", "light", "beacon"];
 
 const METRES_PER_DEGREE = 60 * METRES_PER_NM;
 

@@ -22,6 +22,7 @@ import {
   SAID_AS,
   TOO_LONG,
   TOWNS_SAID_AS,
+  WELL_KNOWN_HARBOURS,
 } from "./localNames.js";
 import { ngaName, shomName, withCurlyQuotes } from "./markNames.js";
 
@@ -46,6 +47,7 @@ const NGA_FAME = [
   [0, 0.8],
 ];
 const ISLAND_FAME = 2.4;
+const HARBOUR_FAME = 2.5;
 const OFFSHORE_BEACON = { fame: 0.9, leastRangeNm: 7, leastFromLandM: 1500 };
 // A town further than this from the water is seldom a harbour.
 const WATERSIDE_M = 1300;
@@ -99,12 +101,13 @@ function town({ name, lat, lon, side }) {
     lon,
     side,
     population,
-    // A name with a figure in it is a district's.
-    fame: /\d/.test(name) ? 0 : tenths(fame),
+    fame: tenths(fame),
   };
 }
 
-function demoteSuburb(place, largeTowns) {
+function withLocalFame(place, largeTowns) {
+  if (WELL_KNOWN_HARBOURS.has(place.name))
+    return { ...place, fame: HARBOUR_FAME };
   const isSuburb = largeTowns.some(
     (other) =>
       other.population > place.population && isWithin(SUBURB_M, place, other),
@@ -140,7 +143,7 @@ function shomMark({ lat, lon, rangeNm, ...row }) {
 }
 
 function ngaLight({ lat, lon, rangeNm, ...row }) {
-  const listed = ngaName(row.name);
+  const listed = ngaName(row.name) ?? SAID_AS[row.name];
   if (
     !listed ||
     (row.coast.startsWith("FRANCE") && !MISSING_FROM_SHOM.has(listed))
@@ -166,7 +169,10 @@ function giveWayToTowns(light, towns) {
 const places = decompressJson(readFileSync(PLACES_FILE))
   // Neighbours share the cells of the shore, which are slow to cut.
   .sort((a, b) => Math.floor(a.lon) - Math.floor(b.lon) || a.lat - b.lat);
-const towns = places.filter(({ kind }) => kind !== "island").map(town);
+// A name with a figure in it is a district's.
+const towns = places
+  .filter(({ kind, name }) => kind !== "island" && !/\d/.test(name))
+  .map(town);
 const largeTowns = towns.filter(({ fame }) => fame > 2);
 const marks = [
   // A buoy may have moved since the list was made.
@@ -176,7 +182,7 @@ const marks = [
   ...readList("nga-lights.csv").flatMap(ngaLight),
 ];
 const landmarks = [
-  ...towns.map((place) => demoteSuburb(place, largeTowns)),
+  ...towns.map((place) => withLocalFame(place, largeTowns)),
   ...places.filter(({ kind }) => kind === "island").map(island),
   ...marks.map((mark) => giveWayToTowns(mark, towns)),
 ];

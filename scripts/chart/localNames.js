@@ -1,4 +1,4 @@
-// What the lists do not know. These corrections are model-labelled, and change names alone, never a position.
+// What the lists do not know. These corrections are model-labelled, and change names and fame alone, never a position.
 
 /** A light's or a beacon's name as the list has it once cleaned, and as it is said. */
 export const SAID_AS = {
@@ -39,6 +39,17 @@ export const SAID_AS = {
   "Bill of Portland": "Portland Bill",
   Casquets: "Les Casquets",
   Etel: "Étel",
+  "Île de Planier": "Planier",
+  "Île du Pilier": "Le Pilier",
+  "Île du Grand Rouveau": "Le Grand Rouveau",
+  "Île du Grand Ribaud": "Le Grand Ribaud",
+  "Pointe des Corbeaux": "Les Corbeaux",
+  "Pointe d’Ailly": "Ailly",
+  "Pointe de Saint-Gildas": "Pointe Saint-Gildas",
+  "Regnéville-sur-Mer": "Pointe d’Agon",
+  Muro: "Cap Muro",
+  // The cleaning drops leading lights, but this one is also Nouméa's great light.
+  "--Ile Amedee, rear, 210 meters 050^ from front.": "Îlot Amédée",
 };
 
 /** Leading lights and harbour lights. They shine far, but nobody gives a position from them. */
@@ -87,4 +98,38 @@ export const TOWNS_SAID_AS = {
   "Port-en-Bessin-Huppain": "Port-en-Bessin",
   Dunkirk: "Dunkerque",
   "Cherbourg-Octeville": "Cherbourg",
+  "Banyuls de la Marenda": "Banyuls-sur-Mer",
+  "Cervera de la Marenda": "Cerbère",
+  Portvendres: "Port-Vendres",
+  Argeles: "Argelès-sur-Mer",
+  Guilvinec: "Le Guilvinec",
+  "La Baule-Escoublac": "La Baule",
+  "Boyard-Ville": "Boyardville",
+  Paimboeuf: "Paimbœuf",
+  "Saintes-Maries-de-la-Mer": "Les Saintes-Maries-de-la-Mer",
+  "Mont-Dore": "Le Mont-Dore",
+  Bouloupari: "Boulouparis",
 };
+
+/** French harbours that boaters know far better than their population suggests. */
+export const WELL_KNOWN_HARBOURS = new Set([
+  "Gravelines",
+  "Port-en-Bessin",
+  "Saint-Vaast-la-Hougue",
+  "Le Conquet",
+  "Camaret-sur-Mer",
+  "Audierne",
+  "Bénodet",
+  "Étel",
+  "Le Palais",
+  "La Trinité-sur-Mer",
+  "Saint-Martin-de-Ré",
+  "Capbreton",
+  "Hendaye",
+  "Gruissan",
+  "Les Saintes-Maries-de-la-Mer",
+  "Saint-Raphaël",
+  "Saint-Florent",
+  "L’Île-Rousse",
+  "Bonifacio",
+]);

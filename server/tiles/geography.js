@@ -1,4 +1,4 @@
-// The shore and the place in words, anywhere in the world. The data is read at first use.
+// The shore and the place in words anywhere in the world, for the scripts that make the data, the tests and the trials.
 import { readFileSync } from "node:fs";
 import { LRUCache } from "lru-cache";
 import { tileId } from "#core/chart/tiles.js";

@@ -45,6 +45,19 @@ test("a place is given from the mark that a local would choose", () => {
   assert.match(words({ lat: 50.15, lon: -4.26 }), /south of Eddystone light$/);
 });
 
+test("towns go by the names that French boaters say, and a known harbour beats a far light", () => {
+  for (const [lat, lon, ending] of [
+    [42.442, 3.18, "à l’est de Cerbère"],
+    [42.484, 3.135, "de Banyuls-sur-Mer"],
+    [42.52, 3.11, "de Port-Vendres"],
+    [47.78, -4.285, "au sud du Guilvinec"],
+    [41.39, 8.98, "à l’ouest de Bonifacio"],
+    [47.38, -3.27, "du Palais"],
+    [-22.5, 166.45, "du phare de l’îlot Amédée"],
+  ])
+    assert.match(words({ lat, lon }, "fr"), new RegExp(`${ending}$`));
+});
+
 test("there is none far out, for a rough position, or with no position", () => {
   const quiberon = { lat: 47.48, lon: -3.15 };
   assert.notEqual(placeAt({ ...quiberon, accuracyM: 500 }), null);
