@@ -275,6 +275,12 @@ describe("with a map that the phone can show", () => {
     expect(wordsDrawn()).toContain("Chicago");
   });
 
+  test("the plot draws an archipelago that would take hundreds of native shapes", async () => {
+    server.start();
+    await openChart({ lat: 60.1, lon: 21.5 });
+    expect([Boolean(drawn("native-map")), isSharp()]).toEqual([false, true]);
+  });
+
   test("every marker's drawing is centred on its position", async () => {
     await openNativeMap(OFF_QUIBERON);
     for (const marker of screen.UNSAFE_getAllByType("Marker")) {

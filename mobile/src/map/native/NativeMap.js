@@ -23,6 +23,10 @@ const OWN_TILES_ONLY = {
   ios: { tiles: { shouldReplaceMapContent: true } },
 };
 
+// Each ring of land is two native views. The Morbihan has under 100 in view, but an
+// archipelago of the Baltic has thousands, which the plot draws as one path.
+const MOST_RINGS = 250;
+
 function TiledMap({ view, overlays, ground, unpacked, move, onLongPress }) {
   const colours = useChartColours();
   const { sheet, outline, labels } = ground;
@@ -78,13 +82,14 @@ function MapOrFallback({ fallback, hidden, ...props }) {
   const unpacked = useUnpacked(props.view, props.ground);
   // Android reads `userInterfaceStyle` only as the map is made.
   const { dark } = useAppTheme();
-  if (!unpacked) return fallback;
+  if (!unpacked || props.ground.outline.land.length > MOST_RINGS)
+    return fallback;
   // Back from under another screen, Android's map would draw the shapes that it had as it left.
   if (hidden && Platform.OS === "android") return null;
   return <TiledMap key={dark} unpacked={unpacked} {...props} />;
 }
 
-/** The phone's own map under our tiles, or the `fallback` where it would crash or stay blank. */
+/** The phone's own map under our tiles, or the `fallback` where it would crash, stall or stay blank. */
 export default function NativeMap(props) {
   const crashes = Platform.OS === "android" && !build.hasGoogleMapsKey;
   return crashes ? props.fallback : <MapOrFallback {...props} />;
