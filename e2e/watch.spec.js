@@ -12,14 +12,17 @@ test("an anchor watch outlives a reload, and a drag is shown until it is answere
   phone,
 }) => {
   const state = page.getByTestId("watch-state");
-  await phone.open("watch", { fix: OFF_QUIBERON });
+  await phone.open("watch", { fix: OFF_QUIBERON, textScale: 1.6 });
   await page.getByTestId("watch-anchor").click();
   await expect(state).toHaveText("Holding");
   await page.reload();
   await expect(state).toHaveText("Holding");
 
+  await page.getByTestId("watch-limits").scrollIntoViewIfNeeded();
   await phone.holdGps(east(60));
   await expect(state).toHaveText("Dragging");
+  await expect(state).toBeInViewport();
+  await expect(page.getByTestId("watch-silence")).toBeInViewport();
   await phone.holdGps(east(10));
   await expect(page.getByTestId("watch-detail")).toContainText("10 m from");
   await expect(state).toHaveText("Dragging");

@@ -75,10 +75,10 @@ const synthetic = fc
     });
   });
 
-function recorded(name) {
+function readTrack(name) {
   const fixes = readRmc(readFileSync(new URL(`${name}.nmea`, TRACKS), "utf8"));
   let second = 0;
-  const track = fixes.map(({ timestamp, lat, lon, speed, course }, index) => ({
+  return fixes.map(({ timestamp, lat, lon, speed, course }, index) => ({
     // A receiver's time may step back; the phone's does not.
     second: (second += Math.max(
       1,
@@ -89,6 +89,10 @@ function recorded(name) {
     speed,
     heading: course ?? -1,
   }));
+}
+
+function recorded(name) {
+  const track = readTrack(name);
   return fc
     .nat(track.length - 120)
     .map((from) => track.slice(from, from + 120));
@@ -144,7 +148,12 @@ test("in synthetic tracks no lone bad reading is shown, and a true jump is by it
 
 for (const name of RECORDED_TRACKS)
   test(
-    `the same holds in the recorded track ${name}`,
+    `the same holds in the recorded track ${name}, of which no true reading is held back`,
     { skip: !existsSync(TRACKS) && "../shared is absent" },
-    () => checkTracks(recorded(name)),
+    () => {
+      checkTracks(recorded(name));
+      const { at } = phone();
+      for (const point of readTrack(name))
+        assert.equal(distanceM(at(point.second, point), point), 0);
+    },
   );

@@ -5,7 +5,8 @@ import { createMobVoyage } from "../mob/simulation.js";
 // A wide circle in open water, off the Goulet de Brest.
 const CIRCLE = { lat: 48.3, lon: -4.69, radiusM: 1300, speedMs: 3.1 };
 // A dead engine off the wild coast of Quiberon, in a westerly.
-const DRIFT = { lat: 47.485, lon: -3.161, speedMs: 0.8, courseDeg: 85 };
+const DRIFT = { lat: 47.485, lon: -3.155, speedMs: 0.8, courseDeg: 85 };
+const AGROUND_AFTER_M = 800;
 
 function circle(timestamp) {
   const { radiusM, speedMs } = CIRCLE;
@@ -20,7 +21,11 @@ function driftAshore() {
   return (timestamp) => {
     start ??= timestamp;
     const runM = (DRIFT.speedMs * (timestamp - start)) / 1000;
-    return { ...DRIFT, ...destination(DRIFT, runM, DRIFT.courseDeg) };
+    return {
+      ...destination(DRIFT, Math.min(runM, AGROUND_AFTER_M), DRIFT.courseDeg),
+      speedMs: runM < AGROUND_AFTER_M ? DRIFT.speedMs : 0,
+      courseDeg: DRIFT.courseDeg,
+    };
   };
 }
 

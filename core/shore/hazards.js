@@ -29,12 +29,12 @@ import { outlineIn } from "./outline.js";
  * @property {number} lon
  */
 
-const frameAround = (centre) => ({
+export const frameAround = (centre) => ({
   ...project(centre),
   worldSize: metresPerPoint(centre.lat, 0) * worldPoints(0),
 });
 
-function toMetres(frame, position) {
+export function toMetres(frame, position) {
   const { x, y } = project(position);
   return {
     x: eastOf(frame.x, x) * frame.worldSize,
@@ -42,7 +42,7 @@ function toMetres(frame, position) {
   };
 }
 
-function assemble({ centre, radiusM, land, coast, beacons }) {
+export function assembleShore({ centre, radiusM, land, coast, beacons }) {
   const frame = frameAround(centre);
   const segments = [];
   for (const line of coast) {
@@ -69,23 +69,12 @@ export const cellsAround = (centre, radiusM) =>
 /** The Shore around `centre`, from its cells (`{ x, y, rings }`) and the landmarks. */
 export function shoreFrom({ cells, landmarks }, centre, radiusM) {
   const side = 2 * radiusM;
-  return assemble({
+  return assembleShore({
     centre,
     radiusM,
     ...outlineIn(cells, { ...frameAround(centre), width: side, height: side }),
     beacons: landmarks.around(centre, radiusM).filter(isFixedMark),
   });
-}
-
-/** A Shore of given `land` (rings of positions) and `beacons`, for tests and simulations. */
-export function makeShore({ centre, radiusM, land = [], beacons = [] }) {
-  const frame = frameAround(centre);
-  const rings = land.map((ring) =>
-    [...ring, ring[0]].flatMap((point) =>
-      Object.values(toMetres(frame, point)),
-    ),
-  );
-  return assemble({ centre, radiusM, land: rings, coast: rings, beacons });
 }
 
 export function isOnLand(shore, position) {

@@ -4,13 +4,9 @@ import fc from "fast-check";
 import { destination, distanceM } from "../geo.js";
 import { decodeShore, encodeShore } from "./cell.js";
 import { clipRing, ringHolds } from "./clip.js";
-import {
-  firstHazardAhead,
-  isOnLand,
-  makeShore,
-  nearestHazard,
-} from "./hazards.js";
+import { firstHazardAhead, isOnLand, nearestHazard } from "./hazards.js";
 import { inPaintingOrder } from "./outline.js";
+import { makeShore } from "./testing.js";
 
 const SEEDED = { seed: 17, numRuns: 200 };
 const centre = { lat: 47.4, lon: -3.1 };

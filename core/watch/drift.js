@@ -12,6 +12,8 @@ const WANDER_M = 15;
 // Less will do when the receiver's own speed bears the drift out, and is more than its noise.
 const CONFIRMED_FROM_MS = 0.13;
 const CONFIRMED_RUN_M = 4;
+// The receiver of a boat in its berth never gives this speed for long.
+const PLAINLY_MOVING_MS = 0.25;
 const METRES_PER_DEGREE = 60 * METRES_PER_NM;
 
 /** `fixes` are the last three; `points` are `{ lat, lon, at, accuracyM, speedMs }`, about 5 s apart. */
@@ -91,12 +93,20 @@ export const restartTrail = (trail) => ({
   points: trail.points.slice(-LATEST_POINTS),
 });
 
+/** What the speed of the latest fixes says, while the trail is too short for an average. */
+function firstImpression(fixes, fastestDriftMs) {
+  const speedMs = Math.min(...fixes.map((fix) => fix.speedMs ?? 0));
+  const isDrift = speedMs >= PLAINLY_MOVING_MS && speedMs <= fastestDriftMs;
+  return { state: isDrift ? "drifting" : "measuring" };
+}
+
 /**
  * What a trail shows: `{ state }`, which is "measuring", "underWay" (faster than `fastestDriftMs`),
- * "still", or "drifting" with its `setDeg` and `driftMs`.
+ * "still" or "drifting". A drift has its `setDeg` and `driftMs` as soon as they can be averaged.
  */
-export function measureDrift({ points }, fastestDriftMs) {
-  if (points.length < LATEST_POINTS) return { state: "measuring" };
+export function measureDrift({ fixes, points }, fastestDriftMs) {
+  if (points.length < LATEST_POINTS)
+    return firstImpression(fixes, fastestDriftMs);
   const [from, to] = [points.at(-LATEST_POINTS), points.at(-1)];
   const latest = velocity(centreOf([from], from), centreOf([to], from));
   if (latest.speedMs > fastestDriftMs) return { state: "underWay" };
@@ -107,5 +117,7 @@ export function measureDrift({ points }, fastestDriftMs) {
     const drift = within.length >= LATEST_POINTS && steadyDrift(within);
     if (drift) return { state: "drifting", ...drift };
   }
-  return { state: spanMs < WINDOWS_MS[0] ? "measuring" : "still" };
+  return spanMs < WINDOWS_MS[0]
+    ? firstImpression(fixes, fastestDriftMs)
+    : { state: "still" };
 }

@@ -14,6 +14,7 @@ export const watchReportSchema = {
     state: {
       type: "string",
       enum: [
+        "waiting",
         "measuring",
         "still",
         "underWay",
@@ -51,6 +52,7 @@ export const isWorse = (before, after) =>
 
 const PHRASES = {
   en: {
+    waiting: "Waiting for the GPS",
     measuring: "Measuring the drift",
     still: "No drift measured",
     underWay: "Under way",
@@ -60,11 +62,16 @@ const PHRASES = {
     gpsLost: "GPS lost: no watch",
     shore: "Drifting towards the shore",
     beacon: "Drifting towards a beacon",
+    withoutFigures: {
+      drifting: "Measuring where to",
+      underWay: "The shore warning is off",
+    },
     soon: (minutes) => (minutes < 1 ? "very close" : `about ${minutes} min`),
     drift: (speed, set) => `${speed} towards ${set}`,
     swing: (metres, radius) => `${metres} from the anchor, limit ${radius}`,
   },
   fr: {
+    waiting: "En attente du GPS",
     measuring: "Mesure de la dérive",
     still: "Aucune dérive mesurée",
     underWay: "En route",
@@ -74,6 +81,10 @@ const PHRASES = {
     gpsLost: "GPS perdu : pas de veille",
     shore: "Dérive vers la côte",
     beacon: "Dérive vers une balise",
+    withoutFigures: {
+      drifting: "Mesure de la direction en cours",
+      underWay: "L’alerte de côte est suspendue",
+    },
     soon: (minutes) => (minutes < 1 ? "tout près" : `environ ${minutes} min`),
     drift: (speed, set) => `${speed} au ${set}`,
     swing: (metres, radius) => `À ${metres} de l’ancre, limite ${radius}`,
@@ -95,7 +106,8 @@ export function watchWords(report, { language = "en", speedUnit = "kn" } = {}) {
     const detail = phrases.swing(formatMetres(anchorM), formatMetres(radiusM));
     return { title, detail };
   }
-  if (driftMs == null) return { title, detail: null };
+  if (driftMs == null)
+    return { title, detail: phrases.withoutFigures[state] ?? null };
   const speed = formatDrift(driftMs, { language, speedUnit });
   return { title, detail: phrases.drift(speed, formatBearing(setDeg)) };
 }

@@ -6,7 +6,7 @@ import { extendTrail, measureDrift, NO_TRAIL, restartTrail } from "./drift.js";
 import { shoreWarning } from "./shoreWarning.js";
 
 // A faster boat is taken to be under power or tow, unless its crew have said that it is adrift.
-const FASTEST_DRIFT_MS = 3.5 / KNOTS_PER_MS;
+const FASTEST_DRIFT_MS = 4 / KNOTS_PER_MS;
 const FASTEST_DECLARED_DRIFT_MS = 7 / KNOTS_PER_MS;
 
 /** A watch that begins at `now`, on the steady clock. `fixAt` is the time of its last usable fix. */
@@ -38,7 +38,7 @@ export function watchFix(watch, fix, { anchor, shore, underTow, adrift }) {
     trail,
     adrift ? FASTEST_DECLARED_DRIFT_MS : FASTEST_DRIFT_MS,
   );
-  const canWarn = shore && drift.state === "drifting";
+  const canWarn = shore && drift.driftMs > 0;
   return {
     fixAt,
     trail: drift.state === "underWay" ? restartTrail(trail) : trail,
@@ -53,7 +53,7 @@ export function watchFix(watch, fix, { anchor, shore, underTow, adrift }) {
 function anchorReport({ swing }, { radiusM }, isLost, hasDragged) {
   if (isLost || swing.anchorM === null) {
     if (hasDragged) return { state: "dragging" };
-    return { state: isLost ? "gpsLost" : "measuring" };
+    return { state: isLost ? "gpsLost" : "waiting" };
   }
   return {
     state: hasDragged || isDragging(swing) ? "dragging" : "holding",
@@ -68,7 +68,7 @@ export function reportOf(watch, now, { anchor, hasDragged }) {
   if (anchor) return anchorReport(watch, anchor, isLost, hasDragged);
   if (isLost) return { state: "gpsLost" };
   const { drift, warning } = watch;
-  if (drift.state !== "drifting") return drift;
+  if (!drift.driftMs) return drift;
   return {
     state: warning ? "goingAshore" : "drifting",
     setDeg: Math.round(drift.setDeg),

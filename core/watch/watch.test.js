@@ -4,7 +4,7 @@ import { test } from "node:test";
 
 import { destination, distanceM, KNOTS_PER_MS } from "../geo.js";
 import { east, HERE, readRmc } from "../position/testing.js";
-import { makeShore } from "../shore/hazards.js";
+import { makeShore } from "../shore/testing.js";
 import { USUAL_RADIUS_M } from "./anchor.js";
 import { isWorse, urgency, watchWords } from "./report.js";
 import { seeded, wanderingGps, watchOnPhone } from "./testing.js";
@@ -45,6 +45,15 @@ test("a drift of 0.2 kn shows through the GPS's wander", () => {
     gps(east(run(0.2, second))),
   ).at(-1);
   assert.match(watchWords(report).detail, /^0\.2 kn towards (0[789]|10)\d°$/);
+});
+
+test("a plain drift is named from its third fix, and gets its figures once they are averaged", () => {
+  const words = follow(watchOnPhone({}), 40, (second) => ({
+    ...east(2 * second),
+    speed: 2,
+  })).map(({ report }) => Object.values(watchWords(report)));
+  assert.deepEqual(words[2], ["Drifting", "Measuring where to"]);
+  assert.deepEqual(words[39], ["Drifting", "3.9 kn towards 090°"]);
 });
 
 test("a drift onto the shore is warned, grows more urgent, and never eases before the end", () => {

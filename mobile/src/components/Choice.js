@@ -7,7 +7,13 @@ import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-/** One of a few `options` (`{ value, label, icon }`). Each option's test id is `<testID>-<value>`. */
+// A little under its share, to leave room for the gaps; each then grows to fill the row.
+const inColumns = (columns) => ({
+  flexBasis: `${100 / (columns + 1)}%`,
+  paddingHorizontal: 0,
+});
+
+/** One of a few `options` (`{ value, label, icon }`), in even `columns` if given. Each option's test id is `<testID>-<value>`. */
 export default function Choice({
   label,
   hint,
@@ -15,6 +21,7 @@ export default function Choice({
   options,
   value,
   onChange,
+  columns,
   testID,
 }) {
   const { colors, tones } = useAppTheme();
@@ -39,7 +46,7 @@ export default function Choice({
               aria-label={option.label}
               testID={testID && `${testID}-${option.value}`}
               onPress={() => onChange(option.value)}
-              style={[styles.option, look]}
+              style={[styles.option, look, columns && inColumns(columns)]}
             >
               {icon && <Icon name={icon} size={20} color={color} />}
               <Text variant="strong" color={color} style={styles.label}>

@@ -11,7 +11,7 @@ const NOTIFICATION = "watch-stopped";
 const POSTPONE_EVERY_MS = 60_000;
 const STOPPED_AFTER_MS = 180_000;
 
-const run = inOrder();
+const run = inOrder("postponing the stopped notice");
 
 /**
  * An app that the system has killed or frozen can sound nothing. So a notification that says

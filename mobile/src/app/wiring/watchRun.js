@@ -3,6 +3,7 @@ import { shallow } from "zustand/shallow";
 import { distanceM } from "#core/geo.js";
 import { extendTrack } from "#core/position/track.js";
 import { nextAlarm, NOTHING_SOUNDED } from "#core/watch/alarms.js";
+import { isDragging } from "#core/watch/anchor.js";
 import { lookoutM } from "#core/watch/shoreWarning.js";
 import { reportOf, startWatch, watchFix } from "#core/watch/watch.js";
 import { readBattery } from "~/device/battery";
@@ -11,10 +12,10 @@ import reportError from "~/device/reportError";
 import { readBoat, usePosition } from "~/stores/position";
 import { loadShoreNear } from "~/stores/shore";
 import { everySecond } from "~/stores/tracking";
-import { anchorAt, useWatch } from "~/stores/watch";
+import { anchorAt, endAnchorWatch, useWatch } from "~/stores/watch";
 
 const READ_BATTERY_MS = 60_000;
-const RETRY_SHORE_MS = 30_000;
+const RETRY_SHORE_MS = 5000;
 // So much more shore than is needed is loaded, to last while the boat drifts.
 const SPARE_SHORE_M = 2000;
 const SWING_STEP_M = 4;
@@ -42,11 +43,18 @@ function createShoreKeeper() {
   };
 }
 
+const toldBy = (openCase) => ({
+  underTow: openCase?.underTow,
+  adrift: openCase?.situation === "drifting",
+});
+
 /** Feeds the watch's rule with fixes and the time, and puts what it says in the store. Returns the function that stops it. */
 export function runWatch() {
   const shoreFor = createShoreKeeper();
-  let watch = startWatch(steadyNow());
-  let sounded = NOTHING_SOUNDED;
+  let watch;
+  let sounded;
+  // The anchor that was down in this case before it said that the boat is towed or adrift.
+  let earlierAnchor = null;
   let battery = null;
   let batteryReadAt = -Infinity;
 
@@ -76,19 +84,22 @@ export function runWatch() {
   function takeFix() {
     const boat = readBoat();
     const { fix, trust } = boat;
-    const { anchor, openCase, swing } = useWatch.getState();
+    const { anchor, alarm, openCase, swing } = useWatch.getState();
     if (!fix || trust.old || trust.rough) return publish();
     if (anchor?.lat === null)
       return useWatch.setState({ anchor: anchorAt(boat, anchor.radiusM) });
     // A simulation says nothing of a real anchor.
     if (anchor && anchor.simulated !== fix.simulated) return publish();
 
-    watch = watchFix(watch, fix, {
-      anchor,
-      shore: !anchor && shoreFor(fix, watch.drift.driftMs),
-      underTow: openCase?.underTow,
-      adrift: openCase?.situation === "drifting",
-    });
+    const told = toldBy(openCase);
+    const shore = !anchor && shoreFor(fix, watch.drift.driftMs);
+    watch = watchFix(watch, fix, { anchor, shore, ...told });
+
+    // Neither the case's word nor the boat's leaving ends an anchor watch alone. Together, they mean that the anchor is up.
+    if (!told.underTow && !told.adrift) earlierAnchor = openCase && anchor;
+    else if (anchor === earlierAnchor && isDragging(watch.swing) && !alarm)
+      return endAnchorWatch();
+
     // A lone fix beyond the radius is not drawn, as it is not believed.
     if (anchor && watch.swing.outside !== 1) {
       const longer = extendTrack(swing, fix, SWING_STEP_M);
@@ -100,6 +111,11 @@ export function runWatch() {
   function startAfresh() {
     watch = startWatch(steadyNow());
     sounded = NOTHING_SOUNDED;
+    const { anchor, openCase } = useWatch.getState();
+    // The last half minute of fixes is known already, so the first warning need not wait for another.
+    if (!anchor)
+      for (const fix of usePosition.getState().recent.slice(0, -1))
+        watch = watchFix(watch, fix, toldBy(openCase));
     takeFix();
   }
 
@@ -122,12 +138,13 @@ export function runWatch() {
       else if (fix !== before.fix) takeFix();
     }),
     useWatch.subscribe(({ anchor, alarm }, before) => {
-      if (!anchor !== !before.anchor) startAfresh();
+      const isSetOrLifted = Boolean(anchor) !== Boolean(before.anchor);
+      if (isSetOrLifted) startAfresh();
       else if (anchor !== before.anchor) takeFix();
       else if (before.alarm && !alarm) publish();
     }),
   ];
-  takeFix();
+  startAfresh();
   return () => {
     stops.forEach((stop) => stop());
     useWatch.setState({ report: null, alarm: null });

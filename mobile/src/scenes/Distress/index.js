@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { firstCentre } from "#core/rescue/ranking.js";
 import { shortNumbers } from "#core/rescue/shortNumbers.js";
 import Row from "~/components/Row";
-import BoatPosition from "~/containers/BoatPosition";
 import CentreRow from "~/containers/CentreRow";
 import PositionNotice from "~/containers/PositionNotice";
 import Screen from "~/containers/Screen";
@@ -16,6 +15,7 @@ import useRankedCentres from "~/hooks/useRankedCentres";
 import { call } from "~/stores/outgoing";
 import { SPACE, useAppTheme } from "~/theme";
 
+import BoatPosition from "./BoatPosition";
 import CallButton from "./CallButton";
 import Casualty from "./Casualty";
 import Centres from "./Centres";

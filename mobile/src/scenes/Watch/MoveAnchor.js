@@ -48,6 +48,7 @@ export default function MoveAnchor({ anchor, onClose }) {
           value,
           label: names[index],
         }))}
+        columns={4}
         value={bearing}
         onChange={setBearing}
       />

@@ -1,10 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 
 import { isInDanger, watchWords } from "#core/watch/report.js";
 import Card from "~/components/Card";
 import Text from "~/components/Text";
 import useFormat from "~/hooks/useFormat";
 import useWhileFocused from "~/hooks/useWhileFocused";
+import { useTracking } from "~/stores/tracking";
 import { useWatch } from "~/stores/watch";
 import { selectTrouble, warningWords } from "~/stores/watchWords";
 
@@ -13,6 +15,8 @@ const TIGHT = { gap: 2, paddingVertical: 8 };
 
 /** What the watch says. It is never green, since it cannot know that the boat is safe. */
 export default function State() {
+  const { t } = useTranslation("watch");
+  const foregroundOnly = useTracking((state) => state.foregroundOnly);
   const focused = useIsFocused();
   const state = useWhileFocused(useWatch);
   const report = state.report ?? STARTING;
@@ -41,6 +45,11 @@ export default function State() {
       {detail && (
         <Text testID="watch-detail" variant="strong" size={18} maxScale={1.6}>
           {detail}
+        </Text>
+      )}
+      {state.anchor && !warning && (
+        <Text testID="watch-prepare" variant="small" maxScale={1.6}>
+          {t(foregroundOnly ? "prepare.keepOpen" : "prepare.usual")}
         </Text>
       )}
       {warning && (

@@ -22,6 +22,6 @@ export default function SwingPlot({ anchor }) {
       marks: [{ id: "anchor", kind: "anchor", lat, lon }],
       circles: [{ id: "swing", kind, lat, lon, radiusM }],
     };
-    return <MobPlot overlays={overlays} />;
+    return <MobPlot overlays={overlays} height={216} />;
   }, [anchor, boat, track, dragging]);
 }

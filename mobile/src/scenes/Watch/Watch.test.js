@@ -126,7 +126,7 @@ test("an anchor set without a good fix waits for one", async () => {
   await launch({ path: "watch" });
   await gpsFix({ ...east(400), accuracy: 900 });
   await press("watch-anchor");
-  expect(state()).not.toHaveTextContent("Holding");
+  expect(state()).toHaveTextContent("Waiting for the GPS");
   await lieAt(0, 3);
   expect(screen.getByTestId("watch-detail")).toHaveTextContent(/^3 m from/);
 });
@@ -153,6 +153,33 @@ test("in a case, a drift towards the shore is shown on any screen and spoken, wi
   await lieAt(52);
   expect(screen.queryByTestId("shore-warning")).toBeNull();
 });
+
+test("a boat that was drifting before its case opened is warned within seconds", async () => {
+  await launch({ path: "menu" });
+  await drift(40);
+  await act(() => followCase({}));
+  await lieAt(40, 42, 44, 46);
+  expect(screen.getByTestId("shore-warning")).toBeOnTheScreen();
+});
+
+test.each([{ underTow: true }, { situation: "drifting" }])(
+  "once the case says %j, a boat that leaves its anchor ends that watch, but a new anchor is watched",
+  async (openCase) => {
+    await anchor();
+    await act(() => followCase({ situation: "anchored" }));
+    await lieAt(0);
+    await act(() => followCase(openCase));
+    await lieAt(-20);
+    expect(state()).toHaveTextContent("Holding");
+    await lieAt(-55, -60, -65);
+    expect(speaker.playing).toBeFalsy();
+
+    await press("watch-anchor");
+    await lieAt(-100, -120, -125, -130);
+    expect(state()).toHaveTextContent("Dragging");
+    expect(speaker.playing).toBe(true);
+  },
+);
 
 test("a request starts the watch by itself, and the desk is alerted with the same state", async () => {
   await askForHelp({ fix: OFF_QUIBERON });
@@ -189,4 +216,7 @@ test("the demo's drift gives its warning within a minute", async () => {
     /towards the shore/,
   );
   expect(lastSaid()).toMatch(/towards the shore/);
+  // A second tap on Silence must not land on the anchor's button, which would end the warning.
+  const buttons = screen.getAllByTestId(/^watch-(anchor|silence)$/);
+  expect(buttons.at(-1).props.testID).toBe("watch-silence");
 });

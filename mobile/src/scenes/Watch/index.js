@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import Action from "~/components/Action";
@@ -10,7 +10,6 @@ import PositionNotice from "~/containers/PositionNotice";
 import Screen from "~/containers/Screen";
 import useGoTo from "~/hooks/useGoTo";
 import { askToNotify } from "~/notifications/local";
-import { useTracking } from "~/stores/tracking";
 import { answerAlarm, dropAnchor, useWatch } from "~/stores/watch";
 import { selectTrouble } from "~/stores/watchWords";
 
@@ -31,13 +30,18 @@ export default function Watch() {
   const alarm = useWatch((state) => state.alarm);
   const trouble = useWatch(selectTrouble);
   const shoreMissing = useWatch((state) => state.shoreMissing);
-  const foregroundOnly = useTracking((state) => state.foregroundOnly);
   useFocusEffect(
     useCallback(() => {
       useWatch.setState({ viewing: true });
       return () => void useWatch.setState({ viewing: false });
     }, []),
   );
+
+  // An alarm and its Silence button must not stay scrolled out of sight.
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    if (alarm) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [alarm]);
 
   const rescue = (
     <Button
@@ -55,17 +59,8 @@ export default function Watch() {
   );
   const isInDanger = trouble === "shore" || trouble === "dragging";
   return (
-    <Screen actions={isInDanger ? rescue : undefined}>
+    <Screen scrollRef={scrollRef} actions={isInDanger ? rescue : undefined}>
       <State />
-      {alarm && (
-        <Button
-          testID="watch-silence"
-          size="large"
-          icon="volume-off"
-          label={t("silence")}
-          onPress={answerAlarm}
-        />
-      )}
       <PositionNotice accessOnly />
       {!anchor && (
         <Action
@@ -76,21 +71,24 @@ export default function Watch() {
           onPress={startAnchorWatch}
         />
       )}
+      {/* Below the anchor's button, which would otherwise slide under the finger that has just silenced a shore warning. */}
+      {alarm && (
+        <Button
+          testID="watch-silence"
+          size="large"
+          icon="volume-off"
+          label={t("silence")}
+          onPress={answerAlarm}
+        />
+      )}
       {anchor?.lat != null && <SwingPlot anchor={anchor} />}
       {!anchor && <DriftPlot />}
       {anchor && <AnchorControls anchor={anchor} />}
-      {anchor && foregroundOnly && (
-        <Notice
-          testID="watch-keep-open"
-          tone="warning"
-          message={t("keepOpen")}
-        />
-      )}
       {!anchor && shoreMissing && (
         <Notice testID="watch-no-shore" tone="warning" message={t("noShore")} />
       )}
       <Text testID="watch-limits" variant="small">
-        {`${t("untried")} ${t(anchor ? "limits.anchor" : "limits.adrift")}`}
+        {anchor ? t("untried") : `${t("untried")} ${t("roughShore")}`}
       </Text>
     </Screen>
   );
