@@ -111,7 +111,7 @@ export default function Claim({ navigation, route: { params } }) {
         <Button
           size="bar"
           outlined
-          label={t("common:menu.ClaimsService")}
+          label={t("directory:claimsService")}
           onPress={() => goTo("ClaimsService")}
         />
       }

@@ -10,12 +10,23 @@ import {
   restartAt,
   STORY,
 } from "#testing/customers";
-import { press, screen, server, wait } from "#testing/phone";
+import { press, screen, server, type, wait } from "#testing/phone";
 import { useClaimDrafts } from "~/stores/claimDrafts";
 
 const UPLOAD = "POST /claims/:id/photos";
 const shown = (testID) => screen.getByTestId(testID);
 const after = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+function slowPhotos(ms = 500) {
+  const { manipulate } = ImageManipulator;
+  return jest
+    .spyOn(ImageManipulator, "manipulate")
+    .mockImplementation((uri) => {
+      const context = manipulate(uri);
+      const renderLater = () => after(ms).then(context.renderAsync);
+      return Object.create(context, { renderAsync: { value: renderLater } });
+    });
+}
 
 test("photos are upright, limited to ten, in sight while unsent, and retried under the same id", async () => {
   await draftClaim();
@@ -71,14 +82,7 @@ test.each([
   "a draft that is %s while its photos are being added does not come back",
   async (_how, presses, stored) => {
     await draftClaim();
-    const { manipulate } = ImageManipulator;
-    const slow = jest
-      .spyOn(ImageManipulator, "manipulate")
-      .mockImplementation((uri) => {
-        const context = manipulate(uri);
-        const renderLater = () => after(500).then(context.renderAsync);
-        return Object.create(context, { renderAsync: { value: renderLater } });
-      });
+    const slow = slowPhotos();
     await pickPhotos([PHOTO, PHOTO]);
     for (const testID of presses) await press(testID);
     await wait(3000);
@@ -91,6 +95,21 @@ test.each([
     ]);
   },
 );
+
+test("a photo that is ready after its draft was reopened erases nothing typed since", async () => {
+  await draftClaim();
+  const slow = slowPhotos(3000);
+  await pickPhotos([PHOTO]);
+  await press("header-back");
+  await press("claim-row");
+  await type("claim-description", "The pulpit is bent.");
+  await wait(6000);
+  slow.mockRestore();
+  expect(useClaimDrafts.getState()).toMatchObject({
+    drafts: [{ description: "The pulpit is bent." }],
+    photos: [{ uploadState: "pending" }],
+  });
+});
 
 test("deleting a draft that had in fact arrived keeps the claim and sends its photos", async () => {
   await draftClaim();

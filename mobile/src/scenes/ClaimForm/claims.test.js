@@ -1,3 +1,4 @@
+import { act } from "@testing-library/react-native";
 import { getPermissionsAsync, tray } from "expo-notifications";
 
 import {
@@ -19,6 +20,7 @@ import {
   type,
   wait,
 } from "#testing/phone";
+import { refreshClaims } from "~/stores/claims";
 
 const shown = (testID) => screen.getByTestId(testID);
 
@@ -51,6 +53,7 @@ test("a draft survives a kill and an ended session, and is then submitted with t
   ]);
   expect(shown("claim-status")).toHaveTextContent("Submitted");
   expect(screen.queryByTestId("claim-unsent-edits")).toBeNull();
+  expect(screen.getByText("Claims service")).toBeOnTheScreen();
   expect(tray.pending()).toEqual([]);
 });
 
@@ -123,6 +126,23 @@ test("a claim whose answer was lost is not called unsent, and text added since i
   server.off("POST /claims");
   await press("claim-submit");
   expect(shown("claim-unsent-edits")).toHaveTextContent(/pulpit/);
+});
+
+test("a list that was read before a claim arrived does not make it a plain draft", async () => {
+  await draftClaim();
+  const after = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+  server.on("POST /claims", (_request, real) =>
+    after(2000).then(() => Promise.reject(real())),
+  );
+  await press("claim-submit");
+  server.on("GET /claims", (_request, real) => {
+    server.on("GET /claims", () => Promise.reject());
+    const emptyList = real();
+    return after(4000).then(() => emptyList);
+  });
+  await act(async () => void refreshClaims());
+  await wait(5000);
+  expect(shown("claim-unsent")).toHaveTextContent(/^Not confirmed/);
 });
 
 test("a position pasted into one field fills both, and a refusal gives its cause", async () => {

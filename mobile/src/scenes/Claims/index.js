@@ -56,7 +56,7 @@ function ClaimRow({ claim }) {
       testID="claim-row"
       icon={ICONS[type] ?? "file-document-outline"}
       title={t(type ? `type.${type}` : "claims.untitled")}
-      description={[boatName, policyNumber, date].filter(Boolean).join(" · ")}
+      description={boatName ? `${boatName} · ${policyNumber}\n${date}` : date}
       onPress={() => goTo(isDraft ? "ClaimForm" : "Claim", { id })}
     >
       <ClaimStatus

@@ -4,7 +4,9 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import {
   formatAge,
   formatDistance,
-  formatPosition,
+  formatLat,
+  formatLon,
+  unbroken,
 } from "#core/format/index.js";
 import { distanceM } from "#core/geo.js";
 import { isFromOldRun } from "#core/weather/snapshot.js";
@@ -55,7 +57,8 @@ export default function Heading({
             {(place === "boat" && caution) || t(`place.${place}`)}
           </Text>
           <Text testID="weather-position" variant="small" muted>
-            {formatPosition(snapshot, format)}
+            {unbroken(formatLat(snapshot.lat, format))}{" "}
+            {unbroken(formatLon(snapshot.lon, format))}
           </Text>
           <Text testID="weather-updated" variant="small" weight="semibold">
             {t("updated", {
