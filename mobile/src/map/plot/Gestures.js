@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -52,8 +52,8 @@ function plotGestures(move, onHold) {
   };
 }
 
-/** Drag, pinch, double tap and wheel call useCamera's `move`. A long press calls `onHold({ x, y })`. */
-export default function Gestures({ move, onHold, children }) {
+// Apart from the picture, because a detector sets its gestures up again each time that it is drawn.
+const TouchLayer = memo(function TouchLayer({ move, onHold }) {
   const { touch, onWheel } = useMemo(
     () => plotGestures(move, onHold),
     [move, onHold],
@@ -61,13 +61,20 @@ export default function Gestures({ move, onHold, children }) {
   return (
     <GestureDetector gesture={touch}>
       <View
-        testID="plot"
         collapsable={false}
         style={StyleSheet.absoluteFill}
         onWheel={onWheel}
-      >
-        {children}
-      </View>
+      />
     </GestureDetector>
+  );
+});
+
+/** Drag, pinch, double tap and wheel call useCamera's `move`. A long press calls `onHold({ x, y })`. */
+export default function Gestures({ children, ...props }) {
+  return (
+    <View testID="plot" style={StyleSheet.absoluteFill}>
+      {children}
+      <TouchLayer {...props} />
+    </View>
   );
 }
