@@ -13,7 +13,7 @@ const SHORTEST_WORD_WITH_A_SLIP = 4;
 const singular = (word) => word.replace(/(\D{3})s$/, "$1");
 
 /** The words of a text that a search counts. */
-export const wordsIn = (text) =>
+const wordsIn = (text) =>
   comparableWords(text)
     .split(" ")
     .filter((word) => word && !SMALL_WORDS.has(word))

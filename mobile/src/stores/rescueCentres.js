@@ -29,8 +29,6 @@ const useStoredCentres = create(
 const selectCentres = ({ copy }) => currentCopy(copy, bundled).items;
 
 export const useRescueCentres = () => useStoredCentres(selectCentres);
-export const getRescueCentres = () =>
-  selectCentres(useStoredCentres.getState());
 
 export const refreshRescueCentres = () =>
   refreshCopy(useStoredCentres, "/rescue-centres", {

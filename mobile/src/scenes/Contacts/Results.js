@@ -1,4 +1,11 @@
-import { memo, useCallback, useDeferredValue, useEffect, useRef } from "react";
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
@@ -51,23 +58,39 @@ const DRAW = {
   freshness: () => <Freshness />,
 };
 
+/** Keys each row by its place among those of its type, so that new results reuse the views of the last ones. */
+function withKeys(rows) {
+  const counts = {};
+  return rows.map((row) => {
+    counts[row.type] = (counts[row.type] ?? 0) + 1;
+    return { key: `${row.type} ${counts[row.type]}`, row };
+  });
+}
+
 /** The rows, drawn only as they near the screen. A new `filter` goes back to the top. */
 function Results({ rows, filter, header }) {
   const { t } = useTranslation("directory");
   const clock = useInsurerClock();
   const goTo = useGoTo();
-  // A keystroke draws what is in sight at once, and the rows below when there is time.
-  const isSettled = useDeferredValue(filter) === filter;
+  // A keystroke changes what is in sight at once, and the rows below when there is time.
+  const settledRows = useDeferredValue(rows);
+  const data = useMemo(
+    () =>
+      withKeys([
+        ...rows.slice(0, FIRST_ROWS),
+        ...settledRows.slice(FIRST_ROWS, rows.length),
+      ]),
+    [rows, settledRows],
+  );
   const list = useRef(null);
-  const shownFilter = useRef(filter);
+  const scrolled = useRef(0);
   useEffect(() => {
-    if (filter === shownFilter.current) return;
-    shownFilter.current = filter;
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (scrolled.current > 0)
+      list.current.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
 
   const renderItem = useCallback(
-    ({ item }) => DRAW[item.type](item, { clock, goTo, t }),
+    ({ item: { row } }) => DRAW[row.type](row, { clock, goTo, t }),
     [clock, goTo, t],
   );
 
@@ -75,7 +98,10 @@ function Results({ rows, filter, header }) {
     <FlatList
       ref={list}
       testID="contacts-list"
-      data={isSettled ? rows : rows.slice(0, FIRST_ROWS)}
+      data={data}
+      onScroll={({ nativeEvent }) =>
+        (scrolled.current = nativeEvent.contentOffset.y)
+      }
       renderItem={renderItem}
       initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={2}

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -9,52 +9,57 @@ import Touchable from "~/components/Touchable";
 import { SPACE, TOUCH, useAppTheme } from "~/theme";
 
 const NAMES = { ...SITUATIONS, ...KINDS };
+// As many as a phone shows. The others are drawn when there is time.
+const FIRST_CHIPS = 3;
+
+const Chip = memo(function Chip({ need, on, onChoose }) {
+  const name = NAMES[need][useTranslation().i18n.language];
+  const { colors, tones } = useAppTheme();
+  const color = on ? tones.primary.onFill : tones.primary.text;
+  const look = {
+    backgroundColor: on ? tones.primary.fill : colors.surface,
+    borderColor: on ? tones.primary.text : colors.outline,
+  };
+  return (
+    <Touchable
+      testID={`contacts-situation-${need}`}
+      role="checkbox"
+      aria-checked={on}
+      aria-label={name}
+      style={[styles.chip, look]}
+      onPress={() => onChoose(on ? null : need)}
+    >
+      {on && <Icon name="check-bold" size={20} color={color} />}
+      <Text variant="small" weight="semibold" maxScale={1.5} color={color}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+});
+
+function needsServedBy(contacts) {
+  return Object.keys(NAMES).filter((need) =>
+    contacts.some(
+      ({ kind, situations }) => kind === need || situations.includes(need),
+    ),
+  );
+}
 
 /** One button for each situation and each kind of local contact that the directory has. Pressing the chosen one again clears it. */
-function Shortcuts({ contacts, chosen, onChoose }) {
-  const { i18n } = useTranslation();
-  const { colors, tones } = useAppTheme();
-  const needs = new Set(
-    contacts.flatMap(({ kind, situations }) => [kind, ...situations]),
-  );
-  const offered = Object.keys(NAMES).filter((need) => needs.has(need));
+function Shortcuts({ contacts, chosen, hidden, onChoose }) {
+  const offered = useMemo(() => needsServedBy(contacts), [contacts]);
+  const count = useDeferredValue(Infinity, FIRST_CHIPS);
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.strip}
+      style={[styles.strip, hidden && styles.hidden]}
       contentContainerStyle={styles.chips}
     >
-      {offered.map((need) => {
-        const on = need === chosen;
-        const color = on ? tones.primary.onFill : tones.primary.text;
-        const look = {
-          backgroundColor: on ? tones.primary.fill : colors.surface,
-          borderColor: on ? tones.primary.text : colors.outline,
-        };
-        return (
-          <Touchable
-            key={need}
-            testID={`contacts-situation-${need}`}
-            role="checkbox"
-            aria-checked={on}
-            aria-label={NAMES[need][i18n.language]}
-            style={[styles.chip, look]}
-            onPress={() => onChoose(on ? null : need)}
-          >
-            {on && <Icon name="check-bold" size={20} color={color} />}
-            <Text
-              variant="small"
-              weight="semibold"
-              maxScale={1.5}
-              color={color}
-            >
-              {NAMES[need][i18n.language]}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {offered.slice(0, count).map((need) => (
+        <Chip key={need} need={need} on={need === chosen} onChoose={onChoose} />
+      ))}
     </ScrollView>
   );
 }
@@ -64,6 +69,7 @@ export default memo(Shortcuts);
 const styles = StyleSheet.create({
   // Out to the screen's edges, so that a cut chip shows that there are more.
   strip: { flexGrow: 0, marginHorizontal: -SPACE.m },
+  hidden: { display: "none" },
   chips: { gap: SPACE.s, paddingHorizontal: SPACE.m },
   chip: {
     flexDirection: "row",

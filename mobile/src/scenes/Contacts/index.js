@@ -25,6 +25,7 @@ export default function Contacts() {
   const query = typed.trim().length > 1 ? typed.trim() : "";
   const rows = useListing(directory, { query, need, searching });
   const count = rows.filter(({ contact, centre }) => contact ?? centre).length;
+  const hasQuery = query !== "";
   const filter = query || need;
 
   useEffect(() => {
@@ -43,8 +44,15 @@ export default function Contacts() {
   }, [filter, count, t]);
 
   const shortcuts = useMemo(
-    () => <Shortcuts contacts={contacts} chosen={need} onChoose={setNeed} />,
-    [contacts, need],
+    () => (
+      <Shortcuts
+        contacts={contacts}
+        chosen={need}
+        hidden={hasQuery}
+        onChoose={setNeed}
+      />
+    ),
+    [contacts, hasQuery, need],
   );
 
   function type(text) {
@@ -59,7 +67,7 @@ export default function Contacts() {
         onChangeText={type}
         onFocus={() => setSearching(true)}
       />
-      <Results rows={rows} filter={filter} header={query ? null : shortcuts} />
+      <Results rows={rows} filter={filter} header={shortcuts} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-// The rows of the directory's list. Each has a `key` and a `type`, which Results.js draws.
+// The rows of the directory's list. Each has a `type`, which Results.js draws.
 import {
   DESK_ID,
   GROUPS,
@@ -11,9 +11,8 @@ import { nearestFirst } from "#core/directory/nearest.js";
 const MOST_LOCAL = 30;
 const MOST_CENTRES = 10;
 
-const single = (type) => ({ key: type, type });
+const single = (type) => ({ type });
 const contactRow = (contact, distanceM) => ({
-  key: `contact ${contact.id}`,
   type: "contact",
   contact,
   distanceM,
@@ -41,7 +40,6 @@ export function everyone(contacts, point) {
     const rows = ownRows(own.filter((contact) => contact.group === group));
     if (group === "rescue") rows.push(single("nearestCentres"));
     const heading = {
-      key: `group ${group}`,
       type: "group",
       name: GROUPS[group],
     };
@@ -75,7 +73,6 @@ export function found({ danger, own, local, centres }, point, isComplete) {
   const isEmpty = !danger && own.length + local.length + centres.length === 0;
   const centreRows = nearestFirst(centres, point, { count: MOST_CENTRES }).map(
     ({ record, distanceM }) => ({
-      key: `centre ${record.id}`,
       type: "centre",
       centre: { ...record, distanceM },
     }),
