@@ -1,6 +1,6 @@
 import { trustOfMark } from "../position/trust.js";
 import { estimateDrift } from "./drift.js";
-import { followedMark } from "./event.js";
+import { followedMark, timeAt } from "./event.js";
 import { lastKnown } from "./sightings.js";
 
 /**
@@ -9,8 +9,8 @@ import { lastKnown } from "./sightings.js";
  * @property {number} count   How many people are in the water.
  * @property {{ lat: ?number, lon: ?number, at: string, seen: boolean, trust: object }} last
  *   The last known position: the mark, or with `seen` a later sighting.
- * @property {?{ lat: number, lon: number, radiusM: number, setDeg: ?number, driftMs: number }} estimate
- *   Where the measured drift has carried them by now. `setDeg` is null when they are not drifting.
+ * @property {?{ lat: number, lon: number, at: string, radiusM: number, setDeg: ?number, driftMs: number }} estimate
+ *   Where the measured drift has carried them by the time `at`. `setDeg` is null when they are not drifting.
  * @property {boolean} ended  The event is over, and the person may be back on board.
  */
 
@@ -28,6 +28,7 @@ export function casualtyOf(event) {
     estimate: drift && {
       lat: drift.lat,
       lon: drift.lon,
+      at: timeAt(event, event.elapsedMs),
       radiusM: drift.radiusM,
       setDeg: drift.setDeg,
       driftMs: drift.speedMs,

@@ -107,6 +107,17 @@ test("a boat that sails on, or a yacht in an unknown wind, gives none", () => {
   );
 });
 
+test("a boat that creeps off after stopping is not taken for a current", () => {
+  const motor = { ...eventAt(), boatType: "motor", wind: WESTERLY };
+  let event = tickAt(startLying(goToStep(motor, "call")), 20, { speedMs: 0.1 });
+  for (let second = 21; second <= 110; second += 1)
+    event = tickAt(event, second, {
+      ...north(1.3 * (second - 20)),
+      speedMs: 1.3,
+    });
+  assert.equal(estimateDrift(event), null);
+});
+
 test("the lifebuoy gives the drift, and is not taken for the person", () => {
   const windy = advance({ ...eventAt(), wind: WESTERLY }, at(600));
   const event = addBuoy(windy, tapAt(600, fixAt(600, east(400))));

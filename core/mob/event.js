@@ -1,6 +1,7 @@
 // One man-overboard event, and its marks.
 import { isStale, OBSOLETE_AFTER_MS } from "../position/pipeline.js";
 import { createMark, improves, isPlaced, place } from "./marks.js";
+import { stopStandingBy } from "./steps.js";
 
 /**
  * @typedef {object} Now  The phone's clocks at one moment, in milliseconds.
@@ -36,6 +37,8 @@ import { createMark, improves, isPlaced, place } from "./marks.js";
 
 export const EVENT_VERSION = 1;
 export const DOUBLE_TAP_MS = 2000;
+const NERVOUS_PRESS_MS = 120_000;
+const NERVOUS_OFFER_MS = 20_000;
 
 /** What an event starts with, and what one stored by an earlier release lacks. */
 export const EVENT_DEFAULTS = {
@@ -125,8 +128,8 @@ export function pressAgain(event, { id, now, fix }) {
 function addBetterMark(event, mark, fix, gapMs) {
   const { at, elapsedMs } = mark;
   const id = `${mark.id}+`;
-  if (findMark(event, id)) return event;
-  const better = place({ id, at, elapsedMs, betterFor: mark.id }, fix, gapMs);
+  const betterFor = pressOf(mark);
+  const better = place({ id, at, elapsedMs, betterFor }, fix, gapMs);
   const replaced = (markId) => (markId === mark.id ? id : markId);
   return {
     ...withMarks(event, [...event.marks, better]),
@@ -152,9 +155,8 @@ export function takeFix(event, fix) {
         ),
       )
     : event;
-  return placed.marks
-    .filter((mark) => !mark.betterFor && isRecent(mark))
-    .filter((mark) => improves(fix, mark, gapMs(mark)))
+  return currentMarks(placed)
+    .filter((mark) => isRecent(mark) && improves(fix, mark, gapMs(mark)))
     .reduce(
       (next, mark) => addBetterMark(next, mark, fix, gapMs(mark)),
       placed,
@@ -166,7 +168,7 @@ export function steerTo(event, target) {
   if (!findMark(event, target.markId)) return event;
   const answered = target.markId === event.offeredId;
   return leaveSquare({
-    ...event,
+    ...stopStandingBy(event),
     target,
     offeredId: answered ? null : event.offeredId,
   });
@@ -180,15 +182,30 @@ export const leaveSquare = (event) =>
 
 export const declineOffer = (event) => ({ ...event, offeredId: null });
 
+/** Whether a further mark came so soon after the one being followed that it is most likely a nervous press. */
+export const isNervous = (event, mark) =>
+  mark.elapsedMs - followedMark(event).elapsedMs < NERVOUS_PRESS_MS;
+
+/** Lets the offer of a nervous press drop when nobody answers it. */
+export function followOffer(event) {
+  const mark = findMark(event, event.offeredId);
+  const hasLapsed =
+    mark &&
+    isNervous(event, mark) &&
+    event.elapsedMs - mark.elapsedMs > NERVOUS_OFFER_MS;
+  return hasLapsed ? declineOffer(event) : event;
+}
+
 /** The id of the press that a mark stands for. A better mark shares it with the mark that it replaced. */
 export const pressOf = (mark) => mark.betterFor ?? mark.id;
 
-/** One mark for each press, in their order: the better one where there is one. */
+/** One mark for each press, in their order: the best one where there are several. */
 export const currentMarks = ({ marks }) =>
   marks
     .filter((mark) => !mark.betterFor)
     .map(
-      (mark) => marks.find(({ betterFor }) => betterFor === mark.id) ?? mark,
+      (mark) =>
+        marks.findLast(({ betterFor }) => betterFor === mark.id) ?? mark,
     );
 
 /** Removes the marks of a stray press, and gives its sightings to the first. The first press is never removed. */
@@ -234,6 +251,12 @@ export const resumeEvent = (event, now) => ({
   status: "active",
   endedAt: null,
 });
+
+/** "drill", "simulated" or "real". */
+export function kindOf({ drill, simulated }) {
+  if (drill) return "drill";
+  return simulated ? "simulated" : "real";
+}
 
 /** The date of a moment of the event, unaffected by later changes of the phone's clock. */
 export const timeAt = (event, elapsedMs) =>

@@ -24,6 +24,7 @@ import {
   pressedAt,
   seenAt,
   tapAt,
+  tickAt,
 } from "./testing.js";
 
 const fixArrives = (event, seconds, values) =>
@@ -97,6 +98,23 @@ test("a much better fix is followed at once, beside the doubtful mark, which sta
     assert.equal(followedMark(event), event.marks[1]);
     assert.equal(markNumber(event, event.target.markId), 1);
   }
+});
+
+test("a rough mark gives way to each much better fix, though that is rough too", () => {
+  const rough = eventAt(fixAt(0, { accuracyM: 2000 }));
+  const better = fixArrives(rough, 1, { ...east(900), accuracyM: 150 });
+  const best = fixArrives(better, 3, east(1000));
+  assert.deepEqual(
+    [better, best].map((event) => followedMark(event).accuracyM),
+    [150, 5],
+  );
+  assert.equal(markNumber(best, best.target.markId), 1);
+});
+
+test("the offer of a nervous press lapses, and that of a later one waits", () => {
+  const offerAfter = (seconds) =>
+    tickAt(pressedAt(eventAt(), seconds), seconds + 21).offeredId;
+  assert.deepEqual([offerAfter(8), offerAfter(600)], [null, "tap-600"]);
 });
 
 test("guidance leaves a mark made from a fix minutes old for the first fresh one", () => {

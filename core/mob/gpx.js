@@ -1,6 +1,7 @@
-import { timeAt } from "./event.js";
+import { kindOf, timeAt } from "./event.js";
 import { isPlaced } from "./marks.js";
 
+const NAMES = { real: "MOB", drill: "DRILL", simulated: "SIMULATED" };
 // Longer than this between two points and the boat's path is unknown.
 const SEGMENT_GAP_MS = 60_000;
 
@@ -30,7 +31,7 @@ const describe = ({ accuracyM, fixAgeMs, lateMs }) =>
 
 /** An event as GPX 1.1: its marks and sightings as waypoints, and the boat's track. */
 export function toGpx(event, track) {
-  const prefix = event.drill ? "DRILL" : event.simulated ? "SIMULATED" : "MOB";
+  const prefix = NAMES[kindOf(event)];
   const time = (point) => `<time>${timeAt(event, point.elapsedMs)}</time>`;
   const waypoints = (points, name, symbol) =>
     points.flatMap((point, index) =>
@@ -66,5 +67,5 @@ export function gpxFileName(event) {
     .slice(0, 19)
     .replace(/[-:]/g, "")
     .replace("T", "-");
-  return `${event.drill ? "drill" : "mob"}-${stamp}.gpx`;
+  return `${NAMES[kindOf(event)].toLowerCase()}-${stamp}.gpx`;
 }

@@ -4,6 +4,7 @@ import { fixAgeMs, GOOD_ACCURACY_M, isStale } from "../position/pipeline.js";
 import { ownFix } from "./event.js";
 import { isFarOut, isPlaced } from "./marks.js";
 import { placesOf } from "./places.js";
+import { ARRIVED_M, RECOVERY_SPEED_MS, STILL_THERE_MS } from "./standingBy.js";
 import { legOf } from "./search.js";
 import { directionOf, minus, towards, ZERO } from "./vectors.js";
 
@@ -12,11 +13,8 @@ export const CLOSE_M = 1000;
 
 const NO_DIRECTION_M = 1;
 const ALONGSIDE_M = 15;
-const ARRIVED_M = 30;
-// Unseen for longer than this, a person cannot be taken to be where they were.
-const STILL_THERE_MS = 120_000;
-// About 3.5 knots: a boat that goes faster is not recovering anyone.
-const RECOVERY_SPEED_MS = 1.8;
+// Sooner than this, a boat on the mark is only leaving it.
+const QUICKEST_RETURN_MS = 20_000;
 const TURN_ROUND_DEG = 155;
 const TURN_STEP_DEG = 5;
 // Nearer than this many times its error, a fix can put the bearing out by 15° or more.
@@ -69,32 +67,20 @@ function turnToLeg(leg, fix, { estimate }) {
 }
 
 /** What to do once the first steps are over and nobody is searching. */
-function approachStep(event, fix, { last, doubt }, way) {
-  if (!way) return "return";
-  if (way.old || way.vague)
-    return way.distanceM > Math.max(ARRIVED_M, way.accuracyM)
-      ? "return"
-      : "look";
-  const unseenMs = event.elapsedMs - last.elapsedMs;
-  const isSeen = event.sightings.includes(last);
+function approachStep(event, fix, { last }, way) {
+  if (!way || way.distanceM > Math.max(ARRIVED_M, way.accuracyM))
+    return "return";
+  const hasDrifted = event.elapsedMs - last.elapsedMs >= STILL_THERE_MS;
+  if (way.old || way.vague || hasDrifted || isFarOut(last)) return "look";
   const isSlow = (fix.speedMs ?? 0) < RECOVERY_SPEED_MS;
-  // A boat that has stopped beside the person drifts with them, away from the sighting.
-  const isAttending =
-    isSeen &&
-    unseenMs < 5 * STILL_THERE_MS &&
-    isSlow &&
-    distanceM(fix, doubt) <
-      Math.min(doubt.radiusM, ARRIVED_M + unseenMs / 2000);
-  if (isAttending) return "recover";
-  if (way.distanceM > ARRIVED_M) return "return";
-  if (unseenMs >= STILL_THERE_MS || isFarOut(last)) return "look";
   const isClosing = way.turnDeg !== null && Math.abs(way.turnDeg) < 90;
-  return isSlow || isClosing ? "recover" : "return";
+  const isBack = way.alongside && event.elapsedMs > QUICKEST_RETURN_MS;
+  return isSlow || isClosing || isBack ? "near" : "return";
 }
 
 /**
  * All that the helm is told: what `placesOf` gives, the `way` to the chosen place, the search's
- * `leg` or null, and the `step`. That is "throw", "stop", "call", "return", "look" or "recover",
+ * `leg` or null, and the `step`. That is "throw", "stop", "call", "return", "near", "look" or "recover",
  * or in a search "start" and then "leg".
  */
 export function guidanceFor(event, anyFix) {

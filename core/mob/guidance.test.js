@@ -15,6 +15,7 @@ import {
   fixAt,
   pressedAt,
   seenAt,
+  tickAt,
 } from "./testing.js";
 
 const from = (metres, values, steady = 0) =>
@@ -129,21 +130,29 @@ test("the sightings stay on offer while another mark is followed", () => {
   assert.equal(Math.round(places.estimate.setDeg), 90);
 });
 
-test("the person is called close only beside a fresh and sure position", () => {
+test("the person may be close only beside a fresh and sure position", () => {
   const stepAt = (event, seconds, values) =>
     guidanceFor(
       advance(goToStep(event, "return"), at(seconds)),
       fixAt(seconds, { speedMs: 1, ...values }),
     ).step;
-  assert.equal(stepAt(eventAt(), 90, east(10)), "recover");
+  assert.equal(stepAt(eventAt(), 90, east(10)), "near");
   assert.equal(stepAt(eventAt(), 90, east(200)), "return");
   assert.equal(stepAt(eventAt(), 5, { ...east(20), speedMs: 3 }), "return");
   assert.equal(stepAt(eventAt(), 1200, east(10)), "look");
   assert.equal(stepAt(eventAt(fixAt(-540)), 10, east(10)), "look");
   const late = takeFix(advance(eventAt(null), at(1200)), fixAt(1200));
   assert.equal(stepAt(late, 1201), "look");
-  assert.equal(
-    stepAt(seenAt(eventAt(), 1200, east(500)), 1400, east(560)),
-    "recover",
-  );
+});
+
+test("recovery lasts from a sighting, even an unrecorded one, until the boat leaves", () => {
+  const stepOf = (event) => guidanceFor(event, null).step;
+  const seen = seenAt(eventAt(), 300, east(154));
+  const slow = { ...east(250), speedMs: 0.5 };
+  assert.equal(stepOf(tickAt(seen, 400, slow)), "recover");
+  assert.equal(stepOf(tickAt(seen, 400, { ...slow, speedMs: 3 })), "return");
+  assert.equal(stepOf(tickAt(seen, 320, slow)), "return");
+  assert.equal(stepOf(removeSighting(seen, "tap-300")), "return");
+  const unrecorded = seenAt(eventAt(), 300, { accuracyM: 900 });
+  assert.equal(stepOf(tickAt(unrecorded, 320, slow)), "recover");
 });

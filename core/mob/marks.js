@@ -62,8 +62,9 @@ const isMuchBetter = (fixErrorM, markErrorM) =>
 /** Whether a later fix is a much better guess at the splash than a doubtful mark. */
 export function improves(fix, mark, gapMs) {
   const { old, late, rough } = trustOfMark(mark);
-  if (!(old || late || rough) || fix.accuracyM > GOOD_ACCURACY_M) return false;
+  if (!(old || late || rough)) return false;
   if (isMuchBetter(errorM(fix, gapMs), mark.errorM)) return true;
+  if (fix.accuracyM > GOOD_ACCURACY_M) return false;
   // The boat may have gathered way since the mark's fix: the run between the two tells.
   const runM = distanceM(mark, fix) - mark.accuracyM - fix.accuracyM;
   const beforePressM = (runM * mark.fixAgeMs) / (mark.fixAgeMs + gapMs);

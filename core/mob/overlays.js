@@ -5,7 +5,7 @@ import { currentMarks } from "./event.js";
 import { isPlaced } from "./marks.js";
 import { placesOf } from "./places.js";
 import { cornerOf } from "./square.js";
-import { carried, minus, moved, ZERO } from "./vectors.js";
+import { carried, minus, moved, towards, ZERO } from "./vectors.js";
 
 // The drawn estimate moves in steps of a few metres, which spares the map most of its redrawing.
 const ESTIMATE_STEP_MS = 5000;
@@ -92,8 +92,17 @@ function searchLines(event, velocity, boat) {
   ];
 }
 
+/** What must be in view round a square: its next legs, and only the sides of the circle, which would dwarf it. */
+function frameOf(lines, doubt) {
+  const plan = lines.find(({ kind }) => kind === "plan");
+  const sides = doubt
+    ? [90, 270].map((side) => moved(doubt, towards(side, doubt.radiusM)))
+    : [];
+  return plan && [...plan.points, ...sides];
+}
+
 /**
- * The helm's own picture: `{ marks, lines, circles }`. It leaves out a mark that is far from
+ * The helm's own picture: `{ marks, lines, circles, frame }`. It leaves out a mark that is far from
  * the casualty being followed, which would shrink the rest to a dot.
  */
 export function helmOverlays(event, where, boat, estimateLabel) {
@@ -105,15 +114,17 @@ export function helmOverlays(event, where, boat, estimateLabel) {
     .filter(isNear)
     .map((mark) => (mark.kind === "estimate" ? { ...mark, radiusM: 0 } : mark));
   const { lat, lon, radiusM } = doubt ?? {};
+  const searched = event.search
+    ? searchLines(event, estimate?.velocity ?? ZERO, boat)
+    : [];
   return {
+    frame: frameOf(searched, doubt),
     // Labels would hide the square.
     marks: event.search?.square
       ? marks.map((mark) => ({ ...mark, label: null }))
       : marks,
     lines: [
-      ...(event.search
-        ? searchLines(event, estimate?.velocity ?? ZERO, boat)
-        : []),
+      ...searched,
       ...(estimate && isNear(last)
         ? [{ id: "drift", kind: "drift", points: [last, estimate] }]
         : []),

@@ -1,14 +1,22 @@
 // What an event does by itself, each second and at each fix.
 import { validCourse } from "../format/units.js";
 import { fixAgeMs, GOOD_ACCURACY_M, isStale } from "../position/pipeline.js";
-import { ownFix } from "./event.js";
+import { followOffer, ownFix } from "./event.js";
 import { followLying } from "./lying.js";
+import { followStandingBy } from "./standingBy.js";
 import { followSearch } from "./search.js";
 import { followSteps } from "./steps.js";
 
+const FOLLOWERS = [
+  followOffer,
+  followLying,
+  followSteps,
+  followStandingBy,
+  followSearch,
+];
+
 /** The boat's place on the event's clock, with its motion. It is null unless the fix is live and good. */
-export function boatIn(event, anyFix) {
-  const fix = ownFix(event, anyFix);
+function boatIn(event, fix) {
   const { steady } = event.clock;
   if (!fix || isStale(fix, steady) || fix.accuracyM > GOOD_ACCURACY_M)
     return null;
@@ -25,7 +33,8 @@ export function boatIn(event, anyFix) {
 }
 
 /** Takes the boat's latest fix, which may be old or null, into an event whose time has been counted. */
-export function progress(event, fix) {
+export function progress(event, anyFix) {
+  const fix = ownFix(event, anyFix);
   const boat = boatIn(event, fix);
-  return followSearch(followSteps(followLying(event, boat), boat), boat);
+  return FOLLOWERS.reduce((next, follow) => follow(next, boat, fix), event);
 }

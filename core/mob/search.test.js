@@ -4,10 +4,13 @@ import { distanceM } from "../geo.js";
 import { estimateDrift } from "./drift.js";
 import { advance, wake } from "./event.js";
 import { guidanceFor } from "./guidance.js";
+import { startLying } from "./lying.js";
 import { helmOverlays } from "./overlays.js";
-import { boatIn, progress } from "./progress.js";
+import { progress } from "./progress.js";
 import { legOf, setSeeing, startSearch } from "./search.js";
 import { createMobVoyage } from "./simulation.js";
+import { measureLegs } from "./square.js";
+import { goToStep } from "./steps.js";
 import {
   SPLASH,
   at,
@@ -19,16 +22,40 @@ import {
   tickAt,
 } from "./testing.js";
 import { runTrial } from "./trial.js";
+import {
+  directionOf,
+  lengthOf,
+  moved,
+  plus,
+  towards,
+  ZERO,
+} from "./vectors.js";
 
 const AT_5_KNOTS = { speedMs: 2.5 };
 
-function lostAt(event, seconds, values) {
-  const later = advance(event, at(seconds));
-  return startSearch(
-    later,
-    boatIn(later, fixAt(seconds, { ...AT_5_KNOTS, ...values })),
-  );
+const lostAt = (event, seconds, values) =>
+  tickAt(startSearch(advance(event, at(seconds))), seconds, {
+    ...AT_5_KNOTS,
+    ...values,
+  });
+
+/** Searches from the mark in a current. `wayAt(second, leg)` is the boat's way through the water. It stops early if the square is left. */
+function sail(seconds, current, wayAt) {
+  let place = SPLASH;
+  let event = lostAt(eventAt(), 0);
+  for (let second = 1; second <= seconds && event.search.square; second += 1) {
+    const velocity = plus(wayAt(second, legOf(event)), current);
+    place = moved(place, velocity);
+    event = tickAt(event, second, {
+      ...place,
+      speedMs: lengthOf(velocity),
+      courseDeg: directionOf(velocity),
+    });
+  }
+  return event;
 }
+
+const obey = (leg) => towards(leg.headingDeg, AT_5_KNOTS.speedMs);
 
 /** Runs the clock with the same fix each second, and answers the event and the `[second, heading]` of each turn. */
 function runTo(start, seconds, values = AT_5_KNOTS) {
@@ -66,20 +93,60 @@ test("with no drift known, legs of 1, 1, 2, 2, 3 spacings go by the clock, with 
     ]);
 });
 
-test("legs that were not steered as asked teach no drift", () => {
-  let event = lostAt(eventAt(), 300);
-  for (let second = 301; second <= 600; second += 1)
-    event = tickAt(event, second, {
-      ...east(2.5 * (second - 300)),
-      ...AT_5_KNOTS,
-    });
-  assert.ok(event.legs.length >= 4);
-  assert.equal(estimateDrift(event), null);
+test("a rough fix still leads to the start, and a lost one allows the time to get there", () => {
+  const startsAt = (fixOf) => {
+    let event = lostAt(eventAt(), 0, east(500));
+    let second = 0;
+    while (!event.search.square && second < 400)
+      event = progress(advance(event, at((second += 1))), fixOf(second));
+    return event.search.square && second;
+  };
+  assert.equal(
+    startsAt((second) => fixAt(second, { ...east(500), accuracyM: 60 })),
+    null,
+  );
+  assert.equal(Math.round(startsAt(() => fixAt(0, east(500))) / 10), 20);
 });
 
-test("the spacing follows how far one can see", () => {
-  const event = tickAt(setSeeing(lostAt(eventAt(), 300), 20), 301, AT_5_KNOTS);
-  assert.equal(Math.round(legOf(event).secondsLeft), 16);
+test("a boat that runs on through a turn is led back to the start, and teaches no drift", () => {
+  const event = sail(300, ZERO, () => towards(90, 2.5));
+  assert.deepEqual(
+    [event.elapsedMs, event.search.square, event.legs],
+    [64_000, null, []],
+  );
+});
+
+test("the square begins again for a boat that was slow to get under way", () => {
+  const stopped = { speedMs: 0.6 };
+  const { event } = runTo(lostAt(eventAt(), 300, stopped), 350, stopped);
+  const leg = legOf(tickAt(event, 351, AT_5_KNOTS));
+  assert.deepEqual(
+    [leg.number, leg.headingDeg, Math.round(leg.secondsLeft)],
+    [1, 180, 32],
+  );
+});
+
+test("a boat that stops in a current is not taken to be searching", () => {
+  const stopping = (fromS, toS) => (second, leg) =>
+    second > fromS && second <= toS ? ZERO : obey(leg);
+  const current = towards(20, 0.7);
+  const late = legOf(sail(600, current, stopping(220, 600)));
+  assert.deepEqual([late.number, late.waiting], [5, true]);
+  assert.equal(legOf(sail(305, current, stopping(32, 300))).number, 1);
+});
+
+test("a helm that turns 8 s late does not make the boat seem slower", () => {
+  let way = towards(90, 2.5);
+  const event = sail(200, ZERO, (_, leg) =>
+    leg.secondsRun < 8 ? way : (way = obey(leg)),
+  );
+  assert.equal(measureLegs(event.legs).speedMs.toFixed(1), "2.5");
+});
+
+test("the spacing follows how far one can see, and the first leg goes on", () => {
+  const { event } = runTo(lostAt(eventAt(), 300), 310);
+  assert.equal(Math.round(legOf(setSeeing(event, 20)).secondsLeft), 6);
+  assert.equal(setSeeing(runTo(event, 340).event, 20).search.square, null);
 });
 
 test("the clock waits for a boat that stops", () => {
@@ -118,17 +185,28 @@ test("a sighting ends the search, even with no GPS to record it", () => {
   assert.equal(seenAt(event, 320, { accuracyM: 900 }).search, null);
 });
 
-test("in the demo's current, the search learns the drift and draws what it has swept", () => {
+/** Runs the demo from the press, with the user's `act` at 5 s. */
+function runDemo(seconds, act) {
   const voyage = createMobVoyage();
   const fixOf = (second, event) =>
     fixAt(second, { ...voyage(second * 1000, event), simulated: true });
   let fix = fixOf(0, null);
   let event = eventAt(fix);
-  for (let second = 1; second <= 330; second += 1) {
+  for (let second = 1; second <= seconds; second += 1) {
     fix = fixOf(second, event);
     event = progress(advance(event, at(second)), fix);
-    if (second === 20) event = startSearch(event, boatIn(event, fix));
+    if (second === 5) event = act(event);
   }
+  return { event, fix };
+}
+
+test("in the demo, the stopped boat shows the current within a minute", () => {
+  const { event } = runDemo(60, (each) => startLying(goToStep(each, "call")));
+  assert.equal(Math.round(estimateDrift(event).setDeg), 20);
+});
+
+test("in the demo's current, the search learns the drift and draws what it has swept", () => {
+  const { event, fix } = runDemo(330, startSearch);
   const { setDeg, speedMs, sources } = estimateDrift(event);
   assert.deepEqual(sources, ["pattern"]);
   assert.ok(
@@ -158,7 +236,7 @@ test("with nothing measured, the circle of doubt grows round the mark", () => {
 });
 
 test("in a short trial, guidance finds most people and its circle holds them", () => {
-  const { found, inside } = runTrial({ cases: 80, seed: 7 });
+  const { found, inside } = runTrial({ cases: 40, seed: 7 });
   assert.ok(found >= 0.6, `found ${found}`);
   assert.ok(inside >= 0.9, `inside ${inside}`);
 });

@@ -8,7 +8,7 @@ import {
   pressOf,
 } from "./event.js";
 import { createMark } from "./marks.js";
-import { goToStep } from "./steps.js";
+import { goToStep, stopStandingBy } from "./steps.js";
 
 // A sighting that may be further out than this would mislead more than it helps.
 const WORST_ERROR_M = 150;
@@ -30,20 +30,21 @@ function add(event, list, { id, now, fix }) {
 
 /** The person is beside the boat. That ends a search, even if the GPS is too poor to record the place. */
 export const addSighting = (event, tap) =>
-  goToStep({ ...add(event, "sightings", tap), search: null }, "return");
+  goToStep({ ...add(event, "sightings", tap), search: null }, "recover");
 
 /** The lifebuoy is beside the boat. That tells the drift, so a search starts again from the new estimate. */
 export function addBuoy(event, tap) {
   const next = add(event, "buoys", tap);
-  return next === event ? event : leaveSquare(next);
+  return next === event ? event : leaveSquare(stopStandingBy(next));
 }
 
 /** Takes back a sighting of either kind. */
-export const removeSighting = (event, id) => ({
-  ...event,
-  sightings: event.sightings.filter((point) => point.id !== id),
-  buoys: event.buoys.filter((point) => point.id !== id),
-});
+export const removeSighting = (event, id) =>
+  stopStandingBy({
+    ...event,
+    sightings: event.sightings.filter((point) => point.id !== id),
+    buoys: event.buoys.filter((point) => point.id !== id),
+  });
 
 /** Those of `points` that were recorded while following the same press as `mark`. */
 export const ownedBy = (event, mark, points) =>

@@ -15,12 +15,12 @@ import {
  * @typedef {object} Leg  A leg that has been searched.
  * @property {{ lat: number, lon: number, elapsedMs: number }} from
  * @property {{ lat: number, lon: number, elapsedMs: number }} to
- * @property {?number} headingDeg  Null unless it was steered by compass from end to end.
+ * @property {?{ headingDeg: number, velocity: object, elapsedMs: number }} run  The heading ordered, and the
+ *   velocity over the ground that it gave. Null unless the leg was steered by compass from end to end.
  */
 
-const LEAST_LEGS = 4;
 const MOST_LEGS = 12;
-const SHORTEST_LEG_MS = 5000;
+const SHORTEST_RUN_MS = 5000;
 // What a helm is out by on each leg, in heading and speed together, as a share of the speed.
 const HELM_ERROR = 0.13;
 // Legs that fit worse than this were not steered as asked, and say nothing of the water.
@@ -40,6 +40,34 @@ export function cornerOf(square, leg) {
     towards(square.firstDeg, outM(Math.floor(leg / 2) + 1)),
     towards(square.firstDeg + 90, outM(Math.floor((leg + 1) / 2))),
   );
+}
+
+/** The Leg under way, which ends at the point `to`. */
+export function finishedLeg(square, to) {
+  const { legStart, settled, byCompass } = square;
+  const isMeasured =
+    byCompass && settled && to.elapsedMs - settled.elapsedMs >= SHORTEST_RUN_MS;
+  const run = isMeasured
+    ? {
+        headingDeg: legHeading(square, square.leg),
+        velocity: velocityOf(settled, to),
+        elapsedMs: (settled.elapsedMs + to.elapsedMs) / 2,
+      }
+    : null;
+  return { from: legStart, to, run };
+}
+
+/** The speed over the ground of a boat that has not turned between its last two legs, or else null. */
+export function unturnedSpeedMs(square, legs) {
+  const [before, after] = legs.slice(-2);
+  if (!before?.run || !after?.run) return null;
+  const isLatestCorner =
+    after.from === square.legStart &&
+    before.to.elapsedMs === after.from.elapsedMs;
+  const changeMs = lengthOf(minus(after.run.velocity, before.run.velocity));
+  return isLatestCorner && changeMs < square.speedMs / 2
+    ? lengthOf(after.run.velocity)
+    : null;
 }
 
 /** A vector as seen from a boat on a heading: `north` is ahead and `east` to starboard. */
@@ -62,20 +90,11 @@ export function measureLegs(legs) {
 const measured = new WeakMap();
 
 function fitLegs(legs) {
-  const usable = legs.filter(
-    ({ from, to, headingDeg }) =>
-      headingDeg !== null && to.elapsedMs - from.elapsedMs >= SHORTEST_LEG_MS,
-  );
-  const runs = usable.slice(-MOST_LEGS).map(({ from, to, headingDeg }) => ({
-    headingDeg,
-    velocity: velocityOf(from, to),
-    elapsedMs: (from.elapsedMs + to.elapsedMs) / 2,
-  }));
+  const runs = legs.flatMap(({ run }) => run ?? []).slice(-MOST_LEGS);
   const sides = [0, 90, 180, 270].map((side) =>
     runs.filter(({ headingDeg }) => headingDeg === side),
   );
-  if (runs.length < LEAST_LEGS || sides.some((side) => side.length === 0))
-    return null;
+  if (sides.some((side) => side.length === 0)) return null;
 
   const velocity = meanOf(
     sides.map((side) => meanOf(side.map((run) => run.velocity))),

@@ -1,5 +1,5 @@
 // The steps that lead someone who is alone on board. Their hands are busy, so each step
-// gives way to the next by itself. After "return", guidance.js says what to do from the boat's place.
+// gives way to the next by itself. Then come "return", and the two steps of standingBy.js.
 export const FIRST_STEPS = ["throw", "stop", "call"];
 
 const LONGEST_MS = { throw: 15_000, stop: 45_000, call: 120_000 };
@@ -19,6 +19,13 @@ export function goToStep(event, name) {
 }
 
 const stopLying = (lying) => lying && { ...lying, done: true };
+
+export const isStandingBy = ({ step }) =>
+  step.name === "look" || step.name === "recover";
+
+/** For when there is another place to go to. */
+export const stopStandingBy = (event) =>
+  isStandingBy(event) ? goToStep(event, "return") : event;
 
 /** The step's own button. */
 export const nextStep = (event) =>

@@ -1,10 +1,10 @@
 // A model for comparing ways to search, which the bench and the tests run. It says nothing of survival at sea.
 // Five minutes after the press the boat is back at the mark, and a simulated helm obeys the guidance for 30 minutes.
-import { KNOTS_PER_MS } from "../geo.js";
+import { KNOTS_PER_MS, wrap180 } from "../geo.js";
 import { estimateDrift } from "./drift.js";
 import { advance, startEvent } from "./event.js";
 import { guidanceFor } from "./guidance.js";
-import { boatIn, progress } from "./progress.js";
+import { progress } from "./progress.js";
 import { startSearch } from "./search.js";
 import { addSighting } from "./sightings.js";
 import { cornerOf } from "./square.js";
@@ -26,6 +26,8 @@ const END_S = BACK_S + 1800;
 const FOUND_M = 40;
 const GPS_ERROR_M = 3;
 const CIRCLE_CHECK_S = 60;
+const REACTION_S = 4;
+const TURN_DEG_PER_S = 12;
 
 /** Seeded draws: mulberry32, and Box–Muller for the normal distribution. */
 function createDraws(seed) {
@@ -83,10 +85,7 @@ function obeyGuidance(started, draws, speedMs, { compassErrorDeg = 0 }) {
   let event = started;
   let held = null;
   return (second, fix) => {
-    event = advance(event, clockAt(second));
-    event = event.search
-      ? progress(event, fix)
-      : startSearch(event, boatIn(event, fix));
+    event = progress(startSearch(advance(event, clockAt(second))), fix);
     const { square } = event.search;
     const legName = square && `${square.sinceMs} ${square.leg}`;
     // On a compass leg the helm holds its heading, and looks at the screen only at a turn.
@@ -115,6 +114,19 @@ function followGroundSquare(_event, draws, speedMs) {
     return {
       way: towards(directionOf(toCorner()) + draws.normal(10), speedMs),
     };
+  };
+}
+
+/** Makes the function from the way ordered each second to the way of a boat that answers late, and takes time to turn. */
+function createSlowBoat(firstDeg) {
+  const orders = [];
+  let headingDeg = firstDeg;
+  return (order) => {
+    orders.push(order);
+    const heard = orders.length > REACTION_S ? orders.shift() : orders[0];
+    const turnDeg = wrap180(directionOf(heard) - headingDeg);
+    headingDeg += Math.max(-TURN_DEG_PER_S, Math.min(TURN_DEG_PER_S, turnDeg));
+    return towards(headingDeg, lengthOf(heard));
   };
 }
 
@@ -148,6 +160,9 @@ function runCase(seed, options) {
   const steer = HELMS[helm](event, draws, speedKn / KNOTS_PER_MS, options);
   let boat = ZERO;
   let velocity = towards(draws.uniform(0, 360), speedKn / KNOTS_PER_MS);
+  const answer = options.slowHelm
+    ? createSlowBoat(directionOf(velocity))
+    : (way) => way;
   const result = { found: false, circles: 0, inside: 0 };
   for (let second = BACK_S; second < END_S; second += 1) {
     result.found ||= lengthOf(minus(person, boat)) <= FOUND_M;
@@ -163,7 +178,10 @@ function runCase(seed, options) {
       result.circles += 1;
       result.inside += Number(offM <= estimate.radiusM);
     }
-    velocity = plus(helmed.way, plus(sea.currentAt(second), sea.boatLeeway));
+    velocity = plus(
+      answer(helmed.way),
+      plus(sea.currentAt(second), sea.boatLeeway),
+    );
     boat = plus(boat, velocity);
     person = plus(person, driftAt(second));
   }
@@ -173,7 +191,7 @@ function runCase(seed, options) {
 /**
  * Runs `cases` seeded cases, and answers the share `found`, and the share of estimates that held the
  * person `inside` their circle. Options: `seed`, `helm` ("guidance" or "ground"), `speedKn`,
- * `turnDegPerHour` of the current, `compassErrorDeg`, `noForecast`, `sightingsS` (the seconds
+ * `turnDegPerHour` of the current, `compassErrorDeg`, `noForecast`, `slowHelm`, `sightingsS` (the seconds
  * at which the person was seen before the search) and `judgeCircle`.
  */
 export function runTrial({ cases, seed = 1, ...options }) {

@@ -4,7 +4,7 @@ import { create } from "zustand";
 import * as rules from "#core/mob/event.js";
 import * as logbook from "#core/mob/logbook.js";
 import { startLying } from "#core/mob/lying.js";
-import { boatIn, progress } from "#core/mob/progress.js";
+import { progress } from "#core/mob/progress.js";
 import * as search from "#core/mob/search.js";
 import * as sightings from "#core/mob/sightings.js";
 import * as steps from "#core/mob/steps.js";
@@ -155,8 +155,7 @@ export const measureDrift = () => update(startLying);
 export const setRescueTold = (told) =>
   update((event) => steps.setRescueTold(event, told));
 
-export const startSearch = () =>
-  update((event, tap) => search.startSearch(event, boatIn(event, tap.fix)));
+export const startSearch = () => update(search.startSearch);
 
 export const stopSearch = () => update(search.stopSearch);
 
