@@ -196,7 +196,7 @@ test("a drill dials nothing, and the MOB button over its dialog starts a real ev
   ).toBeVisible();
 });
 
-test("the finger that held End presses nothing on the summary", async ({
+test("the finger that held End presses nothing on the summary, and a double tap acts once", async ({
   page,
   phone,
 }) => {
@@ -217,6 +217,15 @@ test("the finger that held End presses nothing on the summary", async ({
     ],
   );
   expect(under).toEqual([null, null]);
+
+  const sightings = async () => (await storedEvents(page))[0].sightings;
+  await phone.doubleTap("mob-resume");
+  await page.getByTestId("mob-seen").click();
+  await skip(page, 5000);
+  await page.getByTestId("mob-seen").click();
+  expect(await sightings()).toHaveLength(2);
+  await phone.doubleTap("mob-unsee");
+  expect(await sightings()).toHaveLength(1);
 });
 
 test("in French at 200% on a small phone, no figure or button is cut", async ({

@@ -16,7 +16,7 @@ const LONE_BOAT_ZOOM = 10;
 
 function cameraFor(overlays, size, fit) {
   const { boat, marks = [], track = [], lines = [], circles = [] } = overlays;
-  const subjects = [
+  const subjects = overlays.frame ?? [
     ...marks,
     ...circles,
     ...lines.flatMap(({ kind, points }) => (kind === "swept" ? [] : points)),
@@ -51,7 +51,7 @@ function Picture({ view, ...props }) {
 /**
  * A picture of the `overlays` (see shapes.js) that fills its parent and takes no touch. With `fit` it
  * scales itself to hold the marks, the circles, the lines to steer and the boat, or with no boat
- * the whole track. `onReady` is called once it is drawn.
+ * the whole track. The points of `overlays.frame` replace the first three. `onReady` is called once it is drawn.
  */
 export default function Plot({ overlays, fit, coordFormat, onReady }) {
   const [size, onLayout] = useSize();

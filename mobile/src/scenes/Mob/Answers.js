@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,27 +11,40 @@ import { Offer, RescueQuestion } from "./Questions";
 import Reports from "./Reports";
 import SoundButton from "./SoundButton";
 
-const isBeforeCall = (step) => step === "throw" || step === "stop";
+/** One question at a time is pinned, and the one about rescue only from the call on. */
+function placeOfRescueQuestion({ event, step }) {
+  if (event.rescueTold) return null;
+  const isEarly = step === "throw" || step === "stop";
+  return isEarly || event.offeredId ? "below" : "pinned";
+}
+
+const Skip = memo(function Skip({ step }) {
+  const { t } = useTranslation("mob", { keyPrefix: "step" });
+  return (
+    <Button
+      testID="mob-skip"
+      size="low"
+      outlined
+      label={t(step === "call" ? "call.later" : "skip")}
+      onPress={skipSteps}
+    />
+  );
+});
 
 /** What stays under the thumb. In the first steps that is as little as can be. */
 export function PinnedAnswers({ guidance, onCall }) {
-  const { t } = useTranslation("mob", { keyPrefix: "step" });
   const { event, step } = guidance;
   return (
     <View style={[CONTENT_STYLE, styles.pinned]}>
       <Offer event={event} />
-      {!isBeforeCall(step) && <RescueQuestion event={event} onCall={onCall} />}
+      {placeOfRescueQuestion(guidance) === "pinned" && (
+        <RescueQuestion onCall={onCall} />
+      )}
       <View style={styles.row}>
         {FIRST_STEPS.includes(step) ? (
-          <Button
-            testID="mob-skip"
-            size="low"
-            outlined
-            label={t(step === "call" ? "call.later" : "skip")}
-            onPress={skipSteps}
-          />
+          <Skip step={step} />
         ) : (
-          <Reports guidance={guidance} />
+          <Reports step={step} />
         )}
         <SoundButton />
       </View>
@@ -38,16 +52,19 @@ export function PinnedAnswers({ guidance, onCall }) {
   );
 }
 
-/** The answers that the first steps leave a scroll away. */
+/** The answers that are left a scroll away. */
 export function OtherAnswers({ guidance, onCall }) {
-  const { event, step } = guidance;
-  if (!FIRST_STEPS.includes(step)) return null;
+  const { step } = guidance;
   return (
     <>
-      {isBeforeCall(step) && <RescueQuestion event={event} onCall={onCall} />}
-      <View style={styles.row}>
-        <Reports guidance={guidance} />
-      </View>
+      {placeOfRescueQuestion(guidance) === "below" && (
+        <RescueQuestion onCall={onCall} />
+      )}
+      {FIRST_STEPS.includes(step) && (
+        <View style={styles.row}>
+          <Reports step={step} />
+        </View>
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
@@ -13,29 +14,25 @@ import MarkCard from "./MarkCard";
 import Seeing from "./Seeing";
 import Targets from "./Targets";
 
-/** Everything under the instruction. */
-export default function Details({ guidance, onCall, plotHeight, hasSeeing }) {
+const StopSearch = memo(function StopSearch() {
+  const { t } = useTranslation("mob");
+  return (
+    <Button
+      testID="mob-search-stop"
+      outlined
+      icon="stop"
+      label={t("search.stop")}
+      onPress={stopSearch}
+    />
+  );
+});
+
+const Foot = memo(function Foot({ rescueTold }) {
   const { t } = useTranslation("mob");
   const goTo = useGoTo();
-  const { event } = guidance;
   return (
     <>
-      <OtherAnswers guidance={guidance} onCall={onCall} />
-      <LivePlot guidance={guidance} height={plotHeight} />
-      {hasSeeing && <Seeing search={event.search} />}
-      {event.search && (
-        <Button
-          testID="mob-search-stop"
-          outlined
-          icon="stop"
-          label={t("search.stop")}
-          onPress={stopSearch}
-        />
-      )}
-      <MarkCard guidance={guidance} />
-      <Drift guidance={guidance} />
-      <Targets guidance={guidance} />
-      {event.rescueTold && (
+      {rescueTold && (
         <Toggle
           testID="mob-rescue-answer"
           label={t("rescue.told")}
@@ -49,6 +46,23 @@ export default function Details({ guidance, onCall, plotHeight, hasSeeing }) {
         title={t("recovery.button")}
         onPress={() => goTo("MobRecovery")}
       />
+    </>
+  );
+});
+
+/** Everything under the instruction. */
+export default function Details({ guidance, onCall, plotHeight, hasSeeing }) {
+  const { event } = guidance;
+  return (
+    <>
+      <OtherAnswers guidance={guidance} onCall={onCall} />
+      <LivePlot guidance={guidance} height={plotHeight} />
+      {hasSeeing && <Seeing seeM={event.search.seeM} />}
+      {event.search && <StopSearch />}
+      <MarkCard guidance={guidance} />
+      <Drift guidance={guidance} />
+      <Targets guidance={guidance} />
+      <Foot rescueTold={event.rescueTold} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatClock } from "#core/format/index.js";
@@ -30,29 +31,20 @@ function Estimate({ estimate }) {
   );
 }
 
-/** What is known of the drift and what that rests on, with the ways to learn more. */
-export default function Drift({ guidance: { event, places } }) {
+const Measuring = memo(function Measuring({
+  isMeasuring,
+  isSearching,
+  latest,
+}) {
   const { t } = useTranslation("mob");
-  const { lying, search } = event;
-  const latest = [...event.sightings, ...event.buoys]
-    .sort((a, b) => a.elapsedMs - b.elapsedMs)
-    .at(-1);
-  const isMeasuring = lying && !lying.done;
   return (
-    <Card>
-      {places.estimate ? (
-        <Estimate estimate={places.estimate} />
-      ) : (
-        <Text testID="mob-no-drift" variant="small">
-          {t(latest || lying?.done ? "drift.notYet" : "drift.unknown")}
-        </Text>
-      )}
+    <>
       {isMeasuring && (
         <Text testID="mob-measuring" variant="strong">
           {t("drift.measuring")}
         </Text>
       )}
-      {!search && !isMeasuring && (
+      {!isSearching && !isMeasuring && (
         <Button
           testID="mob-measure"
           outlined
@@ -61,7 +53,7 @@ export default function Drift({ guidance: { event, places } }) {
           onPress={measureDrift}
         />
       )}
-      {!search && <BuoyButton icon="lifebuoy" />}
+      {!isSearching && <BuoyButton icon="lifebuoy" />}
       {latest && (
         <Button
           testID="mob-unsee"
@@ -71,6 +63,31 @@ export default function Drift({ guidance: { event, places } }) {
           onPress={() => removeSighting(latest.id)}
         />
       )}
+    </>
+  );
+});
+
+/** What is known of the drift and what that rests on, with the ways to learn more. */
+export default function Drift({ guidance: { event, places } }) {
+  const { t } = useTranslation("mob");
+  const { lying, search } = event;
+  const latest = [...event.sightings, ...event.buoys]
+    .sort((a, b) => a.elapsedMs - b.elapsedMs)
+    .at(-1);
+  return (
+    <Card>
+      {places.estimate ? (
+        <Estimate estimate={places.estimate} />
+      ) : (
+        <Text testID="mob-no-drift" variant="small">
+          {t(latest || lying?.done ? "drift.notYet" : "drift.unknown")}
+        </Text>
+      )}
+      <Measuring
+        isMeasuring={Boolean(lying) && !lying.done}
+        isSearching={Boolean(search)}
+        latest={latest}
+      />
     </Card>
   );
 }

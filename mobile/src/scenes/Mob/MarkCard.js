@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -29,13 +30,11 @@ function Fact({ label, testID, children }) {
   );
 }
 
-/** The mark being followed, and when the event began. */
-export default function MarkCard({ guidance: { event, places, way } }) {
+const Facts = memo(function Facts({ mark, startedAt, distance }) {
   const { t } = useTranslation("mob");
   const options = useFormat();
   const width = useContentWidth() - CARD_INSET;
   const foregroundOnly = useTracking((state) => state.foregroundOnly);
-  const { mark } = places;
   const trust = trustOfMark(mark);
   const place = usePlace(
     trust.known ? { ...mark, accuracyM: trust.errorM } : null,
@@ -69,11 +68,11 @@ export default function MarkCard({ guidance: { event, places, way } }) {
         </Text>
       )}
       <Fact label={t("mark.started")} testID="mob-started">
-        {formatClock(event.startedAt, { seconds: true })}
+        {formatClock(startedAt, { seconds: true })}
       </Fact>
-      {way?.distanceM < CLOSE_M && (
+      {distance && (
         <Fact label={t("mark.distance")} testID="mob-distance">
-          {formatDistance(way.distanceM, options)}
+          {distance}
         </Fact>
       )}
       <TextMark testID="mob-text-contacts" />
@@ -88,5 +87,15 @@ export default function MarkCard({ guidance: { event, places, way } }) {
         </Text>
       )}
     </Card>
+  );
+});
+
+/** The mark being followed, when the event began, and the distance in miles while the figures give metres. */
+export default function MarkCard({ guidance: { event, places, way } }) {
+  const options = useFormat();
+  const distance =
+    way?.distanceM < CLOSE_M && formatDistance(way.distanceM, options);
+  return (
+    <Facts mark={places.mark} startedAt={event.startedAt} distance={distance} />
   );
 }

@@ -1,27 +1,20 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { findMark, followedMark, markNumber } from "#core/mob/event.js";
+import { findMark, isNervous, markNumber } from "#core/mob/event.js";
 import { declineOffer, setRescueTold, steerTo } from "~/stores/mob";
 
 import Question from "./Question";
 
-// A press this soon after the mark being followed is most likely a nervous one.
-const NERVOUS_PRESS_MS = 120_000;
-const NERVOUS_OFFER_MS = 20_000;
-
-/** Offers a further mark. After a nervous press it recommends keeping the first, and soon lets the matter drop. */
+/** Offers a further mark. After a nervous press it recommends keeping the first. */
 export function Offer({ event }) {
   const { t } = useTranslation("mob", { keyPrefix: "offer" });
   const mark = findMark(event, event.offeredId);
   if (!mark) return null;
-  const followed = followedMark(event);
-  const isNervous = mark.elapsedMs - followed.elapsedMs < NERVOUS_PRESS_MS;
-  if (isNervous && event.elapsedMs - mark.elapsedMs > NERVOUS_OFFER_MS)
-    return null;
-
+  const nervous = isNervous(event, mark);
   const numbers = {
     number: markNumber(event, mark.id),
-    current: markNumber(event, followed.id),
+    current: markNumber(event, event.target.markId),
   };
   return (
     <Question
@@ -30,13 +23,13 @@ export function Offer({ event }) {
       answers={[
         {
           testID: "mob-offer-accept",
-          outlined: isNervous,
+          outlined: nervous,
           label: t("accept", numbers),
           onPress: () => steerTo({ markId: mark.id, kind: "best" }),
         },
         {
           testID: "mob-offer-decline",
-          outlined: !isNervous,
+          outlined: !nervous,
           label: t("decline", numbers),
           onPress: declineOffer,
         },
@@ -45,9 +38,8 @@ export function Offer({ event }) {
   );
 }
 
-export function RescueQuestion({ event, onCall }) {
+export const RescueQuestion = memo(function RescueQuestion({ onCall }) {
   const { t } = useTranslation("mob", { keyPrefix: "rescue" });
-  if (event.rescueTold) return null;
   return (
     <Question
       testID="mob-rescue-question"
@@ -69,4 +61,4 @@ export function RescueQuestion({ event, onCall }) {
       ]}
     />
   );
-}
+});

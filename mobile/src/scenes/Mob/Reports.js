@@ -1,7 +1,8 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
-import { recordSighting, startSearch } from "~/stores/mob";
+import { recordSighting, startSearch, useMob } from "~/stores/mob";
 
 import BuoyButton from "./BuoyButton";
 import useSightingToast from "./useSightingToast";
@@ -10,17 +11,23 @@ import useSightingToast from "./useSightingToast";
 const REPEATED_PRESS_MS = 4000;
 
 /** The two things that the helm can report, for a row. The likelier one is filled. */
-export default function Reports({ guidance: { event, step } }) {
+function Reports({ step }) {
   const { t } = useTranslation("mob");
   const confirm = useSightingToast();
-  const { search } = event;
+  const isSearching = step === "start" || step === "leg";
+  const hasJustBegun = useMob(
+    ({ active }) =>
+      active?.elapsedMs - active?.search?.sinceMs < REPEATED_PRESS_MS,
+  );
+
+  // A new step is answer enough, and a toast would cover these buttons.
+  const reportSighting = () =>
+    confirm(recordSighting(), { onlyDoubts: step !== "recover" });
+
   return (
     <>
-      {search ? (
-        <BuoyButton
-          size="bar"
-          disabled={event.elapsedMs - search.sinceMs < REPEATED_PRESS_MS}
-        />
+      {isSearching ? (
+        <BuoyButton size="bar" disabled={hasJustBegun} />
       ) : (
         <Button
           testID="mob-lost"
@@ -33,11 +40,13 @@ export default function Reports({ guidance: { event, step } }) {
       <Button
         testID="mob-seen"
         size="bar"
-        outlined={!search}
+        outlined={!isSearching}
         label={t("seen.button")}
         accessibilityHint={t("seen.hint")}
-        onPress={() => confirm(recordSighting())}
+        onPress={reportSighting}
       />
     </>
   );
 }
+
+export default memo(Reports);

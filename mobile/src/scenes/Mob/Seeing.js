@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatMetres } from "#core/format/index.js";
@@ -11,15 +12,17 @@ const OPTIONS = Object.values(SEEING_M).map((value) => ({
 }));
 
 /** The choice that spaces the tracks of a search. */
-export default function Seeing({ search }) {
+function Seeing({ seeM }) {
   const { t } = useTranslation("mob");
   return (
     <Choice
       testID="mob-seeing"
       label={t("search.seeing")}
       options={OPTIONS}
-      value={search.seeM}
+      value={seeM}
       onChange={setSeeing}
     />
   );
 }
+
+export default memo(Seeing);

@@ -1,5 +1,5 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import {
   formatAge,
@@ -8,7 +8,7 @@ import {
   unbroken,
 } from "#core/format/index.js";
 import { helmOrder } from "#core/mob/guidance.js";
-import { situation, wayToStop } from "#core/mob/voice.js";
+import { situation, TURN_WARNING_S, wayToStop } from "#core/mob/voice.js";
 import Button from "~/components/Button";
 import Text from "~/components/Text";
 import useGoTo from "~/hooks/useGoTo";
@@ -19,17 +19,13 @@ import Instruction from "./Instruction";
 // From then on the helm is reminded that the mark is not the person.
 const DRIFTING_AFTER_MS = 120_000;
 const TURNING_S = 4;
-const READY_S = 7;
-
-const BUTTON_PLACE = { height: 64 };
 
 const useWords = () => useTranslation("mob", { keyPrefix: "step" });
 
-function FirstStep({
+const FirstStep = memo(function FirstStep({
   step,
   icon,
   detail = "detail",
-  hasButton = true,
   ...button
 }) {
   const { t } = useWords();
@@ -41,27 +37,18 @@ function FirstStep({
       title={t(`${step}.title`)}
       detail={t(`${step}.${detail}`)}
     >
-      {hasButton ? (
-        <Button
-          testID="mob-step-done"
-          size="large"
-          label={t(`${step}.done`)}
-          {...button}
-        />
-      ) : (
-        <View style={BUTTON_PLACE} />
-      )}
+      <Button
+        testID="mob-step-done"
+        size="large"
+        label={t(`${step}.done`)}
+        {...button}
+      />
     </Instruction>
   );
-}
+});
 
-const Throw = ({ hasButtons }) => (
-  <FirstStep
-    step="throw"
-    icon="lifebuoy"
-    hasButton={hasButtons}
-    onPress={nextStep}
-  />
+const Throw = () => (
+  <FirstStep step="throw" icon="lifebuoy" onPress={nextStep} />
 );
 
 const Stop = ({ event }) => (
@@ -131,15 +118,27 @@ function Look(guidance) {
   );
 }
 
-function Recover({ way }) {
+function Near({ way }) {
+  const { t } = useWords();
+  return (
+    <Instruction
+      step="near"
+      tone="warning"
+      icon="fan-off"
+      turnDeg={way.turnDeg}
+      title={t("near.title")}
+      detail={t("near.detail")}
+    />
+  );
+}
+
+function Recover() {
   const { t } = useWords();
   const goTo = useGoTo();
   return (
     <Instruction
       step="recover"
       icon="fan-off"
-      turnDeg={way.turnDeg}
-      arrowSize={76}
       title={t("recover.title")}
       detail={t("recover.detail")}
     >
@@ -174,7 +173,7 @@ function Heading({ degrees }) {
 
 function Start({ way }) {
   const { t } = useWords();
-  const canSteer = situation(way) === "good";
+  const canSteer = way?.bearingDeg != null;
   return (
     <Instruction
       step="start"
@@ -190,7 +189,7 @@ function Start({ way }) {
 function legState({ number, secondsRun, secondsLeft, waiting, byGps }) {
   if (waiting) return "waiting";
   if (number > 1 && secondsRun < TURNING_S) return "turning";
-  if (secondsLeft <= READY_S) return "ready";
+  if (secondsLeft <= TURN_WARNING_S) return "ready";
   return byGps ? "byGps" : "byCompass";
 }
 
@@ -217,6 +216,7 @@ const STEPS = {
   stop: Stop,
   call: Call,
   return: Return,
+  near: Near,
   look: Look,
   recover: Recover,
   start: Start,

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatClock } from "#core/format/index.js";
@@ -5,11 +6,13 @@ import { currentMarks, findMark, pressOf } from "#core/mob/event.js";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import Choice from "~/components/Choice";
+import Dialog from "~/components/Dialog";
 import Toggle from "~/components/Toggle";
 import { removeMark, setAnotherPerson, steerTo } from "~/stores/mob";
 
 function FurtherMark({ event, mark, number }) {
   const { t } = useTranslation("mob", { keyPrefix: "target" });
+  const [asking, setAsking] = useState(false);
   return (
     <Card>
       <Toggle
@@ -23,8 +26,24 @@ function FurtherMark({ event, mark, number }) {
         outlined
         icon="map-marker-off"
         label={t("remove", { number })}
-        onPress={() => removeMark(mark.id)}
+        onPress={() => setAsking(true)}
       />
+      {asking && (
+        <Dialog
+          title={t("removeQuestion", { number })}
+          message={t("removeMessage")}
+          onDismiss={() => setAsking(false)}
+        >
+          <Button label={t("keep")} onPress={() => setAsking(false)} />
+          <Button
+            testID="mob-remove-confirm"
+            outlined
+            tone="danger"
+            label={t("remove", { number })}
+            onPress={() => removeMark(mark.id)}
+          />
+        </Dialog>
+      )}
     </Card>
   );
 }

@@ -126,6 +126,7 @@ describe("the mark", () => {
     ]);
 
     await press("mob-remove-2");
+    await press("mob-remove-confirm");
     expect(shown("mob-metres")).toHaveTextContent("130 m");
     expect(storedEvents()).toMatchObject([{ marks: [OFF_BREST] }]);
   });
@@ -193,6 +194,24 @@ describe("guidance", () => {
     await press("mob-unsee");
     expect(shown("mob-target")).toHaveTextContent("To the mark");
     expect(shown("mob-step-look")).toHaveTextContent(/Drifting for 10 min/);
+  });
+
+  test("keeps quiet while the MAYDAY is read, and holds its estimate still for a minute", async () => {
+    await fallOverboard();
+    skip(299_000);
+    await sailTo(300);
+    await press("mob-seen");
+    await press("mob-rescue-not-told");
+    const estimate = () =>
+      screen.getByText(/^Estimated position/).props.children;
+    const before = [estimate(), sentences().length];
+    skip(50_000);
+    await sailTo(300);
+    expect([estimate(), sentences().length]).toEqual(before);
+    skip(70_000);
+    await sailTo(300);
+    expect(estimate()).not.toBe(before[0]);
+    expect(sentences()).toHaveLength(before[1] + 1);
   });
 
   test("says what became of a sighting when the GPS has turned weak", async () => {

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatDateTime, formatDuration } from "#core/format/index.js";
+import { kindOf } from "#core/mob/event.js";
 import { canResume } from "#core/mob/logbook.js";
 import Button from "~/components/Button";
 import Card, { CARD_INSET } from "~/components/Card";
@@ -56,9 +57,7 @@ export default function MobEvent({ route, navigation }) {
   return (
     <Screen testID="mob-summary" actions={done}>
       <Card>
-        <Text variant="heading">
-          {t(event.drill ? "summary.drill" : "summary.real")}
-        </Text>
+        <Text variant="heading">{t(`summary.${kindOf(event)}`)}</Text>
         <Text variant="small" muted>
           {formatDateTime(event.startedAt, { language: i18n.language })}
         </Text>
@@ -79,7 +78,7 @@ export default function MobEvent({ route, navigation }) {
           />
         )}
       </Card>
-      {justEnded && !event.drill && (
+      {justEnded && kindOf(event) === "real" && (
         <Notice
           title={t("summary.after.title")}
           message={t("summary.after.message")}
