@@ -227,6 +227,9 @@ export function removeMark(event, id) {
   return next.target === event.target ? next : leaveSquare(next);
 }
 
+export const isAnotherPerson = (event, mark) =>
+  findMark(event, pressOf(mark)).anotherPerson === true;
+
 /** Says whether a further mark is somebody else, which rescuers are then told. */
 export function setAnotherPerson(event, id, anotherPerson) {
   const mark = findMark(event, id);

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { bestFix } from "../position/error.js";
 import { trustOfMark } from "../position/trust.js";
+import { radioScript } from "../rescue/script.js";
 import { casualtyOf } from "./casualty.js";
 import {
   advance,
@@ -226,5 +227,9 @@ test("a stray mark can be removed and leaves its sightings, but the first mark c
 test("a second press is a second casualty only once the user says so", () => {
   const twice = pressedAt(eventAt(), 30, east(90));
   assert.equal(casualtyOf(twice).count, 1);
-  assert.equal(casualtyOf(setAnotherPerson(twice, "tap-30", true)).count, 2);
+  const casualty = casualtyOf(setAnotherPerson(twice, "tap-30", true));
+  assert.match(
+    radioScript({ language: "en", casualty }).join("\n"),
+    /2 persons, in position .* 005° 00.000' W.*\nAnother person in position .* 004° 59.927' W/,
+  );
 });

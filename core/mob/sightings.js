@@ -52,8 +52,7 @@ export const ownedBy = (event, mark, points) =>
     ({ markId }) => pressOf(findMark(event, markId) ?? mark) === pressOf(mark),
   );
 
-/** The followed casualty's last known position: its latest sighting, or else its mark. */
-export function lastKnown(event) {
-  const mark = followedMark(event);
+/** A casualty's last known position: its latest sighting, or else its mark. */
+export function lastKnown(event, mark = followedMark(event)) {
   return ownedBy(event, mark, event.sightings).at(-1) ?? mark;
 }

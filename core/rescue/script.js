@@ -33,7 +33,7 @@ function estimateLine(language, estimate) {
   const { radiusM, setDeg, driftMs } = estimate;
   return listed(
     phrases.estimate(
-      formatPosition(estimate, options),
+      `${formatPosition(estimate, options)} ${phrases.at(formatUtc(estimate.at))}`,
       formatLength(Number(radiusM.toPrecision(2)), options),
     ),
     setDeg != null &&
@@ -41,21 +41,35 @@ function estimateLine(language, estimate) {
   );
 }
 
+const fixGapMs = ({ old, ageMs, lateMs }) => (old ? -ageMs : lateMs);
+
+/** A mark or a sighting is given with the time of its own fix, which may not be that of the press. */
+function markWords(language, point) {
+  const { at, trust } = point;
+  const time = Date.parse(at) + fixGapMs(trust);
+  return `${PHRASES[language].position[sureness(trust)]} ${positionWords(language, point, trust, time)}`;
+}
+
 function casualtyLines(language, casualty, position, place) {
   const phrases = PHRASES[language];
-  const { at, count, last, estimate } = casualty;
+  const { at, count, last, estimate, others = [] } = casualty;
   const alarm = phrases.overboard(count);
   const alarmWithTime = `${alarm} ${phrases.at(formatUtc(at))}`;
   const { trust } = last;
   if (!trust.known) return [alarmWithTime, boatLine(language, position), place];
 
-  // A position is given with the time of its own fix, which may not be that of the press.
-  const gapMs = trust.old ? -trust.ageMs : trust.lateMs;
-  const where = `${phrases.position[sureness(trust)]} ${positionWords(language, last, trust, Date.parse(last.at) + gapMs)}`;
+  const where = markWords(language, last);
   let lines = [`${alarm} ${where}`];
   if (last.seen) lines = [alarmWithTime, `${phrases.lastSeen} ${where}`];
-  else if (gapMs !== 0) lines = [`${alarmWithTime}, ${where}`];
-  return [...lines, place, estimate && estimateLine(language, estimate)];
+  else if (fixGapMs(trust) !== 0) lines = [`${alarmWithTime}, ${where}`];
+  return [
+    ...lines,
+    place,
+    estimate && estimateLine(language, estimate),
+    ...others.map(
+      (other) => `${phrases.another} ${markWords(language, other)}`,
+    ),
+  ];
 }
 
 function troubleLines(phrases, { reason, situation }) {

@@ -76,9 +76,16 @@ test("a mark with no position falls back on the boat's, and an estimate follows 
     "MAN OVERBOARD at 14:12 UTC",
     `My position is ${WRITTEN} at 14:03 UTC`,
   ]);
-  const estimate = { lat: 48, lon: -5, radiusM: 183, setDeg: 90, driftMs: 0.1 };
+  const estimate = {
+    lat: 48,
+    lon: -5,
+    at: "2027-01-06T14:20:00Z",
+    radiusM: 183,
+    setDeg: 90,
+    driftMs: 0.1,
+  };
   assert.equal(
     overboard(fix, { estimate })[1],
-    "Estimated position now 48° 00.000' N 005° 00.000' W, within 180 m, drifting 090° at 0.2 kn",
+    "Estimated position 48° 00.000' N 005° 00.000' W at 14:20 UTC, within 180 m, drifting 090° at 0.2 kn",
   );
 });

@@ -34,8 +34,9 @@ export default {
     overboard: (count) =>
       count > 1 ? `MAN OVERBOARD, ${count} persons,` : "MAN OVERBOARD",
     lastSeen: "Last seen",
+    another: "Another person",
     estimate: (position, radius) =>
-      `Estimated position now ${position}, within ${radius}`,
+      `Estimated position ${position}, within ${radius}`,
     drift: (speed, set) => `drifting ${set} at ${speed}`,
     immediateHelp: "I require immediate assistance",
     help: "I require assistance",
@@ -79,8 +80,9 @@ export default {
     overboard: (count) =>
       count > 1 ? `HOMME À LA MER, ${count} personnes,` : "HOMME À LA MER",
     lastSeen: "Vu pour la dernière fois",
+    another: "Une autre personne",
     estimate: (position, radius) =>
-      `Position estimée maintenant ${position}, à ${radius} près`,
+      `Position estimée ${position}, à ${radius} près`,
     drift: (speed, set) => `dérive au ${set} à ${speed}`,
     immediateHelp: "Je demande une assistance immédiate",
     help: "Je demande une assistance",

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatClock } from "#core/format/index.js";
-import { currentMarks, findMark, pressOf } from "#core/mob/event.js";
+import { currentMarks, isAnotherPerson } from "#core/mob/event.js";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import Choice from "~/components/Choice";
@@ -18,7 +18,7 @@ function FurtherMark({ event, mark, number }) {
       <Toggle
         testID={`mob-another-${number}`}
         label={t("another", { number })}
-        value={Boolean(findMark(event, pressOf(mark)).anotherPerson)}
+        value={isAnotherPerson(event, mark)}
         onChange={(isAnother) => setAnotherPerson(mark.id, isAnother)}
       />
       <Button
