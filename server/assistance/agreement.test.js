@@ -15,11 +15,14 @@ import {
 } from "#core/assistance/boater/progress.js";
 import { startTestApp } from "../testing/testApp.js";
 
-// A longer search found these.
+// A longer search found these. A step's number follows its colon.
 const RARE_STORIES = [
   "call write postStalls cancel call",
   "call post write cancel call replyLost close",
   "call post aDayPasses call cancel",
+  "call post close write aDayPasses call cancel",
+  "call post request text:1 cancel call paste cancel",
+  "request text:1 request:1 text:1 paste paste",
 ];
 
 let runs = 0;
@@ -29,6 +32,7 @@ function meet({ call, newInstallation, pushesFor }, operator) {
   const installation = newInstallation();
   // Texts are matched by their position, so each boat has its own waters.
   const lon = (runs += 1) / 100;
+  const mobile = `+336399${String(runs).padStart(5, "0")}`;
   let log = changes.EMPTY_LOG;
   let now = Date.now() - 3600_000;
   let pushesTaken = 0;
@@ -45,8 +49,9 @@ function meet({ call, newInstallation, pushesFor }, operator) {
     return { fix, ageMs: 0, stale: false };
   }
 
-  function contact(kind, facts) {
-    const details = { known: {}, facts, ...position(), now };
+  function contact(kind, n, facts) {
+    const known = n > 3 ? { callbackNumber: mobile } : {};
+    const details = { known, facts, ...position(), now };
     log = changes.addContact(log, { id: randomUUID(), kind }, details);
   }
 
@@ -90,8 +95,8 @@ function meet({ call, newInstallation, pushesFor }, operator) {
   }
 
   const pasteIds = [];
-  async function paste(text) {
-    const { status, body } = await atDesk("POST", "sms", { text });
+  async function paste(text, from) {
+    const { status, body } = await atDesk("POST", "sms", { text, from });
     assert.ok(status < 300, body.message);
     pasted.add(text);
     pasteIds.push(body.id);
@@ -111,9 +116,13 @@ function meet({ call, newInstallation, pushesFor }, operator) {
 
   const takeOne = (list, pick) => list.splice(pick % list.length, 1)[0];
   const steps = {
-    call: () => contact("call"),
+    call: (n) => contact("call", n),
     request: (n) =>
-      contact("request", { reason: "towing", personsOnBoard: n + 1, note: "" }),
+      contact("request", n, {
+        reason: "towing",
+        personsOnBoard: n + 1,
+        note: "",
+      }),
     recount: (n) => (log = changes.changeFacts(log, { personsOnBoard: n + 1 })),
     write: (n) =>
       (log = changes.addMessage(log, { id: randomUUID(), text: `${n}` }, now)),
@@ -134,7 +143,9 @@ function meet({ call, newInstallation, pushesFor }, operator) {
       stalled.length && reachDesk(stalled[n % stalled.length]),
     aDayPasses: () => (now += 24 * 3600_000),
     pushesArrive: takePushes,
-    paste: (n) => unpasted.length && paste(takeOne(unpasted, n)),
+    paste: (n) =>
+      unpasted.length &&
+      paste(takeOne(unpasted, n), n > 3 ? mobile : undefined),
     deskWrites: (n) =>
       operate("POST", "/messages", { id: randomUUID(), text: `${n}?` }, n),
     dispatch(n) {
@@ -215,7 +226,10 @@ test("phone and desk agree once the link is back, and no call for help is lost",
       numRuns: Number(PROPERTY_RUNS ?? (TEST_DATABASE_URL ? 50 : 300)),
       includeErrorInReport: true,
       examples: RARE_STORIES.map((story) => [
-        story.split(" ").map((name) => [name, 0]),
+        story
+          .split(" ")
+          .map((word) => word.split(":"))
+          .map(([name, number = 0]) => [name, Number(number)]),
       ]),
     },
   );

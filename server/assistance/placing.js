@@ -3,7 +3,12 @@
 import { shortReference } from "#core/assistance/reference.js";
 import { Edit } from "./edit.js";
 import { joinCases, keepFormerName } from "./joining.js";
-import { applyPost, isLatestWord, openFromPost } from "./posts.js";
+import {
+  applyPost,
+  isLatestWord,
+  openFromPost,
+  setCancelled,
+} from "./posts.js";
 import { findRow, messagesOf, openRowsOfPhone } from "./queries.js";
 import { fromRow, isLive } from "./record.js";
 import { saveEdits } from "./saving.js";
@@ -136,8 +141,11 @@ export async function placePost(app, trx, post, floods) {
   for (const other of others) await joinCases(trx, edit, other, "server");
   const { record } = edit;
   if (!row) record.flood = floods.count(post.source);
+  // The case that is kept has the facts of its own text, not of those that joined it.
   const cameBySms =
-    record.channel === "sms" && created ? pasted.at(-1) : undefined;
+    record.channel === "sms" && created
+      ? pasted.findLast(({ caseId }) => caseId === row.id)
+      : undefined;
   if (cameBySms) nameAfterPost(edit, post);
 
   const thread = row ? await messagesOf(trx, row.id) : [];
@@ -153,6 +161,9 @@ export async function placePost(app, trx, post, floods) {
   if (!isNews) return { record, created, messages: thread };
 
   applyPost(edit, post, { contacts, messages, cameBySms });
+  // A late post can bring in a pasted text, which must not undo a cancellation made since.
+  const phone = record.phones[installationId];
+  if (others.length > 0 && phone?.cancelled) setCancelled(edit, phone, true);
   await saveEdits(app, trx, [edit]);
   return { record, created, messages: await messagesOf(trx, record.id) };
 }

@@ -57,7 +57,7 @@ const iso = (ms) => new Date(ms).toISOString();
 export const trueTime = ({ clockLeadMs }, now) => iso(now - clockLeadMs);
 
 /** A fix by the desk's names. */
-export const positionFields = (fix) => ({
+const positionFields = (fix) => ({
   lat: fix.lat,
   lon: fix.lon,
   fixAt: fix.timestamp,

@@ -59,15 +59,18 @@ export const latestStepAt = ({ view }) =>
     .sort()
     .at(-1) ?? "";
 
-/** The open case, unless it is yesterday's and nobody closed it. One that has yet to reach the desk never grows stale. */
+const hasWordsWaiting = (one) =>
+  !one.silent &&
+  !(hasArrived(one.contacts.at(-1), one) && one.messages.every(isDelivered));
+
+/** The open case, unless it is yesterday's and nobody closed it. One that the desk has yet to hear out never grows stale. */
 export function currentCase(log, now) {
   const open = openCase(log);
-  const contact = open?.contacts.at(-1);
-  if (!open || !(open.silent || hasArrived(contact, open))) return open;
+  if (!open || hasWordsWaiting(open)) return open;
   const isRecent = (at) =>
     now - open.clockLeadMs - Date.parse(at) < STALE_AFTER_MS;
   const news = [
-    contact.createdAt,
+    open.contacts.at(-1).createdAt,
     open.messages.at(-1)?.at,
     latestStepAt(open),
   ];

@@ -82,12 +82,12 @@ export default function Aboard({ one }) {
         onChange={(situation) => changeFacts({ situation })}
       />
       <HeadCount persons={facts.personsOnBoard} />
-      <Boat facts={facts} />
       {waiting && (
         <Text testID="case-facts-waiting" variant="strong" tone="warning">
           {t("aboard.waiting")}
         </Text>
       )}
+      <Boat facts={facts} />
     </Section>
   );
 }

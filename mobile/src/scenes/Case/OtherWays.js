@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { lastCall, lastRequest } from "#core/assistance/boater/progress.js";
+import { lastCall } from "#core/assistance/boater/progress.js";
 import { shownNumber } from "#core/phone/numbers.js";
 import Row from "~/components/Row";
 import Section from "~/components/Section";
@@ -42,14 +42,6 @@ export default function OtherWays({ one }) {
         >
           <DemoTag />
         </Row>
-      )}
-      {!lastRequest(one) && (
-        <Row
-          testID="desk-write"
-          icon="message-text-outline"
-          title={t("write")}
-          onPress={() => goTo("Request")}
-        />
       )}
       <Row
         testID="case-panpan"

@@ -93,7 +93,7 @@ export default function Status({ one, past }) {
         </Text>
         {showsSteps && <Steps stage={stage} tone={tone} />}
       </Card>
-      {unseen && stage !== "unsent" && <CallDesk testID="request-unseen" />}
+      {unseen && <CallDesk testID="request-unseen" />}
     </>
   );
 }

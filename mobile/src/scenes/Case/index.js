@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,7 +13,6 @@ import CallDesk from "~/containers/CallDesk";
 import PositionNotice from "~/containers/PositionNotice";
 import Screen from "~/containers/Screen";
 import { SeaRescueAction, SeaRescueButton } from "~/containers/SeaRescue";
-import WatchLine from "~/containers/WatchLine";
 import { useCase, useOpenCase } from "~/stores/cases";
 import { useStorageLoaded } from "~/stores/persistence";
 import { SPACE } from "~/theme";
@@ -30,9 +30,12 @@ import TextFallback from "./TextFallback";
 import Thread from "./Thread";
 import useAutomaticText from "./useAutomaticText";
 import useScrollToNews from "./useScrollToNews";
+import WatchLine from "./WatchLine";
 
 function OpenCase({ one, repliesRef }) {
   const holdText = useAutomaticText(one);
+  // What lies below the first view is drawn after it.
+  const isWhole = useDeferredValue(true, false);
   const hasThread = Boolean(one.view) || one.messages.length > 0;
   const onlyCalled = !lastRequest(one) && isUnseen(one);
   // What asks for an answer takes the first view. A danger that the watch finds has a banner of its own.
@@ -53,11 +56,15 @@ function OpenCase({ one, repliesRef }) {
       {onlyCalled && <NoAnswer />}
       {hasThread && <Thread one={one} repliesRef={repliesRef} open />}
       {hasQuestion && <WatchLine />}
-      <Aboard one={one} />
-      <Following one={one} />
-      <OtherWays one={one} />
-      <Advice one={one} />
-      <Cancel onAsking={holdText} />
+      {isWhole && (
+        <>
+          <Aboard one={one} />
+          <Following one={one} />
+          <OtherWays one={one} />
+          <Advice one={one} />
+          <Cancel onAsking={holdText} />
+        </>
+      )}
     </>
   );
 }

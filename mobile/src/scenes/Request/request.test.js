@@ -77,7 +77,7 @@ describe("the form", () => {
     await press("help-call-desk");
     await type("desk-pob", "6");
     await press("case-situation-aground");
-    await press("desk-write");
+    await press("desk-write-towing");
     expect(shown("request-situation-aground")).toBeChecked();
     expect(shown("request-pob").props.value).toBe("6");
     expect(shown("request-note").props.value).toBe("engine dead");
