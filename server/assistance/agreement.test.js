@@ -19,6 +19,8 @@ import { startTestApp } from "../testing/testApp.js";
 const RARE_STORIES = [
   "call write postStalls cancel call",
   "call post write cancel call replyLost close",
+  "call post close write pushesArrive call cancel",
+  "call post close write pushesArrive call post close",
   "call post aDayPasses call cancel",
   "call post close write aDayPasses call cancel",
   "call post request text:1 cancel call paste cancel",

@@ -9,6 +9,7 @@ import {
   isOwed,
   lastRequest,
   openCase,
+  stageOf,
 } from "./progress.js";
 
 const VIEW_FIELDS = [
@@ -115,6 +116,17 @@ function followRevival(log) {
 }
 
 /**
+ * The desk may have joined an `older` case to the open one, so the phone asks again. If the newest has
+ * ended while the desk works on the older, that one takes its place, and its cancellation if it had one.
+ */
+function followOlder(log, older) {
+  if (openCase(log) || isEnding(stageOf(older))) return recheck(log);
+  const [{ withdrawnAt }] = log.cases;
+  const cases = [older, ...log.cases.filter((one) => one !== older)];
+  return withChange({ ...log, cases }, { withdrawnAt });
+}
+
+/**
  * Only the secret that opened a case can add to it. A phone that has lost that secret gives the
  * case up and, if the boater is still waiting, sends it again under new ids.
  */
@@ -147,8 +159,7 @@ export function takeAnswer(log, sent, answer, now) {
     answeredSeq: Math.max(one.answeredSeq, sent.seq),
     view: overtaken ? one.view : viewFrom(answer),
   });
-  // An older case takes no new count, which would overrule the newest. The desk may have joined the two.
-  if (one !== log.cases[0]) return recheck(next);
+  if (one !== log.cases[0]) return followOlder(next, findCase(next, one.id));
 
   // The desk is ahead of a phone whose storage was wiped, and has ignored its changes.
   if (answer.seq > log.seq) return withChange({ ...next, seq: answer.seq }, {});

@@ -18,8 +18,8 @@ export const isBatteryLow = (battery) =>
   Boolean(battery) && !battery.charging && battery.level <= LOW_BATTERY;
 
 /**
- * The time from one report to the next. A post costs three times as much as a report on the socket,
- * and either way an hour stays under 100 KB. The desk starts to worry after three minutes.
+ * The time from one report to the next. A post costs three times as much as a report on the socket.
+ * The desk starts to worry after three minutes.
  */
 export function reportEveryMs({ battery, onSocket }) {
   if (isBatteryLow(battery))
