@@ -53,7 +53,11 @@ const counter = {
   maximum: Number.MAX_SAFE_INTEGER,
 };
 
-export const idSchema = { type: "string", pattern: "^[\\w.:-]{1,100}$" };
+// A URL cannot hold "." or "..", so nobody could open a case of that id.
+export const idSchema = {
+  type: "string",
+  pattern: "^(?!\\.\\.?$)[\\w.:-]{1,100}$",
+};
 
 const persons = { type: "integer", minimum: 1, maximum: MAX_PERSONS };
 const callbackNumber = {

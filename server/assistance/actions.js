@@ -1,13 +1,12 @@
 // What operators do to cases besides moving them on: writing, correcting, joining and closing many.
 
-import { auditTrail } from "../audit/trail.js";
 import { prepared } from "../db/prepared.js";
 import { httpError } from "../web/errors.js";
 import { iso } from "./clock.js";
 import { Edit } from "./edit.js";
 import { clearDanger, flatFacts, logChanges, setFacts } from "./facts.js";
 import { joinCases } from "./joining.js";
-import { moveBoat } from "./positions.js";
+import { coordinatesOf, isSamePlace, statePosition } from "./positions.js";
 import {
   close,
   hasAlertedSince,
@@ -15,8 +14,8 @@ import {
   requireOpen,
   workOn,
 } from "./progress.js";
-import { findRow, rowsAnsweringTo } from "./queries.js";
-import { auditSubjectsOf, fromRow, newRecord } from "./record.js";
+import { findRow, historyOf, rowsAnsweringTo } from "./queries.js";
+import { fromRow, newRecord } from "./record.js";
 import { inTurn, saveEdits } from "./saving.js";
 
 const selectMessage = prepared((db, { caseId, id }) =>
@@ -39,13 +38,10 @@ export async function sendMessage(edit, operator, { id, text, revision }, trx) {
 
 /** A private note. It is an entry of the audit trail, so it cannot be altered afterwards. */
 export async function addNote(edit, operator, { id, note }, trx) {
-  const history = id ? await auditTrail(trx, auditSubjectsOf(edit.record)) : [];
+  const history = id ? await historyOf(trx, edit.record) : [];
   if (history.some(({ detail }) => detail?.id === id)) return false;
   edit.log(operator, "noted", { id, note });
 }
-
-const coordinatesOf = (position) =>
-  position && { lat: position.lat, lon: position.lon };
 
 function setTypedFacts(edit, { position, ...facts }) {
   const { record } = edit;
@@ -53,13 +49,9 @@ function setTypedFacts(edit, { position, ...facts }) {
   if (facts.reason !== undefined && facts.reason !== "medical")
     clearDanger(record, "medical");
   const [from, to] = [coordinatesOf(record.position), coordinatesOf(position)];
-  if (
-    position === undefined ||
-    (from?.lat === to?.lat && from?.lon === to?.lon)
-  )
-    return changes;
-  if (to) moveBoat(edit, to, edit.at);
-  else record.position = null;
+  if (position === undefined || isSamePlace(from, to)) return changes;
+  if (to) statePosition(edit, to, edit.at);
+  else Object.assign(record, { lat: null, lon: null, position: null });
   return { ...changes, position: { from, to } };
 }
 

@@ -37,7 +37,6 @@ const viewFor = (installationId, id, record, messages) => ({
 const changeOwn = (app, id, installationId, change) =>
   inTurn(app.db, async (trx) => {
     const edit = Edit.of(await findOwnRow(trx, id, installationId));
-    edit.caller = installationId;
     if (change(edit, edit.record.phones[installationId]))
       await saveEdits(app, trx, [edit]);
     return edit.record;

@@ -273,3 +273,60 @@ test("a note that is sent again is stored once", async (t) => {
     await asOperator("POST", "/first/notes", { id, note: "No answer" });
   assert.equal((await entry("first")).history.length, 2);
 });
+
+test("a closing that is sent again stores its note once", async (t) => {
+  const { asOperator, entry } = await start(t);
+  for (const note of ["Safe in port", "Safe in port", "Invoice to come"])
+    await asOperator("PATCH", "/first", { status: "closed", note });
+  assert.deepEqual(
+    (await entry("first")).history.map(({ detail }) => detail.note),
+    ["Safe in port", "Invoice to come"],
+  );
+});
+
+test("a call on the next day does not pass off yesterday's trouble as today's", async (t) => {
+  t.mock.timers.enable({ apis: ["Date"], now: Date.now() });
+  const { send, mark, entry } = await startDesk(t);
+  await send({ id: "old", situation: "anchored", createdAt: secondsAgo(600) });
+  await mark("old", "acknowledged");
+  t.mock.timers.tick(24 * 3600_000);
+  await send({ id: "new" }, "/calls");
+
+  const { reason, note, situation, late, history } = await entry("new");
+  assert.deepEqual([reason, note, situation, late], [null, "", null, false]);
+  assert.match(JSON.stringify(history), /engine dead/);
+});
+
+test("the same trouble on the next day keeps its reason", async (t) => {
+  t.mock.timers.enable({ apis: ["Date"], now: Date.now() });
+  const { contact, mark, entry } = await start(t);
+  await contact("today", "request", { reason: "towing" });
+  await mark("first", "acknowledged");
+  t.mock.timers.tick(24 * 3600_000);
+  await contact("tomorrow", "request");
+  assert.equal((await entry("first")).reason, "towing");
+});
+
+test("a boat that keeps writing does not put off the time when every console rings", async (t) => {
+  t.mock.timers.enable({ apis: ["Date"], now: Date.now() });
+  const { post, mark, entry } = await start(t);
+  await mark("first", "acknowledged");
+  for (const id of ["one", "two"]) {
+    t.mock.timers.tick(50_000);
+    await post({ messages: [{ id, quick: "worse" }] });
+  }
+  assert.equal((await entry("first")).alertedAt, secondsAgo(50));
+});
+
+test("words after a cancellation, and a cancellation taken back, alert the desk", async (t) => {
+  const { post, mark, entry } = await start(t);
+  await post({ cancelled: true });
+  for (const change of [
+    { messages: [{ id: "wait", text: "The engine has stopped again" }] },
+    { cancelled: false },
+  ]) {
+    await mark("first", "acknowledged");
+    await post(change);
+    assert.equal((await entry("first")).alerts.length, 1);
+  }
+});

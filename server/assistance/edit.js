@@ -1,10 +1,12 @@
 import { iso } from "./clock.js";
 import { fromRow } from "./record.js";
-import { deadlinesOf } from "./triage.js";
+import { deadlinesOf, isUnseen } from "./triage.js";
 import { phoneStatus } from "./views.js";
 
-// What a position report changes. None of it makes a new revision.
+// What a new position changes. None of it makes a new revision.
 const MOVING = {
+  lat: undefined,
+  lon: undefined,
   position: undefined,
   battery: undefined,
   watch: undefined,
@@ -54,8 +56,8 @@ export class Edit {
   /** Rings at the desk until an operator has seen it. A closed case rings for nothing. */
   alert(cause) {
     if (this.record.closedAt) return;
+    if (!isUnseen(this.record)) this.record.alertedAt = this.at;
     this.record.alerts[cause] = this.version;
-    this.record.alertedAt = this.at;
   }
 
   /** Adds a call, request, SMS or case by hand, or a `text` that a phone says it wrote. */

@@ -46,7 +46,7 @@ async function erasePositions(trx, row, now) {
     ...record,
     lat: null,
     lon: null,
-    fixAt: null,
+    trackStart: null,
     position: null,
     watch: null,
     heardAt: null,
@@ -108,16 +108,30 @@ async function eraseEach(db, isDue, erase) {
   }
 }
 
-/** Erases the positions of cases that were closed over `days` before `now`, and contact details that waited for a closing. */
+/**
+ * Erases the positions of cases that were closed over `days` before `now`, or that hold only calls
+ * as old, and the contact details that waited for a closing.
+ */
 export async function eraseWhatIsDue(db, now, days) {
   const cutoff = new Date(now - days * DAY_MS).toISOString();
+  const isOldCall = ({ eb, not, exists, selectFrom }) =>
+    eb("kind", "=", "call")
+      .and("receivedAt", "<", cutoff)
+      .and(
+        not(
+          exists(
+            selectFrom("caseContacts")
+              .select("caseId")
+              .whereRef("caseId", "=", "cases.id")
+              .where("at", ">=", cutoff),
+          ),
+        ),
+      );
   await eraseEach(
     db,
     (eb) =>
       eb("erasedAt", "is", null).and(
-        eb("closedAt", "<", cutoff).or(
-          eb("kind", "=", "call").and("receivedAt", "<", cutoff),
-        ),
+        eb("closedAt", "<", cutoff).or(isOldCall(eb)),
       ),
     (trx, row) => erasePositions(trx, row, now),
   );

@@ -79,3 +79,26 @@ test("a person's numbers go from closed cases at once, and from an open one when
   await app.housekeeping.run();
   assert.deepEqual(await holding(db, /63998000/), ["other"]);
 });
+
+test("a boat that calls again keeps its position, however old its open case", async (t) => {
+  t.mock.timers.enable({ apis: ["Date"], now: Date.now() });
+  const { app, db, send } = await startDesk(t);
+  await send({ id: "spring" }, "/calls");
+  t.mock.timers.tick(90 * 86_400_000);
+  await send({ id: "summer" }, "/calls");
+  await app.housekeeping.run(new Date());
+  assert.deepEqual(await holding(db, /48\.358/), ["spring"]);
+});
+
+test("an erasure that waits for a closing outlives a join", async (t) => {
+  const { app, db, open, asOperator, mark } = await startDesk(t);
+  await open({ id: "kept" });
+  await open({ id: "joined", callbackNumber: "+33639980001" });
+  await db
+    .transaction()
+    .execute((trx) => eraseContactDetails(trx, { phoneNumber: "0639980001" }));
+  await asOperator("POST", "/kept/join", { otherId: "joined" });
+  await mark("kept", "closed");
+  await app.housekeeping.run(new Date());
+  assert.deepEqual(await holding(db, /639980001/), []);
+});

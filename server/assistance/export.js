@@ -15,14 +15,14 @@ const WORDS = {
   towing: ["Towing", "Remorquage"],
   medical: ["Medical", "Médical"],
   other: ["Other", "Autre"],
-  towed: ["Towed", "Remorqué"],
+  towed: ["Towed in", "Remorqué"],
   repaired: ["Repaired on the spot", "Dépanné sur place"],
-  self_recovered: ["Got back unaided", "Rentré par ses moyens"],
-  advised: ["Advice only", "Conseil seulement"],
-  sea_rescue: ["Sea rescue", "Secours en mer"],
+  self_recovered: ["Got going alone", "Reparti seul"],
+  advised: ["Advice was enough", "Conseil suffisant"],
+  sea_rescue: ["Sea rescue took over", "Pris par les secours"],
   false_alarm: ["False alarm", "Fausse alerte"],
   duplicate: ["Duplicate", "Doublon"],
-  no_contact: ["No contact", "Injoignable"],
+  no_contact: ["Could not be reached", "Injoignable"],
   server: ["App", "Application"],
   sms: ["SMS", "SMS"],
   desk: ["By hand", "Saisie manuelle"],
@@ -93,7 +93,8 @@ export async function* exportRows(db, { start, end }, { language, timeZone }) {
     .selectFrom("cases")
     .select(["id", "receivedAt", "userId", "state"])
     .where("receivedAt", "<", end);
-  for (let cursor; cursor !== null;) {
+  let cursor = null;
+  do {
     // Given two lower bounds, SQLite may start from the earlier one on every page.
     const select = cursor
       ? inPeriod
@@ -107,5 +108,5 @@ export async function* exportRows(db, { start, end }, { language, timeZone }) {
       yield COLUMNS.map(([, , cell]) => cell(record, formats) ?? "");
     cursor = page.next;
     await nextTurn();
-  }
+  } while (cursor);
 }

@@ -71,7 +71,7 @@ export function figureRoutes(app) {
   );
 
   app.get(
-    "/operator/assistance/export",
+    "/operator/assistance.csv",
     deskRoute(
       "Cases as CSV",
       { 200: file("text/csv") },

@@ -82,7 +82,7 @@ const rowsOf = (csv) =>
 
 test("the export opens in a French spreadsheet, and its text stays text", async (t) => {
   const { get } = await start(t);
-  const csv = await get("assistance/export?from=2027-08-06&to=2027-08-06");
+  const csv = await get("assistance.csv?from=2027-08-06&to=2027-08-06");
   assert.ok(csv.startsWith("\ufeffRéférence;"));
   const [row, ...others] = rowsOf(csv);
   assert.deepEqual(
@@ -106,8 +106,8 @@ test("the export opens in a French spreadsheet, and its text stays text", async 
     ],
   );
   assert.equal(
-    rowsOf(await get("assistance/export?language=en"))[0].Outcome,
-    "Towed",
+    rowsOf(await get("assistance.csv?language=en"))[0].Outcome,
+    "Towed in",
   );
 });
 
@@ -115,7 +115,7 @@ test("a long export gives every case once", async (t) => {
   const { db, asOperator } = await startDesk(t);
   const ids = await storeRequests(db, 130, () => aRequest());
   assert.deepEqual(
-    rowsOf((await asOperator("GET", "/export?from=2000-01-01")).body).map(
+    rowsOf((await asOperator("GET", ".csv?from=2000-01-01")).body).map(
       (row) => row.Identifiant,
     ),
     ids,

@@ -1,8 +1,9 @@
 // What happens when something joins a case: a new contact from the boat, or another case.
 
 import { knownFacts, logChanges, remember, setFacts } from "./facts.js";
-import { isLaterThanHeld } from "./positions.js";
+import { coordinatesOf, isLaterThanHeld, isSamePlace } from "./positions.js";
 import { fromRow } from "./record.js";
+import { isUnseen } from "./triage.js";
 
 // After this long with no operator's action, what joins a case is taken for a new trouble.
 const STALE_AFTER_MS = 12 * 3600_000;
@@ -33,6 +34,16 @@ function startAfresh(edit) {
   });
 }
 
+/** Moves an earlier trouble's account to the history, so that nobody takes it for today's. */
+function forgetOldTrouble(edit) {
+  const { record } = edit;
+  const unknown = { reason: null, note: null, situation: null };
+  logChanges(edit, "server", setFacts(record, unknown));
+  Object.assign(record, { writtenAt: edit.at, delayS: 0 });
+  for (const phone of Object.values(record.phones))
+    for (const name in unknown) delete phone.said?.[name];
+}
+
 /** Opens a closed case again, because the boat has said something new. */
 export function reopenForBoat(edit) {
   if (!edit.record.closedAt) return;
@@ -48,8 +59,10 @@ export function alertToContact(edit) {
   if (
     record.workedAt &&
     edit.now - Date.parse(record.workedAt) > STALE_AFTER_MS
-  )
+  ) {
     startAfresh(edit);
+    forgetOldTrouble(edit);
+  }
   record.acknowledgedAt = null;
   record.acknowledgedBy = null;
   edit.alert("joined");
@@ -75,9 +88,13 @@ function mergeProgress(edit, other) {
   if (!other.cancelledAt) record.cancelledAt = null;
   if (other.waitingSince < record.waitingSince)
     record.waitingSince = other.waitingSince;
+  if (
+    isUnseen(other) &&
+    (!isUnseen(record) || other.alertedAt < record.alertedAt)
+  )
+    record.alertedAt = other.alertedAt;
   for (const [cause, version] of Object.entries(other.alerts))
     record.alerts[cause] = Math.max(version, record.alerts[cause] ?? 0);
-  record.alertedAt ??= other.alertedAt;
   record.reportedDangers = remember(
     record.reportedDangers,
     ...other.reportedDangers,
@@ -92,6 +109,7 @@ function mergeFacts(edit, other) {
   for (const field of ["userId", "sms", "secondsToSeen", "secondsToHelp"])
     record[field] ??= other[field];
   if (record.policies.length === 0) record.policies = other.policies;
+  record.eraseContactWhenClosed ||= other.eraseContactWhenClosed;
   if (other.kind === "request") record.kind = "request";
   record.otherNumbers = remember(
     record.otherNumbers,
@@ -104,9 +122,15 @@ function mergeFacts(edit, other) {
     ...other.otherReferences,
   );
   record.formerIds.push(...other.formerIds);
-  for (const [id, phone] of Object.entries(other.phones))
-    if (!record.phones[id] || (phone.seq ?? -1) > (record.phones[id].seq ?? -1))
-      record.phones[id] = phone;
+}
+
+function mergePhones({ phones }, other) {
+  for (const [id, phone] of Object.entries(other.phones)) {
+    const ours = phones[id];
+    if (!ours || (phone.seq ?? -1) > (ours.seq ?? -1)) phones[id] = phone;
+    else if (ours.seq === undefined)
+      ours.knownAs = remember(ours.knownAs, ...phone.knownAs);
+  }
 }
 
 /** One boat has one track, so the longer of the two is kept, with the later position. */
@@ -119,11 +143,12 @@ async function mergePositions(trx, edit, other) {
       .where("caseId", "=", storedRow.id)
       .execute();
     await moveRows(trx, "casePositions", other.id, storedRow.id);
-    for (const field of ["lat", "lon", "fixAt", "trackSlot"])
+    for (const field of ["trackStart", "trackSlot"])
       record[field] = other[field];
   }
   if (isLaterThanHeld(record, other.position.at))
-    record.position = other.position;
+    for (const field of ["lat", "lon", "position"])
+      record[field] = other[field];
   for (const field of ["battery", "watch", "heardAt"])
     record[field] ??= other[field];
   record.erasedAt = null;
@@ -144,14 +169,19 @@ export async function joinCases(trx, edit, otherRow, actor) {
   const other = fromRow(otherRow);
   const { id } = edit.storedRow;
   const ours = knownFacts(edit.record);
-  const differing = Object.entries(knownFacts(other)).filter(
-    ([name, value]) =>
-      name in ours && ours[name] !== value && name !== "language",
-  );
+  const overruled = {};
+  for (const [name, from] of Object.entries(knownFacts(other)))
+    if (name in ours && ours[name] !== from && name !== "language")
+      overruled[name] = { from, to: ours[name] };
+  const places = [edit.record.position, other.position].map(coordinatesOf);
   edit.version = Math.max(edit.version, other.version + 1);
   mergeFacts(edit, other);
+  mergePhones(edit.record, other);
   mergeProgress(edit, other);
   await mergePositions(trx, edit, other);
+  const to = coordinatesOf(edit.record.position);
+  const from = places.find((place) => place && !isSamePlace(place, to));
+  if (from) overruled.position = { from, to };
 
   await moveRows(trx, "caseContacts", other.id, id);
   await trx
@@ -169,11 +199,5 @@ export async function joinCases(trx, edit, otherRow, actor) {
   keepFormerName(edit, other);
   edit.listsChanged = true;
   edit.log(actor, "merged", { reference: other.reference });
-  logChanges(
-    edit,
-    actor,
-    Object.fromEntries(
-      differing.map(([name, from]) => [name, { from, to: ours[name] }]),
-    ),
-  );
+  logChanges(edit, actor, overruled);
 }

@@ -5,7 +5,6 @@ import {
 import * as bodies from "#core/assistance/schemas.js";
 import { dialledNumber } from "#core/phone/numbers.js";
 import { rankCentres, shortlist } from "#core/rescue/ranking.js";
-import { auditTrail } from "../audit/trail.js";
 import { listOperators } from "../auth/operators.js";
 import { listCentres } from "../directory/centres.js";
 import { findCover } from "../policies/cover.js";
@@ -28,12 +27,13 @@ import {
   contactsOf,
   emailOf,
   findRow,
+  historyOf,
   listCases,
   messagesOf,
   siblingsOf,
   trackOf,
 } from "./queries.js";
-import { auditSubjectsOf, fromRow } from "./record.js";
+import { fromRow } from "./record.js";
 import { changeCase } from "./saving.js";
 import { fileSms } from "./sms.js";
 import { messageForDesk, queueRow } from "./views.js";
@@ -94,7 +94,7 @@ async function readDetail(db, id) {
     contacts: await contactsOf(db, found.id),
     siblings: (await siblingsOf(db, found)).map(queueRow),
     track: await trackOf(db, found),
-    history: await auditTrail(db, auditSubjectsOf(found)),
+    history: await historyOf(db, found),
     centres: found.position
       ? shortlist(rankCentres(centres, found.position), 1)
       : [],

@@ -9,11 +9,11 @@ const WATCH_FIELDS = Object.keys(watchReportSchema.properties);
 const slotTime = (at) => Math.floor(Date.parse(at) / TRACK_SLOT_MS);
 
 /** Puts the boat at `fix` as of `at`. The track keeps one point for every 10 seconds. */
-export function moveBoat(edit, fix, at) {
+function moveBoat(edit, fix, at) {
   const { record } = edit;
   const { lat, lon, accuracyM = null, speedMs = null, courseDeg = null } = fix;
   if (!edit.storedRow) {
-    Object.assign(record, { lat, lon, fixAt: at });
+    record.trackStart = { lat, lon, at };
   } else {
     // Slots are counted, not read from the clock, which may have been set back.
     if (!record.position || slotTime(at) !== slotTime(record.position.at))
@@ -24,15 +24,21 @@ export function moveBoat(edit, fix, at) {
   record.erasedAt = null;
 }
 
+/** The same for a position that a call, a request or an operator states, which is a fact of the case. */
+export function statePosition(edit, fix, at) {
+  moveBoat(edit, fix, at);
+  Object.assign(edit.record, { lat: fix.lat, lon: fix.lon });
+}
+
+export const coordinatesOf = (position) =>
+  position && { lat: position.lat, lon: position.lon };
+
+export const isSamePlace = (one, other) =>
+  one?.lat === other?.lat && one?.lon === other?.lon;
+
 /** Whether a fix of time `at` is later than the position that the case holds. */
 export const isLaterThanHeld = ({ position }, at) =>
   !position || at > position.at;
-
-/** Moves the boat to a fix of `phone`'s. `fixAt` is on the phone's clock. */
-export function takeFix(edit, phone, fix, fixAt) {
-  phone.fixAt = fixAt;
-  moveBoat(edit, fix, onOurClock(phone, fixAt, edit.now));
-}
 
 function takeWatch(edit, report) {
   const { record } = edit;
@@ -67,7 +73,8 @@ export function takeReport(edit, phone, report) {
   compareClocks(phone, report.sentAt, edit.now);
   // A stuck GPS repeats its last fix, which must go on growing old.
   if (fixAt !== heldAt) {
-    takeFix(edit, phone, report, report.fixAt);
+    phone.fixAt = report.fixAt;
+    moveBoat(edit, report, onOurClock(phone, report.fixAt, edit.now));
     record.heardAt = edit.at;
   }
   record.battery = report.battery ?? null;

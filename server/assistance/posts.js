@@ -17,7 +17,7 @@ import {
   setFacts,
 } from "./facts.js";
 import { alertToContact, reopenForBoat } from "./joining.js";
-import { isLaterThanHeld, takeFix } from "./positions.js";
+import { isLaterThanHeld, statePosition } from "./positions.js";
 import { isLive, newRecord } from "./record.js";
 import { idFrom, lettersOf } from "./wordings.js";
 
@@ -158,8 +158,7 @@ function takeContacts(edit, post, { contacts, cameBySms }) {
 function takeMessages(edit, { body }, messages) {
   for (const { id, text, quick, answers } of messages) {
     edit.addMessage({ id, from: "boat", text, quick, answers });
-    if (body.cancelled) continue;
-    reopenForBoat(edit);
+    if (!body.cancelled) reopenForBoat(edit);
     edit.alert(quick === "worse" ? "worse" : "reply");
     if (quick === "worse") reportDanger(edit.record, "worse");
   }
@@ -190,11 +189,16 @@ function takeFacts(edit, post, said) {
 function takePosition(edit, phone, { body, installationId }) {
   if (body.lat === null || edit.record.closedAt) return;
   const fixAt = body.fixAt ?? body.createdAt;
+  const at = onOurClock(phone, fixAt, edit.now);
+  const leadMs = Date.parse(fixAt) - Date.parse(phone.fixAt);
+  // Posts with no `seq` are heard once each. If they date no fix, two can bear the same time.
+  const mayTie = body.seq === undefined && !body.fixAt;
   const isLater = phone.fixAt
-    ? Date.parse(fixAt) > Date.parse(phone.fixAt)
-    : isLaterThanHeld(edit.record, onOurClock(phone, fixAt, edit.now));
+    ? leadMs > 0 || (leadMs === 0 && mayTie)
+    : isLaterThanHeld(edit.record, at);
   if (!isLater) return;
-  takeFix(edit, phone, body, fixAt);
+  phone.fixAt = fixAt;
+  statePosition(edit, body, at);
   // A report that was made before this post must not move the boat back.
   if (body.seq > (phone.reportSeq ?? -1)) phone.reportSeq = body.seq;
   if (installationId) edit.record.heardAt = edit.at;
@@ -211,7 +215,10 @@ export function setCancelled(edit, phone, cancelled) {
   phone.cancelled = cancelled;
   const isCancelled =
     cancelled && Object.values(record.phones).every((each) => each.cancelled);
-  if (!isCancelled) record.cancelledAt = null;
+  if (!isCancelled && record.cancelledAt) {
+    record.cancelledAt = null;
+    edit.alert("joined");
+  }
   if (!isCancelled || record.cancelledAt) return;
   if (isLive(record)) edit.alert("cancelled");
   record.cancelledAt = edit.at;
@@ -238,7 +245,9 @@ export function applyPost(edit, post, news) {
     news.contacts.length > 0,
   );
   // A sender with no installation can never be heard from again, so nothing is kept of it.
-  const phone = installationId ? (phones[installationId] ??= {}) : {};
+  const phone = installationId
+    ? (phones[installationId] ??= { knownAs: [] })
+    : { knownAs: [] };
   edit.caller = installationId;
   takeContacts(edit, post, news);
   takeMessages(edit, post, news.messages);
@@ -252,7 +261,13 @@ export function applyPost(edit, post, news) {
     });
   compareClocks(phone, body.sentAt, edit.now);
   takeFacts(edit, post, phone.said);
-  Object.assign(phone, { seq: body.seq ?? phone.seq, said: post.facts });
+  // An app that sends no `seq` keeps each call and request apart, and expects news of each.
+  const name = { requestId: body.id, kind: post.kind };
+  Object.assign(phone, {
+    seq: body.seq ?? phone.seq,
+    said: post.facts,
+    knownAs: remember(body.seq === undefined ? phone.knownAs : [], name),
+  });
   takePosition(edit, phone, post);
   setFollowing(edit, body.following ?? true);
   setCancelled(edit, phone, Boolean(body.cancelled));

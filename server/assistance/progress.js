@@ -3,6 +3,7 @@
 import { httpError } from "../web/errors.js";
 import { iso } from "./clock.js";
 import { clearDanger } from "./facts.js";
+import { historyOf } from "./queries.js";
 import { isUnseen, isWithSeaRescue } from "./triage.js";
 
 // While one of these is unseen, the boater is told "received" and not "seen".
@@ -114,8 +115,17 @@ const STEPS = {
   },
 };
 
+/** Keeps what was typed with a step that changed nothing, unless it came with an earlier try. */
+async function keepNote(edit, operator, note, trx) {
+  const isRepeat = (await historyOf(trx, edit.record)).some(
+    ({ actor, detail }) => actor === operator && detail?.note === note,
+  );
+  if (isRepeat) return false;
+  edit.log(operator, "noted", { note });
+}
+
 /** Takes the step that `status` names. A step that was taken already is not taken again. */
-export function setStatus(edit, operator, change) {
+export async function setStatus(edit, operator, change, trx) {
   const { status, note, outcome } = change;
   const { owner, acknowledgedAt, acknowledgedBy } = edit.record;
   if (
@@ -129,11 +139,8 @@ export function setStatus(edit, operator, change) {
       owner,
       acknowledgedBy,
     });
-  if (STEPS[status].isTaken(edit.record)) {
-    // Nothing changes, but what was typed is kept.
-    if (note) edit.log(operator, "noted", { note });
-    return Boolean(note);
-  }
+  if (STEPS[status].isTaken(edit.record))
+    return Boolean(note) && keepNote(edit, operator, note, trx);
   requireOpen(edit.record);
   STEPS[status].take(edit, operator, change);
   const detail = { note, outcome: status === "closed" ? outcome : undefined };

@@ -1,3 +1,4 @@
+import { auditTrail } from "../audit/trail.js";
 import { prepared } from "../db/prepared.js";
 import { httpError } from "../web/errors.js";
 import { paginate } from "../web/paging.js";
@@ -100,7 +101,7 @@ export async function siblingsOf(db, record) {
 }
 
 /** Where the boat has been since it asked for help, oldest first. */
-export async function trackOf(db, { id, lat, lon, fixAt }) {
+export async function trackOf(db, { id, trackStart }) {
   const later = await db
     .selectFrom("casePositions")
     .select(["lat", "lon", "at"])
@@ -108,9 +109,12 @@ export async function trackOf(db, { id, lat, lon, fixAt }) {
     .orderBy("slot", "desc")
     .limit(TRACK_POINTS)
     .execute();
-  const first = lat === null ? [] : [{ lat, lon, at: fixAt }];
-  return [...first, ...later.reverse()];
+  return [trackStart, ...later.reverse()].filter(Boolean);
 }
+
+/** What was done about a case and about those that became part of it, oldest first. */
+export const historyOf = (db, record) =>
+  auditTrail(db, auditSubjectsOf(record));
 
 /** The thread, oldest first. */
 export const messagesOf = (db, caseId) =>

@@ -31,10 +31,11 @@ const blank = () => ({
   policies: [],
   sms: null,
 
-  // Where it first was, and where it is. `heardAt` is when a phone last gave a new fix.
+  // `lat` and `lon` are as the latest call, request or correction gave them, while `position` also
+  // follows the phone's reports. `heardAt` is when a phone last gave a new fix.
   lat: null,
   lon: null,
-  fixAt: null,
+  trackStart: null,
   position: null,
   battery: null,
   watch: null,
@@ -59,6 +60,7 @@ const blank = () => ({
   secondsToHelp: null,
 
   // What is pressing. `alerts` gives, for each cause yet to be seen, the version that raised it.
+  // `alertedAt` is when the oldest of them began to ring.
   alerts: {},
   alertedAt: null,
   reportedDangers: [],
@@ -68,7 +70,8 @@ const blank = () => ({
   flood: false,
 
   // For each installation: `{ requestId, seq, said, cancelled }` from its latest post,
-  // `{ reportSeq, fixAt }` from its latest position, and what clock.js knows of its clock.
+  // `{ reportSeq, fixAt }` from its latest position, what clock.js knows of its clock,
+  // and `knownAs`, each `{ requestId, kind }` under which it expects news.
   phones: {},
   // The ids of cases that became part of this one, and the references and numbers it has had.
   formerIds: [],

@@ -54,14 +54,13 @@ const storeTrackPoint = (trx, { record, trackPoint }) =>
 async function tellPhones(app, trx, { record, messages, caller }) {
   for (const [installationId, phone] of Object.entries(record.phones)) {
     if (installationId === caller) continue;
-    const message = {
+    const news = {
       type: "assistance.status",
-      requestId: phone.requestId,
-      kind: record.kind,
       ...phoneStatus(record, phone),
       messages: messages.map(messageForPhone),
     };
-    await app.push.send({ installationId }, message, trx);
+    for (const name of phone.knownAs)
+      await app.push.send({ installationId }, { ...news, ...name }, trx);
   }
 }
 

@@ -255,3 +255,13 @@ test("a case shows the caller's address and what the register holds", async (t) 
   ]);
   assert.deepEqual(await shown("stranger"), [null, "DEMO-0001", "possible"]);
 });
+
+test("joining two cases keeps in the history the position that gave way", async (t) => {
+  const { open, asOperator, entry } = await startDesk(t);
+  await open({ id: "later", lat: 47.2, lon: -3 });
+  await open({ id: "earlier", lat: 47.1, lon: -3, createdAt: secondsAgo(60) });
+  await asOperator("POST", "/later/join", { otherId: "earlier" });
+  assert.deepEqual((await entry("later")).history.at(-1).detail.changes, {
+    position: { from: { lat: 47.1, lon: -3 }, to: { lat: 47.2, lon: -3 } },
+  });
+});

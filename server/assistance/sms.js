@@ -12,7 +12,7 @@ import {
   setFacts,
 } from "./facts.js";
 import { alertToContact } from "./joining.js";
-import { isLaterThanHeld, moveBoat } from "./positions.js";
+import { isLaterThanHeld, statePosition } from "./positions.js";
 import { findRow, openRowsWithNumber } from "./queries.js";
 import { fromRow, isLive, newRecord } from "./record.js";
 import { inTurn, saveEdits } from "./saving.js";
@@ -104,7 +104,7 @@ function attach(edit, sms, parsed) {
   if (sms.reason === "medical") reportDanger(record, "medical");
   const at = onOurClock({}, parsed.fixAt, edit.now);
   if (parsed.lat !== null && isLive(record) && isLaterThanHeld(record, at))
-    moveBoat(edit, parsed, at);
+    statePosition(edit, parsed, at);
   edit.addContact(sms);
 }
 

@@ -174,7 +174,6 @@ function toCase(entry) {
     "note",
     "lat",
     "lon",
-    "fixAt",
     "acknowledgedAt",
     "acknowledgedBy",
     "passedToRescueAt",
@@ -193,6 +192,7 @@ function toCase(entry) {
   };
   const phone = {
     requestId: id,
+    knownAs: [{ requestId: id, kind }],
     fixAt: entry.positionAt,
     cancelled: Boolean(entry.cancelledAt),
     said: {},
@@ -209,6 +209,10 @@ function toCase(entry) {
       ...JSON.parse(entry.position),
       at: entry.positionAt,
     },
+    trackStart:
+      entry.lat === null
+        ? null
+        : { lat: entry.lat, lon: entry.lon, at: entry.fixAt },
     trackSlot: entry.lastSlot ?? 0,
     sms: smsId && { id: smsId, note: entry.smsNote, from: entry.smsFrom },
     alerts: entry.acknowledgedAt ? {} : { new: received },
@@ -265,7 +269,8 @@ function toContacts(entry) {
 }
 
 async function copyEntries(db) {
-  for (let after = ""; ;) {
+  let after = "";
+  while (true) {
     const { rows } = await sql`
       select *,
         (select max(slot) from "assistancePositions" where "assistanceId" = entry.id) as "lastSlot",
