@@ -8,7 +8,7 @@ export default defineConfig({
   build: {
     // The server's content security policy allows no data: fonts.
     assetsInlineLimit: 0,
-    // Pages are not split, so that an operator who is cut off never waits for their code.
-    chunkSizeWarningLimit: 1500,
+    // The queue and a case come in one file. The rest follows through `loadedApart`.
+    chunkSizeWarningLimit: 750,
   },
 });

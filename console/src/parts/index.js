@@ -8,6 +8,7 @@ export { FileField } from "./FileField.jsx";
 export { ImportProblems } from "./ImportProblems.jsx";
 export { Facts, Page, Panel } from "./Layout.jsx";
 export { Loaded, MoreButton } from "./Loaded.jsx";
+export { loadedApart } from "./loadedApart.jsx";
 export { Banner, Empty, ErrorNotice, Notice } from "./Notice.jsx";
 export { Table } from "./Table.jsx";
 export { Time } from "./Time.jsx";

@@ -1,10 +1,9 @@
 import { mdiFileDocumentEditOutline, mdiShieldCheckOutline } from "@mdi/js";
 
-import { Claims } from "./Claims.jsx";
+import { loadedApart } from "../../parts/index.js";
 import "./customers.css";
 import en from "./en.json";
 import fr from "./fr.json";
-import { Policies } from "./Policies.jsx";
 
 export default {
   name: "customers",
@@ -14,13 +13,13 @@ export default {
       path: "/claims",
       title: "claims.title",
       icon: mdiFileDocumentEditOutline,
-      Component: Claims,
+      Component: loadedApart(import("./Claims.jsx"), "Claims"),
     },
     {
       path: "/policies",
       title: "policies.title",
       icon: mdiShieldCheckOutline,
-      Component: Policies,
+      Component: loadedApart(import("./Policies.jsx"), "Policies"),
     },
   ],
   live: {

@@ -1,10 +1,10 @@
 import { mdiCardAccountPhoneOutline, mdiRadioTower } from "@mdi/js";
 
+import { loadedApart } from "../../parts/index.js";
 import { CENTRES, CONTACTS } from "./paths.js";
 import "./directory.css";
 import en from "./en.json";
 import fr from "./fr.json";
-import { Centres, Contacts } from "./Pages.jsx";
 
 export default {
   name: "directory",
@@ -14,13 +14,13 @@ export default {
       path: "/contacts",
       title: "contacts.title",
       icon: mdiCardAccountPhoneOutline,
-      Component: Contacts,
+      Component: loadedApart(import("./Pages.jsx"), "Contacts"),
     },
     {
       path: "/rescue-centres",
       title: "centres.title",
       icon: mdiRadioTower,
-      Component: Centres,
+      Component: loadedApart(import("./Pages.jsx"), "Centres"),
     },
   ],
   live: { "directory.changed": [CONTACTS, CENTRES, "/operator/audit"] },

@@ -17,7 +17,7 @@ import { Figures } from "./Figures.jsx";
 import { MOST_DAYS, periodProblem, PERIODS } from "./periods.js";
 
 const EXPORTS = {
-  cases: "/operator/assistance/export",
+  cases: "/operator/assistance.csv",
   claims: "/operator/claims.csv",
 };
 

@@ -10,9 +10,12 @@ import { serverNow } from "../../api/index.js";
 export const useNow = create(() => serverNow());
 setInterval(() => useNow.setState(serverNow()), 1000);
 
+// A time in the future was stamped before the server's clock was set back, and must not pass for fresh.
+const ageMs = (time, now) => Math.abs(now - Date.parse(time));
+
 /** How far a reported position can be trusted at the time `now`. */
 export const trustAt = (position, now) =>
-  trustOfReport(position, now - Date.parse(position?.at));
+  trustOfReport(position, ageMs(position?.at, now));
 
 /** "4 min ago", kept up to date. */
 export function Age({ since }) {

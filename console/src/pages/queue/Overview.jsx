@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { CasesMap } from "./map/CasesMap.jsx";
+import { loadedApart } from "../../parts/index.js";
 import { useOpenCases, useOpenCasesQuery } from "./openCases.js";
 import { KEYS } from "./shortcuts.js";
 
+const CasesMap = loadedApart(import("./map/CasesMap.jsx"), "CasesMap");
 const TONES = ["danger", "unseen", "in-hand"];
 
 /** What stands beside the queue while no case is open: every boat on one map, and the keys. */

@@ -3,16 +3,23 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useLocation } from "wouter";
 
-import { Button, SearchField } from "../../parts/index.js";
+import { Button, loadedApart, SearchField } from "../../parts/index.js";
 import { CaseView } from "./case/CaseView.jsx";
-import { NewCaseDialog } from "./dialogs/FactsDialog.jsx";
-import { PasteDialog } from "./dialogs/PasteDialog.jsx";
 import { SourceDialog } from "./dialogs/SourceDialog.jsx";
 import { FloodNotice, UndoNotice } from "./list/FloodNotices.jsx";
 import { Queue } from "./list/Queue.jsx";
 import { Overview } from "./Overview.jsx";
 import { casePath } from "./paths.js";
 import { KEYS } from "./shortcuts.js";
+
+const NewCaseDialog = loadedApart(
+  import("./dialogs/FactsDialog.jsx"),
+  "NewCaseDialog",
+);
+const PasteDialog = loadedApart(
+  import("./dialogs/PasteDialog.jsx"),
+  "PasteDialog",
+);
 
 /** The queue, and beside it the case `id` or a map of them all. */
 export function QueuePage({ id }) {

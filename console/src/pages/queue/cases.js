@@ -14,7 +14,7 @@ export const ringsFor = (me, now) => (row) =>
   (row.status === "sent" ||
     !row.owner ||
     row.owner === me ||
-    now - Date.parse(row.alertedAt) > OWNER_ALONE_MS);
+    Math.abs(now - Date.parse(row.alertedAt)) > OWNER_ALONE_MS);
 
 /** The filters of the open queue, each a test of a row for the operator `me`. */
 export const FILTERS = {
@@ -35,9 +35,9 @@ export function toneOf(row) {
 export const useCaseAction = (method, path, { onSuccess } = {}) =>
   useAction(
     async (body) => {
-      const answer = await api(method, CASES + path, { body });
-      if (answer.version !== undefined) takeRow(answer);
-      return answer;
+      const row = await api(method, CASES + path, { body });
+      takeRow(row);
+      return row;
     },
     { refreshes: [CASES], onSuccess },
   );

@@ -2,9 +2,13 @@ import { mdiPencilOutline } from "@mdi/js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Facts, Panel } from "../../../parts/index.js";
-import { CorrectionDialog } from "../dialogs/FactsDialog.jsx";
+import { Button, Facts, loadedApart, Panel } from "../../../parts/index.js";
 import { descriptionOf } from "../words.js";
+
+const CorrectionDialog = loadedApart(
+  import("../dialogs/FactsDialog.jsx"),
+  "CorrectionDialog",
+);
 
 export function BoatPanel({ detail }) {
   const { t, i18n } = useTranslation("queue");

@@ -83,7 +83,7 @@ export function CaseActions({ detail, onDone }) {
             "dispatch",
             isColleagues || isUnseen || detail.dispatch ? "plain" : "primary",
           )}
-          {!detail.passedToRescueAt && opener("rescue")}
+          {detail.stage !== "passed" && opener("rescue")}
           {opener("handOver")}
           {opener("closing")}
         </div>

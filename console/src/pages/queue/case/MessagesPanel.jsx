@@ -13,7 +13,7 @@ import {
   Time,
 } from "../../../parts/index.js";
 import { KEYS } from "../shortcuts.js";
-import { shortName } from "../words.js";
+import { dotted, shortName } from "../words.js";
 import { useComposer } from "./useComposer.js";
 
 /** The question that a reply answers, if the desk has written again since. */
@@ -36,7 +36,9 @@ function Message({ message, question }) {
           {t("messages.answers", { question: question.text })}
         </p>
       )}
-      <p className="typed">{quick ? t(`messages.quick.${quick}`) : text}</p>
+      <p className="typed">
+        {dotted(quick && t(`messages.quick.${quick}`), text)}
+      </p>
       <p className="message-facts">
         {from === "desk" ? shortName(by ?? "") : t("messages.boater")} ·{" "}
         <Time value={at} />

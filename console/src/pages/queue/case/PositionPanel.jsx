@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 
@@ -16,13 +15,20 @@ import { bearingDeg, distanceM } from "#core/geo.js";
 import { trustWords } from "#core/position/trustWords.js";
 import { isInDanger, watchWords } from "#core/watch/report.js";
 
-import { Chip, Facts, Notice, Panel, Time } from "../../../parts/index.js";
+import {
+  Chip,
+  Facts,
+  loadedApart,
+  Notice,
+  Panel,
+  Time,
+} from "../../../parts/index.js";
 import { Age, trustAt, useNow } from "../Age.jsx";
 import { CopyButton } from "../CopyButton.jsx";
-import { ChartMap } from "../map/ChartMap.jsx";
-import { drawDrift } from "../map/drawDrift.js";
 import { usePlace } from "../place.js";
 import { dotted } from "../words.js";
+
+const DriftMap = loadedApart(import("../map/DriftMap.jsx"), "DriftMap");
 
 // Less than this is the wandering of the GPS, not of the boat.
 const DRIFT_FROM_M = 30;
@@ -63,10 +69,6 @@ function Located({ detail: { position, track, watch, battery, closedAt } }) {
     position,
     i18n.language,
   );
-  const subject = useMemo(
-    () => ({ position, track, errorM }),
-    [position, track, errorM],
-  );
   const [start = position] = track;
   const drift = distanceM(start, position);
 
@@ -102,12 +104,11 @@ function Located({ detail: { position, track, watch, battery, closedAt } }) {
         />
       </div>
       {watch && !closedAt && <Watch report={watch} />}
-      <ChartMap
-        label={t("map.label")}
-        testId="entry-map"
+      <DriftMap
+        position={position}
+        track={track}
+        errorM={errorM}
         doubted={!sure}
-        draw={drawDrift}
-        subject={subject}
       />
       <Facts
         items={[

@@ -78,7 +78,10 @@ export function DispatchDialog({ detail, onClose, onDone }) {
             autoComplete="off"
             hint={
               arrivesAt
-                ? t("dispatch.arrivesAt", { time: formatClock(arrivesAt) })
+                ? t("dispatch.arrivesAt", {
+                    time: formatClock(arrivesAt),
+                    minutes: Math.round((arrivesAt - serverNow()) / 60_000),
+                  })
                 : t("dispatch.arrivalHint")
             }
             error={errors.arrival && t(errors.arrival.message)}

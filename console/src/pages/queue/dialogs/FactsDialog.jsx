@@ -74,13 +74,14 @@ export function NewCaseDialog({ onFiled, onClose }) {
   const [id] = useState(() => draft?.id ?? newId());
   const action = useAction(
     async (facts) => {
+      const wasSent = draft?.wasSent;
+      changeDraft((kept) => ({ ...kept, id, wasSent: true }));
       const row = await api("POST", CASES, { body: { id, ...facts } });
       // After a lost reply the case is there already, without what has been typed since.
-      if (!draft?.wasSent) return row;
+      if (!wasSent) return row;
       return api("PATCH", CASES + apiPath(row, "facts"), { body: facts });
     },
     {
-      onError: () => changeDraft((kept) => ({ ...kept, id, wasSent: true })),
       onSuccess(row) {
         changeDraft(null);
         onFiled(row);

@@ -8,6 +8,8 @@ import { CaseChoice } from "./CaseChoice.jsx";
 import { OutcomeField } from "./OutcomeField.jsx";
 import { Submit } from "./Submit.jsx";
 
+const FEWEST_ALIKE = 5;
+
 // A flood repeats itself, perhaps with a counter.
 function patternOf({
   boat,
@@ -21,19 +23,35 @@ function patternOf({
   return [words, personsOnBoard, !position, !callbackNumber].join();
 }
 
-/** A source's open cases, the least like the others first: that is where a real boat would be. */
+/**
+ * A source's open cases, the least like the others first, since that is where a real boat would be.
+ * `bulk` is what one click selects: the cases that nobody has, and only the `alike` ones if there are any.
+ */
 function casesFrom(source) {
   const rows = useOpenCases
     .getState()
     .cases.filter((row) => row.source === source);
-  const alike = Map.groupBy(rows, patternOf);
-  return [...alike.values()].sort((a, b) => a.length - b.length).flat();
+  const groups = [...Map.groupBy(rows, patternOf).values()].sort(
+    (a, b) => a.length - b.length,
+  );
+  const unowned = (cases) =>
+    cases.filter((row) => !row.owner).map(({ id }) => id);
+  const alike = unowned(
+    groups.filter(({ length }) => length >= FEWEST_ALIKE).flat(),
+  );
+  return {
+    rows: groups.flat(),
+    bulk:
+      alike.length > 0
+        ? { name: "alike", ids: alike }
+        : { name: "all", ids: unowned(rows) },
+  };
 }
 
 /** Closes several cases of one source together. It lists them as they were when it opened, so none goes unseen. */
 export function SourceDialog({ source, onClosedCases, onClose }) {
   const { t } = useTranslation("queue");
-  const [rows] = useState(() => casesFrom(source));
+  const [{ rows, bulk }] = useState(() => casesFrom(source));
   const [chosen, setChosen] = useState(new Set());
   const close = useManyCasesAction("/close", "cases", {
     onSuccess(ids) {
@@ -41,7 +59,6 @@ export function SourceDialog({ source, onClosedCases, onClose }) {
       onClose();
     },
   });
-  const unowned = rows.filter((row) => !row.owner).map(({ id }) => id);
 
   const toggle = useCallback(({ target: { value: id, checked } }) => {
     setChosen((before) => {
@@ -70,10 +87,10 @@ export function SourceDialog({ source, onClosedCases, onClose }) {
         <p>{t("source.text")}</p>
         <div className="source-tools">
           <Checkbox
-            label={t("source.all", { count: unowned.length })}
-            checked={chosen.size > 0 && unowned.every((id) => chosen.has(id))}
+            label={t(`source.${bulk.name}`, { count: bulk.ids.length })}
+            checked={chosen.size > 0 && bulk.ids.every((id) => chosen.has(id))}
             onChange={({ target }) =>
-              setChosen(new Set(target.checked ? unowned : []))
+              setChosen(new Set(target.checked ? bulk.ids : []))
             }
           />
           <OutcomeField name="outcome" defaultValue="false_alarm" required />
