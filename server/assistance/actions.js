@@ -26,14 +26,16 @@ const selectMessage = prepared((db, { caseId, id }) =>
     .where("id", "=", id),
 );
 
-/** Words for the boater. The same id again stores nothing. */
+/** Words for the boater, which the thread keeps with their writer. The same id again stores nothing. */
 export async function sendMessage(edit, operator, { id, text, revision }, trx) {
   const [isRepeat] = await selectMessage(trx, { caseId: edit.record.id, id });
   if (isRepeat) return false;
   requireOpen(edit.record);
+  const { acknowledgedAt } = edit.record;
   workOn(edit, operator, revision);
+  if (edit.record.acknowledgedAt !== acknowledgedAt)
+    edit.log(operator, "acknowledged");
   edit.addMessage({ id, from: "desk", text: text.trim(), by: operator });
-  edit.log(operator, "messaged");
 }
 
 /** A private note. It is an entry of the audit trail, so it cannot be altered afterwards. */

@@ -124,7 +124,14 @@ test("messages go both ways, once and in order, and say whether they arrived", a
     pushes.map(({ stage, messages }) => [stage, messages[0].text]),
     [["seen", "Anyone hurt?"]],
   );
-  assert.equal((await entry("first")).messages[0].deliveredAt, undefined);
+  const {
+    messages: [sent],
+    history,
+  } = await entry("first");
+  assert.deepEqual(
+    [sent.by, sent.deliveredAt, history.map(({ action }) => action)],
+    ["operator@example.com", undefined, ["assistance.acknowledged"]],
+  );
 
   const messages = [
     { id: "z", quick: "no", answers: "question" },

@@ -2,6 +2,7 @@ import { iso } from "./clock.js";
 import { fromRow } from "./record.js";
 import { deadlinesOf, isUnseen } from "./triage.js";
 import { phoneStatus } from "./views.js";
+import { timeIn } from "./wordings.js";
 
 // What a new position changes. None of it makes a new revision.
 const MOVING = {
@@ -29,7 +30,6 @@ export class Edit {
   listsChanged = false;
   /** The installation that is answered directly, and so needs no push. */
   caller = null;
-  #before;
 
   /** `storedRow` is null for a case that is being opened. */
   constructor(record, storedRow = null, now = Date.now()) {
@@ -39,10 +39,6 @@ export class Edit {
     this.at = iso(now);
     // Following the clock keeps versions growing across a restore.
     this.version = Math.max(record.version + 1, now);
-    this.#before = storedRow && {
-      standing: standingPart(record),
-      forPhone: phonePart(record),
-    };
   }
 
   static of(row, now) {
@@ -72,6 +68,7 @@ export class Edit {
       heading: null,
       matched: 0,
       ...contact,
+      headingTime: timeIn(contact.heading),
     });
   }
 
@@ -105,15 +102,16 @@ export class Edit {
   finish() {
     const { record, version } = this;
     this.#checkDeadlines();
-    const threadChanged = this.listsChanged || this.messages.length > 0;
+    const differsIn = (part) => part(record) !== part(fromRow(this.storedRow));
     const isPhoneNews =
-      !this.#before ||
-      threadChanged ||
-      phonePart(record) !== this.#before.forPhone;
+      !this.storedRow ||
+      this.listsChanged ||
+      this.messages.length > 0 ||
+      differsIn(phonePart);
     const isDeskNews =
       isPhoneNews ||
       this.contacts.length + this.history.length > 0 ||
-      standingPart(record) !== this.#before.standing;
+      differsIn(standingPart);
     record.version = version;
     if (isDeskNews) record.revision = version;
     if (isPhoneNews) record.phoneRevision = version;

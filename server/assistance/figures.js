@@ -8,7 +8,12 @@ const add = (counts, name) => (counts[name] = (counts[name] ?? 0) + 1);
 function spreadOf(seconds) {
   const sorted = Float64Array.from(seconds).sort();
   const at = (share) => sorted[Math.ceil(sorted.length * share) - 1] ?? null;
-  return { count: sorted.length, medianS: at(0.5), p90S: at(0.9) };
+  const middle = (at(0.5) + sorted[Math.floor(sorted.length / 2)]) / 2;
+  return {
+    count: sorted.length,
+    medianS: sorted.length > 0 ? Math.round(middle) : null,
+    p90S: at(0.9),
+  };
 }
 
 /** Reads one day at a time, from an index alone, so that requests for help are answered in between. */

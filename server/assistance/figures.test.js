@@ -59,8 +59,8 @@ test("the figures count a period's cases by the insurer's days", async (t) => {
       { date: "2027-08-06", count: 1 },
       { date: "2027-08-07", count: 2 },
     ],
-    toAcknowledge: { count: 2, medianS: 20, p90S: 60 },
-    toHelp: { count: 2, medianS: 60, p90S: 300 },
+    toAcknowledge: { count: 2, medianS: 40, p90S: 60 },
+    toHelp: { count: 2, medianS: 180, p90S: 300 },
   });
   const usual = await get("figures");
   assert.deepEqual([usual.to, usual.days.length], ["2027-08-07", 30]);

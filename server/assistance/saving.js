@@ -3,7 +3,6 @@
 import { recordAudit } from "../audit/trail.js";
 import { takeTurn } from "../db/portable.js";
 import { prepared } from "../db/prepared.js";
-import { fitsOnBus } from "../push/bus.js";
 import { Edit } from "./edit.js";
 import { findRow } from "./queries.js";
 import { auditSubjectsOf, toRow } from "./record.js";
@@ -70,10 +69,7 @@ async function tellConsoles(app, trx, { record, mergedIds }) {
     type: hasOnlyMoved ? "case.moved" : "case.changed",
     case: queueRow(record),
   };
-  await app.live.send(
-    fitsOnBus(event) ? event : { type: "cases.changed" },
-    trx,
-  );
+  await app.live.send(event, trx, { type: "cases.changed" });
   for (const id of mergedIds)
     await app.live.send({ type: "case.merged", id, into: record.id }, trx);
 }

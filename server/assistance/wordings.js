@@ -14,6 +14,9 @@ export const lettersOf = (note) =>
     .replace(/[^\p{L}\p{N}]/gu, "")
     .toLowerCase();
 
+/** The time that a heading names, by which a pasted text finds its request. */
+export const timeIn = (heading) => heading?.split(" ")[4] ?? null;
+
 /** An id made from what is said, so that saying it twice stores it once. */
 export const idFrom = (prefix, ...parts) =>
   `${prefix}-${hash("sha256", parts.join(" ")).slice(0, 24)}`;

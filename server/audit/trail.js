@@ -1,4 +1,4 @@
-import { randomBytes } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import { prepared } from "../db/prepared.js";
 import { orNull, record, text, time } from "../web/replies.js";
 
@@ -21,7 +21,7 @@ let lastTick = 0;
 function nextId(now) {
   const wasClockSetBack = lastTick > (now + 1000) * 1000;
   lastTick = wasClockSetBack ? now * 1000 : Math.max(lastTick + 1, now * 1000);
-  return `${String(lastTick).padStart(16, "0")}${randomBytes(4).toString("hex")}`;
+  return `${String(lastTick).padStart(16, "0")}${randomUUID().slice(0, 8)}`;
 }
 
 /** What sorts before the id of every entry written from `time` on. */

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { prepared } from "../db/prepared.js";
 import { digest, idOfSecret, newSecret } from "./secrets.js";
 
 const DAY_MS = 86_400_000;
@@ -38,18 +39,21 @@ export async function openSession(db, email) {
   return { token, user: { id, email, operator } };
 }
 
-/** The live session of a token, `{ id, user }`, or null. */
-export async function findSession(db, token) {
-  const id = idOfSecret(token);
-  if (!id) return null;
-  const row = await db
+const selectSession = prepared((db, { id, now }) =>
+  db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
     .leftJoin("operators", "operators.email", "users.email")
     .select(["users.id", "users.email", "operators.email as operator"])
     .where("sessions.id", "=", id)
-    .where("sessions.expiresAt", ">", new Date().toISOString())
-    .executeTakeFirst();
+    .where("sessions.expiresAt", ">", now),
+);
+
+/** The live session of a token, `{ id, user }`, or null. */
+export async function findSession(db, token) {
+  const id = idOfSecret(token);
+  if (!id) return null;
+  const [row] = await selectSession(db, { id, now: new Date().toISOString() });
   return row ? { id, user: { ...row, operator: row.operator !== null } } : null;
 }
 

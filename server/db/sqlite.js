@@ -80,6 +80,8 @@ export function sqlite(file) {
   const database = new CachingDatabase(file);
   database.pragma("journal_mode = WAL");
   database.pragma("synchronous = FULL");
+  // A page that a rush rewrites many times is then copied from the log once. The log may reach 16 MB.
+  database.pragma("wal_autocheckpoint = 4000");
   database.pragma("foreign_keys = ON");
   // Erased positions and deleted accounts must not linger in free pages.
   database.pragma("secure_delete = ON");

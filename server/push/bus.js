@@ -8,9 +8,7 @@ const MAX_EVENT_BYTES = 7999;
 /** The topic on which this server hears that it may have missed events. */
 export const BUS_LOST = "bus.lost";
 
-/** Whether an event is small enough to publish, with room for its topic and address. */
-export const fitsOnBus = (payload) =>
-  Buffer.byteLength(JSON.stringify(payload)) < MAX_EVENT_BYTES - 200;
+const fits = (text) => Buffer.byteLength(text) <= MAX_EVENT_BYTES;
 
 const notify = prepared(
   (_db, { text }) => sql`select pg_notify(${CHANNEL}, ${text})`,
@@ -18,10 +16,11 @@ const notify = prepared(
 
 /** The half of the bus that a command has too. On SQLite, no other process hears it. */
 export const publisher = (db) => ({
-  /** With a transaction, the event is heard only if it commits. */
-  async publish(topic, payload, trx = db) {
-    const text = JSON.stringify([topic, payload]);
-    if (Buffer.byteLength(text) > MAX_EVENT_BYTES)
+  /** With a transaction, the event is heard only if it commits. `ifTooLarge` goes in place of one that does not fit. */
+  async publish(topic, payload, trx = db, ifTooLarge = payload) {
+    let text = JSON.stringify([topic, payload]);
+    if (!fits(text)) text = JSON.stringify([topic, ifTooLarge]);
+    if (!fits(text))
       throw new Error(`The ${topic} event is too large: send an id`);
     await notify(trx, { text });
   },

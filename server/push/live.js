@@ -8,7 +8,8 @@ const MOVES_EVERY_MS = 1000;
 
 /** `app.live`: sends an event to every open console. */
 export const createLive = (bus) => ({
-  send: (event, trx) => bus.publish(LIVE_TOPIC, event, trx),
+  send: (event, trx, ifTooLarge) =>
+    bus.publish(LIVE_TOPIC, event, trx, ifTooLarge),
 });
 
 /**

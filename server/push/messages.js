@@ -1,7 +1,6 @@
 import { sql } from "kysely";
 import { takeTurn } from "../db/portable.js";
 import { prepared } from "../db/prepared.js";
-import { fitsOnBus } from "./bus.js";
 
 export const PUSH_TOPIC = "push";
 export const BATCH_SIZE = 100;
@@ -49,12 +48,9 @@ export const createPush = (db, bus) => ({
     const deliver = async (within) => {
       const item = await store(within, recipient, message);
       // A user's message is read again for each phone, which may have signed out.
-      const goesAlong = recipient.installationId && fitsOnBus(item);
-      await bus.publish(
-        PUSH_TOPIC,
-        { address: addressOf(recipient), item: goesAlong ? item : null },
-        within,
-      );
+      const wake = { address: addressOf(recipient) };
+      const event = recipient.installationId ? { ...wake, item } : wake;
+      await bus.publish(PUSH_TOPIC, event, within, wake);
     };
     await (trx.isTransaction
       ? deliver(trx)

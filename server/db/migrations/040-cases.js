@@ -70,6 +70,7 @@ async function createTables(db) {
     "note",
     "sender",
     "heading",
+    "headingTime",
   ]).execute();
 
   const messages = smallTable("caseMessages")
@@ -119,7 +120,9 @@ async function createIndexes(db) {
     sparse("cases", "dueAt"),
     index("caseContacts", "caseId"),
     sparse("caseContacts", "installationId", "at"),
-    sparse("caseContacts", "heading"),
+    // Unlike an index of every heading, the first grows at its end, so a rush of requests shares its pages.
+    sparse("caseContacts", "headingTime", "at"),
+    index("caseContacts", "heading").where(sql.ref("kind"), "=", "sms"),
     sparse("pushMessages", "userId", "id"),
     index("auditTrail", "actor", "id"),
   ])
@@ -240,7 +243,8 @@ function toCase(entry) {
 
 function toContacts(entry) {
   const { id, reason, personsOnBoard, heading, smsId } = entry;
-  const shared = { caseId: id, reason, personsOnBoard, heading };
+  const headingTime = heading?.split(" ")[4] ?? null;
+  const shared = { caseId: id, reason, personsOnBoard, heading, headingTime };
   const sms = {
     ...shared,
     id: smsId,
