@@ -222,6 +222,33 @@ test("a position's age is right on a computer whose clock is slow", async ({
   await expect(page.getByTestId("entry-fix-age")).toContainText("9 min old");
 });
 
+test("a position from before the server's clock was set back does not pass for fresh", async ({
+  page,
+  standIn,
+}) => {
+  const { id } = await send(standIn);
+  await page.route("**/operator/**", async (route) => {
+    const response = await route.fetch();
+    const date = new Date(Date.now() - 3600_000).toUTCString();
+    await route.fulfill({ response, headers: { ...response.headers(), date } });
+  });
+  await openConsole(page, standIn, { path: `/queue/${id}` });
+  await expect(page.getByTestId("entry")).toContainText("Last known position");
+  await page.unrouteAll({ behavior: "wait" });
+});
+
+test("a case is worked even if the rest of the console does not load", async ({
+  page,
+  standIn,
+}) => {
+  const { id } = await send(standIn);
+  await page.route(/assets\/(?!index).*\.js$/, (route) => route.abort());
+  await openConsole(page, standIn, { path: `/queue/${id}` });
+  await expect(page.getByTestId("entry")).toContainText("did not load");
+  await page.getByTestId("entry-acknowledge").press("Enter");
+  await expect(page.getByTestId("entry-stage")).toHaveText("In hand");
+});
+
 test("a note being typed outlives the sending of the last, and is its writer's alone", async ({
   page,
   standIn,

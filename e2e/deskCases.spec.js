@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 
 import { insuredSkipper } from "../server/claims/testing.js";
 import {
+  acknowledge,
   button,
   DESK_SCREEN,
   openConsole,
@@ -125,10 +126,23 @@ test("a customer's case shows the cover, and its job sheet holds no private note
   await expectAccessible(page);
   await page.keyboard.press("Escape");
   await sendHelp(page, { provider: "Tug <b>one</b>", minutes: 30 });
+  await boat.post({
+    personsOnBoard: 6,
+    messages: [{ id: "reply", quick: "worse" }],
+  });
+  await expect(page.locator('[data-tone="attention"]')).toContainText(
+    "People aboard 3 → 6",
+  );
+  await acknowledge(page);
   await button(page, "Job sheet").click();
+  await expect(page.getByTestId("job-sheet")).toContainText(
+    "+33 1 99 00 12 34",
+  );
   await button(page, "Copy").click();
   const sheet = await page.evaluate(() => navigator.clipboard.readText());
-  expect(sheet).toMatch(/Morgane.*48° 21.500' N.*Provider: Tug <b>one/s);
+  expect(sheet).toMatch(
+    /Morgane.*Getting worse.*48° 21.500' N.*Provider: Tug <b>one/s,
+  );
   expect(sheet).not.toContain("drunk");
   await page.keyboard.press("Escape");
 

@@ -3,8 +3,10 @@ import { useTranslation } from "react-i18next";
 import { formatAge } from "#core/format/index.js";
 
 import { Notice, Time, useAuditWords } from "../../../parts/index.js";
+import { CaseEventDetail } from "./CaseEventDetail.jsx";
 import { PhoneLink } from "./PhoneLink.jsx";
 
+const MOST_CHANGES_SHOWN = 3;
 // These have a notice of their own, or need none.
 const SAID_ELSEWHERE = [
   "new",
@@ -38,6 +40,12 @@ export function CaseNotices({ detail }) {
 
   const delay = formatAge(detail.delayS * 1000, { language: i18n.language });
   const news = detail.alerts.filter((name) => !SAID_ELSEWHERE.includes(name));
+  const newFacts = detail.history.filter(
+    ({ action, actor, at }) =>
+      action === "assistance.changed" &&
+      actor === "boater" &&
+      at >= detail.alertedAt,
+  );
   const centre =
     detail.centres.find(({ inCharge }) => inCharge) ?? detail.centres[0];
   const warnings = [
@@ -69,6 +77,9 @@ export function CaseNotices({ detail }) {
           <strong>
             {news.map((name) => t(`alerts.${name}.text`)).join(" ")}
           </strong>
+          {newFacts.slice(-MOST_CHANGES_SHOWN).map((entry) => (
+            <CaseEventDetail key={entry.id} entry={entry} />
+          ))}
         </Notice>
       )}
       {warnings.map((name) => (

@@ -3,15 +3,10 @@ import { useTranslation } from "react-i18next";
 import { AuditList, Panel } from "../../../parts/index.js";
 import { CaseEventDetail } from "./CaseEventDetail.jsx";
 
-// These have panels of their own.
-const SHOWN_ELSEWHERE = ["assistance.noted", "assistance.messaged"];
-
-/** What has happened to a case, oldest first. */
+/** What has happened to a case, oldest first. Notes have a panel of their own. */
 export function HistoryPanel({ detail: { history, contacts } }) {
   const { t } = useTranslation("queue");
-  const entries = history.filter(
-    ({ action }) => !SHOWN_ELSEWHERE.includes(action),
-  );
+  const entries = history.filter(({ action }) => action !== "assistance.noted");
   // The contact that opened the case is the only one that the audit trail leaves out.
   const [first] = contacts;
   if (["call", "request"].includes(first?.kind)) {

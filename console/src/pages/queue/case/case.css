@@ -248,3 +248,7 @@
     background: none;
   }
 }
+
+.case .notice .muted {
+  color: inherit;
+}

@@ -1,6 +1,7 @@
 import { mdiPrinterOutline } from "@mdi/js";
 import { useTranslation } from "react-i18next";
 
+import { findDesk } from "#core/directory/contacts.js";
 import {
   formatDateTime,
   formatPosition,
@@ -10,7 +11,7 @@ import { shownNumber } from "#core/phone/numbers.js";
 import { trustWords } from "#core/position/trustWords.js";
 import { watchWords } from "#core/watch/report.js";
 
-import { serverNow } from "../../../api/index.js";
+import { serverNow, useResource } from "../../../api/index.js";
 import { Button, Dialog, Facts } from "../../../parts/index.js";
 import { insurer } from "../../../shell/insurer.js";
 import { trustAt } from "../Age.jsx";
@@ -25,7 +26,7 @@ import {
 } from "../words.js";
 
 /** What a provider needs to find and help the boat, as `[label, value]`. It holds no private note. */
-function sheetLines(detail, place, t, language) {
+function sheetLines(detail, { place, desk }, t, language) {
   const { boat, position, watch, dispatch } = detail;
   const options = { language };
   const { title, doubt } = trustWords(trustAt(position, serverNow()), options);
@@ -35,6 +36,10 @@ function sheetLines(detail, place, t, language) {
       dotted(nameOf(detail, t), descriptionOf(boat, t, language)),
     ],
     [t("paste.request"), summaryOf(detail, t)],
+    [
+      t("map.legend.danger"),
+      dotted(...detail.dangers.map((name) => t(`dangers.${name}`))),
+    ],
     [t("fields.note"), detail.note],
     [
       position ? title : t("position.title"),
@@ -65,7 +70,11 @@ function sheetLines(detail, place, t, language) {
     [t("help.expected"), dispatch && formatDateTime(dispatch.etaAt, options)],
     [
       t("sheet.issued"),
-      dotted(insurer.name, formatDateTime(serverNow(), options)),
+      dotted(
+        insurer.name,
+        desk && shownNumber(desk.phone),
+        formatDateTime(serverNow(), options),
+      ),
     ],
   ].filter(([, value]) => value);
 }
@@ -74,8 +83,9 @@ function sheetLines(detail, place, t, language) {
 export function JobSheetDialog({ detail, onClose }) {
   const { t, i18n } = useTranslation("queue");
   const place = usePlace(detail.position);
+  const desk = findDesk(useResource("/operator/contacts").data?.items ?? []);
   const title = t("sheet.title", { reference: detail.reference });
-  const lines = sheetLines(detail, place, t, i18n.language);
+  const lines = sheetLines(detail, { place, desk }, t, i18n.language);
   const text = lines.map(([label, value]) => t("sheet.line", { label, value }));
 
   return (
