@@ -6,7 +6,7 @@ import { iso } from "./clock.js";
 import { Edit } from "./edit.js";
 import { clearDanger, flatFacts, logChanges, setFacts } from "./facts.js";
 import { joinCases } from "./joining.js";
-import { coordinatesOf, isSamePlace, statePosition } from "./positions.js";
+import { coordinatesOf, isSamePlace, moveBoat } from "./positions.js";
 import {
   close,
   hasAlertedSince,
@@ -52,7 +52,7 @@ function setTypedFacts(edit, { position, ...facts }) {
     clearDanger(record, "medical");
   const [from, to] = [coordinatesOf(record.position), coordinatesOf(position)];
   if (position === undefined || isSamePlace(from, to)) return changes;
-  if (to) statePosition(edit, to, edit.at);
+  if (to) moveBoat(edit, to, edit.at);
   else Object.assign(record, { lat: null, lon: null, position: null });
   return { ...changes, position: { from, to } };
 }

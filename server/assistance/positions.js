@@ -9,7 +9,7 @@ const WATCH_FIELDS = Object.keys(watchReportSchema.properties);
 const slotTime = (at) => Math.floor(Date.parse(at) / TRACK_SLOT_MS);
 
 /** Puts the boat at `fix` as of `at`. The track keeps one point for every 10 seconds. */
-function moveBoat(edit, fix, at) {
+function addToTrack(edit, fix, at) {
   const { record } = edit;
   const { lat, lon, accuracyM = null, speedMs = null, courseDeg = null } = fix;
   if (!edit.storedRow) {
@@ -25,8 +25,8 @@ function moveBoat(edit, fix, at) {
 }
 
 /** The same for a position that a call, a request or an operator states, which is a fact of the case. */
-export function statePosition(edit, fix, at) {
-  moveBoat(edit, fix, at);
+export function moveBoat(edit, fix, at) {
+  addToTrack(edit, fix, at);
   Object.assign(edit.record, { lat: fix.lat, lon: fix.lon });
 }
 
@@ -74,7 +74,7 @@ export function takeReport(edit, phone, report) {
   // A stuck GPS repeats its last fix, which must go on growing old.
   if (fixAt !== heldAt) {
     phone.fixAt = report.fixAt;
-    moveBoat(edit, report, onOurClock(phone, report.fixAt, edit.now));
+    addToTrack(edit, report, onOurClock(phone, report.fixAt, edit.now));
     record.heardAt = edit.at;
   }
   record.battery = report.battery ?? null;

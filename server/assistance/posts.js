@@ -17,7 +17,7 @@ import {
   setFacts,
 } from "./facts.js";
 import { alertToContact, reopenForBoat } from "./joining.js";
-import { isLaterThanHeld, statePosition } from "./positions.js";
+import { isLaterThanHeld, moveBoat } from "./positions.js";
 import { isLive, newRecord } from "./record.js";
 import { idFrom, lettersOf } from "./wordings.js";
 
@@ -198,7 +198,7 @@ function takePosition(edit, phone, { body, installationId }) {
     : isLaterThanHeld(edit.record, at);
   if (!isLater) return;
   phone.fixAt = fixAt;
-  statePosition(edit, body, at);
+  moveBoat(edit, body, at);
   // A report that was made before this post must not move the boat back.
   if (body.seq > (phone.reportSeq ?? -1)) phone.reportSeq = body.seq;
   if (installationId) edit.record.heardAt = edit.at;

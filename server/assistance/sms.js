@@ -12,12 +12,12 @@ import {
   setFacts,
 } from "./facts.js";
 import { alertToContact } from "./joining.js";
-import { isLaterThanHeld, statePosition } from "./positions.js";
+import { isLaterThanHeld, moveBoat } from "./positions.js";
 import { findRow, openRowsWithNumber } from "./queries.js";
 import { fromRow, isLive, newRecord } from "./record.js";
 import { inTurn, saveEdits } from "./saving.js";
 import { numberKey } from "./search.js";
-import { idFrom, isTextOf, lettersOf, timeIn } from "./wordings.js";
+import { idFrom, isTextOf, lettersOf } from "./wordings.js";
 
 const maySharePhone = (one, other) =>
   !one || !other || numberKey(one) === numberKey(other);
@@ -30,13 +30,7 @@ async function findSameWords(trx, sms) {
     .selectAll("contact")
     .select("cases.closedAt")
     .where((eb) =>
-      eb("contact.id", "=", sms.id).or(
-        eb("contact.headingTime", "=", timeIn(sms.heading)).and(
-          "contact.heading",
-          "=",
-          sms.heading,
-        ),
-      ),
+      eb("contact.heading", "=", sms.heading).or("contact.id", "=", sms.id),
     )
     .execute();
   const fromElsewhere = contacts.filter(
@@ -110,7 +104,7 @@ function attach(edit, sms, parsed) {
   if (sms.reason === "medical") reportDanger(record, "medical");
   const at = onOurClock({}, parsed.fixAt, edit.now);
   if (parsed.lat !== null && isLive(record) && isLaterThanHeld(record, at))
-    statePosition(edit, parsed, at);
+    moveBoat(edit, parsed, at);
   edit.addContact(sms);
 }
 
