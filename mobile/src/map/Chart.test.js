@@ -1,3 +1,4 @@
+import { Buffer } from "node:buffer";
 import { readFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 
@@ -300,6 +301,13 @@ describe("with a map that the phone can show", () => {
     await setOnline(false);
     await openChart(CHICAGO);
     expect([drawn("native-map"), zoomsDrawn()]).toEqual([null, [6]]);
+    // Scaled up 64 times, its shoreline would be a band miles wide.
+    const [tile] = screen.getAllByTestId("tile-6", ALL);
+    const { uri } = tile.findByType("Image").props.source;
+    const png = Buffer.from(uri.split(",")[1], "base64").toString("hex");
+    const { land, shore } = CHART_COLOURS.day.tiles;
+    const isUsed = (colour) => png.includes(colour.slice(1).toLowerCase());
+    expect([land, shore].map(isUsed)).toEqual([true, false]);
     server.start();
     await setOnline(true);
     await settle();
