@@ -69,6 +69,7 @@ export const LITTLE_KNOWN = new Set([
   "Lochrist",
   "Mont Saint-Clair",
   "Morsalines",
+  "Pointe de Grosse Terre",
   "Port la Chaîne",
   "Porz-Don",
   "Rochebonne",

@@ -31,7 +31,12 @@ export default function PositionReadout({
         {lon}
       </Figure>
       {place ? (
-        <Text testID={`${testID}-place`} variant="title" size={20}>
+        <Text
+          testID={`${testID}-place`}
+          variant="title"
+          size={20}
+          maxScale={1.2}
+        >
           {place}
         </Text>
       ) : null}

@@ -57,6 +57,7 @@ export default function Casualty({ casualty }) {
           weight="semibold"
         >
           {t("estimate", {
+            time: formatUtc(estimate.at),
             position: formatPosition(estimate, options),
             error: formatAccuracy(estimate.radiusM, options),
           })}

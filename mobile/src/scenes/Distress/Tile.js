@@ -16,6 +16,8 @@ export default function Tile({
   const { tones, largeText } = useAppTheme();
   const { fill, onFill, edge } = tones.danger;
   const look = { backgroundColor: fill, borderColor: edge };
+  // Spain's number has nine digits, and needs the whole width.
+  const isShort = title.length < 8;
   return (
     <Touchable
       aria-label={`${label}, ${caption}`}
@@ -23,8 +25,8 @@ export default function Tile({
       {...props}
     >
       <View style={styles.line}>
-        {title.length < 8 && <Icon name={icon} size={28} color={onFill} />}
-        <Text variant="title" size={title.length < 8 ? 28 : 24} color={onFill}>
+        {isShort && <Icon name={icon} size={28} color={onFill} />}
+        <Text variant="title" size={isShort ? 28 : 24} color={onFill}>
           {title}
         </Text>
       </View>
