@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 
+import { casualtyOf } from "#core/mob/casualty.js";
 import Button from "~/components/Button";
 import useEmergencyText from "~/hooks/useEmergencyText";
 import useMarkWords from "~/hooks/useMarkWords";
-import useMobCasualty from "~/hooks/useMobCasualty";
 import useRadioBoat from "~/hooks/useRadioBoat";
+import { useMob } from "~/stores/mob";
 import { placeInWords } from "~/stores/place";
 import { showToast } from "~/stores/toast";
 
@@ -13,12 +14,12 @@ export default function TextMark({ testID }) {
   const { t } = useTranslation("mob", { keyPrefix: "text" });
   const { contacts, send } = useEmergencyText();
   const { name: boat } = useRadioBoat();
-  const casualty = useMobCasualty();
+  const isEvent = useMob(({ active }) => Boolean(active) && !active.drill);
   const words = useMarkWords();
-  if (contacts.length === 0 || !casualty) return null;
+  if (contacts.length === 0 || !isEvent) return null;
 
   async function text() {
-    const { last, estimate } = casualty;
+    const { last, estimate } = casualtyOf(useMob.getState().active);
     const place = words.place(last);
     const sentences = [
       t(boat ? "alertFrom" : "alert", {
