@@ -1,11 +1,13 @@
 import sharp from "sharp";
 import { PHOTO_LIMITS } from "#core/claims/schemas.js";
 import { httpError } from "../web/errors.js";
+import { toJpeg, toJpegInChild } from "./jpeg.js";
 
 const THUMBNAIL_PX = 400;
 const TALLEST_PX = 16_000;
 const MAX_PIXELS = 64_000_000;
 const MAX_HELD_BYTES = 200_000_000;
+const MAX_HELD_BYTES_IN_SERVER = 16_000_000;
 const MOST_WAITING = 20;
 const FORMATS = ["jpeg", "png", "webp"];
 // How the decoders and the system say that they lack the means, whatever the file.
@@ -20,14 +22,6 @@ const busy = () =>
   refusal(503, "busy", "The server cannot take a photo now: send it again");
 const notAnImage = () =>
   refusal(415, "not_an_image", "photo must be a whole JPEG, PNG or WebP image");
-
-const toJpeg = (bytes, width, height) =>
-  sharp(bytes, { failOn: "error" })
-    .autoOrient()
-    .resize({ width, height, fit: "inside", withoutEnlargement: true })
-    .flatten({ background: "white" })
-    .jpeg({ quality: 82 })
-    .toBuffer();
 
 // Most pictures are decoded a few lines at a time. A progressive one, or a WebP, may be held whole.
 function bytesHeldPerPixel({
@@ -61,9 +55,13 @@ async function convert(bytes) {
     format === "jpeg" &&
     width <= PHOTO_LIMITS.widthPx &&
     (orientation ?? 1) === 1;
-  const image = ready
-    ? bytes
-    : await toJpeg(bytes, PHOTO_LIMITS.widthPx, TALLEST_PX);
+  const isHeavy =
+    width * height * bytesHeldPerPixel(facts) > MAX_HELD_BYTES_IN_SERVER;
+  const reduce = isHeavy ? toJpegInChild : toJpeg;
+  const image =
+    ready && !isHeavy
+      ? bytes
+      : await reduce(bytes, PHOTO_LIMITS.widthPx, TALLEST_PX);
   return { image, thumbnail: await toJpeg(image, THUMBNAIL_PX, THUMBNAIL_PX) };
 }
 

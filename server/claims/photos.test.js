@@ -179,3 +179,18 @@ test("a photo that would take too much memory is refused from its header", async
     assert.equal((await claim.upload(huge)).body.code, "photo_too_large");
   }
 });
+
+test("a picture that must be held whole is decoded outside the server's process", async (t) => {
+  const claim = await newClaim();
+  const heavy = await aPicture(3000, 2000)
+    .jpeg({ progressive: true })
+    .toBuffer();
+  const resize = t.mock.method(sharp.prototype, "resize");
+  assert.equal((await claim.upload(heavy)).status, 200);
+  const widths = resize.mock.calls.map((call) => call.arguments[0].width);
+  assert.deepEqual(widths, [400], "only the thumbnail is made here");
+  assert.equal(
+    (await claim.upload(heavy.subarray(0, 5000))).body.code,
+    "not_an_image",
+  );
+});
