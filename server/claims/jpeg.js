@@ -14,7 +14,8 @@ export const toJpeg = (bytes, width, height) =>
     .autoOrient()
     .resize({ width, height, fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
-    .jpeg({ quality: 82 })
+    // Optimised coding would hold the whole result in memory too.
+    .jpeg({ quality: 82, optimiseCoding: false })
     .toBuffer();
 
 /**
