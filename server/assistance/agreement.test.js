@@ -21,6 +21,8 @@ const RARE_STORIES = [
   "call post write cancel call replyLost close",
   "call post close write pushesArrive call cancel",
   "call post close write pushesArrive call post close",
+  "request text:1 cancel request:4 post paste:4",
+  "call:4 request:1 post request text:1 paste:4 recount:1",
   "call post aDayPasses call cancel",
   "call post close write aDayPasses call cancel",
   "call post request text:1 cancel call paste cancel",

@@ -2,6 +2,7 @@
 
 import { shortReference } from "#core/assistance/reference.js";
 import { Edit } from "./edit.js";
+import { logChanges, setFacts } from "./facts.js";
 import { joinCases, keepFormerName } from "./joining.js";
 import {
   applyPost,
@@ -65,6 +66,18 @@ function nameAfterPost(edit, { body, contacts, source }) {
   });
   record.writtenAt ??= contacts[0].at;
   edit.log("server", "merged", { reference: record.otherReferences.at(-1) });
+}
+
+/** A phone's latest word is never older than its `texts`, however late they were pasted or matched. */
+function overruleTexts(edit, phone, texts) {
+  if (!phone || texts.length === 0) return;
+  const { record } = edit;
+  const newer = ["reason", "personsOnBoard"]
+    .filter((fact) => texts.some((text) => text[fact] === record[fact]))
+    .map((fact) => [fact, phone.said?.[fact] ?? record[fact]]);
+  const changes = setFacts(record, Object.fromEntries(newer));
+  if (logChanges(edit, "boater", changes)) edit.alert("facts");
+  if (phone.cancelled) setCancelled(edit, phone, true);
 }
 
 async function markDelivered(trx, edit, thread, received = []) {
@@ -161,9 +174,7 @@ export async function placePost(app, trx, post, floods) {
   if (!isNews) return { record, created, messages: thread };
 
   applyPost(edit, post, { contacts, messages, cameBySms });
-  // A late post can bring in a pasted text, which must not undo a cancellation made since.
-  const phone = record.phones[installationId];
-  if (others.length > 0 && phone?.cancelled) setCancelled(edit, phone, true);
+  overruleTexts(edit, record.phones[installationId], pasted);
   await saveEdits(app, trx, [edit]);
   return { record, created, messages: await messagesOf(trx, record.id) };
 }

@@ -15,7 +15,7 @@ import { startReports } from "~/stores/caseReports";
 import { getOpenCase, useCases } from "~/stores/cases";
 import { whenStorageLoaded } from "~/stores/persistence";
 import { holdTracking } from "~/stores/tracking";
-import { dropAnchor, endAnchorWatch, followCase } from "~/stores/watch";
+import { dropAnchor, followCase } from "~/stores/watch";
 import whileState from "~/stores/whileState";
 
 import announceCase from "./caseNews";
@@ -45,12 +45,8 @@ function tellTheWatch(open, before) {
   const [now, earlier] = [open, before].map(forTheWatch);
   if (shallow(now, earlier)) return;
   followCase(now);
-  const became = (field, value) =>
-    now?.[field] === value && earlier?.[field] !== value;
-  if (became("situation", "anchored")) dropAnchor();
-  // A forgotten anchor would hide the shore from a drifting boat, and sound its alarm in harbour.
-  if (became("underTow", true) || became("situation", "drifting"))
-    endAnchorWatch();
+  if (now?.situation === "anchored" && earlier?.situation !== "anchored")
+    dropAnchor();
 }
 
 /** What runs from the moment that the stored cases are known. */

@@ -20,7 +20,7 @@ export default function WatchLine() {
   return (
     <Row
       testID="watch-line"
-      icon={isDrift ? "waves-arrow-right" : "anchor"}
+      icon={report.radiusM ? "anchor" : "waves-arrow-right"}
       tone={isInDanger(report) ? "danger" : undefined}
       title={isDrift ? t("drift", { detail }) : title}
       accessibilityHint={t("open")}
