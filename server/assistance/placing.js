@@ -146,6 +146,7 @@ export async function placePost(app, trx, post, floods) {
   const contacts = unknownAmong(post.contacts, stored);
   const pasted = await claimPastedTexts(trx, contacts);
   const hasMore =
+    pasted.length > 0 ||
     contacts.some(({ kind }) => kind !== "text") ||
     (await hasNewMessages(trx, post, own));
   const [row, ...others] = await casesOf(trx, post, { own, pasted, hasMore });
