@@ -175,7 +175,10 @@ export async function placePost(app, trx, post, floods) {
   if (!isNews) return { record, created, messages: thread };
 
   applyPost(edit, post, { contacts, messages, cameBySms });
-  overruleTexts(edit, record.phones[installationId], pasted);
+  const phone = record.phones[installationId];
+  overruleTexts(edit, phone, pasted);
+  // The answer goes to an earlier case of the phone's, so its latest needs a push.
+  if (phone?.requestId !== body.id) edit.caller = null;
   await saveEdits(app, trx, [edit]);
   return { record, created, messages: await messagesOf(trx, record.id) };
 }
