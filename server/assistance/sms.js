@@ -17,7 +17,7 @@ import { findRow, openRowsWithNumber } from "./queries.js";
 import { fromRow, isLive, newRecord } from "./record.js";
 import { inTurn, saveEdits } from "./saving.js";
 import { numberKey } from "./search.js";
-import { idFrom, isTextOf, lettersOf } from "./wordings.js";
+import { idFrom, isTextOf, lettersOf, timeIn } from "./wordings.js";
 
 const maySharePhone = (one, other) =>
   !one || !other || numberKey(one) === numberKey(other);
@@ -30,7 +30,13 @@ async function findSameWords(trx, sms) {
     .selectAll("contact")
     .select("cases.closedAt")
     .where((eb) =>
-      eb("contact.heading", "=", sms.heading).or("contact.id", "=", sms.id),
+      eb("contact.id", "=", sms.id).or(
+        eb("contact.headingTime", "=", timeIn(sms.heading)).and(
+          "contact.heading",
+          "=",
+          sms.heading,
+        ),
+      ),
     )
     .execute();
   const fromElsewhere = contacts.filter(
