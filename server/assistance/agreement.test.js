@@ -24,6 +24,7 @@ const RARE_STORIES = [
   "request text:1 cancel request:4 post paste:4",
   "call:4 request:1 post request text:1 paste:4 recount:1",
   "request replyLost close text:1 pushesArrive call paste",
+  "call post request text:1 cancel call post close pushesArrive call paste",
   "call post request text:1 cancel call post close paste",
   "call post aDayPasses call cancel",
   "call post close write aDayPasses call cancel",

@@ -69,7 +69,7 @@ function nameAfterPost(edit, { body, contacts, source }) {
 }
 
 /** A phone's latest word is never older than its `texts`, however late they were pasted or matched. */
-function overruleTexts(edit, phone, texts) {
+function overruleTexts(edit, phone, texts, { cancelled }) {
   if (!phone || texts.length === 0) return;
   const { record } = edit;
   const newer = ["reason", "personsOnBoard"]
@@ -77,7 +77,9 @@ function overruleTexts(edit, phone, texts) {
     .map((fact) => [fact, phone.said?.[fact] ?? record[fact]]);
   const changes = setFacts(record, Object.fromEntries(newer));
   if (logChanges(edit, "boater", changes)) edit.alert("facts");
-  if (phone.cancelled) setCancelled(edit, phone, true);
+  const wasClosed = fromRow(edit.storedRow).closedAt;
+  if (phone.cancelled || (cancelled && wasClosed))
+    setCancelled(edit, phone, true);
 }
 
 async function markDelivered(trx, edit, thread, received = []) {
@@ -176,7 +178,7 @@ export async function placePost(app, trx, post, floods) {
 
   applyPost(edit, post, { contacts, messages, cameBySms });
   const phone = record.phones[installationId];
-  overruleTexts(edit, phone, pasted);
+  overruleTexts(edit, phone, pasted, body);
   // The answer goes to an earlier case of the phone's, so its latest needs a push.
   if (phone?.requestId !== body.id) edit.caller = null;
   await saveEdits(app, trx, [edit]);
