@@ -30,6 +30,8 @@ test("once loaded, the app starts offline, with its position, MOB, rescue number
 
   await phone.cdp.send("Network.clearBrowserCache");
   await page.context().setOffline(true);
+  await page.reload();
+  await expect(page.getByTestId("map-lat")).toHaveText(/48°/);
   await page.goto(`${standIn.url}/app/advice/first-steps`);
   await expect(page.getByTestId("article")).toContainText("Count the crew");
   await page.goto(`${standIn.url}/app/distress`);

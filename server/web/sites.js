@@ -74,6 +74,7 @@ function addInstallation(app, root) {
     const script = await readBuilt(root, "service-worker.js");
     return reply
       .type("text/javascript")
+      .header("service-worker-allowed", "/app")
       .send(script.replaceAll("PAGE_REVISION", revision));
   });
 }

@@ -20,28 +20,33 @@ const whenDownloaded = (worker, signal) =>
 
 let download = null;
 
-/**
- * Has the browser keep the app for use offline. A newer version that an earlier visit downloaded
- * takes over now, by a reload, but only if `isQuiet()` and nobody has touched this page yet.
- * Otherwise it waits until the app has been closed.
- */
-export async function keepOfflineCopy(isQuiet, signal) {
+/** Has the browser keep the app for use offline, and download any newer version. */
+export async function keepOfflineCopy(signal) {
   if (!document.querySelector("link[rel=manifest]")) offerInstallation();
   // A worker that has given way must be gone before the next can start.
   await download;
   // Browsers have service workers only on HTTPS and on localhost.
-  const registration = await serviceWorker?.register("/app/service-worker.js");
+  const registration = await serviceWorker?.register("/app/service-worker.js", {
+    // The navigator writes the map's address without its last slash.
+    scope: "/app",
+  });
   if (!registration) return;
-
-  const canReload = () => isQuiet() && userActivation?.hasBeenActive === false;
-  if (registration.waiting && canReload()) {
-    serviceWorker.oncontrollerchange = () => canReload() && location.reload();
-    registration.waiting.postMessage({ type: "SKIP_WAITING" });
-    return;
-  }
   // Left to the browser, a new version would download at a time when it cannot give way.
   if (!registration.installing && navigator.onLine) await registration.update();
   if (!registration.installing) return;
   download = whenDownloaded(registration.installing, signal);
   await download;
+}
+
+/**
+ * Reloads into a version that an earlier visit downloaded, but only if `isQuiet()` and nobody has
+ * touched this page yet. Otherwise that version waits until the app has been closed. Call it before
+ * the app's first requests, because a browser does not replace a worker that is answering one.
+ */
+export async function takeNewVersion(isQuiet) {
+  const registration = await serviceWorker?.getRegistration();
+  const canReload = () => isQuiet() && userActivation?.hasBeenActive === false;
+  if (!registration?.waiting || !canReload()) return;
+  serviceWorker.oncontrollerchange = () => canReload() && location.reload();
+  registration.waiting.postMessage({ type: "SKIP_WAITING" });
 }

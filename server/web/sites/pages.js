@@ -50,7 +50,7 @@ export function webManifest({ insurer }) {
   return {
     name: insurer.demo ? `${appName} Demo` : appName,
     start_url: "/app/",
-    scope: "/app/",
+    scope: "/app",
     display: "standalone",
     theme_color: light.header,
     background_color: splash,

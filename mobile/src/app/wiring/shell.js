@@ -1,6 +1,6 @@
 import { preventAutoHideAsync } from "expo-splash-screen";
 
-import { keepOfflineCopy } from "~/device/offlineCopy";
+import { keepOfflineCopy, takeNewVersion } from "~/device/offlineCopy";
 import reportError from "~/device/reportError";
 import i18n, { deviceLanguage } from "~/i18n";
 import { navigate } from "~/navigation/ref";
@@ -11,7 +11,7 @@ import { onNotificationOpened } from "~/notifications/local";
 import { getOpenCase } from "~/stores/cases";
 import { useHealth } from "~/stores/health";
 import { useMob } from "~/stores/mob";
-import { isStorageLoaded } from "~/stores/persistence";
+import { whenStorageLoaded } from "~/stores/persistence";
 import { useSettings } from "~/stores/settings";
 import { useWatch } from "~/stores/watch";
 
@@ -22,14 +22,15 @@ function applyLanguage({ language }) {
 }
 
 const isQuiet = () =>
-  isStorageLoaded() &&
-  useMob.getState().loaded &&
-  !useMob.getState().active &&
-  !getOpenCase() &&
-  !useWatch.getState().anchor;
+  !useMob.getState().active && !getOpenCase() && !useWatch.getState().anchor;
+
+const renewApp = () =>
+  whenStorageLoaded()
+    .then(() => takeNewVersion(isQuiet))
+    .catch((error) => reportError("taking a new version", error));
 
 const renewOfflineCopy = () =>
-  giveWay((signal) => keepOfflineCopy(isQuiet, signal)).catch((error) =>
+  giveWay(keepOfflineCopy).catch((error) =>
     reportError("keeping the app for use offline", error),
   );
 
@@ -40,6 +41,9 @@ export default function wireShell() {
   return [
     useSettings.subscribe(applyLanguage),
     onLinkChange((online) => useHealth.setState({ online })),
+    useMob.subscribe(({ loaded }, before) => {
+      if (loaded && !before.loaded) renewApp();
+    }),
     onChanceToSync(renewOfflineCopy),
     onNotificationOpened(({ name, params }) => navigate(name, params)),
   ];
