@@ -7,7 +7,7 @@ import { aClaim, aPicture, asUpload } from "../claims/testing.js";
 export const SAMPLES = new URL("./samples/", import.meta.url);
 
 const REGISTER =
-  "policy;boat;email\nDEMO-0001;Morgane;skipper@example.com\nDEMO-0002;Étoile;anne@example.com\n";
+  "policy;boat;email;valid until;towing cover\nDEMO-0001;Morgane;skipper@example.com;2099-12-31;To the nearest port\nDEMO-0002;Étoile;anne@example.com;;\n";
 
 async function read(call, { path, headers }) {
   const { status, body, raw } = await call("GET", path, { headers });
@@ -76,6 +76,14 @@ export async function useEverything({ call, codeFor, newInstallation }) {
   await desk("PATCH", "/operator/assistance/request", {
     status: "acknowledged",
     note: "Tow on its way",
+  });
+  await desk("POST", "/operator/assistance/request/messages", {
+    id: "message",
+    text: "Êtes-vous au mouillage ?",
+  });
+  await desk("POST", "/operator/assistance/request/dispatch", {
+    provider: "Demo Towing",
+    etaAt: secondsAgo(-1800),
   });
   await phone("POST", "/assistance/calls", {
     id: "call",
