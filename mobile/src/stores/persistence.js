@@ -32,7 +32,6 @@ onWrite((written) => {
 
 /** Resolves once every store holds what was stored. It never rejects. */
 export const whenStorageLoaded = () => loading;
-export const isStorageLoaded = () => useStartUp.getState().loaded;
 export const useStorageLoaded = () => useStartUp((state) => state.loaded);
 
 export const isText = (value) => typeof value === "string";

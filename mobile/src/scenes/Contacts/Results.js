@@ -59,11 +59,11 @@ const DRAW = {
 };
 
 /** Keys each row by its place among those of its type, so that new results reuse the views of the last ones. */
-function withKeys(rows) {
+function withKeys(part, rows) {
   const counts = {};
   return rows.map((row) => {
     counts[row.type] = (counts[row.type] ?? 0) + 1;
-    return { key: `${row.type} ${counts[row.type]}`, row };
+    return { key: `${part} ${row.type} ${counts[row.type]}`, row };
   });
 }
 
@@ -75,11 +75,10 @@ function Results({ rows, filter, header }) {
   // A keystroke changes what is in sight at once, and the rows below when there is time.
   const settledRows = useDeferredValue(rows);
   const data = useMemo(
-    () =>
-      withKeys([
-        ...rows.slice(0, FIRST_ROWS),
-        ...settledRows.slice(FIRST_ROWS, rows.length),
-      ]),
+    () => [
+      ...withKeys("first", rows.slice(0, FIRST_ROWS)),
+      ...withKeys("below", settledRows.slice(FIRST_ROWS)),
+    ],
     [rows, settledRows],
   );
   const list = useRef(null);
@@ -105,7 +104,7 @@ function Results({ rows, filter, header }) {
       renderItem={renderItem}
       initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={2}
-      windowSize={filter ? 2 : 5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
