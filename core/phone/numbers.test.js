@@ -41,7 +41,10 @@ test("shows numbers in local style at home, and in full elsewhere", () => {
 
 test("in every country, what is shown has the right calling code and reads back", () => {
   for (const country of Object.keys(examples)) {
-    const { number, nationalNumber, countryCallingCode } = getExampleNumber(country, examples);
+    const { number, nationalNumber, countryCallingCode } = getExampleNumber(
+      country,
+      examples,
+    );
     assert.ok(
       shownNumber(number).startsWith(`+${countryCallingCode} `),
       country,

@@ -104,7 +104,7 @@ function Results({ rows, filter, header }) {
       renderItem={renderItem}
       initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={2}
-      windowSize={3}
+      windowSize={filter ? 3 : 9}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}

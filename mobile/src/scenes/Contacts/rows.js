@@ -29,7 +29,7 @@ const localRows = (nearest) =>
       ]
     : [];
 
-/** Everyone by group, with the nearest local contact of each kind after the assistance group. */
+/** Everyone by group, with the nearest local contact of each kind before sea rescue. */
 export function everyone(contacts, point) {
   const kindsSeen = new Set();
   const nearestOfEachKind = nearestFirst(contacts.filter(isLocal), point, {
@@ -45,11 +45,12 @@ export function everyone(contacts, point) {
     };
     return rows.length > 0 ? [heading, ...rows] : [];
   };
-  const [first, ...others] = Object.keys(GROUPS).map(inGroup);
   return [
-    ...first,
+    ...Object.keys(GROUPS)
+      .filter((group) => group !== "rescue")
+      .flatMap(inGroup),
     ...localRows(nearestOfEachKind),
-    ...others.flat(),
+    ...inGroup("rescue"),
     single("freshness"),
   ];
 }
