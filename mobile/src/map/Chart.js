@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from "react";
+import { memo, useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -60,7 +60,7 @@ function SizedChart({ size, overlays, coordFormat, hidden, onLongPress }) {
  * The home map, which fills its parent and follows the boat until the user pans: the phone's
  * own map where it can show our tiles, else the plot. It is `hidden` while another screen covers it.
  */
-export default function Chart(props) {
+function Chart(props) {
   const { t } = useTranslation("chart");
   const [size, onLayout] = useSize();
   const [started, setStarted] = useState(false);
@@ -81,3 +81,5 @@ export default function Chart(props) {
     </View>
   );
 }
+
+export default memo(Chart);

@@ -1,9 +1,9 @@
 // What the boater can do about a case. Each action changes the log and hands it to the outbox.
 import { Platform } from "react-native";
-import uuid from "react-native-uuid";
 
 import * as changes from "#core/assistance/boater/changes.js";
 import { build } from "~/device/build";
+import newId from "~/device/newId";
 
 import { countPersons, getBoatFacts } from "./boatCard";
 import { clearRequestDraft } from "./caseDrafts";
@@ -50,7 +50,7 @@ export function callDesk(number = getDesk().phone) {
     !silent && !selectTrackingWords(useTracking.getState());
   if (Platform.OS === "android" && startsTracking) callOnceTracking(number);
   else call(number);
-  return sendContact({ id: uuid.v4(), kind: "call" }, { silent });
+  return sendContact({ id: newId(), kind: "call" }, { silent });
 }
 
 /** Puts a request in the outbox, and returns the case's id. The form brings the `id`, so a double tap makes one request. */
@@ -65,7 +65,7 @@ export function sendRequest(id, form) {
 /** Sends `{ text }` or `{ quick }` to the desk. */
 export const sendMessage = (words) =>
   outbox.send((log) =>
-    changes.addMessage(log, { id: uuid.v4(), ...words }, Date.now()),
+    changes.addMessage(log, { id: newId(), ...words }, Date.now()),
   );
 
 export const markMessagesRead = () => useCases.setState(changes.markRead);

@@ -1,6 +1,5 @@
-import uuid from "react-native-uuid";
-
 import { PHOTO_LIMITS } from "#core/claims/schemas.js";
+import newId from "~/device/newId";
 import {
   getThumbnail,
   postAwaitedPhotos,
@@ -118,7 +117,7 @@ export function stopUploads() {
 
 /** Adds a compressed picture to a draft or claim. A rejection's `code` is `tooLarge` over 10 MB. */
 export async function addPhoto(claimId, { uri }) {
-  const id = uuid.v4();
+  const id = newId();
   if ((await keepPhoto(id, uri)) > PHOTO_LIMITS.bytes) {
     await deletePhoto(id);
     throw Object.assign(new Error("Photo too large"), { code: "tooLarge" });

@@ -1,7 +1,7 @@
-import uuid from "react-native-uuid";
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
 
+import newId from "~/device/newId";
 import { STORAGE_KEYS } from "~/storage/keys";
 
 import { isText, onPhone } from "./persistence";
@@ -18,7 +18,7 @@ export const useEmergencyContacts = create(
 );
 
 /** Adds a contact, or replaces the one with the same `id`. */
-export function saveEmergencyContact({ id = uuid.v4(), name, phone = null }) {
+export function saveEmergencyContact({ id = newId(), name, phone = null }) {
   const saved = { id, name, phone };
   useEmergencyContacts.setState(({ contacts }) => ({
     contacts: contacts.some((contact) => contact.id === id)

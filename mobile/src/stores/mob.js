@@ -1,4 +1,3 @@
-import uuid from "react-native-uuid";
 import { create } from "zustand";
 
 import * as rules from "#core/mob/event.js";
@@ -12,6 +11,7 @@ import { bestFix } from "#core/position/error.js";
 import { isInFront } from "~/device/appState";
 import { steadyNow } from "~/device/clock";
 import createSignal from "~/device/createSignal";
+import newId from "~/device/newId";
 import reportError from "~/device/reportError";
 import { isAudioRunning } from "~/device/siren";
 import { createEventWriter, readEvents } from "~/storage/mobEvents";
@@ -54,7 +54,7 @@ function guidanceFix(now) {
 
 function readTap() {
   const now = readClocks();
-  return { id: uuid.v4(), now, fix: boatFix(now) };
+  return { id: newId(), now, fix: boatFix(now) };
 }
 
 /** Starts the write, and only then tells the screens. Guidance never waits for the disk. */

@@ -2,7 +2,6 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
-import uuid from "react-native-uuid";
 
 import { statusOfDraft } from "#core/claims/draft.js";
 import { formatDate, unbroken } from "#core/format/index.js";
@@ -15,6 +14,7 @@ import ClaimNotifications from "~/containers/ClaimNotifications";
 import ClaimStatus from "~/containers/ClaimStatus";
 import Screen, { CONTENT_STYLE } from "~/containers/Screen";
 import SignInNotice from "~/containers/SignInNotice";
+import newId from "~/device/newId";
 import useDeadline from "~/hooks/useDeadline";
 import useFormat from "~/hooks/useFormat";
 import useGoTo from "~/hooks/useGoTo";
@@ -88,7 +88,7 @@ export default function Claims() {
           testID="claims-declare"
           size="bar"
           label={t("claims.declare")}
-          onPress={() => goTo("ClaimForm", { id: uuid.v4() })}
+          onPress={() => goTo("ClaimForm", { id: newId() })}
         />
       }
     >

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 
 import reportError from "~/device/reportError";
@@ -13,7 +13,8 @@ import { usePosition } from "~/stores/position";
 import PointDialog from "./PointDialog";
 
 export default function LiveChart() {
-  const focused = useIsFocused();
+  // Deferred, so that the screen that covers the chart is drawn first.
+  const focused = useDeferredValue(useIsFocused());
   const { coordFormat } = useFormat();
   const boat = useBoatOverlay();
   const track = useWhileFocused(usePosition, (state) => state.track);

@@ -2,7 +2,6 @@ import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import uuid from "react-native-uuid";
 
 import {
   MAX_NOTE_LENGTH,
@@ -15,6 +14,7 @@ import FormText from "~/components/FormText";
 import PositionNotice from "~/containers/PositionNotice";
 import Screen from "~/containers/Screen";
 import { SeaRescueAction } from "~/containers/SeaRescue";
+import newId from "~/device/newId";
 import { clearTheLink } from "~/network/priority";
 import { sendRequest } from "~/stores/caseActions";
 
@@ -50,7 +50,7 @@ export default function Request({ route }) {
   const { t } = useTranslation("help");
   const navigation = useNavigation();
   const scrollRef = useRef(null);
-  const [id] = useState(() => uuid.v4());
+  const [id] = useState(() => newId());
   const { control, handleSubmit, setFocus } = useRequestForm(
     route.params?.reason,
   );
