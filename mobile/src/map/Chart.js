@@ -73,6 +73,8 @@ function Chart(props) {
     <View
       testID="chart"
       role="group"
+      // A browser makes the share card from a copy of the whole page, and would spend seconds on this chart.
+      dataSet={{ html2canvasIgnore: true }}
       aria-label={t("label")}
       style={StyleSheet.absoluteFill}
       onLayout={onLayout}
