@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { thinTrack } from "#core/chart/track.js";
-import { fitCamera } from "#core/chart/viewport.js";
+import { fitCamera, toScreen } from "#core/chart/viewport.js";
 
 import Legend from "./Legend";
 import Drawing from "./plot/Drawing";
@@ -30,11 +30,24 @@ function cameraFor(overlays, size, fit) {
   return fitCamera([...subjects, ...around], { ...size, padding });
 }
 
+/** Nobody pans a picture, so it needs no landmark beyond its edges. */
+function labelsIn(view, { labels }) {
+  const place = toScreen(view);
+  return labels.filter((label) => {
+    const { x, y } = place(label);
+    return x > 0 && x < view.width && y > 0 && y < view.height;
+  });
+}
+
 function Picture({ view, ...props }) {
   const ground = useGround(view);
   return (
     <>
-      <Drawing view={view} ground={ground} {...props} />
+      <Drawing
+        view={view}
+        ground={{ ...ground, labels: labelsIn(view, ground) }}
+        {...props}
+      />
       <Legend
         view={view}
         charted={
