@@ -226,7 +226,9 @@ test("with the GPS lost, a long-pressed point is measured from the last known po
   await gpsFix({ ...OFF_BREST, speed: 3.087, course: 90 });
   await wait(9 * 60_000 + 100);
   await act(() =>
-    screen.UNSAFE_getByType(Chart).props.onLongPress({ lat: 48.4, lon: -4.8 }),
+    screen
+      .UNSAFE_getByType(Chart.type)
+      .props.onLongPress({ lat: 48.4, lon: -4.8 }),
   );
   expect(screen.getByTestId("map-point")).toHaveTextContent(
     /Last known position, 9 min old, may be 1.7 km out. This point is 2.55 NM from there/,
