@@ -27,7 +27,9 @@ module.exports = function askStandIn(message) {
   channel ??= startThread();
   Atomics.store(answered, 0, 0);
   channel.postMessage(message);
-  if (Atomics.wait(answered, 0, 0, PATIENCE_MS) === "timed-out")
-    throw new Error(`The server did not answer "${message.command}".`);
+  // The wake-up for the last answer can come late, so only the flag says that this one is there.
+  while (Atomics.load(answered, 0) === 0)
+    if (Atomics.wait(answered, 0, 0, PATIENCE_MS) === "timed-out")
+      throw new Error(`The server did not answer "${message.command}".`);
   return receiveMessageOnPort(channel).message;
 };
