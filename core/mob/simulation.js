@@ -18,7 +18,8 @@ const TURN_DEG_PER_S = 30;
 const SPEEDING_MS_PER_S = 0.6;
 const LONGEST_STEP_S = 5;
 
-const limited = (change, most) => Math.max(-most, Math.min(most, change));
+export const limited = (change, most) =>
+  Math.max(-most, Math.min(most, change));
 
 /** The heading and speed that the helm wants. With no event it sails a wide circle. */
 function orderFor(event, boat, position) {

@@ -6,6 +6,7 @@ import { advance, startEvent } from "./event.js";
 import { guidanceFor } from "./guidance.js";
 import { progress } from "./progress.js";
 import { startSearch } from "./search.js";
+import { limited } from "./simulation.js";
 import { addSighting } from "./sightings.js";
 import { cornerOf } from "./square.js";
 import {
@@ -125,7 +126,7 @@ function createSlowBoat(firstDeg) {
     orders.push(order);
     const heard = orders.length > REACTION_S ? orders.shift() : orders[0];
     const turnDeg = wrap180(directionOf(heard) - headingDeg);
-    headingDeg += Math.max(-TURN_DEG_PER_S, Math.min(TURN_DEG_PER_S, turnDeg));
+    headingDeg += limited(turnDeg, TURN_DEG_PER_S);
     return towards(headingDeg, lengthOf(heard));
   };
 }

@@ -1,12 +1,11 @@
 // What happens when something joins a case: a new contact from the boat, or another case.
 
+import { STALE_CASE_MS } from "#core/assistance/boater/progress.js";
+
 import { knownFacts, logChanges, remember, setFacts } from "./facts.js";
 import { coordinatesOf, isLaterThanHeld, isSamePlace } from "./positions.js";
 import { fromRow } from "./record.js";
 import { isUnseen } from "./triage.js";
-
-// After this long with no operator's action, what joins a case is taken for a new trouble.
-const STALE_AFTER_MS = 12 * 3600_000;
 
 const NO_PROGRESS = {
   owner: null,
@@ -58,7 +57,7 @@ export function alertToContact(edit) {
   if (record.closedAt) return reopenForBoat(edit);
   if (
     record.workedAt &&
-    edit.now - Date.parse(record.workedAt) > STALE_AFTER_MS
+    edit.now - Date.parse(record.workedAt) > STALE_CASE_MS
   ) {
     startAfresh(edit);
     forgetOldTrouble(edit);

@@ -8,7 +8,7 @@ export const TEXT_AFTER_MS = 15_000;
 export const CALL_AFTER_MS = 120_000;
 
 // After this long with no word from either end, a call or a request is about a new trouble.
-const STALE_AFTER_MS = 12 * 3600_000;
+export const STALE_CASE_MS = 12 * 3600_000;
 
 const ENDINGS = ["closed", "cancelled", "cancelling", "lapsed"];
 
@@ -68,7 +68,7 @@ export function currentCase(log, now) {
   const open = openCase(log);
   if (!open || hasWordsWaiting(open)) return open;
   const isRecent = (at) =>
-    now - open.clockLeadMs - Date.parse(at) < STALE_AFTER_MS;
+    now - open.clockLeadMs - Date.parse(at) < STALE_CASE_MS;
   const news = [
     open.contacts.at(-1).createdAt,
     open.messages.at(-1)?.at,

@@ -38,11 +38,10 @@ const Chip = memo(function Chip({ need, on, onChoose }) {
 });
 
 function needsServedBy(contacts) {
-  return Object.keys(NAMES).filter((need) =>
-    contacts.some(
-      ({ kind, situations }) => kind === need || situations.includes(need),
-    ),
+  const served = new Set(
+    contacts.flatMap(({ kind, situations }) => [kind, ...situations]),
   );
+  return Object.keys(NAMES).filter((need) => served.has(need));
 }
 
 /** One button for each situation and each kind of local contact that the directory has. Pressing the chosen one again clears it. */

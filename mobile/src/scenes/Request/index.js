@@ -50,7 +50,7 @@ export default function Request({ route }) {
   const { t } = useTranslation("help");
   const navigation = useNavigation();
   const scrollRef = useRef(null);
-  const [id] = useState(() => newId());
+  const [id] = useState(newId);
   const { control, handleSubmit, setFocus } = useRequestForm(
     route.params?.reason,
   );
