@@ -93,12 +93,12 @@ test("a new version waits while someone is in the water, and takes over at a qui
   );
 });
 
-test("before its script has come, the page gives VHF 16 and the rescue numbers", async ({
+test("until every part of its script has come, the page gives VHF 16 and the rescue numbers", async ({
   page,
   phone,
   standIn,
 }) => {
-  standIn.fault({ path: /\.js$/, status: 503 });
+  standIn.fault({ path: /screens-\w+\.js$/, status: 503 });
   await phone.open();
   await expect(page.getByText("VHF 16")).toBeVisible();
   await expect(page.getByRole("heading")).toHaveCSS("opacity", "1");
