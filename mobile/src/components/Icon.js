@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text } from "react-native";
 
 import { FONTS, sharedStyle, useAppTheme } from "~/theme";
@@ -15,7 +16,7 @@ const look = sharedStyle((size, color) => ({
 }));
 
 /** A decorative Material Community icon. Its font is built into the app, so it shows in the first frame. */
-export default function Icon({ name, size = 24, color, tone, style }) {
+function Icon({ name, size = 24, color, tone, style }) {
   const { colors, tones } = useAppTheme();
   if (__DEV__ && !ICONS[name])
     throw new Error(`Add the icon "${name}" to theme/icons.js.`);
@@ -29,3 +30,5 @@ export default function Icon({ name, size = 24, color, tone, style }) {
     </Text>
   );
 }
+
+export default memo(Icon);

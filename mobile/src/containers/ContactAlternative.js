@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -12,18 +13,11 @@ import DeskCallNote from "./DeskCallNote";
 
 const BLOCK = { gap: SPACE.xs };
 
-/** Offers whom to reach while `contact` is closed, if anyone. */
-export default function ContactAlternative({ contact, clock, style }) {
-  const { t } = useTranslation("directory");
-  const other = findAlternative(
-    contact,
-    useContactsAtHand(),
-    clock.now,
-    clock.timeZone,
-  );
+// Most closed contacts offer the same one, so a list that changes seldom draws this again.
+const Offer = memo(function Offer({ other, style }) {
+  const { t, i18n } = useTranslation("directory");
   const callContact = useCallContact();
-  if (!other) return null;
-  const name = other.title[clock.language];
+  const name = other.title[i18n.language];
   return (
     <View style={[BLOCK, style]}>
       <Button
@@ -37,4 +31,15 @@ export default function ContactAlternative({ contact, clock, style }) {
       <DeskCallNote contact={other} />
     </View>
   );
+});
+
+/** Offers whom to reach while `contact` is closed, if anyone. */
+export default function ContactAlternative({ contact, clock, style }) {
+  const other = findAlternative(
+    contact,
+    useContactsAtHand(),
+    clock.now,
+    clock.timeZone,
+  );
+  return other && <Offer other={other} style={style} />;
 }

@@ -14,7 +14,7 @@ const TYPING_PAUSE_MS = 700;
 // Once the screen has slid in: storing the answer holds the thread.
 const REFRESH_AFTER_MS = 400;
 
-export default function Contacts() {
+function SearchedList() {
   const { t } = useTranslation("directory");
   const directory = useContacts();
   const { contacts } = directory;
@@ -61,13 +61,21 @@ export default function Contacts() {
   }
 
   return (
-    <Screen testID="contacts-screen" scroll={false}>
+    <>
       <SearchBox
         value={typed}
         onChangeText={type}
         onFocus={() => setSearching(true)}
       />
       <Results rows={rows} filter={filter} header={shortcuts} />
+    </>
+  );
+}
+
+export default function Contacts() {
+  return (
+    <Screen testID="contacts-screen" scroll={false}>
+      <SearchedList />
     </Screen>
   );
 }
