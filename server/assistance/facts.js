@@ -15,35 +15,46 @@ const PLAIN_FIELDS = [
   "language",
 ];
 const MOST_REMEMBERED = 8;
+// From each of the boat's flat names to its field.
+const BOAT_FACTS = new Map(
+  BOAT_FIELDS.map((field) => [`boat.${field}`, field]),
+);
 
-/** The facts that `source` mentions, flat. An empty one is null. */
-export function flatFacts(source) {
+function factsWhere(source, isWanted) {
   const facts = {};
   const take = (name, value) => {
-    if (value !== undefined) facts[name] = value === "" ? null : value;
+    if (isWanted(value)) facts[name] = value === "" ? null : value;
   };
   for (const field of PLAIN_FIELDS) take(field, source[field]);
-  for (const field of BOAT_FIELDS) take(`boat.${field}`, source.boat?.[field]);
+  if (source.boat)
+    BOAT_FACTS.forEach((field, name) => take(name, source.boat[field]));
   if (facts.callbackNumber)
     facts.callbackNumber = dialledNumber(facts.callbackNumber);
   return facts;
 }
 
+/** The facts that `source` mentions, flat. An empty one is null. */
+export const flatFacts = (source) =>
+  factsWhere(source, (value) => value !== undefined);
+
 /** The same without the empty ones. */
 export const knownFacts = (source) =>
-  Object.fromEntries(
-    Object.entries(flatFacts(source)).filter(([, value]) => value !== null),
-  );
+  factsWhere(source, (value) => value != null && value !== "");
 
 /** The latest few of `list` and `more`, each once. */
 export const remember = (list, ...more) =>
   [...new Set([...list, ...more])].filter(Boolean).slice(-MOST_REMEMBERED);
 
+/** A boat holds only what is known of it, and is null when that is nothing. */
+function boatWith(boat, field, value) {
+  if (value !== null) return { ...boat, [field]: value };
+  const { [field]: _removed, ...rest } = boat;
+  return Object.keys(rest).length > 0 ? rest : null;
+}
+
 function setFact(record, name, value) {
-  if (name.startsWith("boat.")) {
-    const boat = { ...record.boat, [name.slice("boat.".length)]: value };
-    const given = Object.entries(boat).filter(([, each]) => each !== null);
-    record.boat = given.length > 0 ? Object.fromEntries(given) : null;
+  if (BOAT_FACTS.has(name)) {
+    record.boat = boatWith(record.boat, BOAT_FACTS.get(name), value);
     return;
   }
   if (name === "callbackNumber")

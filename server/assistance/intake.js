@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { preparedForList } from "../db/prepared.js";
 import { watchForFloods } from "./floods.js";
 import { placePost } from "./placing.js";
 import { applyPost, openFromPost } from "./posts.js";
@@ -11,19 +12,21 @@ const headingsOf = ({ contacts }) =>
 const namesOf = ({ contacts, installationId }) =>
   [installationId, ...contacts.map(({ id }) => id)].filter(Boolean);
 
-/** Which of these posts' ids, phones and texts the desk has met before, in one query. */
+const selectKnown = preparedForList((_db, contacts) => {
+  const each = (name) => sql.join(contacts.map((contact) => contact[name]));
+  return sql`
+    select id as name from "caseContacts" where id in (${each("id")})
+    union select "installationId" from "caseContacts" where "installationId" in (${each("installationId")})
+    union select heading from "caseContacts" where heading in (${each("heading")}) and kind = 'sms'
+  `;
+});
+
+/** Which of these posts' ids, phones and texts the desk has met before. */
 async function findKnown(trx, posts) {
-  const among = (values) => sql.join(values.length > 0 ? values : [""]);
-  const ids = posts.flatMap(({ contacts }) => contacts.map(({ id }) => id));
-  const phones = posts
-    .map(({ installationId }) => installationId)
-    .filter(Boolean);
-  const { rows } = await sql`
-    select id as name from "caseContacts" where id in (${among(ids)})
-    union select "installationId" from "caseContacts" where "installationId" in (${among(phones)})
-    union select heading from "caseContacts"
-      where heading in (${among(posts.flatMap(headingsOf))}) and kind = 'sms'
-  `.execute(trx);
+  const contacts = posts.flatMap(({ contacts, installationId }) =>
+    contacts.map(({ id, heading = null }) => ({ id, installationId, heading })),
+  );
+  const rows = await selectKnown(trx, contacts);
   return new Set(rows.map(({ name }) => name));
 }
 
@@ -58,8 +61,8 @@ async function store(app, trx, posts, floods) {
 
 /**
  * Returns `accept(post)`, which resolves as `placePost` does once the post is on disk.
- * Posts that arrive in one turn of the event loop share one commit, so a rush
- * costs few disk flushes, while a lone request waits for nothing.
+ * Posts that arrive close behind each other share one commit, so a rush costs few disk flushes,
+ * while a lone request waits for no timer.
  */
 export function createIntake(app) {
   const floods = watchForFloods(app);
@@ -79,7 +82,12 @@ export function createIntake(app) {
     }
   }
 
-  function flush() {
+  // It gathers for as long as each turn of the event loop brings more.
+  function flush(countLastTurn) {
+    if (waiting.length > countLastTurn && waiting.length < MAX_BATCH) {
+      setImmediate(flush, waiting.length);
+      return;
+    }
     const all = waiting;
     waiting = [];
     while (all.length > 0) commit(all.splice(0, MAX_BATCH));
@@ -87,6 +95,6 @@ export function createIntake(app) {
 
   return (post) =>
     new Promise((resolve, reject) => {
-      if (waiting.push({ post, resolve, reject }) === 1) setImmediate(flush);
+      if (waiting.push({ post, resolve, reject }) === 1) setImmediate(flush, 0);
     });
 }

@@ -63,15 +63,15 @@ async function tellPhones(app, trx, { record, messages, caller }) {
   }
 }
 
-async function tellConsoles(app, trx, { record, mergedIds }) {
+function newsForConsoles({ record, mergedIds }) {
   const hasOnlyMoved = record.revision !== record.version;
-  const event = {
-    type: hasOnlyMoved ? "case.moved" : "case.changed",
-    case: queueRow(record),
-  };
-  await app.live.send(event, trx, { type: "cases.changed" });
-  for (const id of mergedIds)
-    await app.live.send({ type: "case.merged", id, into: record.id }, trx);
+  return [
+    {
+      type: hasOnlyMoved ? "case.moved" : "case.changed",
+      case: queueRow(record),
+    },
+    ...mergedIds.map((id) => ({ type: "case.merged", id, into: record.id })),
+  ];
 }
 
 /** Stores `edits` within `inTurn`'s transaction. Those who are told hear of it once that commits. */
@@ -98,8 +98,10 @@ export async function saveEdits(app, trx, edits) {
     const [subject] = auditSubjectsOf(edit.record);
     for (const entry of edit.history)
       await recordAudit(trx, { ...entry, subject });
-    await tellConsoles(app, trx, edit);
   }
+  await app.live.sendEach(edits.flatMap(newsForConsoles), trx, {
+    type: "cases.changed",
+  });
 }
 
 /**

@@ -23,7 +23,7 @@ export const aRequest = (changes) => ({
 
 /** Stores `count` cases made by `make(n)`, a minute apart, all but the last `open` closed. Returns their ids. */
 export async function storeRequests(db, count, make, open = 100) {
-  const unheard = { live: { send() {} } };
+  const unheard = { live: { sendEach() {} } };
   const ids = [];
   while (ids.length < count) {
     const edits = Array.from(

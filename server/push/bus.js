@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { prepared } from "../db/prepared.js";
+import { preparedForList } from "../db/prepared.js";
 
 const CHANNEL = "marine_assistance";
 // PostgreSQL's limit, held on SQLite too so that nothing works on one engine alone.
@@ -10,21 +10,33 @@ export const BUS_LOST = "bus.lost";
 
 const fits = (text) => Buffer.byteLength(text) <= MAX_EVENT_BYTES;
 
-const notify = prepared(
-  (_db, { text }) => sql`select pg_notify(${CHANNEL}, ${text})`,
-);
+function textOf(topic, payload, ifTooLarge) {
+  const text = JSON.stringify([topic, payload]);
+  if (fits(text)) return text;
+  if (!ifTooLarge)
+    throw new Error(`The ${topic} event is too large: send an id`);
+  return textOf(topic, ifTooLarge);
+}
+
+const notify = preparedForList((_db, events) => {
+  const rows = sql.join(events.map(({ text }) => sql`(${text})`));
+  return sql`select pg_notify(${CHANNEL}, column1) from (values ${rows}) as events`;
+});
 
 /** The half of the bus that a command has too. On SQLite, no other process hears it. */
-export const publisher = (db) => ({
-  /** With a transaction, the event is heard only if it commits. `ifTooLarge` goes in place of one that does not fit. */
-  async publish(topic, payload, trx = db, ifTooLarge = payload) {
-    let text = JSON.stringify([topic, payload]);
-    if (!fits(text)) text = JSON.stringify([topic, ifTooLarge]);
-    if (!fits(text))
-      throw new Error(`The ${topic} event is too large: send an id`);
-    await notify(trx, { text });
-  },
-});
+export function publisher(db) {
+  /** With a transaction, the events are heard only if it commits. `ifTooLarge` goes in place of one that does not fit. */
+  const publishEach = async (topic, payloads, trx = db, ifTooLarge = null) =>
+    notify(
+      trx,
+      payloads.map((payload) => ({ text: textOf(topic, payload, ifTooLarge) })),
+    );
+  return {
+    publishEach,
+    publish: (topic, payload, trx, ifTooLarge) =>
+      publishEach(topic, [payload], trx, ifTooLarge),
+  };
+}
 
 /** Tells every server on this database, this one included, of a change once it is committed. */
 export async function startBus({ db, listen }, log) {

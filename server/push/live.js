@@ -6,10 +6,11 @@ export const LIVE_TOPIC = "live";
 const PING_MS = 10_000;
 const MOVES_EVERY_MS = 1000;
 
-/** `app.live`: sends an event to every open console. */
+/** `app.live`: sends events to every open console. */
 export const createLive = (bus) => ({
-  send: (event, trx, ifTooLarge) =>
-    bus.publish(LIVE_TOPIC, event, trx, ifTooLarge),
+  send: (event, trx) => bus.publish(LIVE_TOPIC, event, trx),
+  sendEach: (events, trx, ifTooLarge) =>
+    bus.publishEach(LIVE_TOPIC, events, trx, ifTooLarge),
 });
 
 /**

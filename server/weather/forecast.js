@@ -82,7 +82,7 @@ export function stepsAt(cycle, point, now) {
     // Components are interpolated, never angles: halfway from 350° to 010° is not south.
     const east = interpolate(corners, step, EAST);
     const north = interpolate(corners, step, NORTH);
-    const wind = Math.hypot(east, north);
+    const wind = Math.sqrt(east * east + north * north);
     const wave = interpolate(waveNodes, step, WAVE);
     steps.push({
       time: text,

@@ -57,7 +57,8 @@ async function createTables(db) {
   cases = withColumns(cases, "integer", ["secondsToSeen", "secondsToHelp"]);
   await cases.addColumn("state", "text", required).execute();
 
-  const contacts = smallTable("caseContacts")
+  const contacts = db.schema
+    .createTable("caseContacts")
     .addColumn("id", "text", (column) => column.primaryKey())
     .addColumn("caseId", "text", ofCase)
     .addColumn("kind", "text", required)
