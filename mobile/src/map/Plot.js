@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { thinTrack } from "#core/chart/track.js";
@@ -31,23 +32,24 @@ function cameraFor(overlays, size, fit) {
 }
 
 /** Nobody pans a picture, so it needs no landmark beyond its edges. */
-function labelsIn(view, { labels }) {
-  const place = toScreen(view);
-  return labels.filter((label) => {
-    const { x, y } = place(label);
-    return x > 0 && x < view.width && y > 0 && y < view.height;
-  });
+function useGroundInSight(view) {
+  const ground = useGround(view);
+  const inSight = ground.labels
+    .map(toScreen(view))
+    .map(({ x, y }) => x > 0 && x < view.width && y > 0 && y < view.height);
+  // As text, so that a move which leaves the same ones in sight draws none of them again.
+  const inSightText = JSON.stringify(inSight);
+  return useMemo(() => {
+    const shown = JSON.parse(inSightText);
+    return { ...ground, labels: ground.labels.filter((_, at) => shown[at]) };
+  }, [ground, inSightText]);
 }
 
 function Picture({ view, ...props }) {
-  const ground = useGround(view);
+  const ground = useGroundInSight(view);
   return (
     <>
-      <Drawing
-        view={view}
-        ground={{ ...ground, labels: labelsIn(view, ground) }}
-        {...props}
-      />
+      <Drawing view={view} ground={ground} {...props} />
       <Legend
         view={view}
         charted={
