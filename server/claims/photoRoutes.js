@@ -79,8 +79,14 @@ export default async function photoRoutes(app) {
       config: { access: "user" },
       schema: {
         summary: "Add a photo to my claim (multipart, field `photo`)",
-        description:
-          "A repeat stores nothing new. It is recognised by `photoId`, or else by the file's content.",
+        description: [
+          "A repeat stores nothing new. It is recognised by `photoId`, or else by the file's content. A refusal has one of these codes:",
+          "- 400 `upload_cut_off`: the upload stopped partway.",
+          "- 409 `too_many_photos`: the claim has 10.",
+          "- 413 `photo_too_large`: over 10 MB or 64 megapixels, or over 200 MB to decode.",
+          "- 415 `not_an_image`: not a whole JPEG, PNG or WebP.",
+          "- 503 `busy`: the server lacks memory, or 20 photos are waiting.",
+        ].join("\n"),
         tags: ["Claims"],
         querystring: { type: "object", properties: { photoId: photoIdSchema } },
         response: { 200: photoReply },

@@ -14,6 +14,8 @@ export default async function tilesRoutes(app) {
   function serve(url, { summary, params, type, make }) {
     const schema = {
       summary,
+      description:
+        "It may be kept for a week. Beyond the edge of the world the answer is 404, and while 400 others wait to be drawn it is 503.",
       tags: ["Chart"],
       params: {
         type: "object",

@@ -13,7 +13,8 @@ import { isText, onPhone, whenStorageLoaded } from "./persistence";
 import { currentCopy, downloadCopy, isCopy } from "./referenceLists";
 import { refreshRescueCentres } from "./rescueCentres";
 
-// The first contacts, the desk among them, are read as the app starts. The rest wait in a file.
+// The first contacts, the desk among them, are read as the app starts. The rest wait in a file,
+// because Android limits one storage entry to 2 MB.
 const READ_AT_START = 100;
 
 const bundled = {
