@@ -2,24 +2,42 @@
 // Case, accents, a plural's "s" and small words such as "the" or "de" do not count.
 // A word that is often harmless ("dead", "water") stands only inside a phrase.
 
+const everyPair = (words, endings) =>
+  words.split(" ").flatMap((word) => endings.map((end) => `${word} ${end}`));
+
+const IN_THE_WATER = [
+  ...everyPair(
+    "homme femme personne enfant équipier équipière mari fils fille quelqu'un tombé tombée",
+    ["à la mer", "à l'eau", "disparu"],
+  ),
+  ...everyPair(
+    "man woman person child kid crew husband wife someone fell fallen",
+    ["water", "in the water", "in the sea", "missing"],
+  ),
+];
+
 /** Words that lead to Distress. */
 const DANGER = `
-  112, 196, 15, 18, 911, 999, snsm, cross, mrcc, vhf, sos, mayday, pan pan, mob,
+  112, 196, 15, 18, 911, 999, snsm, cross, mrcc, vhf, 16,
+  sos, mayday, may day, pan pan, mob, ${IN_THE_WATER.join()},
   danger, dangereux, détresse, urgence, urgent, secours, sauvetage, sauveteur, sauver, pompier, samu,
   garde côte, accident, feu, incendie, flamme, fumée, brûle, brûlé, brûlure, explosion, fuite de gaz, odeur de gaz,
   coule, couler, coulons, sombre, sombrer, naufrage, voie d'eau, prend l'eau, prenons l'eau, entrée d'eau,
+  fuite d'eau, eau dans le bateau, eau dans la cale, remplit d'eau, rocher, caillou, cailloux,
   chavire, chavirer, chavirage, dessalé, retourné, radeau, abandonner, évacuer, évacuation,
-  homme à la mer, tombé à l'eau, tombée à l'eau, par dessus bord, noyé, noyée, noyade, se noie, plongeur,
+  par dessus bord, noyé, noyée, noyade, se noie, plongeur,
   médecin, docteur, médical, médicale, ambulance, hôpital, blessé, blessée, blessure, malaise, malade,
   inconscient, inconsciente, évanoui, évanouie, saigne, saignement, hémorragie, fracture, douleur, poitrine,
   cardiaque, infarctus, avc, respire, respirer, étouffe, hypothermie, allergie, convulsion,
+  jambe cassée, bras cassé, mourir,
   distress, emergency, rescue, coastguard, coast guard, lifeboat, life raft, liferaft, abandon,
   fire, flame, smoke, burning, burn, burnt, gas leak, smell gas,
-  sink, sinking, sunk, sank, flooding, flooded, taking water, water coming, holed, capsize, capsized, overturned,
-  overboard, fell water, person water, drown, drowning, drowned, diver,
+  sink, sinking, sunk, sank, flooding, flooded, taking water, taking in water, water coming, holed, capsize, capsized, overturned,
+  leak, leaking, water in the boat, water in the bilge, filling with water, on the rocks,
+  overboard, over board, fell in, fell into, drown, drowning, drowned, diver,
   doctor, medic, medical, hospital, first aid, injured, injury, injuries, hurt, wounded, ill, sick,
   unconscious, fainted, collapsed, bleeding, blood, broken leg, broken arm, pain, chest, heart, stroke,
-  breathing, breathe, choking, hypothermia, allergic, seizure`;
+  breathing, breathe, choking, hypothermia, allergic, seizure, dying`;
 
 const BREAKDOWN = `
   panne, dépannage, dépanner, dépanneur, moteur, démarre, démarrer, démarreur, cale, caler, surchauffe, chauffe,

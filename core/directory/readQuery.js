@@ -4,17 +4,19 @@ import MiniSearch from "minisearch";
 import { comparableWords } from "../text/comparable.js";
 import { SMALL_WORDS, WORDS_BY_NEED } from "./needs.js";
 
-const MAX_WORDS = 10;
+const MAX_WORDS = 30;
 const MAX_WORD_LENGTH = 30;
 const LONGEST_PHRASE = 3;
 const SHORTEST_START_OF_A_NEED = 3;
 const SHORTEST_WORD_WITH_A_SLIP = 4;
 
 const singular = (word) => word.replace(/(\D{3})s$/, "$1");
+// "S.O.S." is one word.
+const withoutDots = (text) => text.replace(/\b([a-z])\.(?=[a-z]\b)/gi, "$1");
 
 /** The words of a text that a search counts. */
 const wordsIn = (text) =>
-  comparableWords(text)
+  comparableWords(withoutDots(text))
     .split(" ")
     .filter((word) => word && !SMALL_WORDS.has(word))
     .map(singular);
@@ -28,7 +30,7 @@ export const createIndex = (fields, options) =>
     ...options,
   });
 
-/** The words of need: which needs each entry means, and an index of the single words. */
+/** The words of need: which needs each entry means, an index of the single words, and one of the phrases of danger. */
 export function createVocabulary() {
   const needsByEntry = new Map();
   for (const [need, text] of Object.entries(WORDS_BY_NEED)) {
@@ -37,19 +39,23 @@ export function createVocabulary() {
       needsByEntry.set(key, [...(needsByEntry.get(key) ?? []), need]);
     }
   }
-  const index = createIndex(["id"], { tokenize: (word) => [word] });
-  for (const id of needsByEntry.keys())
+  const indexOfEntries = () =>
+    createIndex(["id"], { tokenize: (entry) => [entry] });
+  const [index, dangerPhrases] = [indexOfEntries(), indexOfEntries()];
+  for (const [id, needs] of needsByEntry) {
     if (!id.includes(" ")) index.add({ id });
-  return { needsByEntry, index };
+    else if (needs.includes("danger")) dangerPhrases.add({ id });
+  }
+  return { needsByEntry, index, dangerPhrases };
 }
 
 /** A query for a word with one slip. Two swapped letters count as one, which edit distance does not give. */
-export function withOneSlip(word) {
+export function withOneSlip(word, mostEdits = word.length > 7 ? 2 : 1) {
   const swaps = Array.from(
     word.slice(1),
     (letter, at) => word.slice(0, at) + letter + word[at] + word.slice(at + 2),
   );
-  const edits = { queries: [word], fuzzy: word.length > 7 ? 2 : 1 };
+  const edits = { queries: [word], fuzzy: mostEdits };
   return { combineWith: "OR", queries: [edits, ...swaps] };
 }
 
@@ -102,4 +108,17 @@ export function readQuery(query, { vocabulary, isName }) {
     words.splice(0, length);
   }
   return terms;
+}
+
+/** Whether the `terms` of a query speak of danger, if only in two words that have a slip or are still being typed. */
+export function speaksOfDanger(terms, { dangerPhrases }) {
+  const finds = (...search) => dangerPhrases.search(...search).length > 0;
+  return terms.some(({ word, needs }, at) => {
+    // A lost space is a slip too: "panpan".
+    if (needs.includes("danger") || finds(word, { fuzzy: 1 })) return true;
+    if (at === 0) return false;
+    const pair = `${terms[at - 1].word} ${word}`;
+    const isLast = at === terms.length - 1;
+    return finds(withOneSlip(pair, 1)) || finds(pair, { prefix: isLast });
+  });
 }

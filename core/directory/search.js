@@ -3,6 +3,7 @@ import {
   createIndex,
   createVocabulary,
   readQuery,
+  speaksOfDanger,
   withOneSlip,
 } from "./readQuery.js";
 
@@ -66,6 +67,8 @@ const inNames = ({ word, match }) => ({
     : { combineWith: "AND", queries: [word], prefix: match === "start" }),
 });
 
+const inTitle = ({ word }) => ({ fields: ["title"], queries: [word] });
+
 const inNamesOrNeeds = (term) => ({
   combineWith: "OR",
   queries: [inNames(term), { fields: ["needs"], queries: term.needs }],
@@ -119,7 +122,7 @@ export function createSearch(contacts, centres = []) {
   function find(query) {
     const fits = byAddress(query);
     const terms = readQuery(query, { vocabulary, isName });
-    const danger = terms.some(({ needs }) => needs.includes("danger"));
+    const danger = speaksOfDanger(terms, vocabulary);
     if (fits) {
       const isShort = terms.length === 1;
       return {
@@ -132,7 +135,8 @@ export function createSearch(contacts, centres = []) {
     const anyOf = terms.map(inNamesOrNeeds);
     const withEveryWord = shelves.local.find("AND", anyOf);
     const needs = terms.flatMap((term) => term.needs);
-    // A centre is found by its own name alone: "tow" is not the start of Cape Town.
+    // A word of need finds no centre: "tow" is not the start of Cape Town. In danger, only a whole
+    // word of its name does, so that a chance match never takes the place of the nearest.
     const names = terms.filter(
       ({ needs, match }) => needs.length === 0 && match !== "slip",
     );
@@ -143,7 +147,10 @@ export function createSearch(contacts, centres = []) {
         withEveryWord.length > 0
           ? withEveryWord
           : shelves.local.find("OR", [{ fields: ["needs"], queries: needs }]),
-      centres: shelves.centres.find("AND", names.map(inNames)),
+      centres: shelves.centres.find(
+        "AND",
+        names.map(danger ? inTitle : inNames),
+      ),
     };
   }
 

@@ -33,6 +33,25 @@ test("and for 95% of the queries that were kept aside", () => {
   assert.ok(missed <= all * 0.05, `${missed} of ${all} were missed`);
 });
 
+test("danger leads to Distress however it is worded, mistyped or cut short", () => {
+  const dangers = `homme à l'eau, quelqu'un à l'eau, enfant à l'eau, personne à la mer, personne disparue,
+    homme a la mre, voi d'eau, fuite d'eau, eau dans le bateau, jambe cassée, sur les rochers,
+    S.O.S., may day, panpan, man over board, man in the water, boat leaking, water in the boat,
+    taking in water, takng on water, taking on wat, on the rocks,
+    hello we are a sailing boat near Groix with two adults two children engine room fire`;
+  for (const query of dangers.split(",")) {
+    assert.equal(first(query), "distress", query);
+    assert.deepEqual(find(query).centres, [], query);
+  }
+  for (const query of [
+    "get the crew home",
+    "water pump",
+    "pan",
+    "assistance en mer",
+  ])
+    assert.notEqual(first(query), "distress", query);
+});
+
 test("a word of need finds no rescue centre by chance, but a centre's name does", () => {
   for (const query of ["pane", "tow", "help", "accident", "112", "polcy"])
     assert.deepEqual(find(query).centres, [], query);
