@@ -7,6 +7,7 @@ import { addCacheable } from "./cacheable.js";
 import { httpError } from "./errors.js";
 import { securePages } from "./headers.js";
 import { iconPng } from "./sites/icon.js";
+import { pageConfigReader } from "./sites/pageConfig.js";
 import { appPage, consolePage, webManifest } from "./sites/pages.js";
 
 const built = (path) =>
@@ -32,14 +33,14 @@ const readBuilt = (root, name) =>
   });
 
 /** A site's files. A path that names no file is a screen, and gets the page. */
-function addSite(app, name, root) {
+function addSite(app, name, root, readConfig) {
   async function sendPage(_request, reply) {
     const template = await readBuilt(root, "index.html");
     return reply
       .code(200)
       .header("cache-control", "no-cache")
       .type("text/html; charset=utf-8")
-      .send(PAGES[name](template, app.config));
+      .send(PAGES[name](template, await readConfig()));
   }
 
   for (const url of name === "app" ? ["/", "/app"] : [`/${name}`])
@@ -55,7 +56,7 @@ function addSite(app, name, root) {
 }
 
 /** What makes the app installable and keeps it offline. All of it depends on the profile. */
-function addInstallation(app, root) {
+function addInstallation(app, root, readConfig) {
   const { config } = app;
   // A browser asks for a page's icon again at each change of screen, unless it may keep it.
   app.get("/app/icon.png", ROUTE, async (_request, reply) =>
@@ -68,7 +69,7 @@ function addInstallation(app, root) {
   // A browser renews its offline copy when this file changes, so it must change with the page.
   app.get("/app/service-worker.js", ROUTE, async (_request, reply) => {
     const revision = createHash("sha256")
-      .update(appPage(await readBuilt(root, "index.html"), config))
+      .update(appPage(await readBuilt(root, "index.html"), await readConfig()))
       .update(config.logo ?? "")
       .digest("hex");
     const script = await readBuilt(root, "service-worker.js");
@@ -87,9 +88,10 @@ export default async function siteRoutes(app, { sites = SITES }) {
     preCompressed: true,
     cacheControl: false,
   });
+  const readConfig = pageConfigReader(app);
   await addCacheable(app, (scope) => {
     for (const [name, root] of Object.entries(sites))
-      addSite(scope, name, root);
-    addInstallation(scope, sites.app);
+      addSite(scope, name, root, readConfig);
+    addInstallation(scope, sites.app, readConfig);
   });
 }

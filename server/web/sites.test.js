@@ -6,6 +6,7 @@ import { test } from "node:test";
 import { gunzipSync, gzipSync } from "node:zlib";
 import sharp from "sharp";
 import { realProfile } from "#core/insurer/testing.js";
+import { editContacts } from "../directory/contacts.js";
 import { startTestApp } from "../testing/testApp.js";
 
 const PAGE = new URL("../../mobile/public/index.html", import.meta.url);
@@ -93,4 +94,25 @@ test("the icon, the manifest and the offline copy follow the profile", async (t)
   const worker = async ({ call }) =>
     (await call("GET", "/app/service-worker.js")).body;
   assert.notEqual(await worker(plain), await worker(branded));
+});
+
+test("the page follows the operators' edits, and outlives the database", async (t) => {
+  const { call, db } = await startSite(t);
+  const read = async (path = "") => (await call("GET", `/app/${path}`)).body;
+  const worker = await read("service-worker.js");
+  assert.match(await read(), /"id":"surveys-repairs"/);
+
+  await editContacts({ db, actor: "test" }, ([desk, ...others]) => [
+    { ...desk, phone: "+33199017777" },
+    ...others.map((contact) => ({
+      ...contact,
+      alternativeId: null,
+      deskOnly: contact.id === "surveys-repairs",
+    })),
+  ]);
+  assert.doesNotMatch(await read(), /surveys-repairs/);
+  assert.notEqual(await read("service-worker.js"), worker);
+
+  await db.schema.dropTable("directoryLists").execute();
+  assert.match(await read(), /"tel:\+33199017777"/);
 });
