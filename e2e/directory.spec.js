@@ -146,7 +146,9 @@ test("an operator adds a contact with a schedule, moves it and removes it", asyn
 
   await button(desk, "Move Night line up").click();
   await expect(desk.locator("main li").nth(1)).toContainText("Night line");
-  expect(await published(standIn, "/contacts", "night-line")).toMatchObject({
+  const added = (await standIn.call("GET", "/contacts")).body.items[1];
+  expect(added).toMatchObject({
+    id: expect.stringMatching(/^night-line-/),
     title: { fr: "Permanence <b>nuit</b>" },
     hours: "Monday to Friday, 22:00–06:00",
     schedule: {
@@ -160,7 +162,7 @@ test("an operator adds a contact with a schedule, moves it and removes it", asyn
   await button(desk, "Remove").click();
   await button(desk, "Remove the contact").click();
   await expect(desk.getByText("The contact is removed.")).toBeVisible();
-  expect(await published(standIn, "/contacts", "night-line")).toBeUndefined();
+  expect(await published(standIn, "/contacts", added.id)).toBeUndefined();
   await button(desk, "Put it back").click();
   await expect(desk.locator("main li").nth(1)).toContainText("Night line");
   await desk.context().close();

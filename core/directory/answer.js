@@ -1,3 +1,4 @@
+import { STORED_NUMBER } from "../phone/numbers.js";
 import { findProblems } from "../validation.js";
 import { LATER_FIELDS, findDesk } from "./contacts.js";
 import { contactSchema } from "./schemas.js";
@@ -8,10 +9,7 @@ const lenient = JSON.parse(JSON.stringify(contactSchema), (key, value) =>
     ? undefined
     : value,
 );
-const number = {
-  type: ["string", "null"],
-  pattern: "^(\\+\\d{7,15}|\\d{2,6})$",
-};
+const number = { type: ["string", "null"], pattern: STORED_NUMBER.source };
 const listSchema = {
   type: "array",
   items: {

@@ -1,5 +1,8 @@
 import { parsePhoneNumberFromString } from "libphonenumber-js/min";
 
+/** The form of a number that a phone takes from its server: international, or short. */
+export const STORED_NUMBER = /^(\+\d{7,15}|\d{2,6})$/;
+
 /** What the dialer gets: `+33 (0)1 99 00 12 34` gives `+33199001234`, and `196` stays `196`. */
 export function dialledNumber(number) {
   const compact = number.replace(/[^\d+()]/g, "").replace(/^(\(?)00/, "$1+");

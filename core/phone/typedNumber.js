@@ -1,6 +1,6 @@
 import { parsePhoneNumberFromString } from "libphonenumber-js/max";
 
-import { dialledNumber } from "./numbers.js";
+import { dialledNumber, STORED_NUMBER } from "./numbers.js";
 
 const PHONE_CHARACTERS = /^[\d\s+().\-‐-―/]+$/;
 const LABEL =
@@ -55,7 +55,9 @@ export function readTypedNumber(typed, country) {
   if (lostItsPlus) readings.push([`+${number}`]);
   for (const [digits, where] of readings) {
     const parsed = parsePhoneNumberFromString(digits, where);
-    if (parsed?.isValid()) return parsed.number;
+    // Some plans are so open that two numbers pasted together pass for one.
+    if (parsed?.isValid() && STORED_NUMBER.test(parsed.number))
+      return parsed.number;
   }
   return null;
 }

@@ -18,7 +18,7 @@ import {
 import { newId } from "#core/directory/newId.js";
 import { httpError } from "../web/errors.js";
 import { auditEntries, compareContacts } from "./changes.js";
-import { latestEdits } from "./history.js";
+import { latestEdits, removedContactIds } from "./history.js";
 import {
   changeList,
   findRecord,
@@ -102,6 +102,7 @@ const isSameContact = (a, b) =>
  * The very same contact again, as after a lost answer, adds nothing.
  */
 export async function addContact(editor, input) {
+  const removedIds = input.id ? [] : await removedContactIds(editor.db);
   let contact;
   await editContacts(editor, (contacts) => {
     contact = cleaned({ ...input, id: input.id ?? "new" }, editor);
@@ -113,9 +114,8 @@ export async function addContact(editor, input) {
       contact = same;
       return contacts;
     }
-    contact.id =
-      input.id ??
-      newId(contact.title.en, new Set(contacts.map(({ id }) => id)));
+    const taken = new Set([...removedIds, ...contacts.map(({ id }) => id)]);
+    contact.id = input.id ?? newId(contact.title.en, taken);
     // A claims contact fills an empty Claims service screen, unless its editor says otherwise.
     contact.claimsService =
       input.claimsService ??
@@ -156,7 +156,9 @@ export async function restoreContact(editor, id) {
     const { place = contacts.length, offeredBy = [] } = detail;
     const [removed] = withEveryField([detail.contact]);
     const alternative = contacts.find(
-      (other) => other.id === removed.alternativeId,
+      (other) =>
+        other.id === removed.alternativeId &&
+        (removed.deskOnly || isShownToBoaters(other)),
     );
     const contact = {
       ...removed,

@@ -408,3 +408,31 @@ test("only operators reach the editing routes", async (t) => {
     );
   }
 });
+
+test("a removal can be undone after its name was taken and its alternative kept for the desk", async (t) => {
+  const { edit, find } = await start(t);
+  const { body: first } = await edit("POST", "/operator/contacts", {
+    ...AGENCY,
+    alternativeId: "demo-mechanic",
+  });
+  const path = `/operator/contacts/${first.id}`;
+  await edit("DELETE", `${path}?revision=${first.revision}`);
+  await edit("POST", "/operator/contacts", { ...AGENCY, phone: "0465710002" });
+  await edit("PUT", "/operator/contacts/demo-mechanic", {
+    ...(await find("contacts", "demo-mechanic")),
+    deskOnly: true,
+  });
+
+  assert.equal((await edit("POST", `${path}/restore`)).status, 204);
+  const { phone, alternativeId } = await find("contacts", first.id);
+  assert.deepEqual([phone, alternativeId], [first.phone, null]);
+});
+
+test("a number that phones would refuse is not stored", async (t) => {
+  const { edit } = await start(t);
+  const { status, body } = await edit("POST", "/operator/contacts", {
+    ...AGENCY,
+    phone: "+49 421 536870 536871",
+  });
+  assert.deepEqual([status, body.field], [400, "phone"]);
+});

@@ -1,4 +1,5 @@
 import { setImmediate } from "node:timers/promises";
+import { isDeepStrictEqual } from "node:util";
 
 import {
   cleanEditedContact,
@@ -9,7 +10,6 @@ import {
   findClaimsService,
   inDisplayOrder,
 } from "#core/directory/contacts.js";
-import { newId } from "#core/directory/newId.js";
 import {
   languagesLeftBehind,
   summariseSchedule,
@@ -25,11 +25,12 @@ import {
   POSITION_COLUMN,
   columnOf,
   fromCells,
-  readId,
   toCells,
 } from "./columns.js";
 import { editContacts, readContacts, rulesOf } from "./contacts.js";
+import { formerHours, removedContactIds } from "./history.js";
 import { EXPORT_COLUMN, editsUndone, exportMark } from "./olderExport.js";
+import { idsOfRows } from "./rowIds.js";
 
 export const MAX_FILE_BYTES = 8 * 1024 * 1024;
 const ROWS_BETWEEN_PAUSES = 25;
@@ -67,13 +68,9 @@ const NO_SUCH_COLUMN = {
   en: "The file lacks this column, which this contact needs.",
 };
 
-function rowReader(rows, current, insurer) {
+function rowReader(current, insurer) {
   const known = new Map(current.map((contact) => [contact.id, contact]));
-  const taken = new Set(rows.map(({ cells }) => readId(cells.id)));
-  return ({ row, cells }) => {
-    const id =
-      readId(cells.id) || newId(cells.label_en || cells.label_fr || "", taken);
-    taken.add(id);
+  return ({ id, row, cells }) => {
     // A column that the file lacks keeps its present value.
     const partial = NAMES.some((name) => !(name in cells));
     const kept =
@@ -88,14 +85,6 @@ function rowReader(rows, current, insurer) {
       read.input,
       rulesOf(insurer),
     );
-    if (known.has(id) && problems.length + read.problems.length === 0) {
-      // Written hours that the file left as they were would contradict its new schedule.
-      for (const language of languagesLeftBehind(known.get(id), contact))
-        contact.hoursText[language] = summariseSchedule(
-          contact.schedule,
-          language,
-        );
-    }
     const unread = new Set(read.problems.map(({ column }) => column));
     const others = problems
       .map(({ field, message }) => {
@@ -112,6 +101,28 @@ function rowReader(rows, current, insurer) {
       })),
     };
   };
+}
+
+/** Rewrites the written hours that went with another schedule than the file's, now or before an earlier import. */
+async function rewriteHoursLeftBehind(db, listed, current) {
+  const known = new Map(current.map((contact) => [contact.id, contact]));
+  const hoursOf = ({ schedule, hoursText }) => ({ schedule, hoursText });
+  const changed = listed.filter(
+    (contact) =>
+      known.has(contact.id) &&
+      !isDeepStrictEqual(hoursOf(contact), hoursOf(known.get(contact.id))),
+  );
+  const former = await formerHours(
+    db,
+    changed.map(({ id }) => id),
+  );
+  for (const contact of changed)
+    for (const before of [known.get(contact.id), ...former.get(contact.id)])
+      for (const language of languagesLeftBehind(before, contact))
+        contact.hoursText[language] = summariseSchedule(
+          contact.schedule,
+          language,
+        );
 }
 
 /** Changed contacts with their cells, as the file shows them, in place of their fields. */
@@ -150,7 +161,15 @@ export async function planImport({ db, insurer }, bytes) {
   }))
     rows.push(row);
 
-  const results = await mapWithPauses(rows, rowReader(rows, current, insurer));
+  const ids = idsOfRows(rows, {
+    current,
+    removedIds: await removedContactIds(db),
+    country: insurer.country,
+  });
+  const results = await mapWithPauses(
+    rows.map((row, index) => ({ ...row, id: ids[index] })),
+    rowReader(current, insurer),
+  );
   const listed = results.map(({ contact }) => contact);
   const problems = [
     ...results.flatMap((result) => result.problems),
@@ -164,6 +183,7 @@ export async function planImport({ db, insurer }, bytes) {
     throw new ImportError(problems.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)));
   }
 
+  await rewriteHoursLeftBehind(db, listed, current);
   const contacts = inDisplayOrder(listed);
   const changes = compareContacts(current, contacts);
   const changed = inColumns(

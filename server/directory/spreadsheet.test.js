@@ -441,3 +441,51 @@ test("a list of local businesses needs one name, a kind and a position as people
     ],
   );
 });
+
+/** Previews and applies a file. */
+async function importFile(send, file) {
+  const { version } = (await send("import/preview", file)).body;
+  const { status } = await send(`import?version=${version}`, file);
+  assert.equal(status, 200);
+}
+
+test("the same file again does not bring back the written hours that it had left behind", async (t) => {
+  const { send, exported } = await start(t);
+  const file = exported.replace(
+    "09:00-18:00;closed;closed",
+    "09:00-18:00;09:00-12:00;closed",
+  );
+  await importFile(send, file);
+  assert.deepEqual((await send("import/preview", file)).body.changed, []);
+});
+
+test("a row with no id is never taken for another branch of its name", async (t) => {
+  const { db, send, published } = await start(t);
+  const branch = (phone, port) => `;Remorquage;${phone};towing;${port}`;
+  const importBranches = (...rows) =>
+    importFile(
+      send,
+      [
+        "id;label_fr;phone;kind;port",
+        "assistance-desk;Assistance;0199001234;;",
+        ...rows,
+      ].join("\n"),
+    );
+  const shown = async () =>
+    (await published()).items.slice(1).map(({ id, port }) => [id, port]);
+
+  await importBranches(branch("0199005001", "Lorient"));
+  await editContacts({ db, actor: "test" }, ([desk, lorient]) => [
+    desk,
+    { ...lorient, deskOnly: true },
+  ]);
+  await importBranches(
+    branch("0199005002", "Bayonne"),
+    branch("0199005003", "LORIENT"),
+  );
+  assert.deepEqual(await shown(), [["remorquage-2", "Bayonne"]]);
+
+  await importBranches();
+  await importBranches(branch("0199005002", "Sète"));
+  assert.deepEqual(await shown(), [["remorquage-3", "Sète"]]);
+});

@@ -81,7 +81,7 @@ function Form({ saved, removed, directory }) {
   const { contact, problems } = clean(editing.values);
 
   const leave = (query = "") => editing.leave(`/contacts${query}`);
-  const save = useSaveContact(directory, () => leave("?done=saved"));
+  const save = useSaveContact(() => leave("?done=saved"));
   const refusal = save.error?.body.problems?.[0].message[i18n.language];
   const unsound = form.formState.isSubmitted && problems.length > 0;
 

@@ -1,15 +1,19 @@
 import { useRef } from "react";
 
-import { newId } from "#core/directory/newId.js";
+import { idFromLabel } from "#core/directory/newId.js";
 
 import { api, useAction } from "../../api/index.js";
 import { CONTACTS } from "./paths.js";
+
+// The random end keeps it apart from a removed contact of the same name, and from a colleague's.
+const uniqueId = (label) =>
+  `${idFromLabel(label)}-${crypto.getRandomValues(new Uint32Array(1))[0].toString(36)}`;
 
 const replace = (contact, revision) =>
   api("PUT", `${CONTACTS}/${contact.id}`, { body: { ...contact, revision } });
 
 /** Saves a contact: over its `revision` if it is stored, else as a new one, under its `id` if it had one. */
-export function useSaveContact(directory, onSuccess) {
+export function useSaveContact(onSuccess) {
   // The id of a new contact whose answer never came. The server may have it all the same.
   const unanswered = useRef(null);
 
@@ -20,13 +24,7 @@ export function useSaveContact(directory, onSuccess) {
       if (stored)
         return replace({ ...contact, id: stored.id }, stored.revision);
     }
-    const id =
-      formerId ??
-      unanswered.current ??
-      newId(
-        contact.title.en,
-        new Set(directory.items.map((other) => other.id)),
-      );
+    const id = formerId ?? unanswered.current ?? uniqueId(contact.title.en);
     try {
       return await api("POST", CONTACTS, { body: { ...contact, id } });
     } catch (error) {

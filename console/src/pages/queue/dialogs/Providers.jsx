@@ -5,7 +5,7 @@ import { KINDS, KINDS_BY_SITUATION } from "#core/directory/contacts.js";
 import { formatDistance } from "#core/format/index.js";
 
 import { useResource } from "../../../api/index.js";
-import { Button, Loaded, Tabs } from "../../../parts/index.js";
+import { Button, Chip, Loaded, Tabs } from "../../../parts/index.js";
 import { OpenChip, useInsurerClock } from "../../directory/OpenChip.jsx";
 import { PhoneLink } from "../case/PhoneLink.jsx";
 import { dotted } from "../words.js";
@@ -19,28 +19,33 @@ function ProviderList({ items, timeZone, onChoose }) {
   if (items.length === 0) return <p className="muted">{t("providers.none")}</p>;
   return (
     <ul className="providers">
-      {items.map(({ id, title, kind, port, distanceM, phone, schedule }) => (
-        <li key={id} data-testid="provider">
-          <div>
-            <strong>{title[language]}</strong>
-            <p className="muted">
-              {dotted(
-                distanceM !== null && formatDistance(distanceM, { language }),
-                port,
-                KINDS[kind]?.[language],
+      {items.map(
+        ({ id, title, kind, port, distanceM, phone, schedule, deskOnly }) => (
+          <li key={id} data-testid="provider">
+            <div>
+              <strong>{title[language]}</strong>
+              <p className="muted">
+                {dotted(
+                  distanceM !== null && formatDistance(distanceM, { language }),
+                  port,
+                  KINDS[kind]?.[language],
+                )}
+              </p>
+              <OpenChip schedule={schedule} clock={clock} />{" "}
+              {deskOnly && (
+                <Chip tone="warning">{t("directory:fields.deskOnly")}</Chip>
               )}
-            </p>
-            <OpenChip schedule={schedule} clock={clock} />
-          </div>
-          {phone && <PhoneLink number={phone} />}
-          <Button
-            label={t("providers.chooseNamed", { name: title[language] })}
-            onClick={() => onChoose(title)}
-          >
-            {t("providers.choose")}
-          </Button>
-        </li>
-      ))}
+            </div>
+            {phone && <PhoneLink number={phone} />}
+            <Button
+              label={t("providers.chooseNamed", { name: title[language] })}
+              onClick={() => onChoose(title)}
+            >
+              {t("providers.choose")}
+            </Button>
+          </li>
+        ),
+      )}
     </ul>
   );
 }
