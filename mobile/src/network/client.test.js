@@ -62,7 +62,7 @@ test("help cuts off downloads, which start again after it and lose nothing", asy
   );
   const refresh = callServer({ url: "/contacts" });
   await settle();
-  expect(paths()).toEqual(["/1", "/2", "/3", "/contacts"]);
+  expect(paths()).toEqual(["/1", "/2", "/contacts"]);
 
   callServer({ url: "/help", method: "post", priority: "help" });
   await settle();

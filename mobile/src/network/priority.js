@@ -1,7 +1,7 @@
 // Shares a weak link. While a call for help is under way, downloads are cut off, and they start again after it.
 
 // Few enough that a connection stays free for help, and that little is left on the wire when they are cut off.
-const BULK_AT_ONCE = 3;
+const BULK_AT_ONCE = 2;
 // A photo that cannot finish between two position reports would fill the link with false starts.
 const CUTS_BEFORE_REST = 3;
 const REST_MS = 120_000;
