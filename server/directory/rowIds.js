@@ -3,6 +3,7 @@ import { idFromLabel, newId } from "#core/directory/newId.js";
 import { readTypedNumber } from "#core/phone/typedNumber.js";
 import { comparableKey } from "#core/text/comparable.js";
 import { readId } from "./columns.js";
+import { mapWithPauses } from "./pauses.js";
 
 // What must agree for a row to be a known contact, the surest first.
 const LIKENESSES = [
@@ -30,43 +31,42 @@ const traitsOfContact = ({ id, title, port, phone }) => ({
   phone,
 });
 
-const traitsOfRow = (label, { port = "", phone = "" }, country) => ({
-  id: idFromLabel(label),
-  name: comparableKey(label),
-  port: comparableKey(port),
-  // Reading a number is slow, and most rows are recognised without it.
-  get phone() {
-    return readTypedNumber(phone, country);
-  },
-});
+function traitsOfRow({ cells }, index, country) {
+  const label = cells.label_en || cells.label_fr || "";
+  return {
+    index,
+    label,
+    id: idFromLabel(label),
+    name: comparableKey(label),
+    port: comparableKey(cells.port ?? ""),
+    phone: readTypedNumber(cells.phone ?? "", country),
+  };
+}
 
 /**
  * The id of each row: its own, else that of the one contact of `current` that it plainly is, else
  * one that no contact has had. So a branch never takes over the settings of another of its name.
  */
-export function idsOfRows(rows, { current, removedIds, country }) {
+export async function idsOfRows(rows, { current, removedIds, country }) {
   const ids = rows.map(({ cells }) => readId(cells.id));
-  const labels = rows.map(
-    ({ cells }) => cells.label_en || cells.label_fr || "",
-  );
   const named = new Set(ids);
   const contactsLeft = new Set(
     current.filter(({ id }) => !named.has(id)).map(traitsOfContact),
   );
-  const rowsLeft = new Map();
-  rows.forEach(({ cells }, index) => {
-    if (!ids[index])
-      rowsLeft.set(traitsOfRow(labels[index], cells, country), index);
-  });
+  const blanks = [...ids.keys()].filter((index) => !ids[index]);
+  const rowsLeft = new Set(
+    await mapWithPauses(blanks, (index) =>
+      traitsOfRow(rows[index], index, country),
+    ),
+  );
 
   for (const traits of LIKENESSES) {
-    if (contactsLeft.size === 0) break;
     const contacts = aloneWith(traits, contactsLeft);
-    for (const [key, row] of aloneWith(traits, rowsLeft.keys())) {
+    for (const [key, row] of aloneWith(traits, rowsLeft)) {
       const contact = row && contacts.get(key);
       if (!contact || (row.port && contact.port && row.port !== contact.port))
         continue;
-      ids[rowsLeft.get(row)] = contact.id;
+      ids[row.index] = contact.id;
       rowsLeft.delete(row);
       contactsLeft.delete(contact);
     }
@@ -77,9 +77,9 @@ export function idsOfRows(rows, { current, removedIds, country }) {
     ...removedIds,
     ...current.map(({ id }) => id),
   ]);
-  for (const index of rowsLeft.values()) {
-    ids[index] = newId(labels[index], taken);
+  await mapWithPauses(rowsLeft, ({ index, label }) => {
+    ids[index] = newId(label, taken);
     taken.add(ids[index]);
-  }
+  });
   return ids;
 }

@@ -1,4 +1,3 @@
-import { setImmediate } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
 
 import {
@@ -30,10 +29,10 @@ import {
 import { editContacts, readContacts, rulesOf } from "./contacts.js";
 import { formerHours, removedContactIds } from "./history.js";
 import { EXPORT_COLUMN, editsUndone, exportMark } from "./olderExport.js";
+import { mapWithPauses } from "./pauses.js";
 import { idsOfRows } from "./rowIds.js";
 
 export const MAX_FILE_BYTES = 8 * 1024 * 1024;
-const ROWS_BETWEEN_PAUSES = 25;
 
 const NAMES = COLUMNS.map(({ name }) => name);
 const columns = Object.fromEntries(
@@ -42,16 +41,6 @@ const columns = Object.fromEntries(
     column,
   ]),
 );
-
-/** Maps a long list without holding up a call for help. */
-async function mapWithPauses(list, convert) {
-  const results = [];
-  for (const item of list) {
-    if (results.push(convert(item)) % ROWS_BETWEEN_PAUSES === 0)
-      await setImmediate();
-  }
-  return results;
-}
 
 /** The directory as a CSV file, which imports back unchanged. */
 export async function exportContacts({ db, insurer }, separator) {
@@ -161,7 +150,7 @@ export async function planImport({ db, insurer }, bytes) {
   }))
     rows.push(row);
 
-  const ids = idsOfRows(rows, {
+  const ids = await idsOfRows(rows, {
     current,
     removedIds: await removedContactIds(db),
     country: insurer.country,
