@@ -1,4 +1,5 @@
 // The demo's man overboard in a current: a boat whose helm does as the guidance says.
+import { clamp } from "../chart/projection.js";
 import { KNOTS_PER_MS, wrap180 } from "../geo.js";
 import { guidanceFor } from "./guidance.js";
 import {
@@ -18,8 +19,7 @@ const TURN_DEG_PER_S = 30;
 const SPEEDING_MS_PER_S = 0.6;
 const LONGEST_STEP_S = 5;
 
-export const limited = (change, most) =>
-  Math.max(-most, Math.min(most, change));
+export const limited = (change, most) => clamp(change, -most, most);
 
 /** The heading and speed that the helm wants. With no event it sails a wide circle. */
 function orderFor(event, boat, position) {
