@@ -27,7 +27,8 @@ export const currentPart = (snapshot, now) => ({
   // The server lists no ended alert. If one had seemed so on arrival, the phone's clock is ahead.
   alerts: snapshot.alerts.filter(
     (alert) =>
-      mayApply(alert, now) || !mayApply(alert, Date.parse(snapshot.fetchedAt)),
+      mayApply(alert, now) ||
+      !mayApply(alert, Date.parse(alert.lastListedAt ?? snapshot.fetchedAt)),
   ),
 });
 

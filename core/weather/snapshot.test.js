@@ -133,6 +133,18 @@ test("failed look-ups keep a known alert with its date, until one works", () => 
   assert.deepEqual(withSnapshot(cache, failed(20))[0].alerts, []);
 });
 
+test("a failed look-up does not bring back an alert that has ended", () => {
+  const gale = { title: "Gale Warning", expires: iso(4) };
+  const shownAfterFailureAt = (hours) => {
+    const [latest] = withSnapshot(
+      [snapshot({ alerts: [gale] })],
+      snapshot({ fetchedAt: iso(hours), alertsStatus: "unavailable" }),
+    );
+    return currentPart(latest, NOON + hours * HOUR).alerts.length;
+  };
+  assert.deepEqual([3.9, 4.1, 200].map(shownAfterFailureAt), [1, 0, 0]);
+});
+
 test("a chosen point wants its own forecast, and never shows a distant one", () => {
   const chosen = (miles) => ({ ...away(miles), chosen: true });
   assert.ok(isFresh(snapshot(), chosen(0.5), NOON));
