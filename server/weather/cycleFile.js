@@ -76,6 +76,10 @@ function write(path, { runAt, hours, columns, rows }, valuesOf) {
       // Flushing little and often never holds up the database's own flushes for long.
       fs.fdatasyncSync(descriptor);
     }
+  } catch (error) {
+    // On a full disk, the database needs the room back.
+    fs.rmSync(unfinished, { force: true });
+    throw error;
   } finally {
     fs.closeSync(descriptor);
   }

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { existsSync, readdirSync } from "node:fs";
+import fs, { existsSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 import { openCycleFile } from "./cycleFile.js";
@@ -86,6 +86,20 @@ for (const status of [302, 429]) {
     assert.equal(new Set(rangesAsked(noaa)).size, rangesAsked(noaa).length);
   });
 }
+
+test("a file that fills the disk is removed, and the next attempt finishes", async (t) => {
+  const { run, stored, downloads } = await setUp(t);
+  const unfinished = join(downloads, "../cycle.bin.part");
+  const flush = t.mock.method(fs, "fdatasyncSync", () => {
+    if (existsSync(unfinished)) throw new Error("No space left on device");
+  });
+  assert.equal((await run()).faults[0].reason, "bad");
+  assert.equal(existsSync(unfinished), false);
+
+  flush.mock.restore();
+  await run();
+  assert.equal(stored(), RUN_AT);
+});
 
 const BAD_FILES = {
   "a truncated range": [
