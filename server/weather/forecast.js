@@ -100,12 +100,9 @@ export function stepsAt(cycle, point, now) {
   return steps;
 }
 
-/** `{ open: true }` well out at sea; otherwise the `nearest` point of open water, if the model has one. */
-export function watersAround(cycle, point) {
-  if (cornersAround(cycle, point).every(isSea)) return { open: true };
+/** Near a coast, the nearest point of open water. Null out at sea, and where the model has none. */
+export function openWaterNear(cycle, point) {
+  if (cornersAround(cycle, point).every(isSea)) return null;
   const node = nearestSeaNode(cycle, point);
-  return {
-    open: false,
-    nearest: node ? { lat: node.lat, lon: node.lon } : null,
-  };
+  return node ? { lat: node.lat, lon: node.lon } : null;
 }

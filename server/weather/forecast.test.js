@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { test } from "node:test";
 import fc from "fast-check";
 import { openCycleFile, writeStep } from "./cycleFile.js";
-import { stepsAt, watersAround } from "./forecast.js";
+import { openWaterNear, stepsAt } from "./forecast.js";
 import { FIELDS } from "./gfs.js";
 import { decodeMessage, splitMessages } from "./grib/message.js";
 import { needsRecordings, recording } from "./testing/recordings.js";
@@ -135,15 +135,10 @@ test("land has no waves of its own: a sea neighbour gives them, or nothing does"
     [-1, 0, 2, 12].map((lon) => at(cycle, 50, lon).waveM),
     [3, 3, 3, null],
   );
-  assert.deepEqual(watersAround(cycle, { lat: 50, lon: -8 }), { open: true });
-  assert.deepEqual(watersAround(cycle, { lat: 49, lon: 2 }), {
-    open: false,
-    nearest: { lat: 50, lon: -5 },
-  });
-  assert.deepEqual(watersAround(cycle, { lat: 50, lon: 12 }), {
-    open: false,
-    nearest: null,
-  });
+  assert.deepEqual(
+    [-8, 2, 12].map((lon) => openWaterNear(cycle, { lat: 49, lon })),
+    [null, { lat: 50, lon: -5 }, null],
+  );
 });
 
 test(

@@ -2,7 +2,7 @@ import { destination, METRES_PER_NM } from "#core/geo.js";
 import { mayApply } from "#core/weather/alerts.js";
 import { createAlertSource, mayBeUsWaters } from "./alerts.js";
 import { createCycleKeeper } from "./cycleKeeper.js";
-import { stepsAt, watersAround } from "./forecast.js";
+import { openWaterNear, stepsAt } from "./forecast.js";
 
 const NOT_COVERED = { status: "not_covered", alerts: [] };
 const REASONS = {
@@ -22,16 +22,18 @@ export class NoForecastError extends Error {
   }
 }
 
+// To about a mile, so that the boats of one harbour share the agency's answers.
+const shared = (degrees) => Math.round(degrees * 50) / 50;
+
 // A berth often counts as land, where the agency lists no marine alert: ask for the water too.
+// The wave model cannot say where that is, as it leaves out lakes, bays and small islands.
 function alertPoints(cycle, point) {
-  const { open, nearest } = watersAround(cycle, point);
-  if (open) return [point];
-  if (nearest) return [point, nearest];
-  // The wave model leaves out lakes and narrow sounds.
+  const centre = { lat: shared(point.lat), lon: shared(point.lon) };
   const around = [0, 90, 180, 270].map((bearing) =>
-    destination(point, 2 * METRES_PER_NM, bearing),
+    destination(centre, 2 * METRES_PER_NM, bearing),
   );
-  return [point, ...around];
+  const nearest = openWaterNear(cycle, point);
+  return [point, ...around, nearest].filter(Boolean);
 }
 
 /**

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { truncateSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
+import { distanceM, METRES_PER_NM } from "#core/geo.js";
 import { snapshotSchema } from "#core/weather/schemas.js";
 import { findProblems } from "#core/validation.js";
 import { HOUR_MS } from "./gfs.js";
@@ -145,6 +146,28 @@ test("in US waters", async (t) => {
       );
     },
   );
+
+  await t.test(
+    "so does a berth on an island or in a bay too small for the wave model",
+    async () => {
+      for (const berth of [
+        { lat: 41.173, lon: -67.558 },
+        { lat: 38.977, lon: -76.485 },
+      ]) {
+        noaa.alerts = (point) => {
+          const miles = distanceM(point, berth) / METRES_PER_NM;
+          return miles > 1 && miles < 3 ? alertReply(gale) : alertReply();
+        };
+        assert.equal((await weather.snapshot(berth)).alerts.length, 1);
+      }
+    },
+  );
+
+  await t.test("neighbours share the questions about the water", async () => {
+    noaa.requests.length = 0;
+    await weather.snapshot({ lat: 38.978, lon: -76.484 });
+    assert.equal(noaa.requests.length, 1);
+  });
 
   await t.test("a point that the agency does not cover is global", async () => {
     noaa.alerts = () => ({ status: 400, body: '{"detail":"out of bounds"}' });
