@@ -15,28 +15,7 @@ const point = {
 
 export const weatherQuerySchema = record(point);
 
-export const snapshotSchema = record({
-  ...point,
-  fetchedAt: time,
-  modelRunAt: time,
-  source: { type: "string", enum: ["global", "us"] },
-  steps: {
-    type: "array",
-    items: record({
-      time,
-      windKn: number,
-      gustKn: number,
-      windDirDeg: {
-        ...number,
-        description: "Where the wind comes from, in degrees true",
-      },
-      waveM: {
-        ...orNull(number),
-        description: "Significant height; null over land or ice",
-      },
-      pressureHpa: number,
-    }),
-  },
+const alertFields = {
   alertsStatus: {
     type: "string",
     enum: ["known", "unavailable", "not_covered"],
@@ -67,4 +46,41 @@ export const snapshotSchema = record({
       },
     ),
   },
+};
+
+/** The alerts at a point, which a reply has with or without a forecast. */
+export const lookUpSchema = record({
+  ...point,
+  fetchedAt: time,
+  ...alertFields,
 });
+
+export const snapshotSchema = record({
+  ...point,
+  fetchedAt: time,
+  modelRunAt: time,
+  source: { type: "string", enum: ["global", "us"] },
+  steps: {
+    type: "array",
+    items: record({
+      time,
+      windKn: number,
+      gustKn: number,
+      windDirDeg: {
+        ...number,
+        description: "Where the wind comes from, in degrees true",
+      },
+      waveM: {
+        ...orNull(number),
+        description: "Significant height; null over land or ice",
+      },
+      pressureHpa: number,
+    }),
+  },
+  ...alertFields,
+});
+
+export const noForecastSchema = {
+  description: "There is no forecast; the alerts are given all the same",
+  ...record({ code: text, message: text, ...lookUpSchema.properties }),
+};

@@ -20,16 +20,20 @@ const GALE_TITLE =
 export const isInTable = (time, now) =>
   time + STEP_MS > now && time <= now + HORIZON_MS;
 
+/** The alerts of a snapshot or a look-up that have not ended. */
+export const currentAlerts = ({ alerts, fetchedAt }, now) =>
+  // The server lists no ended alert. If one had seemed so on arrival, the phone's clock is ahead.
+  alerts.filter(
+    (alert) =>
+      mayApply(alert, now) ||
+      !mayApply(alert, Date.parse(alert.lastListedAt ?? fetchedAt)),
+  );
+
 /** The snapshot without its past steps and ended alerts. */
 export const currentPart = (snapshot, now) => ({
   ...snapshot,
   steps: snapshot.steps.filter((step) => Date.parse(step.time) + STEP_MS > now),
-  // The server lists no ended alert. If one had seemed so on arrival, the phone's clock is ahead.
-  alerts: snapshot.alerts.filter(
-    (alert) =>
-      mayApply(alert, now) ||
-      !mayApply(alert, Date.parse(alert.lastListedAt ?? snapshot.fetchedAt)),
-  ),
+  alerts: currentAlerts(snapshot, now),
 });
 
 /** Whether a snapshot is three hours old. One from the future, after a change of clock, has no known age and counts as old. */
@@ -72,14 +76,14 @@ export function snapshotFor(cache, point) {
   );
 }
 
-/** The cache with `snapshot` first, in place of any for the same place. A failed look-up erases no alert. */
-export function withSnapshot(cache, snapshot) {
+/** The cache with `snapshot` first, in place of any for the same place. A failed look-up erases no alert of those `known`. */
+export function withSnapshot(cache, snapshot, known = cache) {
   const point = {
     lat: snapshot.lat,
     lon: snapshot.lon,
     chosen: !snapshot.forBoat,
   };
-  const earlier = cache.find((other) => servesPoint(other, point));
+  const earlier = known.find((other) => servesPoint(other, point));
   return [
     withKnownAlerts(snapshot, earlier),
     ...cache.filter((other) => !isNear(other, snapshot, SAME_PLACE_M)),

@@ -124,9 +124,10 @@ test("failed look-ups keep a known alert with its date, until one works", () => 
       alertsStatus: "unavailable",
       alerts,
     });
-  const cache = [failed(1), failed(2)].reduce(withSnapshot, [
-    snapshot({ alerts: [gale] }),
-  ]);
+  const cache = [failed(1), failed(2)].reduce(
+    (kept, next) => withSnapshot(kept, next),
+    [snapshot({ alerts: [gale] })],
+  );
   assert.deepEqual(cache[0].alerts, [{ ...gale, lastListedAt: iso(0) }]);
   assert.deepEqual(withSnapshot(cache, failed(3, [gale]))[0].alerts, [gale]);
   assert.deepEqual(withSnapshot(cache, snapshot(away(6)))[0].alerts, []);

@@ -1,5 +1,9 @@
 import { join } from "node:path";
-import { snapshotSchema, weatherQuerySchema } from "#core/weather/schemas.js";
+import {
+  noForecastSchema,
+  snapshotSchema,
+  weatherQuerySchema,
+} from "#core/weather/schemas.js";
 import { httpError } from "../web/errors.js";
 import { createWeather, NoForecastError } from "./service.js";
 import { noaaSource } from "./source.js";
@@ -34,10 +38,10 @@ export default async function weatherRoutes(app) {
       schema: {
         summary: "The 48-hour marine forecast at a point, with US alerts",
         description:
-          "Answers 503 with a `code` while the server has no forecast.",
+          "Answers 503 with a `code` and the alerts while the server has no forecast.",
         tags: ["Weather"],
         querystring: weatherQuerySchema,
-        response: { 200: snapshotSchema },
+        response: { 200: snapshotSchema, 503: noForecastSchema },
       },
     },
     async (request) => {
@@ -45,7 +49,10 @@ export default async function weatherRoutes(app) {
         return await weather.snapshot(request.query);
       } catch (error) {
         if (!(error instanceof NoForecastError)) throw error;
-        throw httpError(503, error.message, { code: error.reason });
+        throw httpError(503, error.message, {
+          code: error.reason,
+          ...error.lookUp,
+        });
       }
     },
   );

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setTimeout as delay } from "node:timers/promises";
 import { findProblems } from "#core/validation.js";
-import { snapshotSchema } from "#core/weather/schemas.js";
+import { lookUpSchema, snapshotSchema } from "#core/weather/schemas.js";
 import { runCli } from "../testing/processes.js";
 import { startTestApp } from "../testing/testApp.js";
 import { alertReply, startNoaa } from "./testing/noaa.js";
@@ -34,6 +34,32 @@ test("GET /weather refuses with the reason until the first cycle is in, then ans
   assert.deepEqual(findProblems(snapshotSchema, reply.body), []);
   assert.equal(reply.body.steps.length, 17);
   assert.equal(reply.body.steps[0].waveM, null);
+});
+
+test("with no forecast, the refusal still gives the US alerts", async (t) => {
+  const noaa = await standIn(t, {
+    cycles: [],
+    alerts: () => alertReply({ event: "Gale Warning" }),
+  });
+  const { call } = await startTestApp(t, { env: noaa.env });
+  const { status, body } = await call("GET", "/weather?lat=35&lon=-75");
+  assert.deepEqual(
+    [status, body.code, body.alertsStatus, body.alerts?.[0].title],
+    [503, "downloading", "known", "Gale Warning"],
+  );
+  assert.deepEqual(findProblems(lookUpSchema, body), []);
+
+  noaa.alerts = () => ({ status: 403 });
+  for (const [query, alertsStatus] of [
+    ["lat=36&lon=-75", "unavailable"],
+    ["lat=48.3&lon=-5.1", "not_covered"],
+  ]) {
+    const reply = await call("GET", `/weather?${query}`);
+    assert.deepEqual(
+      [reply.status, reply.body.alertsStatus],
+      [503, alertsStatus],
+    );
+  }
 });
 
 test("GET /weather names the field that is wrong", async (t) => {

@@ -14,11 +14,12 @@ const REASONS = {
   bad: "NOAA's latest forecast could not be read or stored.",
 };
 
-/** There is no forecast to give. `reason` is a key of `REASONS`. */
+/** There is no forecast to give. `reason` is a key of `REASONS`, and `lookUp` holds the alerts. */
 export class NoForecastError extends Error {
-  constructor(reason) {
+  constructor(reason, lookUp) {
     super(`No forecast is available: ${REASONS[reason]}`);
     this.reason = reason;
+    this.lookUp = lookUp;
   }
 }
 
@@ -32,7 +33,7 @@ function alertPoints(cycle, point) {
   const around = [0, 90, 180, 270].map((bearing) =>
     destination(centre, 2 * METRES_PER_NM, bearing),
   );
-  const nearest = openWaterNear(cycle, point);
+  const nearest = cycle && openWaterNear(cycle, point);
   return [point, ...around, nearest].filter(Boolean);
 }
 
@@ -49,22 +50,25 @@ export function createWeather({ folder, source, log, now = Date.now }) {
     const time = now();
     const { cycle, fault } = keeper.state();
     const steps = cycle ? stepsAt(cycle, point, time) : [];
-    if (steps.length === 0)
-      throw new NoForecastError(fault?.reason ?? "downloading");
 
     const { status, alerts, error } = mayBeUsWaters(point)
       ? await alertsAt(alertPoints(cycle, point))
       : NOT_COVERED;
     if (error) log.warn(`Weather alerts are unavailable: ${error.message}`);
-    return {
+    const lookUp = {
       lat: point.lat,
       lon: point.lon,
       fetchedAt: new Date(time).toISOString(),
+      alertsStatus: status,
+      alerts: alerts.filter((alert) => mayApply(alert, time)),
+    };
+    if (steps.length === 0)
+      throw new NoForecastError(fault?.reason ?? "downloading", lookUp);
+    return {
+      ...lookUp,
       modelRunAt: cycle.times[0].text,
       source: status === "not_covered" ? "global" : "us",
       steps,
-      alertsStatus: status,
-      alerts: alerts.filter((alert) => mayApply(alert, time)),
     };
   }
 

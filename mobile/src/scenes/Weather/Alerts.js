@@ -60,15 +60,15 @@ function Alert({ alert, now }) {
 }
 
 /** The official alerts, and any `doubt` about the list or `caution` about the position. Silence would read as an all-clear. */
-export default function Alerts({ snapshot, point, doubt, caution, now }) {
+export default function Alerts({ lookUp, point, doubt, caution, now }) {
   const { t, i18n } = useTranslation("weather");
-  const { alerts, fetchedAt } = snapshot;
+  const { alerts, fetchedAt } = lookUp;
   const whenEmpty = caution ? "noPosition" : "none";
   const status = doubt ?? (alerts.length === 0 && whenEmpty);
   const facts = {
     time: dayAndClock(fetchedAt, now, i18n.language),
     age: formatAge(Math.max(0, now - Date.parse(fetchedAt)), i18n),
-    distance: point && formatDistance(distanceM(snapshot, point), i18n),
+    distance: point && formatDistance(distanceM(lookUp, point), i18n),
   };
   return (
     <>

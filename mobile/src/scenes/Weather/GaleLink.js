@@ -8,16 +8,14 @@ import useGoTo from "~/hooks/useGoTo";
 import { dayAndClock } from "./days";
 
 /** Leads to the gale advice when the forecast or an alert calls for it. */
-export default function GaleLink({ snapshot, now }) {
+export default function GaleLink({ steps = [], alerts, now }) {
   const { t, i18n } = useTranslation("weather");
   const goTo = useGoTo();
-  if (!callsForGaleAdvice(snapshot)) return null;
+  if (!callsForGaleAdvice({ steps, alerts })) return null;
 
-  const step = firstGaleStep(snapshot);
+  const step = firstGaleStep({ steps });
   const first = step && beaufortForce(step.windKn);
-  const peak = Math.max(
-    ...snapshot.steps.map(({ windKn }) => beaufortForce(windKn)),
-  );
+  const peak = Math.max(...steps.map(({ windKn }) => beaufortForce(windKn)));
   const [title, description] = step
     ? [
         t(peak > first ? "gale.forces" : "gale.force", { first, peak }),

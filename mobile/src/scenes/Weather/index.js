@@ -55,21 +55,25 @@ function Missing({ point, loading, problem, refresh }) {
 
 function Forecast({ point, caution }) {
   const forecast = useForecast(point);
-  const { snapshot, greyed, alertsDoubt, now } = forecast;
+  const { snapshot, lookUp, greyed, alertsDoubt, now } = forecast;
   return (
     <Screen>
       {!point?.chosen && <PositionNotice offersVoyage />}
+      {lookUp && (
+        <Alerts
+          lookUp={lookUp}
+          point={point}
+          doubt={alertsDoubt}
+          caution={caution}
+          now={now}
+        />
+      )}
+      {snapshot && <Heading point={point} caution={caution} {...forecast} />}
+      {lookUp && (
+        <GaleLink steps={snapshot?.steps} alerts={lookUp.alerts} now={now} />
+      )}
       {snapshot ? (
         <>
-          <Alerts
-            snapshot={snapshot}
-            point={point}
-            doubt={alertsDoubt}
-            caution={caution}
-            now={now}
-          />
-          <Heading point={point} caution={caution} {...forecast} />
-          <GaleLink snapshot={snapshot} now={now} />
           <ForecastTable steps={snapshot.steps} greyed={Boolean(greyed)} />
           <Coverage snapshot={snapshot} />
         </>

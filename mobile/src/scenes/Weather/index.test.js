@@ -237,3 +237,50 @@ test("with no forecast it gives the reason and tries again, and an old run is gr
   text("weather-updated").toHaveTextContent(/^Updated (Sun|Mon) /);
   expect(shown("weather-day")).toHaveLength(0);
 });
+
+/** Answers as a server with no forecast does: 503, with the real server's alerts. */
+const loseForecast = (changes) =>
+  server.on("GET /weather", (_request, real) => {
+    const { steps, modelRunAt, source, ...lookUp } = real().data;
+    return {
+      status: 503,
+      data: { code: "absent", message: "No forecast", ...lookUp, ...changes },
+    };
+  });
+
+test("with no forecast, a warning is shown all the same, and outlasts a failed look-up and a restart", async () => {
+  serve({ alerts: [{ event: "Gale Warning", ends: inHours(12) }] });
+  loseForecast();
+  await open(OFF_HATTERAS);
+  text("weather-empty").toHaveTextContent(/could not get a forecast/);
+  text("weather-alert").toHaveTextContent(/^Gale WarningIn force until/);
+  expect(shown("weather-gale-advice")).toHaveLength(1);
+
+  loseForecast({ alertsStatus: "unavailable", alerts: [] });
+  await press("weather-retry");
+  text("weather-alerts-status").toHaveTextContent(/^Alerts unavailable/);
+  await setOnline(false);
+  await reopenAfter(1, OFF_HATTERAS);
+  text("weather-alert").toHaveTextContent(/^Gale Warning.*Last confirmed/s);
+
+  alterReplies(() => ({ alertsStatus: "unavailable", alerts: [] }));
+  await setOnline(true);
+  expect(shown("weather-step").length).toBeGreaterThan(0);
+  text("weather-alert").toHaveTextContent(/^Gale Warning.*Last confirmed/s);
+});
+
+test("a saved forecast stays under the alerts that come without a new one", async () => {
+  serve({ alerts: [{ event: "Gale Warning", ends: inHours(12) }] });
+  alterReplies(() => ({ alerts: [] }));
+  await open(OFF_HATTERAS);
+  loseForecast();
+  await reopenAfter(4, OFF_HATTERAS);
+  text("weather-greyed").toHaveTextContent(/over 3 hours old/);
+  text("weather-alert").toHaveTextContent(/^Gale WarningIn force until/);
+  expect(shown("weather-alerts-status")).toEqual([]);
+
+  loseForecast({ alerts: [] });
+  await press("weather-refresh");
+  expect(shown("weather-alert")).toEqual([]);
+  text("weather-alerts-status").toHaveTextContent(/^No US alert listed/);
+});

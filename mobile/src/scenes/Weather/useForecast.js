@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useMemo, useState } from "react";
 
 import { doubtAboutAlerts, needsLookUp } from "#core/weather/alerts.js";
 import {
+  currentAlerts,
   currentPart,
   isFresh,
   isFromOldRun,
@@ -14,7 +15,7 @@ import useNow from "~/hooks/useNow";
 import { createRetry } from "~/network/retry";
 import { useHealth } from "~/stores/health";
 import { useStorageLoaded } from "~/stores/persistence";
-import { fetchWeather, useWeather } from "~/stores/weather";
+import { fetchWeather, knownLookUps, useWeather } from "~/stores/weather";
 
 const TICK_MS = 30_000;
 const RETRY = { firstMs: 10_000 };
@@ -35,11 +36,13 @@ function problemOf({ code, status }) {
 /**
  * The forecast to show for `point`; with no point, the latest. It is fetched when the cache has no
  * fresh one or `refresh` is called, and tried again until that works or the screen is left.
+ * `lookUp` has the alerts, which can be newer than the forecast or come without one.
  * `greyed` says why the table cannot be taken at face value, `alertsDoubt` why the alerts cannot,
  * and `problem` why the last fetch failed.
  */
 export default function useForecast(point) {
-  const { snapshots } = useWeather();
+  const weather = useWeather();
+  const { snapshots } = weather;
   const loaded = useStorageLoaded();
   const online = useHealth((state) => state.online);
   const focused = useIsFocused();
@@ -48,8 +51,16 @@ export default function useForecast(point) {
   const [unansweredRefreshes, setUnansweredRefreshes] = useState(0);
 
   const cached = point ? snapshotFor(snapshots, point) : snapshots[0];
+  const current = useMemo(
+    () => cached && currentPart(cached, now),
+    [cached, now],
+  );
+  const snapshot = current?.steps.length ? current : null;
+  const lookUp =
+    knownLookUps(weather).find((known) => point && servesPoint(known, point)) ??
+    (snapshot && cached);
   const upToDate =
-    cached && point && isFresh(cached, point, now) && !needsLookUp(cached, now);
+    cached && point && isFresh(cached, point, now) && !needsLookUp(lookUp, now);
   const wanted = Boolean(
     loaded && focused && point && (!upToDate || unansweredRefreshes > 0),
   );
@@ -80,14 +91,11 @@ export default function useForecast(point) {
     return attempts.stop;
   }, [wanted, unansweredRefreshes, online, cacheOfElsewhere]);
 
-  const snapshot = useMemo(
-    () => cached && currentPart(cached, now),
-    [cached, now],
-  );
   return {
-    snapshot: snapshot?.steps.length ? snapshot : null,
+    snapshot,
+    lookUp: lookUp && { ...lookUp, alerts: currentAlerts(lookUp, now) },
     greyed: cached && whyGreyed(cached, point, now, online),
-    alertsDoubt: cached && doubtAboutAlerts(cached, point, now),
+    alertsDoubt: lookUp && doubtAboutAlerts(lookUp, point, now),
     now,
     loading: wanted && Boolean(loading),
     problem: wanted ? problem : null,
