@@ -1,6 +1,6 @@
 // One man-overboard event, and its marks.
 import { isStale, OBSOLETE_AFTER_MS } from "../position/pipeline.js";
-import { createMark, improves, isPlaced, place } from "./marks.js";
+import { createMark, improves, isPlaced, isRefuted, place } from "./marks.js";
 import { stopStandingBy } from "./steps.js";
 
 /**
@@ -138,6 +138,20 @@ function addBetterMark(event, mark, fix, gapMs) {
   };
 }
 
+/** Puts a sighting that was made at a lone leap of the GPS where the boat has proved to be. */
+function correctSightings(event, fix) {
+  if (!fix.refutes) return event;
+  const correct = (point) =>
+    isRefuted(point, fix)
+      ? place(point, fix, event.elapsedMs - point.elapsedMs)
+      : point;
+  return {
+    ...event,
+    sightings: event.sightings.map(correct),
+    buoys: event.buoys.map(correct),
+  };
+}
+
 /**
  * A live fix places the marks that had none, if they are less than an hour old. A placed mark
  * never moves: when the fix is a much better guess than a doubtful one, it becomes a mark of its own.
@@ -159,7 +173,7 @@ export function takeFix(event, fix) {
     .filter((mark) => isRecent(mark) && improves(fix, mark, gapMs(mark)))
     .reduce(
       (next, mark) => addBetterMark(next, mark, fix, gapMs(mark)),
-      placed,
+      correctSightings(placed, fix),
     );
 }
 

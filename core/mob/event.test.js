@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { distanceM } from "../geo.js";
 import { bestFix } from "../position/error.js";
+import { phone } from "../position/testing.js";
 import { trustOfMark } from "../position/trust.js";
 import { radioScript } from "../rescue/script.js";
 import { casualtyOf } from "./casualty.js";
@@ -10,6 +12,7 @@ import {
   markNumber,
   removeMark,
   setAnotherPerson,
+  startEvent,
   steerTo,
   takeFix,
   wake,
@@ -145,6 +148,43 @@ test("where the boat stops after running on is not offered as the splash", () =>
 
 test("a fix long after the press is no better than an old mark", () => {
   assert.equal(fixArrives(eventAt(fixAt(-60)), 90, east(400)).marks.length, 1);
+});
+
+/** A boat makes 3 m/s eastwards. At `second` a reading is `offM` out, and `tapped(event, tap)` is applied; the next ones are `thenM` out. */
+function tapAtLeap(tapped, second, offM, thenM = 0) {
+  const device = phone();
+  const fixOf = (seconds, outM = 0) =>
+    device.at(seconds, { ...east(3 * seconds + outM), speed: 3, heading: 90 });
+  const first = eventAt(fixOf(0));
+  fixOf(9);
+  const tap = tapAt(second, fixOf(second, offM));
+  return [1, 2, 3].reduce(
+    (event, later) =>
+      takeFix(advance(event, at(second + later)), fixOf(second + later, thenM)),
+    tapped(advance(first, at(second)), tap),
+  );
+}
+
+test("a mark or a sighting made at a lone leap is corrected by the next readings", () => {
+  const pressed = (_, tap) => startEvent({ ...tap, drill: false });
+  const runM = (point, second) =>
+    Math.round(distanceM(point, east(3 * second)));
+  for (const [second, offM, expectedM] of [
+    [10, 30, 3],
+    [10, 60, 3],
+    [10, -70, 6],
+    [50, 2000, 6],
+  ]) {
+    const mark = followedMark(tapAtLeap(pressed, second, offM));
+    assert.deepEqual([runM(mark, second), doubtOf(mark)], [expectedM, "late"]);
+    const { marks, sightings } = tapAtLeap(addSighting, second, offM);
+    assert.deepEqual(
+      [runM(sightings[0], second), marks.length],
+      [expectedM, 1],
+    );
+  }
+  // A leap that the next readings bear out was the truth.
+  assert.equal(tapAtLeap(pressed, 10, 60, 60).marks.length, 1);
 });
 
 test("frantic tapping makes one mark, and a later press a further one on offer", () => {

@@ -11,6 +11,7 @@ import { trustOfMark } from "../position/trust.js";
  * @property {?number} lat
  * @property {?number} lon
  * @property {number} accuracyM  The receiver's own figure.
+ * @property {string} [fixAt]    The fix's timestamp.
  * @property {number} fixAgeMs   How long before the press the fix was taken.
  * @property {number} lateMs     How long after it.
  * @property {number} errorM     The accuracy, plus the boat's run in that gap.
@@ -35,6 +36,7 @@ export function place(mark, fix, gapMs) {
     lat: fix.lat,
     lon: fix.lon,
     accuracyM: fix.accuracyM,
+    fixAt: fix.timestamp,
     fixAgeMs: Math.max(0, Math.round(-gapMs)),
     lateMs: Math.max(0, Math.round(gapMs)),
     errorM: Math.round(errorM(fix, gapMs)),
@@ -56,11 +58,16 @@ export const isPlaced = (mark) => mark.lat !== null;
 /** Whether a mark may be so far from the splash that being beside it means nothing. */
 export const isFarOut = (mark) => trustOfMark(mark).errorM > GOOD_ACCURACY_M;
 
+/** Whether a fix shows that a mark was placed by a lone leap of the GPS. */
+export const isRefuted = (mark, fix) =>
+  Boolean(fix.refutes) && fix.refutes === mark.fixAt;
+
 const isMuchBetter = (fixErrorM, markErrorM) =>
   markErrorM > TOLERABLE_ERROR_M && fixErrorM < markErrorM / 2;
 
 /** Whether a later fix is a much better guess at the splash than a doubtful mark. */
 export function improves(fix, mark, gapMs) {
+  if (isRefuted(mark, fix)) return true;
   const { old, late, rough } = trustOfMark(mark);
   if (!(old || late || rough)) return false;
   if (isMuchBetter(errorM(fix, gapMs), mark.errorM)) return true;

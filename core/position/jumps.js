@@ -18,6 +18,19 @@ export function isWithinReach(from, to) {
   return distanceM(from, to) <= speedMs * secondsBetween(from, to) + errorsM;
 }
 
+/** Whether a sample lies further off the way from `before` to `after` than a boat could have gone and come back. */
+export function wasLoneLeap(before, sample, after) {
+  const viaM = distanceM(before, sample) + distanceM(sample, after);
+  const offM = (viaM - distanceM(before, after)) / 2;
+  const swerveM =
+    (HARDEST_ACCELERATION / 2) *
+    secondsBetween(before, sample) *
+    secondsBetween(sample, after);
+  const errorsM =
+    sample.accuracyM + Math.max(before.accuracyM, after.accuracyM);
+  return offM > swerveM + errorsM;
+}
+
 /** Whether a sample's speed is more than a boat could have reached since `from`, which may be null. */
 export function isSpeedJump(from, to) {
   if (from?.speedMs == null) return to.speedMs > FASTEST_BOAT_MS;

@@ -153,7 +153,9 @@ for (const name of RECORDED_TRACKS)
     () => {
       checkTracks(recorded(name));
       const { at } = phone();
-      for (const point of readTrack(name))
-        assert.equal(distanceM(at(point.second, point), point), 0);
+      for (const point of readTrack(name)) {
+        const fix = at(point.second, point);
+        assert.deepEqual([distanceM(fix, point), fix.refutes], [0, undefined]);
+      }
     },
   );

@@ -1,4 +1,9 @@
-import { confirmsSpeed, isSpeedJump, isWithinReach } from "./jumps.js";
+import {
+  confirmsSpeed,
+  isSpeedJump,
+  isWithinReach,
+  wasLoneLeap,
+} from "./jumps.js";
 import { givenSpeed, MOTION_WINDOW_MS, readMotion } from "./motion.js";
 import { timeReading } from "./timing.js";
 
@@ -13,6 +18,7 @@ import { timeReading } from "./timing.js";
  * @property {string} timestamp    When it was taken, by the receiver's clock.
  * @property {number} receivedAt   The same moment on the steady clock.
  * @property {true} [simulated]
+ * @property {string} [refutes]  The timestamp of the fix before, when this one shows it to have been a lone leap.
  *
  * A sample is the pipeline's own record of a reading: a Fix with `at`, its time in
  * milliseconds, in place of `timestamp`, and with the receiver's `givenSpeedMs`.
@@ -34,6 +40,7 @@ export const NO_POSITION = {
   reading: null,
   timing: null,
   sample: null,
+  earlierSample: null,
   recent: [],
   heldPlace: null,
   heldSpeed: null,
@@ -128,6 +135,9 @@ export function acceptReading(state, reading, now) {
     ? (before.sample ?? {})
     : measured;
   const sample = { ...measured, speedMs, courseDeg };
+  const refutes =
+    state.earlierSample &&
+    wasLoneLeap(state.earlierSample, state.sample, place);
   const fix = {
     lat: sample.lat,
     lon: sample.lon,
@@ -137,6 +147,7 @@ export function acceptReading(state, reading, now) {
     timestamp: new Date(sample.at).toISOString(),
     receivedAt: sample.receivedAt,
     ...(reading.simulated && { simulated: true }),
+    ...(refutes && { refutes: state.fix.timestamp }),
   };
   return {
     fix,
@@ -144,6 +155,7 @@ export function acceptReading(state, reading, now) {
     reading,
     timing,
     sample,
+    earlierSample: refutes ? state.earlierSample : state.sample,
     recent:
       good && !holdsSpeed
         ? [...recent.slice(1 - MOST_RECENT_FIXES), sample]
