@@ -71,6 +71,15 @@ test("a fix is old after 10 s, and no fix at all after 10 min", () => {
   assert.equal(eventAt(fixAt(-601)).lat, null);
 });
 
+test("a fix that a fast boat has left behind is old sooner, and gives way to the next", () => {
+  const event = eventAt(fixAt(-9, { speedMs: 12 }));
+  const { old, errorM } = trustOfMark(event.marks[0]);
+  assert.deepEqual([old, errorM], [true, 113]);
+  const next = fixArrives(event, 1, { ...east(120), speedMs: 12 });
+  assert.equal(followedMark(next).lon, east(120).lon);
+  assert.equal(doubtOf(eventAt(fixAt(-1, { speedMs: 25 })).marks[0]), null);
+});
+
 test("with no fix the time is kept, and the first live fix is taken and labelled late", () => {
   let event = eventAt(null);
   event = takeFix(advance(event, at(1)), fixAt(-3600, east(9000)));

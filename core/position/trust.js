@@ -72,8 +72,15 @@ export function trustOf(
 }
 
 /** The trust in a man-overboard mark or a sighting, as the place of what happened at its time. */
-export const trustOfMark = (mark) =>
-  trustOf(mark, { ageMs: mark?.fixAgeMs, lateMs: mark?.lateMs });
+export function trustOfMark(mark) {
+  // A fast boat leaves a fix far behind before the GPS counts as lost.
+  const hasRunOn = mark?.errorM - mark?.accuracyM > GOOD_ACCURACY_M;
+  return trustOf(mark, {
+    ageMs: mark?.fixAgeMs,
+    lateMs: mark?.lateMs,
+    oldAfterMs: hasRunOn ? 0 : STALE_AFTER_MS,
+  });
+}
 
 /** The trust in a position that a phone reported to the desk, whose fix is now `ageMs` old. */
 export const trustOfReport = (report, ageMs) =>
