@@ -33,6 +33,7 @@ import {
  * @property {number} countedMs  When it was last brought up to date.
  * @property {number} seeM       How far off a head can be seen. Tracks are twice that apart.
  * @property {number} blindMs    How long the boat has had no live fix on its way to the start.
+ * @property {?object} [lastPlace] The boat's latest good place, with the time.
  * @property {?Square} square    Null on the way to the start.
  *
  * @typedef {object} Square
@@ -261,6 +262,17 @@ function isMisplaced(event, { places, last }) {
   return offM > Math.max(WORST_CENTRE * square.spacingM, errorM);
 }
 
+/** Whether a boat that has not been followed for a while, as when the event was ended, is further off than the square and a current explain. */
+function hasGoneAway({ lastPlace, square }, boat) {
+  const gapMs = boat?.elapsedMs - lastPlace?.elapsedMs;
+  if (!(gapMs > LONGEST_BLIND_MS)) return false;
+  const reachM =
+    2 * lengthOf(cornerOf(square, square.leg)) +
+    square.speedMs * LONGEST_OVERRUN_S +
+    (STRONGEST_CURRENT_MS * gapMs) / 1000;
+  return distanceM(lastPlace, boat) > reachM;
+}
+
 function turn(event, boat) {
   const { square } = event.search;
   const to = pointOf(boat);
@@ -301,9 +313,14 @@ const withSquare = (event, square) => ({
 export function followSearch(before, boat, fix) {
   if (!before.search) return before;
   const passedMs = before.elapsedMs - before.search.countedMs;
-  const search = { ...before.search, countedMs: before.elapsedMs };
+  const search = {
+    ...before.search,
+    countedMs: before.elapsedMs,
+    lastPlace: pointOf(boat) ?? before.search.lastPlace,
+  };
   const event = { ...before, search };
   if (!search.square) return goToStart(event, boat, fix, passedMs);
+  if (hasGoneAway(before.search, boat)) return leaveSquare(event);
   const next = withSquare(event, runLeg(event, boat, passedMs));
   return legOf(next).secondsLeft < 0.5 ? turn(next, boat) : next;
 }

@@ -171,6 +171,15 @@ test("a restart resumes the leg, and never skips one", () => {
   assert.equal(restarted(900).headingDeg, 270);
 });
 
+test("after 20 minutes unfollowed, a boat that has gone away is led back, and one that drifted goes on", () => {
+  const { event } = runTo(lostAt(eventAt(), 300), 340);
+  const stepAt = (metres) => {
+    const waiting = progress(wake(event, at(1540)), null);
+    return guidanceFor(tickAt(waiting, 1545, east(metres)), null).step;
+  };
+  assert.deepEqual([stepAt(3000), stepAt(900)], ["start", "leg"]);
+});
+
 test("with a good drift the square is carried along, and GPS steers it", () => {
   const seen = seenAt(seenAt(eventAt(), 120, north(60)), 300, north(150));
   const event = lostAt(seen, 340, north(170));
