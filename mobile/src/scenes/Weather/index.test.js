@@ -284,3 +284,13 @@ test("a saved forecast stays under the alerts that come without a new one", asyn
   expect(shown("weather-alert")).toEqual([]);
   text("weather-alerts-status").toHaveTextContent(/^No US alert listed/);
 });
+
+test("a fresh forecast whose last step has passed is asked for again", async () => {
+  serve();
+  alterReplies(() => ({ steps: [{ ...BREEZE, time: inHours(-2.5) }] }));
+  await open(OFF_BREST);
+  expect(shown("weather-step")).toHaveLength(1);
+  loseForecast();
+  await reopenAfter(1, OFF_BREST);
+  text("weather-empty").toHaveTextContent(/could not get a forecast/);
+});

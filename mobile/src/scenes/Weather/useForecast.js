@@ -60,7 +60,10 @@ export default function useForecast(point) {
     knownLookUps(weather).find((known) => point && servesPoint(known, point)) ??
     (snapshot && cached);
   const upToDate =
-    cached && point && isFresh(cached, point, now) && !needsLookUp(lookUp, now);
+    snapshot &&
+    point &&
+    isFresh(snapshot, point, now) &&
+    !needsLookUp(lookUp, now);
   const wanted = Boolean(
     loaded && focused && point && (!upToDate || unansweredRefreshes > 0),
   );
