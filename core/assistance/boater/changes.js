@@ -250,6 +250,14 @@ export const silenceCalls = (log) =>
     (open) => !lastRequest(open) && { silent: !open.view, following: false },
   );
 
+/** The desk cannot close a case that it never heard of, so the phone lets one go once it is stale. */
+export function lapseSilent(log, now) {
+  const open = openCase(log);
+  return open?.silent && !currentCase(log, now)
+    ? withFields(log, open.id, { lapsed: true })
+    : log;
+}
+
 /** Cancels the open case. The desk is told even if it never answered, since a text or a post may have reached it. */
 export const cancelCase = (log, now) =>
   changeOpen(log, ({ silent, view }) => ({

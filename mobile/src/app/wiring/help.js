@@ -1,8 +1,9 @@
 import { shallow } from "zustand/shallow";
 
-import { changedFacts } from "#core/assistance/boater/changes.js";
+import { changedFacts, lapseSilent } from "#core/assistance/boater/changes.js";
 import { openCase, stageOf } from "#core/assistance/boater/progress.js";
 import { followedCase } from "#core/assistance/boater/reports.js";
+import { onReturn } from "~/device/appState";
 import i18n from "~/i18n";
 import { onBackgroundTurn } from "~/network/backgroundTurn";
 import { onChanceToSync } from "~/network/whenToSync";
@@ -49,8 +50,13 @@ function tellTheWatch(open, before) {
     dropAnchor();
 }
 
+// Only as the app is opened, so that a watch is never taken from someone who is looking at it.
+const dropStaleCall = () =>
+  useCases.setState((log) => lapseSilent(log, Date.now()));
+
 /** What runs from the moment that the stored cases are known. */
 function followCases(startedAt) {
+  dropStaleCall();
   const open = getOpenCase();
   followCase(forTheWatch(open));
   // A case opened before storage had loaded lacks the boat, and has not been announced.
@@ -75,6 +81,7 @@ function followCases(startedAt) {
       dropFromRequestDraft(facts);
       changeFacts(facts);
     }),
+    onReturn(dropStaleCall),
     whileState(useCases, (log) => openCase(log)?.following, holdGps),
     whileState(useCases, followedCase, startReports),
   ];

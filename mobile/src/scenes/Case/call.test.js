@@ -26,6 +26,7 @@ import { setCallNotice } from "~/stores/caseActions";
 import { getOpenCase } from "~/stores/cases";
 import { emailContact } from "~/stores/reachContact";
 import { useSettings } from "~/stores/settings";
+import { useWatch } from "~/stores/watch";
 
 const dialled = () => openURL.mock.calls.flat();
 const OFF_QUIBERON = { lat: 47.48, lon: -3.17 };
@@ -221,6 +222,29 @@ test("with the notice switched off nothing is sent, even by a tap before storage
 
   await press("case-following");
   expect(desk.cases()).toHaveLength(1);
+});
+
+test("a call that the desk never heard of ends after 12 hours, and its watch with it", async () => {
+  await launch({ path: "help" });
+  act(() => setCallNotice(false));
+  await press("help-call-desk");
+  async function putAway(hours) {
+    await setAppState("background");
+    sleep(hours * 3600_000);
+    await setAppState("active");
+  }
+  await putAway(11);
+  expectStatus("Details not sent");
+  await putAway(2);
+  expectStatus("No longer followed");
+  expect(useWatch.getState().report).toBeNull();
+
+  await press("request-call");
+  await kill();
+  sleep(48 * 3600_000);
+  await launch();
+  expect(isShown("request-banner")).toBe(false);
+  expect(useWatch.getState().report).toBeNull();
 });
 
 test("clearing the log keeps what is still open", async () => {
