@@ -95,6 +95,18 @@ function checkPatches() {
       assert.ok(buildFromSource.includes(name), `Build ${name} from source.`);
 }
 
+/** The listener hears a shortcut even before React Native runs. If the module did too, it would mark twice. */
+function checkShortcut() {
+  const [listener, module] = [
+    "QuickActionsReactActivityLifecycleListener.kt",
+    "ExpoQuickActionsModule.kt",
+  ].map((file) =>
+    String(read("node_modules/expo-quick-actions/android/src", file)),
+  );
+  assert.match(listener, /override fun onNewIntent[^}]*handleShortcutIntent/);
+  assert.doesNotMatch(module, /OnNewIntent/);
+}
+
 async function checkBundles() {
   const platforms = ["ios", "android"];
   await expo([
@@ -143,6 +155,7 @@ async function checkProjects() {
 }
 
 checkPatches();
+checkShortcut();
 await checkProjects();
 await checkBundles();
 console.log(
