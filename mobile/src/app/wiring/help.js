@@ -1,7 +1,11 @@
 import { shallow } from "zustand/shallow";
 
 import { changedFacts, lapseSilent } from "#core/assistance/boater/changes.js";
-import { openCase, stageOf } from "#core/assistance/boater/progress.js";
+import {
+  isDelivered,
+  openCase,
+  stageOf,
+} from "#core/assistance/boater/progress.js";
 import { followedCase } from "#core/assistance/boater/reports.js";
 import { onReturn } from "~/device/appState";
 import i18n from "~/i18n";
@@ -41,13 +45,23 @@ const forTheWatch = (open) =>
       }
     : null;
 
+/** Whether the boater has just sent "We have anchored", perhaps not for the first time. */
+function hasJustAnchored(open, before) {
+  const message = open?.messages.at(-1);
+  return (
+    message?.quick === "anchored" &&
+    !isDelivered(message) &&
+    !before?.messages.some(({ id }) => id === message.id)
+  );
+}
+
 /** The watch runs for as long as a case does, and knows when the boat is anchored or under tow. */
 function tellTheWatch(open, before) {
   const [now, earlier] = [open, before].map(forTheWatch);
-  if (shallow(now, earlier)) return;
-  followCase(now);
-  if (now?.situation === "anchored" && earlier?.situation !== "anchored")
-    dropAnchor();
+  if (!shallow(now, earlier)) followCase(now);
+  const isNews =
+    now?.situation === "anchored" && earlier?.situation !== "anchored";
+  if (isNews || hasJustAnchored(open, before)) dropAnchor();
 }
 
 // Only as the app is opened, so that a watch is never taken from someone who is looking at it.

@@ -23,7 +23,7 @@ import {
   wait,
 } from "#testing/phone";
 import { useEmergencyContacts } from "~/stores/emergencyContacts";
-import { useWatch } from "~/stores/watch";
+import { endAnchorWatch, useWatch } from "~/stores/watch";
 
 const titles = () => tray.shown().map(({ content }) => content.title);
 const thread = () => screen.getAllByTestId("case-message");
@@ -127,6 +127,12 @@ test("a message is heard and seen once, and each answer says whether it arrived"
   expect(isShown("case-worse-rescue")).toBe(true);
   await press("case-reply-anchored");
   expect(desk.cases()[0].situation).toBe("anchored");
+  expect(useWatch.getState().anchor).not.toBeNull();
+
+  await act(async () => endAnchorWatch());
+  await desk.write("Are you holding?");
+  expect(useWatch.getState().anchor).toBeNull();
+  await press("case-reply-anchored");
   expect(useWatch.getState().anchor).not.toBeNull();
 });
 
