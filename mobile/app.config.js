@@ -86,6 +86,7 @@ module.exports = () => {
       // First in the list, so that it runs after the plugins whose additions it removes.
       "./config/withoutRemotePush",
       "./config/withBackgroundLaunch",
+      "./config/withoutShortcutReplay",
       ...(demo ? [] : ["./config/withReleaseSigning"]),
       // Built with Xcode 27, an app without scenes is ended at launch.
       ["expo-build-properties", { ios: { enableSceneSupport: true } }],

@@ -79,6 +79,10 @@ function checkAndroid() {
     ANDROID_PERMISSIONS,
   );
   assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(
+    String(read("mobile/android", "/MainActivity.kt")),
+    /savedInstanceState != null && intent\.action == "expo\.modules\.quickactions\.SHORTCUT"\) \{\s*intent\.action = [\w.]+ACTION_MAIN\s*\}\s*super\.onCreate/,
+  );
   const gradle = String(read("mobile/android", "app/build.gradle"));
   assert.match(gradle, /versionCode 42\b/);
   assert.match(gradle, /signingConfigs \{\s*upload \{/);
