@@ -163,6 +163,9 @@ test("the position follows with the screen off, for under 100 KB an hour, slows 
   await setAppState("active");
   expect(shown("case-following")).toHaveTextContent(/spare the battery/);
   await press("case-following");
+  expect(shown("case-following")).toHaveTextContent(
+    /shore warning needs the app on screen/,
+  );
   await drift(120);
   expect(desk.cases()[0].following).toBe(false);
   expect([reports().length, Location.system.tasks.size]).toEqual([0, 0]);
