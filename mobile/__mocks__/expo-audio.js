@@ -1,4 +1,4 @@
-// Follows AudioModule.kt and AudioModule.swift, with the "duckOthers" mode that the app uses.
+// Follows AudioModule.kt as patched, and AudioModule.swift, with the "duckOthers" mode that the app uses.
 import { Platform } from "react-native";
 
 const players = new Set();
@@ -45,8 +45,12 @@ reset();
 
 export async function setAudioModeAsync(mode) {
   speaker.mode = mode;
-  if (line.busy && Platform.OS === "android") line.onSpeaker = true;
+  if (line.busy && Platform.OS === "android")
+    line.onSpeaker ||= mode.shouldRouteThroughEarpiece === false;
 }
+
+export const AudioModule =
+  Platform.OS === "android" ? { isInCall: () => line.busy } : {};
 
 export async function setIsAudioActiveAsync(active) {
   if (active && line.busy && Platform.OS === "ios")
@@ -63,7 +67,7 @@ export function createAudioPlayer(_source, { keepAudioSessionActive } = {}) {
     play() {
       if (Platform.OS === "ios" && line.busy)
         throw new Error("Session activation failed");
-      // Android stays silent once audio is switched off; iOS opens the session again.
+      // Android plays over a call. It stays silent once audio is switched off; iOS opens the session again.
       if (Platform.OS === "android" && speaker.active === false) return;
       player.playing = true;
       speaker.active = true;

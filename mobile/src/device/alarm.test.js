@@ -4,9 +4,10 @@ import { Platform } from "react-native";
 import { readErrorLog } from "~/storage/errorLog";
 
 import { holdAudio, silenceAlarm, soundAlarm } from "./alarm";
-import { isOnCall } from "./speechCalls";
+import { isOnCall, speakOverCall } from "./speechCalls";
 
 const onIos = Platform.OS === "ios" ? test : test.skip;
+const onAndroid = Platform.OS === "android" ? test : test.skip;
 const settle = () => new Promise(setImmediate);
 
 async function raise() {
@@ -56,5 +57,34 @@ onIos(
     line.hangUp();
     expect(isOnCall()).toBe(false);
     expect(speaker.looping).toBe(true);
+  },
+);
+
+onAndroid(
+  "an alarm waits for a call under way, which stays off the loudspeaker",
+  async () => {
+    line.ring();
+    await raise();
+    expect([isOnCall(), speaker.playing, line.onSpeaker]).toEqual([
+      true,
+      false,
+      false,
+    ]);
+    line.hangUp();
+    expect([isOnCall(), speaker.looping]).toEqual([false, true]);
+  },
+);
+
+onAndroid(
+  "the boater can overrule one call, and the next is respected",
+  async () => {
+    line.ring();
+    await raise();
+    speakOverCall();
+    expect([isOnCall(), speaker.looping]).toEqual([false, true]);
+    line.hangUp();
+    expect(isOnCall()).toBe(false);
+    line.ring();
+    expect(isOnCall()).toBe(true);
   },
 );

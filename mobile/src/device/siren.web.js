@@ -8,7 +8,7 @@ let sirenVolume = 1;
 // A browser has no audio session, and cannot tell when a call takes the loudspeaker.
 export const openAudio = () => {};
 export const closeAudio = () => {};
-export const takeAudioBack = () => true;
+export const takeAudioBack = () => {};
 export const isAudioRunning = () => false;
 export const isAudioTaken = () => false;
 

@@ -6,7 +6,7 @@ import createSignal from "./createSignal";
 import { onDial } from "./dialer";
 import { isAudioTaken, takeAudioBack } from "./siren";
 
-// Android reports a music player as it does a call, so no pause may last for ever.
+// Android reports a music player as it does a call, and an app may leave it in call mode, so no pause may last for ever.
 const LONGEST_PAUSE_MS = 5 * 60_000;
 
 const starts = createSignal();
