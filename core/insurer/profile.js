@@ -69,10 +69,16 @@ function refuseAny(problems, within = "") {
   );
 }
 
-/** The corrected fields of rescue centres, by id. A centre that a later release dropped is passed over. */
+/** The corrected fields of rescue centres, by id. */
 function checkCorrections(corrections = {}) {
   const checked = {};
-  for (const centre of centres.items.filter(({ id }) => corrections[id])) {
+  for (const [id, given] of Object.entries(corrections)) {
+    const centre = centres.items.find((one) => one.id === id);
+    if (!centre)
+      refuse(
+        `centreCorrections.${id}`,
+        "No rescue centre has this id. Take it from core/rescue/centres.json.",
+      );
     const {
       name,
       phone,
@@ -81,13 +87,12 @@ function checkCorrections(corrections = {}) {
       coverageNote,
       coverageNoteFr = null,
     } = centre;
-    const given = corrections[centre.id];
     const { correction, problems } = cleanCorrection(
       { name, phone, lat, lon, coverageNote, coverageNoteFr, ...given },
       centre,
     );
-    refuseAny(problems, `centreCorrections.${centre.id}`);
-    checked[centre.id] = Object.fromEntries(
+    refuseAny(problems, `centreCorrections.${id}`);
+    checked[id] = Object.fromEntries(
       Object.keys(given).map((field) => [field, correction[field]]),
     );
   }

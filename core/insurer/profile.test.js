@@ -52,6 +52,16 @@ test("a short profile is filled in, with its numbers as they are dialled", () =>
   assert.deepEqual(profile.contacts[0].situations, []);
 });
 
+test("a correction is kept for a real centre, and refused under a mistyped id", () => {
+  const correcting = (id) =>
+    changed((p) => (p.centreCorrections = { [id]: { phone: "+33199011196" } }));
+  assert.deepEqual(correcting("fr-corsen")().centreCorrections, {
+    "fr-corsen": { phone: "+33199011196" },
+  });
+  for (const id of ["fr-corsn", "FR-CORSEN"])
+    assert.throws(correcting(id), new RegExp(`\\.${id}: No rescue centre`));
+});
+
 test("each mistake names its field", () => {
   for (const [change, expected] of [
     [(p) => delete p.name, /name: This is required/],
