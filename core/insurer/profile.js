@@ -17,6 +17,9 @@ import centres from "../rescue/centres.json" with { type: "json" };
 import { isTimeZone } from "../time/wallClock.js";
 import { findProblems } from "../validation.js";
 
+const EXAMPLE_SITE =
+  /^https?:\/\/([^/?#]*\.)?example\.(com|org|net)([:/?#]|$)/i;
+
 const workingDays = { type: "integer", minimum: 1, maximum: 365 };
 
 const profileSchema = {
@@ -125,6 +128,8 @@ export function checkProfile(input, { allowDemo = false } = {}) {
     refuse("colour", "Give a colour as #rrggbb, such as #00695C.");
   if ("privacyUrl" in input && !/^https?:\/\/[^\s/]\S*$/.test(input.privacyUrl))
     refuse("privacyUrl", "Give the policy's whole address, from https://.");
+  if (!allowDemo && EXAMPLE_SITE.test(input.privacyUrl))
+    refuse("privacyUrl", "This is an example address. Give the insurer's own.");
 
   const rules = { country, timeZone, allowDemo };
   const profile = {

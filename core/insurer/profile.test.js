@@ -37,6 +37,14 @@ test("one number or address left over from the demo is refused", () => {
   );
 });
 
+test("a privacy policy on an example site is refused", () => {
+  const at = (url) => changed((p) => (p.privacyUrl = url));
+  for (const url of ["https://example.com/privacy", "https://www.Example.org"])
+    assert.throws(at(url), /privacyUrl: .*example/);
+  const own = "https://myexample.com/example.com";
+  assert.equal(at(own)().privacyUrl, own);
+});
+
 test("a short profile is filled in, with its numbers as they are dialled", () => {
   const { contactsVersion: _, demo: _flag, contacts, ...rest } = realProfile();
   const { id, group, title, purpose } = contacts[0];
