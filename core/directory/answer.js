@@ -24,3 +24,9 @@ export const isUsableDirectory = (items) =>
   findProblems(listSchema, items).length === 0 &&
   new Set(items.map(({ id }) => id)).size === items.length &&
   Boolean(findDesk(items)?.phone?.startsWith("+"));
+
+/** The number for `ASSIST` texts in a server's answer, or null if it gives none that can be used. */
+export const smsNumberIn = ({ smsNumber }) =>
+  typeof smsNumber === "string" && STORED_NUMBER.test(smsNumber)
+    ? smsNumber
+    : null;

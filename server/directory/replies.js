@@ -29,7 +29,7 @@ const { title } = contactSchema.properties;
 
 export const publishedContactList = listOf(
   contactWith({ label: text, hours: orNull(text) }),
-  { version: time },
+  { version: time, smsNumber: text },
 );
 export const editedContact = contactWith({ revision: text });
 export const editedContactList = listOf(editedContact, {

@@ -12,9 +12,9 @@ const DESCRIPTION = "Answers with an ETag, or 304 to `If-None-Match`.";
 // Every phone asks at every start, and a list may hold megabytes: it is written and hashed once.
 const written = new WeakMap();
 
-function send(reply, list) {
+function send(reply, list, fromProfile) {
   if (!written.has(list)) {
-    const body = Buffer.from(JSON.stringify(list));
+    const body = Buffer.from(JSON.stringify({ ...list, ...fromProfile }));
     written.set(list, { body, etag: `W/"${hash("sha1", body, "base64url")}"` });
   }
   const { body, etag } = written.get(list);
@@ -29,12 +29,13 @@ export default async function directoryRoutes(app) {
   await seedCentres(app.db, app.insurer);
 
   await addCacheable(app, (scope) => {
-    for (const [path, summary, read, answer] of [
+    for (const [path, summary, read, answer, fromProfile] of [
       [
         "/contacts",
         "The insurer's contacts",
         publishedContacts,
         publishedContactList,
+        { smsNumber: app.insurer.smsNumber },
       ],
       [
         "/rescue-centres",
@@ -54,7 +55,7 @@ export default async function directoryRoutes(app) {
             response: { 200: answer },
           },
         },
-        async (_request, reply) => send(reply, await read(app.db)),
+        async (_request, reply) => send(reply, await read(app.db), fromProfile),
       );
     }
   });

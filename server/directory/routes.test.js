@@ -335,6 +335,25 @@ test("an insurer's server refuses a fiction number, and a restart keeps its edit
   assert.deepEqual(await second.published(), edited);
 });
 
+test("a new SMS number in the profile is published, under a new ETag", async (t) => {
+  const { env, remove } = await freshEnvironment();
+  env.INSURER_FILE = join(env.DATA_DIR, "insurer.json");
+  async function serve(smsNumber, headers) {
+    const profile = { ...realProfile(), smsNumber };
+    await writeFile(env.INSURER_FILE, JSON.stringify(profile));
+    const { call, close } = await startTestApp(t, { env });
+    const answer = await call("GET", "/contacts", { headers });
+    await close();
+    return answer;
+  }
+  t.after(remove);
+  const first = await serve("+33199011200");
+  const { status, body } = await serve("01 99 01 13 00", {
+    "if-none-match": first.headers.etag,
+  });
+  assert.deepEqual([status, body.smsNumber], [200, "+33199011300"]);
+});
+
 test("a rescue centre is corrected, and put back", async (t) => {
   const { call, edit, find, db } = await start(t);
   const list = async () => (await call("GET", "/rescue-centres")).body;

@@ -2,14 +2,13 @@
 import { Platform } from "react-native";
 
 import * as changes from "#core/assistance/boater/changes.js";
-import { build } from "~/device/build";
 import newId from "~/device/newId";
 
 import { countPersons, getBoatFacts } from "./boatCard";
 import { clearRequestDraft } from "./caseDrafts";
 import { outbox } from "./caseOutbox";
 import { getOpenCase, useCases } from "./cases";
-import { getDesk } from "./directory";
+import { getDesk, getSmsNumber } from "./directory";
 import { call, sendText } from "./outgoing";
 import { refreshAge, usePosition } from "./position";
 import { selectTrackingWords, trackingAnswers, useTracking } from "./tracking";
@@ -82,7 +81,7 @@ export async function textRequest(onCall) {
   const position = positionNow();
   outbox.sendSoon((log) => changes.addText(log, position, Date.now()));
   const { id, texts } = getOpenCase();
-  const result = await sendText([build.insurer.smsNumber], texts.at(-1), {
+  const result = await sendText([getSmsNumber()], texts.at(-1), {
     onCall,
   });
   if (result !== "unknown" && getOpenCase()?.id === id)

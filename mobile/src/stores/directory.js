@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
 
-import { isUsableDirectory } from "#core/directory/answer.js";
+import { isUsableDirectory, smsNumberIn } from "#core/directory/answer.js";
 import { findDesk, withEveryField } from "#core/directory/contacts.js";
 import { build } from "~/device/build";
 import reportError from "~/device/reportError";
@@ -69,9 +69,11 @@ async function refreshContacts() {
   await whenStorageLoaded();
   const stored = useDirectory.getState().copy;
   const copy = await downloadCopy("/contacts", {
-    stored,
+    // An earlier version kept the ETag of an answer, but not its SMS number.
+    stored: stored?.smsNumber === undefined ? null : stored,
     bundled,
     accepts: isUsableDirectory,
+    more: (answer) => ({ smsNumber: smsNumberIn(answer) }),
   });
   if (copy && copy !== stored) await keep(copy);
   return Boolean(copy);
@@ -138,3 +140,8 @@ const selectDesk = (state) =>
 /** The assistance desk's contact, which is the one home of its numbers. */
 export const useDesk = () => useDirectory(selectDesk);
 export const getDesk = () => selectDesk(useDirectory.getState());
+
+/** The number that receives `ASSIST` texts: the server's, or else the build's. */
+export const getSmsNumber = () =>
+  currentCopy(useDirectory.getState().copy, bundled).smsNumber ??
+  build.insurer.smsNumber;

@@ -30,8 +30,9 @@ export function currentCopy(stored, bundled) {
 /**
  * Asks the server for a list, and gives the copy to keep: a new one, or `stored` if it has not
  * changed. Gives null when there is no answer, or one whose items `accepts` refuses.
+ * `more(answer)` gives the other fields to keep.
  */
-export async function downloadCopy(url, { stored, bundled, accepts }) {
+export async function downloadCopy(url, { stored, bundled, accepts, more }) {
   try {
     const { status, data, headers } = await callServer({
       url,
@@ -43,6 +44,7 @@ export async function downloadCopy(url, { stored, bundled, accepts }) {
     return {
       version: data.version,
       items: data.items,
+      ...more?.(data),
       etag: headers.etag,
       origin: origin(),
       bundledVersion: bundled.version,
