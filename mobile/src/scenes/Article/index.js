@@ -8,28 +8,59 @@ import Screen from "~/containers/Screen";
 import { useArticles } from "~/stores/advice";
 import { FONTS, RADIUS, SPACE, themedStyles } from "~/theme";
 
-const isIn = (parents, type) => parents.some((parent) => parent.type === type);
-const weightIn = (parents) => (isIn(parents, "strong") ? "bold" : undefined);
+const HEADINGS = [1, 2, 3, 4, 5, 6].map((level) => `heading${level}`);
+
+const findIn = (parents, types) =>
+  parents.find((parent) => types.includes(parent.type));
+
+// The article's title is the screen's second level, so `#` and `##` both come just under it.
+function headingIn(parents) {
+  const heading = findIn(parents, HEADINGS);
+  if (!heading) return null;
+  const depth = Math.max(HEADINGS.indexOf(heading.type), 1);
+  return {
+    variant: depth === 1 ? "heading" : "strong",
+    level: Math.min(depth + 2, 6),
+  };
+}
+
+const words = (node, _children, parents) => (
+  <Text
+    key={node.key}
+    variant={headingIn(parents)?.variant}
+    weight={findIn(parents, ["strong", "th"]) && "bold"}
+  >
+    {node.content}
+  </Text>
+);
+
+const codeBlock = (node, _children, _parents, styles) => (
+  <Text key={node.key} style={styles.code}>
+    {node.content.trimEnd()}
+  </Text>
+);
 
 // All words go through our Text, for the theme's font, colour and text size.
 const RULES = {
-  text: (node, _children, parents) => (
-    <Text
-      key={node.key}
-      variant={isIn(parents, "heading2") ? "heading" : "body"}
-      weight={weightIn(parents)}
-    >
-      {node.content}
-    </Text>
-  ),
-  textgroup: (node, children, parents) =>
-    isIn(parents, "heading2") ? (
-      <Text key={node.key} variant="heading" role="heading" aria-level={3}>
+  text: words,
+  code_inline: words,
+  code_block: codeBlock,
+  fence: codeBlock,
+  textgroup(node, children, parents) {
+    const heading = headingIn(parents);
+    return heading ? (
+      <Text
+        key={node.key}
+        variant={heading.variant}
+        role="heading"
+        aria-level={heading.level}
+      >
         {children}
       </Text>
     ) : (
       <Text key={node.key}>{children}</Text>
-    ),
+    );
+  },
 };
 
 export default function Article({ route: { params } }) {
@@ -63,13 +94,23 @@ const useStyles = themedStyles(({ colors, tones }) => {
     fontSize: 16,
     lineHeight: 22,
   };
+  const heading = { marginTop: SPACE.l, marginBottom: SPACE.xs };
   return {
-    heading2: { marginTop: SPACE.l, marginBottom: SPACE.xs },
+    ...Object.fromEntries(HEADINGS.map((type) => [type, heading])),
     paragraph: { marginTop: SPACE.xs, marginBottom: SPACE.s },
     list_item: { marginVertical: SPACE.xs },
     bullet_list_icon: marker,
     ordered_list_icon: marker,
     strong: { fontWeight: "normal" },
+    code: {
+      marginVertical: SPACE.xs,
+      padding: SPACE.m,
+      borderRadius: RADIUS / 2,
+      backgroundColor: tones.neutral.soft,
+    },
+    hr: { marginVertical: SPACE.m, backgroundColor: colors.outline },
+    table: { marginVertical: SPACE.s, borderColor: colors.outline },
+    tr: { borderColor: colors.outline },
     blockquote: {
       marginLeft: 0,
       marginTop: SPACE.m,
