@@ -113,6 +113,11 @@ const boaterMessage = {
 // A phone posts its whole case whenever any of it changes, so a repeat or a late post does no harm.
 const caseSoFar = {
   seq,
+  troubleSeq: {
+    ...counter,
+    description:
+      "The `seq` at which the crew last gave their situation, even the same one, or told of new trouble. It puts a tow in doubt.",
+  },
   contacts: listOf(
     object({ id: idSchema, kind: oneOf(["call", "request"]), createdAt: time }),
     MAX_LISTED.contacts,

@@ -38,6 +38,7 @@ const ALERTS = [
   "dragging",
   "overdue",
   "silent",
+  "tow",
   "handed",
 ];
 

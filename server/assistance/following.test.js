@@ -158,6 +158,38 @@ test("a boat that is going ashore alerts the desk as it gets nearer, but not und
   assert.deepEqual(await alertsAfter({ state: "dragging" }), [[], []]);
 });
 
+for (const [what, words] of Object.entries({
+  "getting worse": { messages: [{ id: "reply", quick: "worse" }] },
+  "a new situation": { situation: "aground" },
+  "the same situation again": { troubleSeq: 3 },
+}))
+  test(`${what} under tow makes the watch and a silence count, until the tow is recorded anew`, async (t) => {
+    const { app, pass, fix, report, boat, mark, asOperator, asPhone, request } =
+      await start(t);
+    const post = (seq, more) =>
+      asPhone("POST", "", { ...request, situation: "drifting", seq, ...more });
+    const help = { provider: "A tug", etaAt: secondsAgo(-60) };
+    await post(2, { troubleSeq: 2 });
+    await asOperator("POST", "/boat/dispatch", help);
+    await mark("boat", "under_tow");
+    await post(3, words);
+    assert.ok((await boat()).alerts.includes("tow"));
+
+    await mark("boat", "acknowledged");
+    pass(15);
+    const watch = { state: "goingAshore", minutes: 9 };
+    await report(fix(48.1, { seq: 4, watch }));
+    pass(190);
+    await raiseDueAlerts(app);
+    assert.deepEqual((await boat()).alerts, ["ashore", "silent"]);
+    assert.ok((await boat()).dangers.includes("ashore"));
+
+    await mark("boat", "under_tow");
+    await post(5, words);
+    const { alerts, dangers, silent } = await boat();
+    assert.deepEqual([alerts, dangers, silent], [[], [], false]);
+  });
+
 test("the desk is alerted once to a silent boat and to late help, while that lasts", async (t) => {
   const {
     app,

@@ -13,6 +13,7 @@ const NO_PROGRESS = {
   acknowledgedBy: null,
   dispatch: null,
   underTowAt: null,
+  towDoubtedAt: null,
   passedToRescueAt: null,
   workedAt: null,
 };

@@ -1,7 +1,7 @@
 import { isWorse, watchReportSchema } from "#core/watch/report.js";
 import { compareClocks, onOurClock } from "./clock.js";
 import { isLive } from "./record.js";
-import { WATCH_DANGERS } from "./triage.js";
+import { isTowed, WATCH_DANGERS } from "./triage.js";
 
 const TRACK_SLOT_MS = 10_000;
 const WATCH_FIELDS = Object.keys(watchReportSchema.properties);
@@ -50,7 +50,7 @@ function takeWatch(edit, report) {
         report[field],
       ]),
     );
-  if (isWorse(record.watch, watch) && !record.underTowAt) {
+  if (isWorse(record.watch, watch) && !isTowed(record)) {
     const alert = WATCH_DANGERS[watch.state];
     edit.alert(alert);
     edit.log("boater", "alerted", { alert });

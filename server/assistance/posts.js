@@ -19,6 +19,7 @@ import {
 import { alertToContact, reopenForBoat } from "./joining.js";
 import { isLaterThanHeld, moveBoat } from "./positions.js";
 import { isLive, newRecord } from "./record.js";
+import { isTowed } from "./triage.js";
 import { idFrom, lettersOf } from "./wordings.js";
 
 const MOST_POLICIES = 10;
@@ -155,12 +156,25 @@ function takeContacts(edit, post, { contacts, cameBySms }) {
     );
 }
 
+/** The crew have told of trouble, so a tow may have parted. Only an operator can vouch for it again. */
+function doubtTow(edit) {
+  if (!isLive(edit.record) || !isTowed(edit.record)) return;
+  edit.record.towDoubtedAt = edit.at;
+  edit.alert("tow");
+  edit.log("boater", "alerted", { alert: "tow" });
+}
+
+/** Whether a post tells of trouble since the phone's last. A phone with no `troubleSeq` can only change its situation. */
+const hasNewTrouble = ({ troubleSeq, situation }, { seq = -1, said }) =>
+  troubleSeq > seq || (said && situation && situation !== said.situation);
+
 function takeMessages(edit, { body }, messages) {
   for (const { id, text, quick, answers } of messages) {
     edit.addMessage({ id, from: "boat", text, quick, answers });
     if (!body.cancelled) reopenForBoat(edit);
     edit.alert(quick === "worse" ? "worse" : "reply");
     if (quick === "worse") reportDanger(edit.record, "worse");
+    if (quick === "worse" || quick === "anchored") doubtTow(edit);
   }
 }
 
@@ -253,6 +267,7 @@ export function applyPost(edit, post, news) {
   takeMessages(edit, post, news.messages);
   if (!isLatest) return;
 
+  if (hasNewTrouble(body, phone)) doubtTow(edit);
   if (phone.requestId !== body.id)
     Object.assign(phone, {
       requestId: body.id,

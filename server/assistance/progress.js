@@ -4,10 +4,11 @@ import { httpError } from "../web/errors.js";
 import { iso } from "./clock.js";
 import { clearDanger } from "./facts.js";
 import { historyOf } from "./queries.js";
-import { isUnseen, isWithSeaRescue } from "./triage.js";
+import { isTowed, isUnseen, isWithSeaRescue } from "./triage.js";
 
 // While one of these is unseen, the boater is told "received" and not "seen".
 const CONTACT_ALERTS = ["new", "joined", "reopened"];
+const NO_TOW = { underTowAt: null, towDoubtedAt: null };
 
 export function requireOpen({ closedAt }) {
   if (closedAt)
@@ -91,12 +92,12 @@ const STEPS = {
     },
   },
   under_tow: {
-    isTaken: ({ underTowAt }) => underTowAt,
+    isTaken: isTowed,
     take(edit, operator, { revision }) {
       workOn(edit, operator, revision);
       noteHelp(edit);
       clearDanger(edit.record, "worse");
-      edit.record.underTowAt = edit.at;
+      Object.assign(edit.record, { underTowAt: edit.at, towDoubtedAt: null });
     },
   },
   closed: {
@@ -167,7 +168,7 @@ export function dispatch(edit, operator, { revision, ...typed }) {
   noteHelp(edit);
   Object.assign(record, {
     dispatch: { ...help, at: edit.at },
-    underTowAt: null,
+    ...NO_TOW,
     overdue: false,
   });
   edit.log(operator, "dispatched", help);
@@ -176,7 +177,7 @@ export function dispatch(edit, operator, { revision, ...typed }) {
 export function withdrawDispatch(edit, operator) {
   if (!edit.record.dispatch) return false;
   requireOpen(edit.record);
-  Object.assign(edit.record, { dispatch: null, underTowAt: null });
+  Object.assign(edit.record, { dispatch: null, ...NO_TOW });
   edit.log(operator, "dispatch_withdrawn");
 }
 

@@ -44,11 +44,13 @@ const blank = () => ({
   trackSlot: 0,
 
   // What the desk has done. Most of it is cleared when a case starts afresh.
+  // `towDoubtedAt` is when the crew, under tow, next told of trouble.
   owner: null,
   acknowledgedAt: null,
   acknowledgedBy: null,
   dispatch: null,
   underTowAt: null,
+  towDoubtedAt: null,
   passedToRescueAt: null,
   cancelledAt: null,
   closedAt: null,

@@ -9,8 +9,12 @@ export const CLOSED_KEYS = "9";
 /** The danger that each state of the watch stands for. */
 export const WATCH_DANGERS = { goingAshore: "ashore", dragging: "dragging" };
 
-const isWaiting = ({ closedAt, cancelledAt, underTowAt }) =>
-  !closedAt && !cancelledAt && !underTowAt;
+/** Whether the boat is under tow, and its crew have told of no trouble since. */
+export const isTowed = ({ underTowAt, towDoubtedAt }) =>
+  Boolean(underTowAt) && !towDoubtedAt;
+
+const isWaiting = (record) =>
+  !record.closedAt && !record.cancelledAt && !isTowed(record);
 
 export const isUnseen = ({ alerts }) => Object.keys(alerts).length > 0;
 
@@ -19,13 +23,13 @@ export const isWithSeaRescue = ({ passedToRescueAt, underTowAt, dispatch }) =>
   passedToRescueAt !== null &&
   passedToRescueAt >= (underTowAt ?? dispatch?.at ?? "");
 
-/** Why a case comes before the others. The watch does not count under tow. */
+/** Why a case comes before the others. The watch does not count while the boat is towed. */
 export function dangersOf(record) {
   if (record.closedAt || record.cancelledAt) return [];
   const dangers = new Set(record.reportedDangers);
   if (record.reason === "medical") dangers.add("medical");
   const watched = WATCH_DANGERS[record.watch?.state];
-  if (watched && !record.underTowAt) dangers.add(watched);
+  if (watched && !isTowed(record)) dangers.add(watched);
   return [...dangers];
 }
 
@@ -52,7 +56,8 @@ export const queueKeyOf = (record) =>
 export function deadlinesOf(record) {
   const { dispatch, heardAt, following } = isWaiting(record) ? record : {};
   return {
-    overdue: dispatch ? Date.parse(dispatch.etaAt) : Infinity,
+    overdue:
+      dispatch && !record.underTowAt ? Date.parse(dispatch.etaAt) : Infinity,
     silent:
       heardAt && following ? Date.parse(heardAt) + SILENT_AFTER_MS : Infinity,
   };

@@ -8,6 +8,7 @@ export const MILESTONES = [
   "acknowledgedAt",
   "passedToRescueAt",
   "underTowAt",
+  "towDoubtedAt",
   "cancelledAt",
   "closedAt",
 ];
@@ -116,6 +117,7 @@ export const queueRow = (record) => ({
   acknowledgedBy: record.acknowledgedBy,
   passedToRescueAt: record.passedToRescueAt,
   underTowAt: record.underTowAt,
+  towDoubtedAt: record.towDoubtedAt,
   cancelledAt: record.cancelledAt,
   closedAt: record.closedAt,
   closedBy: record.closedBy,

@@ -17,6 +17,7 @@ import { currentCase, isFinished, lastRequest, openCase } from "./progress.js";
  * @property {Contact[]} contacts  Its calls and written requests, oldest first.
  * @property {object} facts     Reason, head count, note, situation, boat and numbers, by the desk's names.
  * @property {number} [factsSeq]   The count at the latest correction of a fact.
+ * @property {number} [troubleSeq] The count at the latest word that puts a tow in doubt: a situation, "worse", or a request under tow.
  * @property {object} position  Where the boat was at the latest contact or text: see `positionFields`.
  * @property {number} clockLeadMs  How far the phone's clock is ahead of the GPS.
  * @property {string[]} texts   Every ASSIST text handed to the composer, whether it went or not.
@@ -108,6 +109,11 @@ function withNewCase(log, id) {
 /** The fields that end a case's silence. */
 const speakUp = ({ silent }) => silent && { silent: false, following: true };
 
+const hasHadTow = ({ view }) => Boolean(view?.underTowAt);
+
+/** The fields of a change that puts a tow in doubt. */
+const inTrouble = (log) => ({ troubleSeq: log.seq + 1 });
+
 /**
  * Adds a call or a request, `{ id, kind }`, to the current case, or opens one with it.
  * `known` are the facts that a new case starts with, and `facts` those that this contact states.
@@ -134,6 +140,7 @@ export function addContact(log, contact, details) {
       facts: { ...(isNew ? known : open.facts), ...facts },
       position: fix && (isNew || !silent) ? positionFields(fix) : open.position,
       ...(!silent && speakUp(open)),
+      ...(contact.kind === "request" && hasHadTow(open) && inTrouble(log)),
     };
   });
 }
@@ -154,10 +161,13 @@ export const changeFacts = (log, facts) =>
   changeOpen(log, (open) => {
     const changed = changedFacts(open.facts, facts);
     if (changed.personsOnBoard === null) delete changed.personsOnBoard;
+    // Once a tow has begun, the situation from before it is news again.
+    if (facts.situation && hasHadTow(open)) changed.situation = facts.situation;
     return (
       Object.keys(changed).length > 0 && {
         facts: { ...open.facts, ...changed },
         factsSeq: log.seq + 1,
+        ...(changed.situation && inTrouble(log)),
       }
     );
   });
@@ -175,6 +185,7 @@ export const addMessage = (log, message, now) =>
       ...(message.quick === "anchored" && {
         facts: { ...open.facts, situation: "anchored" },
       }),
+      ...(["worse", "anchored"].includes(message.quick) && inTrouble(log)),
       ...speakUp(open),
     };
   });

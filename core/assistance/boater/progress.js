@@ -52,6 +52,12 @@ export function stageOf(one) {
 export const openCase = ({ cases: [newest] }) =>
   newest && !isEnding(stageOf(newest)) ? newest : undefined;
 
+/** Whether the boat is under tow, and its crew have told of no trouble since, even one that the desk has yet to hear. */
+export const isTowed = (one) =>
+  stageOf(one) === "under_tow" &&
+  !one.view.towDoubtedAt &&
+  one.view.seq >= (one.troubleSeq ?? 0);
+
 /** When the desk last took a step, by the same clock as its messages. It is "" before the first. */
 export const latestStepAt = ({ view }) =>
   [view?.dispatch?.at, view?.underTowAt, view?.passedToRescueAt]

@@ -3,8 +3,8 @@ import { shallow } from "zustand/shallow";
 import { changedFacts, lapseSilent } from "#core/assistance/boater/changes.js";
 import {
   isDelivered,
+  isTowed,
   openCase,
-  stageOf,
 } from "#core/assistance/boater/progress.js";
 import { followedCase } from "#core/assistance/boater/reports.js";
 import { onReturn } from "~/device/appState";
@@ -40,7 +40,7 @@ const holdGps = () =>
 const forTheWatch = (open) =>
   open
     ? {
-        underTow: stageOf(open) === "under_tow",
+        underTow: isTowed(open),
         situation: open.facts.situation,
       }
     : null;
@@ -55,12 +55,17 @@ function hasJustAnchored(open, before) {
   );
 }
 
+/** Whether the boater has just chosen a situation, which after a tow may be the same as before it. */
+const hasJustChosen = (open, before) =>
+  open.troubleSeq !== before?.troubleSeq && open.troubleSeq === open.factsSeq;
+
 /** The watch runs for as long as a case does, and knows when the boat is anchored or under tow. */
 function tellTheWatch(open, before) {
   const [now, earlier] = [open, before].map(forTheWatch);
   if (!shallow(now, earlier)) followCase(now);
   const isNews =
-    now?.situation === "anchored" && earlier?.situation !== "anchored";
+    now?.situation === "anchored" &&
+    (earlier?.situation !== "anchored" || hasJustChosen(open, before));
   if (isNews || hasJustAnchored(open, before)) dropAnchor();
 }
 

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { isTowed } from "#core/assistance/boater/progress.js";
 import { MAX_PERSONS, SITUATIONS } from "#core/assistance/schemas.js";
 import Choice from "~/components/Choice";
 import Row from "~/components/Row";
@@ -78,7 +79,7 @@ export default function Aboard({ one }) {
           value,
           label: t(`situation.${value}`),
         }))}
-        value={facts.situation}
+        value={isTowed(one) ? null : facts.situation}
         onChange={(situation) => changeFacts({ situation })}
       />
       <HeadCount persons={facts.personsOnBoard} />

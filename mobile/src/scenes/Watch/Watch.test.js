@@ -14,6 +14,7 @@ import {
   press,
   screen,
   setAppState,
+  setOnline,
   wait,
 } from "#testing/phone";
 import { followCase, useWatch } from "~/stores/watch";
@@ -38,10 +39,9 @@ async function anchor() {
   await press("watch-anchor");
 }
 
-async function drift(seconds) {
-  const distances = Array.from({ length: seconds / 2 }, (_, step) => step * 2);
-  await lieAt(...distances);
-}
+const driftOn = (fromM, seconds) =>
+  lieAt(...Array.from({ length: seconds / 2 }, (_, step) => fromM + step * 2));
+const drift = (seconds) => driftOn(0, seconds);
 
 test("one tap sets the anchor, and one bad fix sounds nothing", async () => {
   await anchor();
@@ -180,6 +180,56 @@ test.each([{ underTow: true }, { situation: "drifting" }])(
     expect(speaker.playing).toBe(true);
   },
 );
+
+/** A boat whose crew gave this situation before the desk recorded its tow. */
+async function towedFrom(situation) {
+  await askForHelp({ fix: OFF_QUIBERON });
+  await press(`case-situation-${situation}`);
+  await wait(3000);
+  await desk.setStatus("under_tow");
+}
+
+test.each([
+  ["aground", "case-situation-drifting"],
+  ["drifting", "case-situation-drifting"],
+  ["drifting", "case-reply-worse"],
+])(
+  "a tow from %s that parts is watched again after %s, offline and through a restart, until the desk records it anew",
+  async (situation, word) => {
+    await towedFrom(situation);
+    await drift(50);
+    expect(screen.queryByTestId("shore-warning")).toBeNull();
+
+    await setOnline(false);
+    await press(word);
+    await driftOn(50, 50);
+    expect(screen.getByTestId("shore-warning")).toBeOnTheScreen();
+
+    await kill();
+    await launch({ path: "menu" });
+    await setOnline(true);
+    await driftOn(100, 60);
+    expect(screen.getByTestId("shore-warning")).toBeOnTheScreen();
+    expect(desk.cases()[0].dangers).toContain("ashore");
+
+    await desk.setStatus("under_tow");
+    await lieAt(160);
+    expect(screen.queryByTestId("shore-warning")).toBeNull();
+    expect(desk.cases()[0].dangers).toEqual([]);
+  },
+);
+
+test("a boat towed from its anchor is watched at a new one, but not because things get worse", async () => {
+  await towedFrom("anchored");
+  await lieAt(0, -55, -60, -65);
+  await press("case-reply-worse");
+  expect(useWatch.getState().anchor).toBeNull();
+
+  await press("case-situation-anchored");
+  await lieAt(-65, -120, -125, -130);
+  await wait(2000);
+  expect(desk.cases()[0].dangers).toContain("dragging");
+});
 
 test("a request starts the watch by itself, and the desk is alerted with the same state", async () => {
   await askForHelp({ fix: OFF_QUIBERON });

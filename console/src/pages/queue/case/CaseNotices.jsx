@@ -13,6 +13,7 @@ const SAID_ELSEWHERE = [
   "cancelled",
   "overdue",
   "silent",
+  "tow",
   "worse",
   "ashore",
   "dragging",
@@ -50,6 +51,7 @@ export function CaseNotices({ detail }) {
     detail.centres.find(({ inCharge }) => inCharge) ?? detail.centres[0];
   const warnings = [
     detail.cancelledAt && "cancelled",
+    detail.towDoubtedAt && "tow",
     detail.overdue && "overdue",
     detail.silent && "silent",
     !detail.following && !detail.cancelledAt && "stopped",

@@ -19,7 +19,8 @@ export function HelpPanel({ detail }) {
   const [showsSheet, setShowsSheet] = useState(false);
   const tow = useCaseAction("PATCH", apiPath(detail));
   const withdraw = useCaseAction("DELETE", apiPath(detail, "dispatch"));
-  const { dispatch, underTowAt, closedAt, overdue, revision } = detail;
+  const { dispatch, underTowAt, towDoubtedAt, closedAt, overdue, revision } =
+    detail;
   if (!dispatch) return null;
 
   return (
@@ -27,7 +28,7 @@ export function HelpPanel({ detail }) {
       title={t(`help.${closedAt ? "sent" : underTowAt ? "towing" : "coming"}`)}
       actions={
         underTowAt ? (
-          <Chip tone="success">
+          <Chip tone={towDoubtedAt ? "warning" : "success"}>
             {t("help.since")} <Time value={underTowAt} />
           </Chip>
         ) : (
@@ -47,7 +48,7 @@ export function HelpPanel({ detail }) {
         >
           {t("sheet.action")}
         </Button>
-        {!underTowAt && !closedAt && (
+        {(!underTowAt || towDoubtedAt) && !closedAt && (
           <>
             <Button
               busy={tow.isPending}

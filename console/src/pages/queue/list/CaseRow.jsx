@@ -46,6 +46,8 @@ function stateOf(row, t) {
   if (row.alerts.length > 0) return t(`alerts.${news ?? "new"}.short`);
   if (row.overdue) return t("alerts.overdue.short");
   if (row.silent) return t("alerts.silent.short");
+  if (row.stage === "under_tow" && row.towDoubtedAt)
+    return t("alerts.tow.short");
   return t(`stages.${row.stage}`);
 }
 
