@@ -13,9 +13,8 @@ export function positionText() {
   if (!boat.fix) return null;
   const format = { ...useSettings.getState(), language: i18n.language };
   const { caution, ...facts } = describePosition(boat, format);
-  const placeAndTime = [placeInWords(boat.fix), facts.time]
-    .filter(Boolean)
-    .join(", ");
+  const place = placeInWords({ ...boat.fix, accuracyM: boat.trust.errorM });
+  const placeAndTime = [place, facts.time].filter(Boolean).join(", ");
   const body = i18n.t("share:text.body", { ...facts, placeAndTime });
   return caution ? `${caution}\n${body}` : body;
 }
