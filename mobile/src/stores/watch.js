@@ -13,7 +13,8 @@ const isAnchor = ({ lat, lon, radiusM }) =>
 
 /**
  * The watch, which app/wiring/watch.js runs.
- * - `anchor` is `{ lat, lon, radiusM, simulated? }`; its `lat` is null until there is a good fix.
+ * - `anchor` is `{ lat, lon, radiusM, simulated?, mayBeUp? }`; its `lat` is null until there is a good fix.
+ *   It `mayBeUp` if it was down before the case said that the boat is towed or adrift.
  * - `alarm` is the one that is sounding (core/watch/alarms.js). These two outlive a restart.
  * - `report` is what the watch says (core/watch/report.js), or null while it is off.
  * - `swing` is the boat's track at anchor, and `shoreMissing` says that the phone has no shore here.
@@ -46,8 +47,32 @@ export const useWatch = create(
   ),
 );
 
+/** What a case tells the watch's rule. */
+export const toldBy = (openCase) => ({
+  underTow: Boolean(openCase?.underTow),
+  adrift: openCase?.situation === "drifting",
+});
+
+/** Whether the anchor may be up, now that the case has gone from `before` to `openCase`. */
+function mayBeUp(anchor, openCase, before) {
+  const now = toldBy(openCase);
+  // A case that has just opened, or been read from storage, has changed nothing.
+  const earlier = toldBy(before ?? openCase);
+  const changed = Object.keys(now).filter((key) => now[key] !== earlier[key]);
+  if (changed.length > 0) return changed.some((key) => now[key]);
+  return Boolean(anchor.mayBeUp) && (now.underTow || now.adrift);
+}
+
 /** Watches the drift for a case: `{ underTow, situation }` while it is open, then null. */
-export const followCase = (openCase) => void useWatch.setState({ openCase });
+export function followCase(openCase) {
+  const { anchor, openCase: before } = useWatch.getState();
+  const isUp = anchor && mayBeUp(anchor, openCase, before);
+  const isNews = anchor && isUp !== Boolean(anchor.mayBeUp);
+  useWatch.setState({
+    openCase,
+    ...(isNews && { anchor: { ...anchor, mayBeUp: isUp } }),
+  });
+}
 
 /** The anchor at a fix. A position that is old or rough cannot place it, so it waits for a better one. */
 export function anchorAt({ fix, trust }, radiusM) {
@@ -64,10 +89,14 @@ export function dropAnchor() {
   useWatch.setState({ anchor, alarm: null, swing: [] });
 }
 
-/** Changes the anchor's `radiusM`, or its `lat` and `lon`. */
+/** Changes the anchor's `radiusM`, or its `lat` and `lon`. An anchor that the crew move is down. */
 export const changeAnchor = (change) =>
   void useWatch.setState(({ anchor }) => ({
-    anchor: anchor && { ...anchor, ...change },
+    anchor: anchor && {
+      ...anchor,
+      ...change,
+      ...("lat" in change && { mayBeUp: false }),
+    },
   }));
 
 export const endAnchorWatch = () =>

@@ -12,7 +12,7 @@ import reportError from "~/device/reportError";
 import { readBoat, usePosition } from "~/stores/position";
 import { loadShoreNear } from "~/stores/shore";
 import { everySecond } from "~/stores/tracking";
-import { anchorAt, endAnchorWatch, useWatch } from "~/stores/watch";
+import { anchorAt, endAnchorWatch, toldBy, useWatch } from "~/stores/watch";
 
 const READ_BATTERY_MS = 60_000;
 const RETRY_SHORE_MS = 5000;
@@ -43,18 +43,11 @@ function createShoreKeeper() {
   };
 }
 
-const toldBy = (openCase) => ({
-  underTow: openCase?.underTow,
-  adrift: openCase?.situation === "drifting",
-});
-
 /** Feeds the watch's rule with fixes and the time, and puts what it says in the store. Returns the function that stops it. */
 export function runWatch() {
   const shoreFor = createShoreKeeper();
   let watch;
   let sounded;
-  // The anchor that was down in this case before it said that the boat is towed or adrift.
-  let earlierAnchor = null;
   let battery = null;
   let batteryReadAt = -Infinity;
 
@@ -87,17 +80,17 @@ export function runWatch() {
     const { anchor, alarm, openCase, swing } = useWatch.getState();
     if (!fix || trust.old || trust.rough) return publish();
     if (anchor?.lat === null)
-      return useWatch.setState({ anchor: anchorAt(boat, anchor.radiusM) });
+      return useWatch.setState({
+        anchor: { ...anchor, ...anchorAt(boat, anchor.radiusM) },
+      });
     // A simulation says nothing of a real anchor.
     if (anchor && anchor.simulated !== fix.simulated) return publish();
 
-    const told = toldBy(openCase);
     const shore = !anchor && shoreFor(fix, watch.drift.driftMs);
-    watch = watchFix(watch, fix, { anchor, shore, ...told });
+    watch = watchFix(watch, fix, { anchor, shore, ...toldBy(openCase) });
 
     // Neither the case's word nor the boat's leaving ends an anchor watch alone. Together, they mean that the anchor is up.
-    if (!told.underTow && !told.adrift) earlierAnchor = openCase && anchor;
-    else if (anchor === earlierAnchor && isDragging(watch.swing) && !alarm)
+    if (anchor?.mayBeUp && isDragging(watch.swing) && !alarm)
       return endAnchorWatch();
 
     // A lone fix beyond the radius is not drawn, as it is not believed.

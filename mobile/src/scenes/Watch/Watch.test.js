@@ -219,6 +219,58 @@ test.each([
   },
 );
 
+test.each([
+  ["a restart", () => kill().then(() => launch({ path: "watch" }))],
+  [
+    "a new radius",
+    () => press("watch-line").then(() => press("watch-radius-more")),
+  ],
+])("a boat towed from its anchor sounds nothing after %s", async (_, step) => {
+  await towedFrom("anchored");
+  await lieAt(0);
+  await step();
+  await lieAt(20, 45, 65, 70, 75);
+  expect(speaker.playing).toBeFalsy();
+  expect(state()).toHaveTextContent("Under way");
+});
+
+test("an anchor dropped while adrift is taken to be up once the tow begins", async () => {
+  await launch({ path: "watch" });
+  await act(() => followCase({ situation: "drifting" }));
+  await gpsFix(OFF_QUIBERON);
+  await press("watch-anchor");
+  await act(() => followCase({ situation: "drifting", underTow: true }));
+  await lieAt(20, 55, 60, 65);
+  expect(speaker.playing).toBeFalsy();
+});
+
+test.each([
+  [
+    "dropped",
+    async () => {
+      await lieAt(0, -55, -60, -65, -30, 0);
+      await press("watch-anchor");
+      await kill();
+      await launch({ path: "watch" });
+    },
+  ],
+  [
+    "moved",
+    async () => {
+      await lieAt(0);
+      await press("watch-move");
+      await press("watch-move-bearing-270");
+      await press("watch-move-confirm");
+    },
+  ],
+])("an anchor %s after the tow began still sounds", async (_, step) => {
+  await towedFrom("anchored");
+  await press("watch-line");
+  await step();
+  await lieAt(20, 55, 60, 65);
+  expect(state()).toHaveTextContent("Dragging");
+});
+
 test("a boat towed from its anchor is watched at a new one, but not because things get worse", async () => {
   await towedFrom("anchored");
   await lieAt(0, -55, -60, -65);
