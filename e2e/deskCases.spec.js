@@ -198,3 +198,47 @@ test("a flood is closed together without its real neighbour, and that can be und
   await button(page, "Undo").click();
   await expect(page.getByTestId("unseen-alarm")).toHaveText("63 unseen");
 });
+
+test("a provider kept for the desk is named to operators alone, and a doubted tow is recorded again", async ({
+  page,
+  standIn,
+}) => {
+  const boat = await aBoat(standIn, { lat: 47.68, lon: -3.4 });
+  await openConsole(page, standIn, { path: `/queue/${boat.id}` });
+  const told = page.getByLabel("The boater is told");
+  async function send(minutes) {
+    await page.getByLabel("Arrives in").fill(minutes);
+    await button(page, "Help is on its way").click();
+    await expect(told).toBeHidden();
+    return (await boat.post()).dispatch;
+  }
+
+  await button(page, "Send help…").click();
+  await button(page, "Choose Make-believe Night Tug").click();
+  await expect(told).toHaveValue("Une société de remorquage");
+  await expectAccessible(page);
+  expect(await send("30")).toEqual({
+    provider: "Une société de remorquage",
+    etaAt: expect.any(String),
+    at: expect.any(String),
+  });
+  await expect(page.getByTestId("entry-provider")).toHaveText(
+    "Make-believe Night Tug",
+  );
+
+  await button(page, "Send help…").click();
+  await expect(told).toHaveValue("Une société de remorquage");
+  await told.fill("Un remorqueur rouge");
+  expect((await send("45")).provider).toBe("Un remorqueur rouge");
+  await button(page, "Job sheet").click();
+  await expect(page.getByTestId("job-sheet")).toContainText("Night Tug");
+  await page.keyboard.press("Escape");
+
+  await button(page, "Under tow").click();
+  await expect(page.getByTestId("entry-stage")).toHaveText("Under tow");
+  await boat.post({ situation: "drifting" });
+  const doubt = page.getByText("The tow may have parted.");
+  await expect(doubt).toBeVisible();
+  await button(page, "Under tow").click();
+  await expect(doubt).toBeHidden();
+});

@@ -264,7 +264,14 @@ export const deskMessageSchema = object(
 /** Who is coming, and when. */
 export const dispatchSchema = object(
   { provider: words(MAX_PROVIDER_LENGTH), etaAt: time },
-  { revision },
+  {
+    deskName: {
+      ...words(MAX_PROVIDER_LENGTH),
+      description:
+        "For operators only: who was sent, where `provider` does not name them.",
+    },
+    revision,
+  },
 );
 
 /** A private note of an operator's. */

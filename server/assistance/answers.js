@@ -56,7 +56,7 @@ const stage = oneOf([
   "cancelled",
   "closed",
 ]);
-const dispatch = record({ provider: text, etaAt: time, at: time });
+const dispatchFields = { provider: text, etaAt: time, at: time };
 const message = record(
   { id: text, from: oneOf(["desk", "boat"]), at: time, order: integer },
   {
@@ -80,7 +80,7 @@ const forSender = {
   stage,
   ...receipt,
   ...each(MILESTONES, time),
-  dispatch,
+  dispatch: record(dispatchFields),
   messages: arrayOf(message),
 };
 
@@ -151,7 +151,7 @@ const rowFields = {
   ),
   watch: orNull(watchReportSchema),
   sms: orNull(record({ id: text, note: text, from: orNull(text) })),
-  dispatch: orNull(dispatch),
+  dispatch: orNull(record(dispatchFields, { deskName: text })),
   delayS: integer,
   ...each(["waitingSince", "createdAt", "receivedAt"], time),
   ...each(["writtenAt", "alertedAt", "erasedAt", ...MILESTONES], orNull(time)),

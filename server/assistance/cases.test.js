@@ -175,6 +175,26 @@ test("the boater is told each stage, also when help is called off", async (t) =>
   );
 });
 
+test("the desk keeps the name of a provider that the boater is not told", async (t) => {
+  const { post, asOperator, entry, pushesFor, phone } = await start(t);
+  const help = { provider: "A towing company", etaAt: inAnHour() };
+  const send = (deskName) =>
+    asOperator("POST", "/first/dispatch", { ...help, deskName });
+  await send("Secret Tug");
+  await send("Secret Launch");
+  const { dispatch, history } = await entry("first");
+  assert.deepEqual(
+    [dispatch.deskName, history.at(-1).detail.deskName],
+    ["Secret Launch", "Secret Launch"],
+  );
+  const told = [await post(), await pushesFor({ installationId: phone.id })];
+  assert.equal(told[0].dispatch.provider, "A towing company");
+  assert.doesNotMatch(JSON.stringify(told), /Secret/);
+
+  await send();
+  assert.equal((await entry("first")).dispatch.deskName, undefined);
+});
+
 test("something new reopens a closed case with nothing promised, and a repeat does not", async (t) => {
   const { post, asOperator, mark, entry } = await start(t);
   await asOperator("POST", "/first/dispatch", {

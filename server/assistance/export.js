@@ -65,7 +65,11 @@ const COLUMNS = [
     "Secondes avant envoi de l’aide",
     (each) => each.secondsToHelp,
   ],
-  ["Provider", "Prestataire", (each) => each.dispatch?.provider],
+  [
+    "Provider",
+    "Prestataire",
+    ({ dispatch }) => dispatch?.deskName ?? dispatch?.provider,
+  ],
   [
     "Cancelled (zone)",
     "Annulé le (zone)",

@@ -157,10 +157,12 @@ export function dispatch(edit, operator, { revision, ...typed }) {
   const { record } = edit;
   const help = {
     provider: typed.provider.trim(),
+    deskName: typed.deskName?.trim(),
     etaAt: iso(Date.parse(typed.etaAt)),
   };
   const isRepeat =
     record.dispatch?.provider === help.provider &&
+    record.dispatch.deskName === help.deskName &&
     record.dispatch.etaAt === help.etaAt;
   if (isRepeat) return false;
   requireOpen(record);

@@ -42,8 +42,11 @@ export function phoneStatus(record, phone) {
     stage: stageOf(record),
     ...receipt(record, phone),
   };
-  for (const name of [...MILESTONES, "dispatch"])
-    if (record[name]) status[name] = record[name];
+  for (const name of MILESTONES) if (record[name]) status[name] = record[name];
+  if (record.dispatch) {
+    const { provider, etaAt, at } = record.dispatch;
+    status.dispatch = { provider, etaAt, at };
+  }
   return status;
 }
 

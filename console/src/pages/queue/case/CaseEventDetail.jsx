@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { formatPosition } from "#core/format/index.js";
 
 import { Time } from "../../../parts/index.js";
+import { providerOf } from "../words.js";
 
 // The facts whose values are codes, and where their words are.
 const WORDS = {
@@ -39,7 +40,8 @@ export function CaseEventDetail({ entry: { action, detail } }) {
     case "assistance.dispatched":
       return (
         <p>
-          {detail.provider} · {t("help.expected")} <Time value={detail.etaAt} />
+          {providerOf(detail)} · {t("help.expected")}{" "}
+          <Time value={detail.etaAt} />
         </p>
       );
     case "assistance.handed_over":

@@ -12,8 +12,9 @@ import {
 import { useCaseAction } from "../cases.js";
 import { JobSheetDialog } from "../dialogs/JobSheetDialog.jsx";
 import { apiPath } from "../paths.js";
+import { providerOf } from "../words.js";
 
-/** Who is on the way, as the boater's screen says it, and the steps that follow. */
+/** Who is on the way, what the boater's screen says of it, and the steps that follow. */
 export function HelpPanel({ detail }) {
   const { t } = useTranslation("queue");
   const [showsSheet, setShowsSheet] = useState(false);
@@ -39,8 +40,13 @@ export function HelpPanel({ detail }) {
       }
     >
       <strong className="typed" data-testid="entry-provider">
-        {dispatch.provider}
+        {providerOf(dispatch)}
       </strong>
+      {dispatch.deskName && (
+        <p className="muted typed">
+          {t("help.told", { words: dispatch.provider })}
+        </p>
+      )}
       <div className="row">
         <Button
           icon={mdiClipboardTextOutline}

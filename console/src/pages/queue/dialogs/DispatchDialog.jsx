@@ -9,15 +9,16 @@ import { serverNow } from "../../../api/index.js";
 import { Button, checkedBy, Dialog, Field } from "../../../parts/index.js";
 import { useCaseAction } from "../cases.js";
 import { apiPath } from "../paths.js";
-import { nameOf } from "../words.js";
+import { nameOf, providerOf } from "../words.js";
 import { readArrival } from "./arrivalTime.js";
 import { JobSheetDialog } from "./JobSheetDialog.jsx";
 import { Providers } from "./Providers.jsx";
 import { Submit } from "./Submit.jsx";
 
-const resolver = checkedBy(({ provider, arrival }) =>
+const resolver = checkedBy(({ provider, deskOnly, told, arrival }) =>
   [
     !provider.trim() && "provider",
+    deskOnly && !told.trim() && "told",
     !readArrival(arrival, serverNow()) && "arrival",
   ]
     .filter(Boolean)
@@ -31,7 +32,12 @@ export function DispatchDialog({ detail, onClose, onDone }) {
   const [showsSheet, setShowsSheet] = useState(false);
   const form = useForm({
     resolver,
-    defaultValues: { provider: detail.dispatch?.provider ?? "", arrival: "" },
+    defaultValues: {
+      provider: providerOf(detail.dispatch) ?? "",
+      deskOnly: Boolean(detail.dispatch?.deskName),
+      told: detail.dispatch?.provider ?? "",
+      arrival: "",
+    },
   });
   const dispatch = useCaseAction("POST", apiPath(detail, "dispatch"), {
     onSuccess: onDone,
@@ -40,17 +46,22 @@ export function DispatchDialog({ detail, onClose, onDone }) {
   const typed = useWatch({ control: form.control });
   const arrivesAt = readArrival(typed.arrival, serverNow());
 
-  const submit = ({ provider, arrival }) =>
+  const submit = ({ provider, deskOnly, told, arrival }) =>
     dispatch.mutate({
-      provider: provider.trim(),
+      provider: (deskOnly ? told : provider).trim(),
+      deskName: deskOnly ? provider.trim() : undefined,
       etaAt: readArrival(arrival, serverNow()).toISOString(),
       revision,
     });
-  function choose(names) {
-    form.setValue("provider", names[detail.language ?? i18n.language], {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
+  function choose({ title, kind, deskOnly }) {
+    const lng = detail.language ?? i18n.language;
+    const chosen = {
+      deskOnly,
+      told: t([`dispatch.kinds.${kind}`, "dispatch.kinds.other"], { lng }),
+      provider: title[deskOnly ? i18n.language : lng],
+    };
+    for (const [name, value] of Object.entries(chosen))
+      form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
     form.setFocus("arrival");
   }
 
@@ -73,6 +84,16 @@ export function DispatchDialog({ detail, onClose, onDone }) {
             error={errors.provider && t(errors.provider.message)}
             {...form.register("provider")}
           />
+          {typed.deskOnly && (
+            <Field
+              label={t("dispatch.told")}
+              maxLength={MAX_PROVIDER_LENGTH}
+              autoComplete="off"
+              hint={t("dispatch.toldHint")}
+              error={errors.told && t(errors.told.message)}
+              {...form.register("told")}
+            />
+          )}
           <Field
             label={t("dispatch.arrival")}
             autoComplete="off"

@@ -22,6 +22,7 @@ import {
   dotted,
   nameOf,
   numbersOf,
+  providerOf,
   summaryOf,
 } from "../words.js";
 
@@ -66,7 +67,7 @@ function sheetLines(detail, { place, desk }, t, language) {
     [t("fields.boat.mmsi"), boat?.mmsi],
     [t("fields.boat.callSign"), boat?.callSign],
     [t("fields.policyNumber"), detail.policyNumber],
-    [t("dispatch.provider"), dispatch?.provider],
+    [t("dispatch.provider"), providerOf(dispatch)],
     [t("help.expected"), dispatch && formatDateTime(dispatch.etaAt, options)],
     [
       t("sheet.issued"),

@@ -39,7 +39,7 @@ function ProviderList({ items, timeZone, onChoose }) {
             {phone && <PhoneLink number={phone} />}
             <Button
               label={t("providers.chooseNamed", { name: title[language] })}
-              onClick={() => onChoose(title)}
+              onClick={() => onChoose({ title, kind, deskOnly })}
             >
               {t("providers.choose")}
             </Button>
@@ -50,7 +50,7 @@ function ProviderList({ items, timeZone, onChoose }) {
   );
 }
 
-/** The directory's providers, the nearest to where the boat was at opening first. `onChoose` takes a name in both languages. */
+/** The directory's providers, the nearest to where the boat was at opening first. `onChoose` takes `{ title, kind, deskOnly }`. */
 export function Providers({ position, onChoose }) {
   const { t } = useTranslation("queue");
   const [near] = useState({ lat: position?.lat, lon: position?.lon });
