@@ -3,6 +3,7 @@ import {
   MINUTES_A_DAY,
   closureMinutes,
   dateOfDay,
+  isAlwaysOpen,
   periodMinutes,
   weekdayOfDay,
 } from "./schedule.js";
@@ -49,6 +50,7 @@ export function openingsOn(schedule, day) {
 export function openingState(schedule, now, insurerZone) {
   const timeZone = schedule?.timeZone ?? insurerZone;
   if (!schedule || !isTimeZone(timeZone)) return null;
+  if (isAlwaysOpen(schedule)) return { open: true, until: null };
   const today = Math.floor(toWall(now, timeZone) / MINUTES_A_DAY);
   let closes = null;
 

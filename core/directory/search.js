@@ -93,7 +93,7 @@ function byAddress(query) {
 /**
  * Searches by what a boater means. `find(query)` gives `{ danger, own, local, centres }`: whether
  * the words are those of a danger, then the insurer's own contacts, the local ones and the rescue
- * centres that fit, each best first.
+ * centres that fit, each best first. The last two are looked for only when they are read.
  *
  * Each call of `prepare()` indexes a few more records, the insurer's own first, and answers whether
  * all are done. A screen spreads those calls over frames, so that a large directory never holds up typing.
@@ -119,38 +119,37 @@ export function createSearch(contacts, centres = []) {
     shelves.local.has(word, orItsStart) ||
     shelves.centres.has(word, false);
 
+  const findOwn = (terms) => shelves.own.find("OR", terms.map(inNamesOrNeeds));
+
+  function findLocal(terms) {
+    const withEveryWord = shelves.local.find("AND", terms.map(inNamesOrNeeds));
+    if (withEveryWord.length > 0) return withEveryWord;
+    const needs = terms.flatMap((term) => term.needs);
+    return shelves.local.find("OR", [{ fields: ["needs"], queries: needs }]);
+  }
+
+  // A word of need finds no centre: "tow" is not the start of Cape Town. In danger, only a whole
+  // word of its name does, so that a chance match never takes the place of the nearest.
+  function findCentres(terms, danger) {
+    const names = terms.filter(
+      ({ needs, match }) => needs.length === 0 && match !== "slip",
+    );
+    return shelves.centres.find("AND", names.map(danger ? inTitle : inNames));
+  }
+
   function find(query) {
     const fits = byAddress(query);
     const terms = readQuery(query, { vocabulary, isName });
     const danger = speaksOfDanger(terms, vocabulary);
-    if (fits) {
-      const isShort = terms.length === 1;
-      return {
-        danger: danger && isShort,
-        own: own.filter(fits),
-        local: local.filter(fits),
-        centres: centres.filter(fits),
-      };
-    }
-    const anyOf = terms.map(inNamesOrNeeds);
-    const withEveryWord = shelves.local.find("AND", anyOf);
-    const needs = terms.flatMap((term) => term.needs);
-    // A word of need finds no centre: "tow" is not the start of Cape Town. In danger, only a whole
-    // word of its name does, so that a chance match never takes the place of the nearest.
-    const names = terms.filter(
-      ({ needs, match }) => needs.length === 0 && match !== "slip",
-    );
     return {
-      danger,
-      own: shelves.own.find("OR", anyOf),
-      local:
-        withEveryWord.length > 0
-          ? withEveryWord
-          : shelves.local.find("OR", [{ fields: ["needs"], queries: needs }]),
-      centres: shelves.centres.find(
-        "AND",
-        names.map(danger ? inTitle : inNames),
-      ),
+      danger: danger && (!fits || terms.length === 1),
+      own: fits ? own.filter(fits) : findOwn(terms),
+      get local() {
+        return fits ? local.filter(fits) : findLocal(terms);
+      },
+      get centres() {
+        return fits ? centres.filter(fits) : findCentres(terms, danger);
+      },
     };
   }
 

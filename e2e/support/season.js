@@ -53,6 +53,14 @@ export function pastRequests(count) {
   return { requests: { version: 2, state } };
 }
 
+/** Closed today and tomorrow, so that its row is the longer one, with an alternative, at any hour. */
+function closedForNow(schedule) {
+  const [from, to] = [0, 1].map((days) =>
+    new Date(Date.now() + days * DAY_S * 1000).toISOString().slice(0, 10),
+  );
+  return { ...schedule, timeZone: demo.timeZone, closures: [{ from, to }] };
+}
+
 /** Adds offices and local businesses, named after stretches of coast, to the demo's contacts: `count` in all. */
 export function growDirectory({ db }, count) {
   const models = demo.contacts.filter(
@@ -68,12 +76,8 @@ export function growDirectory({ db }, count) {
       id: `office-${index}`,
       title: { fr: title("fr"), en: title("en") },
       phone: `+3319900${5000 + index}`,
-      ...(model.kind && {
-        lat,
-        lon,
-        port: name.slice(0, 80),
-        schedule: { ...model.schedule, timeZone: demo.timeZone },
-      }),
+      ...(model.schedule && { schedule: closedForNow(model.schedule) }),
+      ...(model.kind && { lat, lon, port: name.slice(0, 80) }),
     };
   });
   return editContacts({ db, actor: "test" }, () => [

@@ -1,9 +1,14 @@
 import { View } from "react-native";
 
-import { RADIUS, SPACE, themedStyles, useAppTheme } from "~/theme";
+import { RADIUS, sharedStyle, SPACE, themedStyles, useAppTheme } from "~/theme";
 
 /** What a card's border and padding take from its width. */
 export const CARD_INSET = 2 * (SPACE.m + 2);
+
+const tonedLook = sharedStyle((borderColor) => ({
+  borderColor,
+  borderWidth: 2,
+}));
 
 /** A solid bordered panel. A `tone` colours its border. */
 export default function Card({ tone, style, ...props }) {
@@ -11,11 +16,7 @@ export default function Card({ tone, style, ...props }) {
   const toned = useAppTheme().tones[tone];
   return (
     <View
-      style={[
-        styles.card,
-        toned && { borderColor: toned.edge, borderWidth: 2 },
-        style,
-      ]}
+      style={[styles.card, toned && tonedLook(toned.edge), style]}
       {...props}
     />
   );

@@ -1,9 +1,15 @@
 import { StyleSheet } from "react-native";
 
-import { RADIUS, TOUCH, useAppTheme } from "~/theme";
+import { RADIUS, sharedStyle, TOUCH, useAppTheme } from "~/theme";
 
 import Icon from "./Icon";
 import Touchable from "./Touchable";
+
+const filledLook = sharedStyle((backgroundColor, borderColor) => ({
+  backgroundColor,
+  borderColor,
+  borderWidth: 1.5,
+}));
 
 /** An icon alone, with a spoken `label`. With a `tone` it is filled. */
 export default function IconButton({
@@ -15,11 +21,7 @@ export default function IconButton({
   ...props
 }) {
   const filled = useAppTheme().tones[tone];
-  const look = filled && {
-    backgroundColor: filled.fill,
-    borderColor: filled.edge,
-    borderWidth: 1.5,
-  };
+  const look = filled && filledLook(filled.fill, filled.edge);
   return (
     <Touchable
       aria-label={label}

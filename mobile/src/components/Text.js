@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text as NativeText } from "react-native";
 
 import { FONTS, sharedStyle, useAppTheme } from "~/theme";
@@ -22,7 +23,7 @@ const lookOf = sharedStyle((color, weight, fontSize) => ({
  * All text. It applies the system's text size itself, up to `maxScale`, so
  * that phones and the web lay out alike. `tone` names a colour of the theme.
  */
-export default function Text({
+function Text({
   variant = "body",
   tone,
   muted,
@@ -46,3 +47,5 @@ export default function Text({
     <NativeText allowFontScaling={false} style={[look, style]} {...props} />
   );
 }
+
+export default memo(Text);

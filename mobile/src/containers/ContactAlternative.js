@@ -1,35 +1,34 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { findAlternative } from "#core/directory/opening.js";
-import Button from "~/components/Button";
+import Text from "~/components/Text";
+import Touchable from "~/components/Touchable";
 import useCallContact from "~/hooks/useCallContact";
 import { useContactsAtHand } from "~/stores/directory";
 import { emailContact } from "~/stores/reachContact";
-import { SPACE } from "~/theme";
+import { RADIUS, SPACE, TOUCH, themedStyles } from "~/theme";
 
 import DeskCallNote from "./DeskCallNote";
-
-const BLOCK = { gap: SPACE.xs };
 
 // Most closed contacts offer the same one, so a list that changes seldom draws this again.
 const Offer = memo(function Offer({ other, style }) {
   const { t, i18n } = useTranslation("directory");
+  const styles = useStyles();
   const callContact = useCallContact();
   const name = other.title[i18n.language];
   return (
-    <View style={[BLOCK, style]}>
-      <Button
-        testID="contact-alternative"
-        outlined
-        icon={other.phone ? "phone-forward" : "email-outline"}
-        label={t("alternative", { name })}
-        accessibilityHint={t(other.phone ? "callName" : "emailName", { name })}
-        onPress={() => (other.phone ? callContact(other) : emailContact(other))}
-      />
+    <Touchable
+      testID="contact-alternative"
+      accessibilityHint={t(other.phone ? "callName" : "emailName", { name })}
+      style={[styles.offer, style]}
+      onPress={() => (other.phone ? callContact(other) : emailContact(other))}
+    >
+      <Text weight="bold" tone="primary">
+        {t("alternative", { name })}
+      </Text>
       <DeskCallNote contact={other} />
-    </View>
+    </Touchable>
   );
 });
 
@@ -43,3 +42,16 @@ export default function ContactAlternative({ contact, clock, style }) {
   );
   return other && <Offer other={other} style={style} />;
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  offer: {
+    justifyContent: "center",
+    minHeight: TOUCH,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -10,3 +10,13 @@ export function atNextSecond(elapsedMs, action) {
   const timer = setTimeout(action, 1010 - (elapsedMs % 1000));
   return () => clearTimeout(timer);
 }
+
+/** Calls `act` once what has been drawn so far is on screen. */
+export function afterNextFrame(act) {
+  let timer;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(act)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}

@@ -25,6 +25,9 @@ i18n.use(initReactI18next).init({
   lng: deviceLanguage(),
   fallbackLng: "en",
   defaultNS: "common",
+  // Unless these are named, i18next tests every key for being a sentence.
+  keySeparator: ".",
+  nsSeparator: ":",
   initAsync: false,
   // React shows text as text.
   interpolation: { escapeValue: false },

@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { DESK_ID, isLocal } from "#core/directory/contacts.js";
@@ -19,8 +18,8 @@ import useCallContact from "~/hooks/useCallContact";
 import { emailContact } from "~/stores/reachContact";
 import { RADIUS, SPACE, themedStyles } from "~/theme";
 
-function ContactRow({ contact, distanceM, clock, goTo }) {
-  const { t } = useTranslation("directory");
+function ContactRow({ contact, distanceM, tools }) {
+  const { clock, goTo, t } = tools;
   const styles = useStyles();
   const callContact = useCallContact();
   const { id, phone, email, schedule } = contact;

@@ -1,15 +1,6 @@
-import {
-  createContext,
-  Fragment,
-  memo,
-  useContext,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-} from "react";
+import { Fragment, memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { CONTENT_STYLE } from "~/containers/Screen";
 import useGoTo from "~/hooks/useGoTo";
@@ -17,74 +8,58 @@ import useInsurerClock from "~/hooks/useInsurerClock";
 import { SPACE } from "~/theme";
 
 import drawRow from "./drawRow";
+import { isHeading } from "./rows";
+import useDrawnRows from "./useDrawnRows";
 
-// A heading and the rows that fill a phone's screen.
-const FIRST_ROWS = 3;
+// They fill a small phone's screen under the shortcuts, and any phone's above its keyboard.
+const TOP_CARDS = 2;
+const topCount = (firstRows) =>
+  TOP_CARDS + firstRows(TOP_CARDS).filter(isHeading).length;
 
-// As a prop, the list's top would have every row below it drawn again at each keystroke.
-const TopContext = createContext(null);
-const Top = () => useContext(TopContext);
-
-/** Keys each row by its place among those of its type, so that new results reuse the views of the last ones. */
-function withKeys(rows) {
+/** Rows `from` to `to`. Each is keyed by its place among those of its type, so that new results reuse the views of the last ones. */
+const Rows = memo(function Rows({ firstRows, from, to, tools }) {
   const counts = {};
-  return rows.map((row) => {
-    counts[row.type] = (counts[row.type] ?? 0) + 1;
-    return { key: `${row.type} ${counts[row.type]}`, row };
-  });
-}
-
-const List = memo(function List({ rows, filter, tools }) {
-  const data = useMemo(() => withKeys(rows.slice(FIRST_ROWS)), [rows]);
-  const list = useRef(null);
-  const scrolled = useRef(0);
-  useEffect(() => {
-    if (scrolled.current > 0)
-      list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
   return (
-    <FlatList
-      ref={list}
-      testID="contacts-list"
-      data={data}
-      onScroll={({ nativeEvent }) =>
-        (scrolled.current = nativeEvent.contentOffset.y)
-      }
-      renderItem={({ item }) => drawRow(item.row, tools)}
-      initialNumToRender={1}
-      maxToRenderPerBatch={2}
-      windowSize={filter ? 3 : 9}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={Top}
-      ListHeaderComponentStyle={styles.top}
-    />
+    <View style={styles.rows}>
+      {firstRows(to)
+        .slice(from)
+        .map((row) => {
+          counts[row.type] = (counts[row.type] ?? 0) + 1;
+          const key = `${row.type} ${counts[row.type]}`;
+          return <Fragment key={key}>{drawRow(row, tools)}</Fragment>;
+        })}
+    </View>
   );
 });
 
-/**
- * The rows, drawn only as they near the screen. A keystroke changes the first at once, and the
- * others when there is time. A new `filter` goes back to the top.
- */
-function Results({ rows, filter, header }) {
+/** The list. New results change its top rows first, and the others when there is time. */
+function Results({ firstRows, filter, header }) {
   const { t } = useTranslation("directory");
   const clock = useInsurerClock();
   const goTo = useGoTo();
   const tools = useMemo(() => ({ clock, goTo, t }), [clock, goTo, t]);
-  const settledRows = useDeferredValue(rows, []);
-  const settledFilter = useDeferredValue(filter);
-  const top = (
-    <>
-      {header}
-      {withKeys(rows.slice(0, FIRST_ROWS)).map(({ key, row }) => (
-        <Fragment key={key}>{drawRow(row, tools)}</Fragment>
-      ))}
-    </>
-  );
+  const { drawn, scrollProps } = useDrawnRows(firstRows, filter);
   return (
-    <TopContext value={top}>
-      <List rows={settledRows} filter={settledFilter} tools={tools} />
-    </TopContext>
+    <ScrollView
+      {...scrollProps}
+      testID="contacts-list"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {header}
+      <Rows
+        firstRows={firstRows}
+        from={0}
+        to={topCount(firstRows)}
+        tools={tools}
+      />
+      <Rows
+        firstRows={drawn.firstRows}
+        from={topCount(drawn.firstRows)}
+        to={drawn.count}
+        tools={tools}
+      />
+    </ScrollView>
   );
 }
 
@@ -92,5 +67,6 @@ export default memo(Results);
 
 const styles = StyleSheet.create({
   content: { ...CONTENT_STYLE, gap: SPACE.s, paddingTop: 0 },
-  top: { gap: SPACE.s },
+  // With a transform, a browser moves the rows as one and does not paint each of them again.
+  rows: { gap: SPACE.s, transform: [{ translateY: 0 }] },
 });

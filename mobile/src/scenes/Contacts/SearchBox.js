@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 
@@ -14,26 +14,34 @@ import {
   useAppTheme,
 } from "~/theme";
 
-export default function SearchBox({ value, onChangeText, onFocus }) {
+/** The field keeps its own text, so that no letter waits for the app to draw it. */
+function SearchBox({ onChangeText }) {
   const { t } = useTranslation("directory");
   const { colors, tones, dark, largeText } = useAppTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  const [filled, setFilled] = useState(false);
+  const input = useRef(null);
 
-  function focus() {
-    setFocused(true);
-    onFocus();
+  function change(text) {
+    setFilled(text !== "");
+    onChangeText(text);
+  }
+
+  function clear() {
+    input.current.clear();
+    change("");
   }
 
   return (
     <View style={styles.frame}>
       <TextInput
+        ref={input}
         testID="contacts-search"
         aria-label={t("search.label")}
         placeholder={t(largeText ? "search.short" : "search.placeholder")}
-        value={value}
-        onChangeText={onChangeText}
-        onFocus={focus}
+        onChangeText={change}
+        onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         maxLength={100}
         autoCapitalize="none"
@@ -46,18 +54,20 @@ export default function SearchBox({ value, onChangeText, onFocus }) {
         style={[styles.input, focused && styles.focused]}
       />
       <Icon name="magnify" color={colors.muted} style={styles.glass} />
-      {value ? (
+      {filled ? (
         <IconButton
           testID="contacts-clear"
           icon="close"
           label={t("search.clear")}
           style={styles.clear}
-          onPress={() => onChangeText("")}
+          onPress={clear}
         />
       ) : null}
     </View>
   );
 }
+
+export default memo(SearchBox);
 
 const useStyles = themedStyles(({ colors, tones, fontScale }) => ({
   frame: {

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo } from "react";
+import { memo, startTransition, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -6,6 +6,7 @@ import { KINDS, SITUATIONS } from "#core/directory/contacts.js";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
+import { afterNextFrame } from "~/device/timers";
 import { SPACE, TOUCH, useAppTheme } from "~/theme";
 
 const NAMES = { ...SITUATIONS, ...KINDS };
@@ -45,15 +46,19 @@ function needsServedBy(contacts) {
 }
 
 /** One button for each situation and each kind of local contact that the directory has. Pressing the chosen one again clears it. */
-function Shortcuts({ contacts, chosen, hidden, onChoose }) {
+function Shortcuts({ contacts, chosen, onChoose }) {
   const offered = useMemo(() => needsServedBy(contacts), [contacts]);
-  const count = useDeferredValue(Infinity, FIRST_CHIPS);
+  const [count, setCount] = useState(FIRST_CHIPS);
+  useEffect(
+    () => afterNextFrame(() => startTransition(() => setCount(Infinity))),
+    [],
+  );
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={[styles.strip, hidden && styles.hidden]}
+      style={styles.strip}
       contentContainerStyle={styles.chips}
     >
       {offered.slice(0, count).map((need) => (
@@ -68,7 +73,6 @@ export default memo(Shortcuts);
 const styles = StyleSheet.create({
   // Out to the screen's edges, so that a cut chip shows that there are more.
   strip: { flexGrow: 0, marginHorizontal: -SPACE.m },
-  hidden: { display: "none" },
   chips: { gap: SPACE.s, paddingHorizontal: SPACE.m },
   chip: {
     flexDirection: "row",

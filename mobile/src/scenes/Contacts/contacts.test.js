@@ -226,6 +226,43 @@ test("search and shortcuts narrow the list, and a dead end offers the desk", asy
   expect(openURL).toHaveBeenLastCalledWith("tel:+33199001234");
 });
 
+test("clearing the search brings everyone back", async () => {
+  await launch({ path: "contacts" });
+  await search("attestation");
+  expect(shownIds()).toEqual(["certificates", "policy-service"]);
+  await press("contacts-clear");
+  await wait(100);
+  expect(shownIds()[0]).toBe("assistance-desk");
+  expect(screen.queryByTestId("contacts-clear")).toBeNull();
+});
+
+test("a long list is drawn as it is scrolled, and a new search starts short again", async () => {
+  const office = demo.contacts.find(({ id }) => id === "certificates");
+  const offices = Array.from({ length: 60 }, (_, index) => ({
+    ...office,
+    id: `office-${index}`,
+  }));
+  server.on("GET /contacts", () => ({
+    data: { ...NEWER, items: [desk, ...offices] },
+  }));
+  await launch({ path: "contacts" });
+  const list = screen.getByTestId("contacts-list");
+  async function scrollTo(y) {
+    fireEvent.scroll(list, { nativeEvent: { contentOffset: { y } } });
+    for (let batch = 0; batch < 25; batch++) {
+      fireEvent(list, "contentSizeChange", 320, shownIds().length * 200);
+      await wait(100);
+    }
+  }
+  fireEvent(list, "layout", { nativeEvent: { layout: { height: 600 } } });
+  await scrollTo(0);
+  expect(shownIds()).toHaveLength(15);
+  await scrollTo(10_000);
+  expect(shownIds()).toHaveLength(61);
+  await search("attestation");
+  expect(shownIds()).toHaveLength(5);
+});
+
 test("a contact closes on the minute, offers its alternative, and can still be called", async () => {
   jest.setSystemTime(Date.parse("2027-01-06T17:59:58+01:00"));
   await launch({ path: "contacts" });

@@ -10,13 +10,8 @@ import LocalHeading from "./LocalHeading";
 import NearestRescue from "./NearestRescue";
 
 const DRAW = {
-  contact: ({ contact, distanceM }, { clock, goTo }) => (
-    <ContactRow
-      contact={contact}
-      distanceM={distanceM}
-      clock={clock}
-      goTo={goTo}
-    />
+  contact: ({ contact, distanceM }, tools) => (
+    <ContactRow contact={contact} distanceM={distanceM} tools={tools} />
   ),
   centre: ({ centre }) => (
     <CentreRow testID={`contact-centre-${centre.id}`} centre={centre} />

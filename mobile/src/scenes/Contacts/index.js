@@ -1,5 +1,6 @@
-import { useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import Screen from "~/containers/Screen";
 import announce from "~/device/announce";
@@ -11,63 +12,58 @@ import Shortcuts from "./Shortcuts";
 import useListing from "./useListing";
 
 const TYPING_PAUSE_MS = 700;
-// Once the screen has slid in: storing the answer holds the thread.
-const REFRESH_AFTER_MS = 400;
+// Once the screen has slid in, because storing the server's answer and indexing both hold the thread.
+const SETTLED_AFTER_MS = 400;
 
 function SearchedList() {
   const { t } = useTranslation("directory");
   const directory = useContacts();
   const { contacts } = directory;
-  const [typed, setTyped] = useState("");
+  const [query, setQuery] = useState("");
   const [need, setNeed] = useState(null);
-  const [searching, setSearching] = useState(false);
-  // One letter could be the start of anything.
-  const query = typed.trim().length > 1 ? typed.trim() : "";
-  const rows = useListing(directory, { query, need, searching });
-  const count = rows.filter(({ contact, centre }) => contact ?? centre).length;
+  const [settled, setSettled] = useState(false);
+  const firstRows = useListing(directory, { query, need, settled });
   const hasQuery = query !== "";
   const filter = query || need;
 
   useEffect(() => {
-    const timer = setTimeout(refreshDirectory, REFRESH_AFTER_MS);
+    const timer = setTimeout(() => {
+      refreshDirectory();
+      setSettled(true);
+    }, SETTLED_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
 
   useEffect(() => {
     if (!filter) return undefined;
-    const timer = setTimeout(
-      announce,
-      TYPING_PAUSE_MS,
-      t("search.found", { count }),
-    );
+    const timer = setTimeout(() => {
+      const { length } = firstRows(Infinity).filter(
+        ({ contact, centre }) => contact ?? centre,
+      );
+      announce(t("search.found", { count: length }));
+    }, TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [filter, count, t]);
+  }, [filter, firstRows, t]);
 
   const shortcuts = useMemo(
     () => (
-      <Shortcuts
-        contacts={contacts}
-        chosen={need}
-        hidden={hasQuery}
-        onChoose={setNeed}
-      />
+      <View style={hasQuery && styles.hidden}>
+        <Shortcuts contacts={contacts} chosen={need} onChoose={setNeed} />
+      </View>
     ),
     [contacts, hasQuery, need],
   );
 
-  function type(text) {
-    setTyped(text);
+  const type = useCallback((text) => {
+    // One letter could be the start of anything.
+    setQuery(text.trim().length > 1 ? text.trim() : "");
     setNeed(null);
-  }
+  }, []);
 
   return (
     <>
-      <SearchBox
-        value={typed}
-        onChangeText={type}
-        onFocus={() => setSearching(true)}
-      />
-      <Results rows={rows} filter={filter} header={shortcuts} />
+      <SearchBox onChangeText={type} />
+      <Results firstRows={firstRows} filter={filter} header={shortcuts} />
     </>
   );
 }
@@ -79,3 +75,5 @@ export default function Contacts() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: "none" } });

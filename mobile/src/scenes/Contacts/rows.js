@@ -1,4 +1,5 @@
-// The rows of the directory's list. Each has a `type`, which Results.js draws.
+// The rows of the directory's list. Each has a `type`, which drawRow.js draws.
+// Long lists are generators, so that a part is worked out only if the screen gets that far.
 import {
   DESK_ID,
   GROUPS,
@@ -10,6 +11,9 @@ import { nearestFirst } from "#core/directory/nearest.js";
 
 const MOST_LOCAL = 30;
 const MOST_CENTRES = 10;
+
+export const isHeading = ({ type }) =>
+  ["group", "localHeading", "centresHeading"].includes(type);
 
 const single = (type) => ({ type });
 const contactRow = (contact, distanceM) => ({
@@ -29,30 +33,26 @@ const localRows = (nearest) =>
       ]
     : [];
 
-/** Everyone by group, with the nearest local contact of each kind before sea rescue. */
-export function everyone(contacts, point) {
+function nearestOfEachKind(contacts, point) {
   const kindsSeen = new Set();
-  const nearestOfEachKind = nearestFirst(contacts.filter(isLocal), point, {
+  return nearestFirst(contacts.filter(isLocal), point, {
     keeps: ({ kind }) => !kindsSeen.has(kind) && kindsSeen.add(kind),
   });
-  const own = contacts.filter((contact) => !isLocal(contact));
-  const inGroup = (group) => {
-    const rows = ownRows(own.filter((contact) => contact.group === group));
-    if (group === "rescue") rows.push(single("nearestCentres"));
-    const heading = {
-      type: "group",
-      name: GROUPS[group],
-    };
-    return rows.length > 0 ? [heading, ...rows] : [];
-  };
-  return [
-    ...Object.keys(GROUPS)
-      .filter((group) => group !== "rescue")
-      .flatMap(inGroup),
-    ...localRows(nearestOfEachKind),
-    ...inGroup("rescue"),
-    single("freshness"),
-  ];
+}
+
+/** Everyone by group, with the nearest local contact of each kind before sea rescue. */
+export function* everyone(contacts, point) {
+  const { rescue, ...insurersGroups } = GROUPS;
+  const inGroup = (group) =>
+    ownRows(contacts.filter((each) => each.group === group && !isLocal(each)));
+  for (const [group, name] of Object.entries(insurersGroups)) {
+    const rows = inGroup(group);
+    if (rows.length > 0) yield* [{ type: "group", name }, ...rows];
+  }
+  yield* localRows(nearestOfEachKind(contacts, point));
+  yield { type: "group", name: rescue };
+  yield* inGroup("rescue");
+  yield* [single("nearestCentres"), single("freshness")];
 }
 
 /** Who deals with a shortcut's `need`: a situation, or a kind of local contact. */
@@ -69,23 +69,41 @@ export function forNeed(contacts, need, point) {
   ];
 }
 
-/** What a search found: Distress, the insurer's contacts, local ones, the desk, and only then rescue centres. */
-export function found({ danger, own, local, centres }, point, isComplete) {
-  const isEmpty = !danger && own.length + local.length + centres.length === 0;
-  const centreRows = nearestFirst(centres, point, { count: MOST_CENTRES }).map(
+function centreRows(centres, point) {
+  return nearestFirst(centres, point, { count: MOST_CENTRES }).map(
     ({ record, distanceM }) => ({
       type: "centre",
       centre: { ...record, distanceM },
     }),
   );
-  if (danger && centres.length === 0) centreRows.push(single("nearestCentres"));
-  return [
-    danger && single("distress"),
-    isEmpty && isComplete && single("noMatch"),
-    ...ownRows(own),
-    ...localRows(nearestFirst(local, point, { count: MOST_LOCAL })),
-    !own.some(({ id }) => id === DESK_ID) && single("desk"),
-    centreRows.length > 0 && single("centresHeading"),
-    ...centreRows,
-  ].filter(Boolean);
+}
+
+/** What a search found: Distress, the insurer's contacts, local ones, the desk, and only then rescue centres. */
+export function* found(results, point, isComplete) {
+  const { danger, own } = results;
+  if (danger) yield single("distress");
+  yield* ownRows(own);
+  const { local } = results;
+  yield* localRows(nearestFirst(local, point, { count: MOST_LOCAL }));
+
+  const centres = centreRows(results.centres, point);
+  const isEmpty = !danger && own.length + local.length + centres.length === 0;
+  if (isEmpty && isComplete) yield single("noMatch");
+  if (!own.some(({ id }) => id === DESK_ID)) yield single("desk");
+  if (danger && centres.length === 0) centres.push(single("nearestCentres"));
+  if (centres.length > 0) yield* [single("centresHeading"), ...centres];
+}
+
+/** Makes `firstRows(count)` from a list or a generator of rows. */
+export function onDemand(rows) {
+  const source = rows[Symbol.iterator]();
+  const known = [];
+  return (count) => {
+    while (known.length < count) {
+      const { done, value } = source.next();
+      if (done) break;
+      known.push(value);
+    }
+    return known.slice(0, count);
+  };
 }

@@ -5,7 +5,7 @@ import useWhileFocused from "~/hooks/useWhileFocused";
 import { usePosition } from "~/stores/position";
 import { useRescueCentres } from "~/stores/rescueCentres";
 
-import { everyone, forNeed, found } from "./rows";
+import { everyone, forNeed, found, onDemand } from "./rows";
 
 const INDEXING_SLICE_MS = 12;
 
@@ -46,18 +46,21 @@ function useSearch(contacts, wanted) {
   return { search, isIndexed: indexed === search };
 }
 
-/** The list's rows: what `query` finds, else who deals with `need`, else everyone. */
+/** `firstRows(count)` of the list: what `query` finds, else who deals with `need`, else everyone. */
 export default function useListing(
   { contacts, loading },
-  { query, need, searching },
+  { query, need, settled },
 ) {
   const point = useBoatPoint();
-  const { search, isIndexed } = useSearch(contacts, searching || query !== "");
+  const { search, isIndexed } = useSearch(contacts, settled || query !== "");
   const isComplete = isIndexed && !loading;
-  const all = useMemo(() => everyone(contacts, point), [contacts, point]);
+  const all = useMemo(
+    () => onDemand(everyone(contacts, point)),
+    [contacts, point],
+  );
   const narrowed = useMemo(() => {
-    if (query) return found(search.find(query), point, isComplete);
-    return need && forNeed(contacts, need, point);
+    if (query) return onDemand(found(search.find(query), point, isComplete));
+    return need && onDemand(forNeed(contacts, need, point));
   }, [contacts, isComplete, need, point, query, search]);
   return narrowed ?? all;
 }
