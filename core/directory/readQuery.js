@@ -66,6 +66,11 @@ function needsFound({ index, needsByEntry }, query, options) {
   return [...new Set(closest.flatMap(({ id }) => needsByEntry.get(id)))];
 }
 
+// The first letter is seldom the slip, unless two are swapped: "tank" is not "sank", nor "Spain" "pain".
+const startsLike = (word) => ({
+  filter: ({ id }) => id[0] === word[0] || id.startsWith(word[1] + word[0]),
+});
+
 function readWord(word, { isLast, isName, vocabulary }) {
   const needs = vocabulary.needsByEntry.get(word);
   if (needs) return { word, needs, match: "exact" };
@@ -79,7 +84,7 @@ function readWord(word, { isLast, isName, vocabulary }) {
     return plain;
   return {
     word,
-    needs: needsFound(vocabulary, withOneSlip(word)),
+    needs: needsFound(vocabulary, withOneSlip(word), startsLike(word)),
     match: "slip",
   };
 }

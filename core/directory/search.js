@@ -71,7 +71,15 @@ const inTitle = ({ word }) => ({ fields: ["title"], queries: [word] });
 
 const inNamesOrNeeds = (term) => ({
   combineWith: "OR",
-  queries: [inNames(term), { fields: ["needs"], queries: term.needs }],
+  queries: [
+    inNames(term),
+    {
+      fields: ["needs"],
+      queries: term.needs,
+      // A guess at a slip counts for less than a word that is known.
+      ...(term.match === "slip" && { boost: { needs: BOOST.needs / 4 } }),
+    },
+  ],
 });
 
 function byAddress(query) {

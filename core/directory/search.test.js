@@ -38,6 +38,8 @@ test("danger leads to Distress however it is worded, mistyped or cut short", () 
     homme a la mre, voi d'eau, fuite d'eau, eau dans le bateau, jambe cassée, sur les rochers,
     S.O.S., may day, panpan, man over board, man in the water, boat leaking, water in the boat,
     taking in water, takng on water, taking on wat, on the rocks,
+    il a perdu connaissance, mon mari ne répond plus, il s'est ouvert la tête, on dérive vers la côte,
+    le bateau se remplit, quille arrachée, he hit his head, keel fell off, gas smell, electric shock, cpr,
     hello we are a sailing boat near Groix with two adults two children engine room fire`;
   for (const query of dangers.split(",")) {
     assert.equal(first(query), "distress", query);
@@ -48,8 +50,16 @@ test("danger leads to Distress however it is worded, mistyped or cut short", () 
     "water pump",
     "pan",
     "assistance en mer",
+    "le moteur ne répond plus",
+    "sans moteur",
+    "empty tank",
+    "am I insured in Spain",
   ])
     assert.notEqual(first(query), "distress", query);
+});
+
+test("a word that is known counts for more than one that may be a slip", () => {
+  assert.equal(first("fixx aground"), "assistance-desk");
 });
 
 test("a word of need finds no rescue centre by chance, but a centre's name does", () => {

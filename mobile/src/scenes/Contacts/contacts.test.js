@@ -222,6 +222,7 @@ test("search and shortcuts narrow the list, and a dead end offers the desk", asy
   await pressIn("sea-rescue", "contact-call");
   expect(openURL).toHaveBeenLastCalledWith("tel:196");
   await search("xylophone");
+  expect(screen.getByTestId("contacts-danger")).toBeOnTheScreen();
   await press("contacts-call-desk");
   expect(openURL).toHaveBeenLastCalledWith("tel:+33199001234");
 });

@@ -90,6 +90,8 @@ export function* found(results, point, isComplete) {
   const isEmpty = !danger && own.length + local.length + centres.length === 0;
   if (isEmpty && isComplete) yield single("noMatch");
   if (!own.some(({ id }) => id === DESK_ID)) yield single("desk");
+  // Words that the search does not know may still be those of a danger.
+  if (isEmpty && isComplete) yield single("distress");
   if (danger && centres.length === 0) centres.push(single("nearestCentres"));
   if (centres.length > 0) yield* [single("centresHeading"), ...centres];
 }
