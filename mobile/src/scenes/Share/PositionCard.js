@@ -46,11 +46,9 @@ export default function PositionCard({
     }),
     [fix, accuracyM, stale, track],
   );
-  const { caution, ...facts } = describePosition(
-    { fix, trust: selectTrust(position) },
-    format,
-  );
-  const place = usePlace(fix);
+  const trust = selectTrust(position);
+  const { caution, ...facts } = describePosition({ fix, trust }, format);
+  const place = usePlace({ ...fix, accuracyM: trust.errorM });
   const { brand, colors } = useAppTheme();
   const lon = formatLon(fix.lon, format);
   const figure = { size: 26, width: width - 2 * SPACE.m, fit: lon };

@@ -33,6 +33,14 @@ test("an old fix is labelled on the card, and a failure to share is shown", asyn
   expect(screen.getByTestId("share-failed")).toBeOnTheScreen();
 });
 
+test("the card leaves out the place in words once the boat may be far from it", async () => {
+  await open();
+  await wait(1500);
+  expect(screen.getByTestId("share-card")).toHaveTextContent(/of Kermorvan/);
+  await wait(3 * MINUTE);
+  expect(screen.getByTestId("share-card")).not.toHaveTextContent(/Kermorvan/);
+});
+
 test("a card still being made never covers a man overboard", async () => {
   await open();
   await press("share-send");
