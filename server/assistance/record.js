@@ -109,10 +109,24 @@ export function newRecord({ id, now, writtenAt, ...known }) {
 export const fromRow = ({ state, userId }) =>
   Object.assign(blank(), JSON.parse(state), { userId });
 
-/** The user's id is kept only in its column, which the database clears when the account goes. */
+const BLANK = blank();
+
+/**
+ * What is still null is left out, so that two new cases fit on one of SQLite's pages.
+ * The user's id is kept only in its column, which the database clears when the account goes.
+ */
+function stateOf(record) {
+  const state = {};
+  for (const name in record) {
+    const isStillNull = record[name] === null && BLANK[name] === null;
+    if (!isStillNull && name !== "userId") state[name] = record[name];
+  }
+  return JSON.stringify(state);
+}
+
 export const toRow = (record) => ({
   id: record.id,
-  state: JSON.stringify({ ...record, userId: undefined }),
+  state: stateOf(record),
   userId: record.userId,
   queueKey: queueKeyOf(record),
   search: searchWordsOf(record),
