@@ -10,7 +10,7 @@ import {
   selectPhotoIsLost,
   useLiveSharing,
 } from "~/stores/liveSharing";
-import { usePosition } from "~/stores/position";
+import { refreshAge, usePosition } from "~/stores/position";
 
 /**
  * Asks for the next card of live sharing when it is due. Tapping the notification, whose time is
@@ -31,7 +31,9 @@ export default function Reminder({ tapped, onConfirm }) {
 
   const followed = useRef(null);
   const follow = useEffectEvent(() => {
-    if (tapped === followed.current) return;
+    // Timers stop while the phone sleeps, so the fix may be older than it was last found to be.
+    refreshAge();
+    if (tapped === followed.current || usePosition.getState().stale) return;
     followed.current = tapped;
     if (!photoIsLost) onConfirm();
   });
