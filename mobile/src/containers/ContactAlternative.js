@@ -1,13 +1,15 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { findAlternative } from "#core/directory/opening.js";
+import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import useCallContact from "~/hooks/useCallContact";
 import { useContactsAtHand } from "~/stores/directory";
 import { emailContact } from "~/stores/reachContact";
-import { RADIUS, SPACE, TOUCH, themedStyles } from "~/theme";
+import { RADIUS, SPACE, TOUCH, themedStyles, useAppTheme } from "~/theme";
 
 import DeskCallNote from "./DeskCallNote";
 
@@ -15,6 +17,7 @@ import DeskCallNote from "./DeskCallNote";
 const Offer = memo(function Offer({ other, style }) {
   const { t, i18n } = useTranslation("directory");
   const styles = useStyles();
+  const { largeText } = useAppTheme();
   const callContact = useCallContact();
   const name = other.title[i18n.language];
   return (
@@ -24,10 +27,18 @@ const Offer = memo(function Offer({ other, style }) {
       style={[styles.offer, style]}
       onPress={() => (other.phone ? callContact(other) : emailContact(other))}
     >
-      <Text weight="bold" tone="primary">
-        {t("alternative", { name })}
-      </Text>
-      <DeskCallNote contact={other} />
+      {!largeText && (
+        <Icon
+          name={other.phone ? "phone-forward" : "email-outline"}
+          tone="primary"
+        />
+      )}
+      <View style={styles.words}>
+        <Text weight="bold" tone="primary">
+          {t("alternative", { name })}
+        </Text>
+        <DeskCallNote contact={other} />
+      </View>
     </Touchable>
   );
 });
@@ -45,7 +56,9 @@ export default function ContactAlternative({ contact, clock, style }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   offer: {
-    justifyContent: "center",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.s,
     minHeight: TOUCH,
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s,
@@ -54,4 +67,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  words: { flex: 1 },
 }));

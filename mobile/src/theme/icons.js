@@ -10,7 +10,6 @@ export default {
   "account-plus-outline": 0xf0801,
   "account-question-outline": 0xf0b5a,
   "account-remove-outline": 0xf0aed,
-  "account-search-outline": 0xf0935,
   alarm: 0xf0020,
   "alarm-light": 0xf078f,
   alert: 0xf0026,

@@ -1,4 +1,3 @@
-import EmptyState from "~/components/EmptyState";
 import CallDesk from "~/containers/CallDesk";
 import CentreRow from "~/containers/CentreRow";
 import { SeaRescueAction } from "~/containers/SeaRescue";
@@ -25,11 +24,7 @@ const DRAW = {
     <CallDesk testID="contacts-call-desk" when={t("search.askDesk")} />
   ),
   noMatch: (_row, { t }) => (
-    <EmptyState
-      testID="contacts-empty"
-      icon="account-search-outline"
-      title={t("search.none")}
-    />
+    <Heading testID="contacts-empty">{t("search.none")}</Heading>
   ),
   freshness: () => <Freshness />,
 };

@@ -13,7 +13,7 @@ const MOST_LOCAL = 30;
 const MOST_CENTRES = 10;
 
 export const isHeading = ({ type }) =>
-  ["group", "localHeading", "centresHeading"].includes(type);
+  ["group", "localHeading", "centresHeading", "noMatch"].includes(type);
 
 const single = (type) => ({ type });
 const contactRow = (contact, distanceM) => ({
