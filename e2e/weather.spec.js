@@ -35,6 +35,20 @@ test("a US gale warning tops the forecast, stays offline, and leads to the advic
   await expect(page).toHaveURL(/advice/);
 });
 
+test("a US gale warning shows while the server has no forecast", async ({
+  page,
+  phone,
+  standIn,
+}) => {
+  standIn.noaa.cycles = [];
+  standIn.noaa.alerts = () => alertReply({ event: "Gale Warning" });
+  await phone.open("weather", { fix: { lat: 35, lon: -75 } });
+
+  await expect(page.getByTestId("weather-alert")).toContainText("Gale Warning");
+  await expect(page.getByText("No forecast for now")).toBeVisible();
+  await expectAccessible(page);
+});
+
 test("an emergency contact is added, guarded against loss, texted and removed", async ({
   page,
   phone,
