@@ -4,6 +4,7 @@ import { setStringAsync } from "expo-clipboard";
 import { File } from "expo-file-system";
 import { openURL } from "expo-linking";
 import { shareAsync } from "expo-sharing";
+import { AccessibilityInfo } from "react-native";
 
 import { centreCorrectionSchema } from "#core/directory/schemas.js";
 import demo from "#core/insurer/demo.json";
@@ -235,6 +236,17 @@ test("clearing the search brings everyone back", async () => {
   await wait(100);
   expect(shownIds()[0]).toBe("assistance-desk");
   expect(screen.queryByTestId("contacts-clear")).toBeNull();
+});
+
+test("a screen reader hears the count once, and not again as the boat moves", async () => {
+  await launch({ path: "contacts" });
+  const said = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+  said.mockClear();
+  await search("attestation");
+  await wait(1000);
+  await gpsFix(OFF_BREST);
+  await wait(1000);
+  expect(said.mock.calls).toEqual([["Contacts found: 2"]]);
 });
 
 test("a long list is drawn as it is scrolled, and a new search starts short again", async () => {

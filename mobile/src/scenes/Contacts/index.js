@@ -1,22 +1,19 @@
 import { useCallback, useEffect, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import Screen from "~/containers/Screen";
-import announce from "~/device/announce";
 import { refreshDirectory, useContacts } from "~/stores/directory";
 
 import Results from "./Results";
 import SearchBox from "./SearchBox";
 import Shortcuts from "./Shortcuts";
 import useListing from "./useListing";
+import useSpokenCount from "./useSpokenCount";
 
-const TYPING_PAUSE_MS = 700;
 // Once the screen has slid in, because storing the server's answer and indexing both hold the thread.
 const SETTLED_AFTER_MS = 400;
 
 function SearchedList() {
-  const { t } = useTranslation("directory");
   const directory = useContacts();
   const { contacts } = directory;
   const [query, setQuery] = useState("");
@@ -34,16 +31,7 @@ function SearchedList() {
     return () => clearTimeout(timer);
   }, []);
 
-  useEffect(() => {
-    if (!filter) return undefined;
-    const timer = setTimeout(() => {
-      const { length } = firstRows(Infinity).filter(
-        ({ contact, centre }) => contact ?? centre,
-      );
-      announce(t("search.found", { count: length }));
-    }, TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [filter, firstRows, t]);
+  useSpokenCount(firstRows, filter);
 
   const shortcuts = useMemo(
     () => (
