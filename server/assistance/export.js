@@ -1,6 +1,7 @@
 // Cases as the rows of a spreadsheet.
 
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { providerOf } from "#core/assistance/helpSent.js";
 import { paginate } from "../web/paging.js";
 import { localTime } from "../web/period.js";
 import { fromRow } from "./record.js";
@@ -65,11 +66,7 @@ const COLUMNS = [
     "Secondes avant envoi de l’aide",
     (each) => each.secondsToHelp,
   ],
-  [
-    "Provider",
-    "Prestataire",
-    ({ dispatch }) => dispatch?.deskName ?? dispatch?.provider,
-  ],
+  ["Provider", "Prestataire", ({ dispatch }) => providerOf(dispatch)],
   [
     "Cancelled (zone)",
     "Annulé le (zone)",

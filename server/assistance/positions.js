@@ -1,7 +1,8 @@
+import { isTowed } from "#core/assistance/helpSent.js";
 import { isWorse, watchReportSchema } from "#core/watch/report.js";
 import { compareClocks, onOurClock } from "./clock.js";
 import { isLive } from "./record.js";
-import { isTowed, WATCH_DANGERS } from "./triage.js";
+import { WATCH_DANGERS } from "./triage.js";
 
 const TRACK_SLOT_MS = 10_000;
 const WATCH_FIELDS = Object.keys(watchReportSchema.properties);

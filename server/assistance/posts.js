@@ -1,6 +1,7 @@
 // What a phone's post does to its case. A phone posts all that it has to say each time, so this
 // takes what is new and leaves the rest: a repeat, or a post that comes late, changes nothing.
 
+import { isTowed } from "#core/assistance/helpSent.js";
 import {
   assistHeading,
   AssistTextError,
@@ -19,7 +20,6 @@ import {
 import { alertToContact, reopenForBoat } from "./joining.js";
 import { isLaterThanHeld, moveBoat } from "./positions.js";
 import { isLive, newRecord } from "./record.js";
-import { isTowed } from "./triage.js";
 import { idFrom, lettersOf } from "./wordings.js";
 
 const MOST_POLICIES = 10;

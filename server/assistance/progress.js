@@ -1,10 +1,11 @@
 // The steps by which an operator takes a case from unseen to closed. Each is given an `Edit`.
 
+import { isTowed } from "#core/assistance/helpSent.js";
 import { httpError } from "../web/errors.js";
 import { iso } from "./clock.js";
 import { clearDanger } from "./facts.js";
 import { historyOf } from "./queries.js";
-import { isTowed, isUnseen, isWithSeaRescue } from "./triage.js";
+import { isUnseen, isWithSeaRescue } from "./triage.js";
 
 // While one of these is unseen, the boater is told "received" and not "seen".
 const CONTACT_ALERTS = ["new", "joined", "reopened"];

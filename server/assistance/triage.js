@@ -1,5 +1,7 @@
 // What makes a case pressing, and its place in the queue.
 
+import { isTowed } from "#core/assistance/helpSent.js";
+
 const SILENT_AFTER_MS = 3 * 60_000;
 const LAST_MS = 10 ** 13 - 1;
 
@@ -8,10 +10,6 @@ export const CLOSED_KEYS = "9";
 
 /** The danger that each state of the watch stands for. */
 export const WATCH_DANGERS = { goingAshore: "ashore", dragging: "dragging" };
-
-/** Whether the boat is under tow, and its crew have told of no trouble since. */
-export const isTowed = ({ underTowAt, towDoubtedAt }) =>
-  Boolean(underTowAt) && !towDoubtedAt;
 
 const isWaiting = (record) =>
   !record.closedAt && !record.cancelledAt && !isTowed(record);

@@ -30,10 +30,6 @@ export const descriptionOf = (boat, t, language) =>
     boat?.colour,
   );
 
-/** Whom the desk sent, whatever the boater was told. */
-export const providerOf = (dispatch) =>
-  dispatch?.deskName ?? dispatch?.provider;
-
 /** An operator as colleagues know them: their address without its domain. */
 export const shortName = (email) => email.split("@")[0];
 

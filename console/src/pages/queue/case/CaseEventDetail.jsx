@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import { providerOf } from "#core/assistance/helpSent.js";
 import { formatPosition } from "#core/format/index.js";
 
 import { Time } from "../../../parts/index.js";
-import { providerOf } from "../words.js";
 
 // The facts whose values are codes, and where their words are.
 const WORDS = {

@@ -2,6 +2,8 @@ import { mdiClipboardTextOutline } from "@mdi/js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { isTowed, providerOf } from "#core/assistance/helpSent.js";
+
 import {
   Button,
   Chip,
@@ -12,7 +14,6 @@ import {
 import { useCaseAction } from "../cases.js";
 import { JobSheetDialog } from "../dialogs/JobSheetDialog.jsx";
 import { apiPath } from "../paths.js";
-import { providerOf } from "../words.js";
 
 /** Who is on the way, what the boater's screen says of it, and the steps that follow. */
 export function HelpPanel({ detail }) {
@@ -54,7 +55,7 @@ export function HelpPanel({ detail }) {
         >
           {t("sheet.action")}
         </Button>
-        {(!underTowAt || towDoubtedAt) && !closedAt && (
+        {!isTowed(detail) && !closedAt && (
           <>
             <Button
               busy={tow.isPending}

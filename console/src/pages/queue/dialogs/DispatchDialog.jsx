@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { providerOf } from "#core/assistance/helpSent.js";
 import { MAX_PROVIDER_LENGTH } from "#core/assistance/schemas.js";
 import { formatClock } from "#core/format/index.js";
 
@@ -9,7 +10,7 @@ import { serverNow } from "../../../api/index.js";
 import { Button, checkedBy, Dialog, Field } from "../../../parts/index.js";
 import { useCaseAction } from "../cases.js";
 import { apiPath } from "../paths.js";
-import { nameOf, providerOf } from "../words.js";
+import { nameOf } from "../words.js";
 import { readArrival } from "./arrivalTime.js";
 import { JobSheetDialog } from "./JobSheetDialog.jsx";
 import { Providers } from "./Providers.jsx";

@@ -1,6 +1,7 @@
 import { mdiPrinterOutline } from "@mdi/js";
 import { useTranslation } from "react-i18next";
 
+import { providerOf } from "#core/assistance/helpSent.js";
 import { findDesk } from "#core/directory/contacts.js";
 import {
   formatDateTime,
@@ -22,7 +23,6 @@ import {
   dotted,
   nameOf,
   numbersOf,
-  providerOf,
   summaryOf,
 } from "../words.js";
 
